@@ -1,0 +1,19 @@
+/** Every stated limit that both the forms and the server enforce. */
+export const LIMITS = {
+  username: { min: 3, max: 20 },
+  password: { min: 8, max: 128 },
+  email: 254,
+  title: 300,
+  shortText: 200,
+  notes: 5000,
+  reviewBody: 5000,
+  reason: { min: 10, max: 500 },
+  grade: { min: 1, max: 10 },
+  year: { min: 1870, max: 2100 },
+  barcode: { min: 8, max: 14 },
+  searchQuery: { min: 2, max: 200 },
+  topTen: 10,
+  page: { default: 50, max: 100 },
+  shelfPage: { default: 60, max: 1000 },
+  import: { rows: 20_000, bytes: 20 * 1024 * 1024 },
+} as const;

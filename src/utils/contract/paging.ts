@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { LIMITS } from './limits';
+
+export interface Page<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}
+
+type PageShape<Item extends z.ZodType> = {
+  items: z.ZodArray<Item>;
+  next_cursor: z.ZodNullable<z.ZodString>;
+};
+
+export function pageOf<Item extends z.ZodType>(item: Item): z.ZodObject<PageShape<Item>> {
+  return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
+}
+
+export function pageLimit(size: {
+  default: number;
+  max: number;
+}): z.ZodDefault<z.ZodCoercedNumber> {
+  const message = `Ask for 1 to ${size.max} items a page.`;
+  return z.coerce
+    .number(message)
+    .int(message)
+    .min(1, message)
+    .max(size.max, message)
+    .default(size.default);
+}
+
+/** The place of a page's last row: its time in milliseconds and its id. Clients treat it as opaque. */
+const cursor = z
+  .string()
+  .regex(
+    /^(\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})?$/,
+    'That page is no longer available. Start again from the top.',
+  );
+
+export const pageQuery = z.object({ cursor: cursor.optional(), limit: pageLimit(LIMITS.page) });
+export type PageQuery = z.infer<typeof pageQuery>;

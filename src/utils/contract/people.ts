@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { userRef } from './account';
+import { id, text } from './fields';
+import { LIMITS } from './limits';
+import { pageOf } from './paging';
+
+/** Where a friendship stands, from the viewer's side. */
+export const friendship = z.enum(['none', 'outgoing', 'incoming', 'friends']);
+export type Friendship = z.infer<typeof friendship>;
+
+export const profile = userRef
+  .extend({
+    shelf_public: z.boolean(),
+    /** Whether the viewer may see the shelf and the Top 10. */
+    shelf_visible: z.boolean(),
+    /** Null when the shelf is hidden from the viewer. */
+    copy_count: z.number().nullable(),
+    friend_count: z.number(),
+    follower_count: z.number(),
+    friendship,
+    following: z.boolean(),
+  })
+  .meta({ id: 'Profile' });
+export type Profile = z.infer<typeof profile>;
+
+export const userPage = pageOf(userRef);
+
+/** Usernames that start with `q`. The cursor is the last username of the page before. */
+export const peopleQuery = z.object({
+  q: text(LIMITS.searchQuery.max).min(1, 'Type a username.'),
+  cursor: text(LIMITS.username.max).optional(),
+});
+
+export const otherUser = z.object({ user_id: id });
+export const otherUserParams = z.object({ userId: id });
+
+export const friendsQuery = z.object({
+  state: friendship.exclude(['none']).default('friends'),
+});

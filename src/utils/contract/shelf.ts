@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { copy } from './copy';
+import { LIMITS } from './limits';
+import { pageLimit, pageOf, pageQuery } from './paging';
+
+export const shelfQuery = pageQuery.extend({ limit: pageLimit(LIMITS.shelfPage) });
+
+/** Copies, newest first. */
+export const copyPage = pageOf(copy);
+export type CopyPage = z.infer<typeof copyPage>;
+
+/** Keep the `sync_token` of the first page, fetch the rest, then ask for the changes since it. */
+export const shelfPage = copyPage.extend({ sync_token: z.string() });
+export type ShelfPage = z.infer<typeof shelfPage>;
+
+export const shelfChangesQuery = z.object({ since: z.string().max(4000) });
+
+export const shelfChanges = z.discriminatedUnion('reset', [
+  /** The token is too old or from another database, or too much changed: fetch the shelf again. */
+  z.object({ reset: z.literal(true) }),
+  z.object({
+    reset: z.literal(false),
+    /** Copies that are new, or whose own fields, edition or movie changed. */
+    changed: z.array(copy),
+    deleted_ids: z.array(z.string()),
+    /** How many copies the shelf has once these changes are applied. */
+    total: z.number(),
+    sync_token: z.string(),
+  }),
+]);
+export type ShelfChanges = z.infer<typeof shelfChanges>;

@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { id, optionalText, text } from './fields';
+import { LIMITS } from './limits';
+import { pageOf } from './paging';
+
+export const vcrFields = z.object({
+  brand: text(LIMITS.shortText).min(1, 'Enter the brand.'),
+  model: text(LIMITS.shortText),
+  hifi: z.boolean(),
+  notes: optionalText(LIMITS.notes),
+});
+export type VcrFields = z.infer<typeof vcrFields>;
+
+export const vcrChanges = vcrFields.partial();
+
+export const newVcr = vcrChanges.extend({ id: id.optional(), brand: vcrFields.shape.brand });
+export type NewVcr = z.infer<typeof newVcr>;
+
+export const vcr = vcrFields.extend({ id: z.string() }).meta({ id: 'Vcr' });
+export type Vcr = z.infer<typeof vcr>;
+
+export const vcrPage = pageOf(vcr);

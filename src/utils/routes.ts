@@ -1,0 +1,66 @@
+/** What a collector is in the middle of while they look for a film and its edition. */
+export interface Errand {
+  /** A scanned code that matched nothing, kept for the new edition. */
+  barcode?: string;
+  /** An owned copy whose edition or film is being changed, in place of adding one. */
+  copyId?: string;
+}
+
+export type TabParams = {
+  Shelf: undefined;
+  Feed: undefined;
+  Me: undefined;
+};
+
+/** Every screen and what it takes. Parameters are plain strings, so that each screen has a link. */
+export type ScreenParams = {
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: undefined;
+  Tabs: { screen: keyof TabParams } | undefined;
+
+  Scan: undefined;
+  Search: (Errand & { query?: string }) | undefined;
+  /** `movieId` is a catalog uuid or a TMDB id. */
+  Movie: Errand & { movieId: string };
+  AddTitle: (Errand & { title?: string }) | undefined;
+  MyTitles: undefined;
+  EditTitle: { movieId: string };
+  MatchTitle: { movieId: string };
+  Review: { movieId: string };
+
+  /** With no `editionId` the copy is "Edition not identified". `scanned` is the code that led here. */
+  AddCopy: { movieId: string; editionId?: string; barcode?: string; scanned?: string };
+  EditCopy: { copyId: string };
+
+  Edition: Errand & { editionId: string };
+  NewEdition: Errand & { movieId: string };
+  EditEdition: { editionId: string };
+  SuggestFix: { editionId: string };
+  Contributions: undefined;
+  Moderation: undefined;
+  ReviewEdition: { editionId: string };
+  ReviewSuggestion: { suggestionId: string };
+  Decisions: undefined;
+
+  TopTen: { addCopyId?: string } | undefined;
+  Profile: { userId: string };
+  Vcrs: undefined;
+  Vcr: { vcrId?: string } | undefined;
+  People: undefined;
+  FriendRequests: undefined;
+
+  Settings: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  Import: { importId?: string } | undefined;
+  About: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends ScreenParams {}
+  }
+}
