@@ -67,3 +67,27 @@ export function hasValidCheckDigit(digits: string): boolean {
   if (digits.length >= 9 && digits.length <= 11) return true;
   return checksOut(digits) || expandUpcE(digits) !== null;
 }
+
+function upcESpellings(upcA: string): string[] {
+  const middle = upcA.slice(1, 11);
+  const bodies = [
+    `${middle.slice(0, 2)}${middle.slice(7)}${middle[2]}`,
+    `${middle.slice(0, 3)}${middle.slice(8)}3`,
+    `${middle.slice(0, 4)}${middle[9]}4`,
+    `${middle.slice(0, 5)}${middle[9]}`,
+  ];
+  return bodies.map((body) => `${upcA[0]}${body}${upcA[11]}`);
+}
+
+/** Every way of entering a code that matches these digits, for a lookup by equality on an index. */
+export function barcodeSpellings(digits: string): string[] {
+  const keys = barcodeKeys(digits);
+  const candidates = keys.flatMap((key) => {
+    const upcA = key.slice(2);
+    const shortened = [0, 1, 2, 3, 4, 5, 6].map((dropped) => key.slice(dropped));
+    return [...shortened, upcA.slice(1, 11), upcA.slice(0, 11), ...upcESpellings(upcA)];
+  });
+  return [...new Set(candidates)].filter((candidate) =>
+    barcodeKeys(candidate).some((key) => keys.includes(key)),
+  );
+}

@@ -3,7 +3,8 @@ import { userRef } from './account';
 import { copy } from './copy';
 import { timestamp } from './fields';
 import { movie } from './movie';
-import { pageOf } from './paging';
+import { LIMITS } from './limits';
+import { pageLimit, pageOf, pageQuery } from './paging';
 
 const event = z.object({ id: z.string(), actor: userRef, created_at: timestamp });
 
@@ -24,4 +25,5 @@ export const feedEvent = z
   .meta({ id: 'FeedEvent' });
 export type FeedEvent = z.infer<typeof feedEvent>;
 
+export const feedQuery = pageQuery.extend({ limit: pageLimit(LIMITS.feedPage) });
 export const feedPage = pageOf(feedEvent);

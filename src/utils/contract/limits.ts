@@ -14,6 +14,7 @@ export const LIMITS = {
   searchQuery: { min: 2, max: 200 },
   topTen: 10,
   page: { default: 50, max: 100 },
+  feedPage: { default: 30, max: 100 },
   shelfPage: { default: 60, max: 1000 },
   import: { rows: 20_000, bytes: 20 * 1024 * 1024 },
 } as const;

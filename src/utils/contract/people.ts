@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { userRef } from './account';
 import { id, text } from './fields';
 import { LIMITS } from './limits';
-import { pageOf } from './paging';
+import { pageOf, pageQuery } from './paging';
 
 /** Where a friendship stands, from the viewer's side. */
 export const friendship = z.enum(['none', 'outgoing', 'incoming', 'friends']);
@@ -34,6 +34,6 @@ export const peopleQuery = z.object({
 export const otherUser = z.object({ user_id: id });
 export const otherUserParams = z.object({ userId: id });
 
-export const friendsQuery = z.object({
+export const friendsQuery = pageQuery.extend({
   state: friendship.exclude(['none']).default('friends'),
 });

@@ -13,7 +13,12 @@ export type CopyPage = z.infer<typeof copyPage>;
 export const shelfPage = copyPage.extend({ sync_token: z.string() });
 export type ShelfPage = z.infer<typeof shelfPage>;
 
-export const shelfChangesQuery = z.object({ since: z.string().max(4000) });
+export const shelfChangesQuery = z.object({
+  since: z
+    .string()
+    .max(4000)
+    .regex(/^[\da-f-]{36}_\d{1,11}_[\d:,]+$/, 'That is not a sync token.'),
+});
 
 export const shelfChanges = z.discriminatedUnion('reset', [
   /** The token is too old or from another database, or too much changed: fetch the shelf again. */

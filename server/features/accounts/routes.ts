@@ -1,0 +1,90 @@
+import * as z from 'zod';
+import {
+  accountDeletion,
+  type Me,
+  me,
+  meChanges,
+  passwordChange,
+  type Session,
+  session,
+} from '../../../src/utils/contract/account';
+import { noContent } from '../../../src/utils/contract/fields';
+import type { Feature } from '../../http/feature';
+import { callFunction, sendJson } from '../../http/sqlFunctions';
+import { exportAccount } from './exportAccount';
+import { confirmPassword, hashPassword } from './passwords';
+import { openSession } from './sessions';
+
+export const accountRoutes: Feature = async (app, { database }) => {
+  app.get(
+    '/me',
+    { config: { singleTrip: true }, schema: { summary: 'Your account', response: { 200: me } } },
+    async (request, reply) =>
+      sendJson(reply, await database.call(request.session, 'me_document', [])),
+  );
+
+  app.patch(
+    '/me',
+    {
+      schema: {
+        summary: 'Change your username or privacy',
+        body: meChanges,
+        response: { 200: me },
+      },
+    },
+    ({ session, viewerId, body }) =>
+      database.transaction(session, async (db) => {
+        if (Object.keys(body).length > 0) {
+          await db.updateTable('users').set(body).where('id', '=', viewerId).execute();
+        }
+        return callFunction<Me>(db, 'me_document');
+      }),
+  );
+
+  app.post(
+    '/account/password',
+    {
+      schema: {
+        summary: 'Change your password, which ends every session and starts a new one',
+        body: passwordChange,
+        response: { 200: session },
+      },
+    },
+    async (request) => {
+      await confirmPassword(database, request, 'current_password', request.body.current_password);
+      const args = [request.ip, await hashPassword(request.body.password)];
+      return (await openSession(database, request.session, 'change_password', args)) as Session;
+    },
+  );
+
+  app.get(
+    '/account/export.json',
+    {
+      schema: {
+        summary: 'Everything that is stored about you',
+        response: { 200: z.record(z.string(), z.unknown()) },
+      },
+    },
+    async (request, reply) => {
+      const everything = await exportAccount(database, request.session);
+      reply.header('content-disposition', 'attachment; filename="vhs-account.json"');
+      return sendJson(reply, JSON.stringify(everything));
+    },
+  );
+
+  app.delete(
+    '/account',
+    {
+      schema: {
+        summary: 'Delete your account',
+        body: accountDeletion,
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      await confirmPassword(database, request, 'password', request.body.password);
+      await database.call(request.session, 'delete_account', []);
+      return reply.code(204).send();
+    },
+  );
+};

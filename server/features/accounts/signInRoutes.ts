@@ -1,0 +1,75 @@
+import {
+  resetInput,
+  type Session,
+  session,
+  signInInput,
+  signUpInput,
+} from '../../../src/utils/contract/account';
+import { noContent } from '../../../src/utils/contract/fields';
+import type { Feature } from '../../http/feature';
+import { fieldRefusal, Refusal } from '../../http/refusal';
+import { beginAttempt, checkPassword, emailKey, hashPassword } from './passwords';
+import { openSession } from './sessions';
+import { hashResetCode } from './tokens';
+
+export const signInRoutes: Feature = async (app, { database }) => {
+  app.post(
+    '/auth/signup',
+    {
+      config: { public: true },
+      schema: { summary: 'Create an account', body: signUpInput, response: { 200: session } },
+    },
+    async ({ body: { username, email, password } }) => {
+      const args = [username, email, emailKey(email), await hashPassword(password)];
+      return (await openSession(database, null, 'sign_up', args)) as Session;
+    },
+  );
+
+  app.post(
+    '/auth/login',
+    {
+      config: { public: true },
+      schema: { summary: 'Sign in', body: signInInput, response: { 200: session } },
+    },
+    async (request) => {
+      const { email, password } = request.body;
+      const checkedHash = await checkPassword(database, request, email, password);
+      const opened =
+        checkedHash &&
+        (await openSession(database, null, 'sign_in', [emailKey(email), request.ip, checkedHash]));
+      if (!opened) throw new Refusal(401, 'wrong_password', 'Wrong password or e-mail address.');
+      return opened;
+    },
+  );
+
+  app.post(
+    '/auth/reset',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Set a new password with a one-time code from the operator',
+        body: resetInput,
+        response: { 200: session },
+      },
+    },
+    async (request) => {
+      const { email, code, password } = request.body;
+      await beginAttempt(database, request, email);
+      const args = [emailKey(email), hashResetCode(code), request.ip, await hashPassword(password)];
+      const opened = await openSession(database, null, 'reset_password', args);
+      if (!opened) {
+        throw fieldRefusal(401, 'wrong_code', 'code', 'That code is wrong, used or out of date.');
+      }
+      return opened;
+    },
+  );
+
+  app.post(
+    '/auth/logout',
+    { schema: { summary: 'End this session', response: { 204: noContent } } },
+    async (request, reply) => {
+      await database.call(request.session, 'sign_out', [request.session]);
+      return reply.code(204).send();
+    },
+  );
+};

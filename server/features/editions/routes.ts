@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { barcodeSpellings } from '../../../src/utils/contract/barcode';
+import {
+  barcodeQuery,
+  editionDetail,
+  editionWithMovie,
+  newEdition,
+} from '../../../src/utils/contract/edition';
+import { idParams } from '../../../src/utils/contract/fields';
+import { pageOf } from '../../../src/utils/contract/paging';
+import type { Feature } from '../../http/feature';
+import { idTaken, notFound } from '../../http/refusal';
+import { callFunction, sendJson } from '../../http/sqlFunctions';
+import { readEdition } from './readEdition';
+
+export const editionRoutes: Feature = async (app, { database }) => {
+  app.get(
+    '/editions',
+    {
+      config: { singleTrip: true },
+      schema: {
+        summary: 'Approved editions, and your pending ones, with this barcode in any spelling',
+        querystring: barcodeQuery,
+        response: { 200: pageOf(editionWithMovie) },
+      },
+    },
+    async ({ session, query }, reply) => {
+      const args = [barcodeSpellings(query.barcode)];
+      return sendJson(reply, await database.call(session, 'editions_by_barcode', args));
+    },
+  );
+
+  app.get(
+    '/editions/:id',
+    { schema: { summary: 'One edition', params: idParams, response: { 200: editionDetail } } },
+    ({ session, params }) => database.transaction(session, (db) => readEdition(db, params.id)),
+  );
+
+  app.post(
+    '/editions',
+    {
+      schema: {
+        summary: 'Submit an edition, which is pending until a moderator decides',
+        body: newEdition,
+        response: { 200: editionDetail },
+      },
+    },
+    ({ session, body: { id = randomUUID(), ...fields } }) =>
+      database.transaction(session, async (db) => {
+        if (!(await callFunction(db, 'can_see_movie', fields.movie_id))) throw notFound('movie');
+        await db
+          .insertInto('editions')
+          .values({ id, ...fields })
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
+        if (!(await callFunction(db, 'submitted_by_viewer', id))) throw idTaken();
+        return readEdition(db, id);
+      }),
+  );
+};

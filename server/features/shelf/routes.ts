@@ -1,0 +1,95 @@
+import { copy, copyChanges, newCopy } from '../../../src/utils/contract/copy';
+import { idParams, noContent } from '../../../src/utils/contract/fields';
+import { LIMITS } from '../../../src/utils/contract/limits';
+import {
+  copyPage,
+  shelfChanges,
+  shelfChangesQuery,
+  shelfPage,
+  shelfQuery,
+} from '../../../src/utils/contract/shelf';
+import type { Feature } from '../../http/feature';
+import { placeOf } from '../../http/paging';
+import { sendJson } from '../../http/sqlFunctions';
+import { addCopy, changeCopy, deleteCopy } from './copies';
+
+export const shelfRoutes: Feature = async (app, { database }) => {
+  app.get(
+    '/shelf',
+    {
+      config: { singleTrip: true },
+      schema: {
+        summary: 'Your copies, newest first',
+        querystring: shelfQuery,
+        response: { 200: shelfPage },
+      },
+    },
+    async ({ session, query }, reply) => {
+      const args = [...placeOf(query.cursor), query.limit];
+      return sendJson(reply, await database.call(session, 'own_shelf_page', args));
+    },
+  );
+
+  app.get(
+    '/shelf/changes',
+    {
+      config: { singleTrip: true },
+      schema: {
+        summary: 'What changed on your shelf since a sync token',
+        querystring: shelfChangesQuery,
+        response: { 200: shelfChanges },
+      },
+    },
+    async ({ session, query }, reply) => {
+      const args = [query.since, LIMITS.shelfPage.max];
+      return sendJson(reply, await database.call(session, 'shelf_changes', args));
+    },
+  );
+
+  app.get(
+    '/users/:id/shelf',
+    {
+      config: { singleTrip: true },
+      schema: {
+        summary: 'A collector’s copies, newest first; 403 if the shelf is private',
+        params: idParams,
+        querystring: shelfQuery,
+        response: { 200: copyPage },
+      },
+    },
+    async ({ session, params, query }, reply) => {
+      const args = [params.id, ...placeOf(query.cursor), query.limit];
+      return sendJson(reply, await database.call(session, 'shelf_page', args));
+    },
+  );
+
+  app.post(
+    '/copies',
+    { schema: { summary: 'Add a copy', body: newCopy, response: { 200: copy } } },
+    ({ session, viewerId, body }) =>
+      database.transaction(session, (db) => addCopy(db, viewerId, body)),
+  );
+
+  app.patch(
+    '/copies/:id',
+    {
+      schema: {
+        summary: 'Change a copy',
+        params: idParams,
+        body: copyChanges,
+        response: { 200: copy },
+      },
+    },
+    ({ session, viewerId, params, body }) =>
+      database.transaction(session, (db) => changeCopy(db, viewerId, params.id, body)),
+  );
+
+  app.delete(
+    '/copies/:id',
+    { schema: { summary: 'Delete a copy', params: idParams, response: { 204: noContent } } },
+    async ({ session, viewerId, params }, reply) => {
+      await database.transaction(session, (db) => deleteCopy(db, viewerId, params.id));
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,19 @@
+import type { FastifyReply } from 'fastify';
+import { sql } from 'kysely';
+import type { Transaction } from '../db/viewer';
+
+/** Calls a SQL function inside a transaction, and returns its value. */
+export async function callFunction<Result>(
+  db: Transaction,
+  name: string,
+  ...args: unknown[]
+): Promise<Result> {
+  const call = sql<Result>`${sql.id(name)}(${args.length > 0 ? sql.join(args) : sql``})`;
+  const { result } = await db.selectNoFrom(call.as('result')).executeTakeFirstOrThrow();
+  return result as Result;
+}
+
+/** Sends JSON that the database built, without parsing it and writing it again. */
+export function sendJson(reply: FastifyReply, json: string | null): FastifyReply {
+  return reply.type('application/json').send(json);
+}
