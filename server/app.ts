@@ -63,7 +63,7 @@ export async function buildApp({
   await registerGuards(app, config);
   requireSessions(app, database);
   await describeApi(app);
-  await registerBrowserBuild(app, config);
+  await registerBrowserBuild(app);
   for (const feature of FEATURES) await app.register(feature, { config, database, tmdb });
   return app;
 }

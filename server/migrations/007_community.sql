@@ -214,3 +214,6 @@ begin atomic
   -- The margin covers a deletion that began before a token was issued and committed after.
   delete from deleted_copies where deleted_at < sync_horizon() - interval '1 day';
 end;
+
+create table private.job_runs (name text primary key, started_at timestamptz(3) not null);
+alter table private.job_runs enable row level security;

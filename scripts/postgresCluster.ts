@@ -1,0 +1,57 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { type AddressInfo, createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+export interface Cluster {
+  /** Connects as an owner who is not a superuser, as on a hosted service. */
+  url: string;
+  restart(mode: 'fast' | 'immediate'): void;
+  remove(): void;
+}
+
+const DEBIAN_HOME = '/usr/lib/postgresql';
+
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** Starts a throw-away PostgreSQL server on loopback, from the programs on this machine. */
+export async function startCluster(settings: string[] = []): Promise<Cluster> {
+  const version = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).sort().at(-1) : undefined;
+  const programs = version ? join(DEBIAN_HOME, version, 'bin') : '';
+  const folder = mkdtempSync(join(tmpdir(), 'vhs-postgres-'));
+
+  // PostgreSQL refuses to run as root.
+  const idOf = (flag: string): number => Number(execFileSync('id', [flag, 'postgres']));
+  const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
+  if (user) chownSync(folder, user.uid, user.gid);
+  const run = (program: string, ...args: string[]): unknown =>
+    execFileSync(join(programs, program), args, { ...user, cwd: folder, stdio: 'pipe' });
+
+  const port = await freePort();
+  const options = [`port=${port}`, 'listen_addresses=127.0.0.1', `unix_socket_directories=${folder}`];
+  const flags = [...options, ...settings].map((setting) => `-c ${setting}`).join(' ');
+  const control = (...args: string[]): unknown =>
+    run('pg_ctl', '-D', 'data', '-l', 'log', '-w', '-o', flags, ...args);
+
+  run('initdb', '-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');
+  control('start');
+  const owner = ['create role owner login createdb createrole', 'create database vhs owner owner'];
+  for (const sql of owner) run('psql', '-h', folder, '-p', `${port}`, '-U', 'postgres', '-c', sql);
+
+  return {
+    url: `postgres://owner@127.0.0.1:${port}/vhs`,
+    restart: (mode) => void control('restart', '-m', mode),
+    remove() {
+      control('stop', '-m', 'immediate');
+      rmSync(folder, { recursive: true });
+    },
+  };
+}

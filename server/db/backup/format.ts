@@ -1,0 +1,43 @@
+import type { Query } from '../operator';
+
+/**
+ * A backup is gzipped lines: a header, then for each batch of rows the table's name, a tab and a
+ * JSON array, then `end`. Gzip's own checksum catches damage.
+ */
+export const FORMAT = { name: 'vhs-tracker backup', version: 1 };
+export const LAST_LINE = 'end';
+
+export interface Header {
+  name: string;
+  version: number;
+  migrations: string[];
+  taken_at: string;
+}
+
+export interface Table {
+  /** Quoted, with its schema. */
+  name: string;
+  /** Quoted, and separated by commas. */
+  columns: string;
+}
+
+/** Every table that holds data, after those that it refers to. */
+export async function tablesToCopy(query: Query): Promise<Table[]> {
+  // Transaction ids and generated columns are made afresh by the database that restores.
+  return query<Table>(`
+    with recursive depths (id, depth) as (
+      select oid, 0 from pg_class
+      where relkind = 'r' and relnamespace::regnamespace::text in ('public', 'private')
+        and relname not in ('migrations', 'instance', 'job_runs')
+      union
+      select conrelid, depth + 1 from depths
+      join pg_constraint on contype = 'f' and confrelid = id and conrelid <> id
+    )
+    select format('%s.%I', relnamespace::regnamespace, relname) as name, (
+      select string_agg(quote_ident(attname), ', ' order by attnum) from pg_attribute
+      where attrelid = id and attnum > 0 and not attisdropped and attgenerated = ''
+        and atttypid <> 'xid8'::regtype
+    ) as columns
+    from depths join pg_class on oid = id
+    group by id, relnamespace, relname order by max(depth), relname`);
+}

@@ -1,0 +1,54 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import { type Connection, type Engine, inTransaction } from './engine';
+import type { Tables } from './tables';
+import type { Transaction, ViewerDatabase } from './viewer';
+
+function queriesOn(connection: Connection, transaction: { open: boolean }): Transaction {
+  const query = (sql: string, values: unknown[]): Promise<pg.QueryResult> => {
+    // By now the connection may be serving somebody else.
+    if (!transaction.open) throw new Error('The transaction has ended.');
+    return connection.query(sql, values);
+  };
+  const client = { query, release: () => undefined } as unknown as PostgresPoolClient;
+  const pool = { connect: async () => client, end: async () => undefined };
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+export function createViewerDatabase(engine: Engine): ViewerDatabase {
+  const current = new AsyncLocalStorage<{ open: boolean }>();
+  function refuseNesting(): void {
+    if (current.getStore()?.open) throw new Error('A transaction is already open here.');
+  }
+
+  return {
+    async transaction(session, work) {
+      refuseNesting();
+      const begin = `begin; select enter_session(${session ? pg.escapeLiteral(session) : 'null'})`;
+      const state = { open: true };
+      return engine.restricted((connection) =>
+        inTransaction(connection, begin, () =>
+          current
+            .run(state, () => work(queriesOn(connection, state)))
+            .finally(() => (state.open = false)),
+        ),
+      );
+    },
+
+    async call(session, sqlFunction, args) {
+      refuseNesting();
+      const placeholders = args.map((_, index) => `$${index + 2}`).join(', ');
+      const { rows } = await engine.restricted((connection) =>
+        connection.query<[string | null]>({
+          name: sqlFunction,
+          // FROM runs first, so the viewer is set before the function is called.
+          text: `select ${pg.escapeIdentifier(sqlFunction)}(${placeholders})::text from enter_session($1)`,
+          values: [session, ...args],
+          rowMode: 'array',
+        }),
+      );
+      return rows[0]?.[0] ?? null;
+    },
+  };
+}

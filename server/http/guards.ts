@@ -1,0 +1,76 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import type { Config } from '../config';
+import { Refusal } from './refusal';
+
+const BODY_LIMIT_BYTES = 128 * 1024;
+const MAX_NESTING = 8;
+
+export function serverOptions(config: Config): FastifyServerOptions {
+  return {
+    bodyLimit: BODY_LIMIT_BYTES,
+    // Long enough for the largest import on a weak signal.
+    requestTimeout: 300_000,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    logger: {
+      level: config.logLevel,
+      // The route's pattern, never its address, which may hold a search term.
+      serializers: { req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }) },
+    },
+  };
+}
+
+function isNestedTooDeep(value: unknown, depth = 0): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return depth >= MAX_NESTING || Object.values(value).some((v) => isNestedTooDeep(v, depth + 1));
+}
+
+function parseJsonBodies(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => {
+      // Some clients name a content type on calls that have no body.
+      if (text === '') return done(null, undefined);
+      void parse(request, text, (error, body) => {
+        if (!isNestedTooDeep(body)) return done(error, body);
+        done(new Refusal(400, 'invalid', `JSON may be nested ${MAX_NESTING} levels deep at most.`));
+      });
+    },
+  );
+}
+
+export async function registerGuards(app: FastifyInstance, config: Config): Promise<void> {
+  parseJsonBodies(app);
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // The barcode reader is WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // react-native-web fills an empty style element through the CSSOM. This is the hash of ''.
+        styleSrc: ["'self'", "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='"],
+        imgSrc: ["'self'", 'data:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  if (config.rateLimitPerMinute > 0) {
+    await app.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: '1 minute' });
+  }
+  // Small replies fit a packet or two as they are, and the fastest level does most of the good.
+  await app.register(compress, {
+    threshold: 2048,
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+}
