@@ -36,7 +36,11 @@ export async function startCluster(settings: string[] = []): Promise<Cluster> {
     execFileSync(join(programs, program), args, { ...user, cwd: folder, stdio: 'pipe' });
 
   const port = await freePort();
-  const options = [`port=${port}`, 'listen_addresses=127.0.0.1', `unix_socket_directories=${folder}`];
+  const options = [
+    `port=${port}`,
+    'listen_addresses=127.0.0.1',
+    `unix_socket_directories=${folder}`,
+  ];
   const flags = [...options, ...settings].map((setting) => `-c ${setting}`).join(' ');
   const control = (...args: string[]): unknown =>
     run('pg_ctl', '-D', 'data', '-l', 'log', '-w', '-o', flags, ...args);

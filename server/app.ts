@@ -6,7 +6,9 @@ import { editionRoutes } from './features/editions/routes';
 import { feedRoutes } from './features/feed/routes';
 import { healthRoutes } from './features/health/routes';
 import { importRoutes } from './features/imports/routes';
+import { contributionRoutes } from './features/moderation/contributionRoutes';
 import { moderationRoutes } from './features/moderation/routes';
+import { posterRoutes } from './features/movies/posterRoutes';
 import { movieRoutes } from './features/movies/routes';
 import { peopleRoutes } from './features/people/routes';
 import { reviewRoutes } from './features/reviews/routes';
@@ -32,8 +34,10 @@ const FEATURES: Feature[] = [
   signInRoutes,
   accountRoutes,
   movieRoutes,
+  posterRoutes,
   editionRoutes,
   shelfRoutes,
+  contributionRoutes,
   moderationRoutes,
   topTenRoutes,
   peopleRoutes,

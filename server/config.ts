@@ -61,7 +61,10 @@ const settings = z.object({
 });
 
 export function readConfig(environment: Record<string, string | undefined>): Config {
-  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const given = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
   const { data, error } = settings.safeParse(Object.fromEntries(given));
   if (error) {
     const problems = error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);

@@ -9,7 +9,11 @@ import { openPostgres } from '../../server/db/postgres';
 import { MIGRATIONS_DIR } from '../../server/paths';
 
 const schemaHash = createHash('sha256')
-  .update(knownMigrations().map((name) => readFileSync(join(MIGRATIONS_DIR, name))).join())
+  .update(
+    knownMigrations()
+      .map((name) => readFileSync(join(MIGRATIONS_DIR, name)))
+      .join(),
+  )
   .digest('hex')
   .slice(0, 12);
 

@@ -6,7 +6,10 @@ import { testDatabase } from './databases';
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real API on loopback. Given a database, it is one more process in front of that. */
-export async function startTestServer(settings: Record<string, string> = {}, shared?: OpenDatabase) {
+export async function startTestServer(
+  settings: Record<string, string> = {},
+  shared?: OpenDatabase,
+) {
   const opened = shared ?? (await testDatabase());
   const config = readConfig({ RATE_LIMIT_PER_MINUTE: '0', LOG_LEVEL: 'error', ...settings });
   const app = await buildApp({ config, database: opened.database });

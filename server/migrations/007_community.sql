@@ -105,6 +105,31 @@ end $$;
 create trigger track after insert or delete on reviews for each row
 execute function private.track_review();
 
+create function private.announce_top_ten(actor uuid) returns void language sql
+begin atomic
+  insert into feed_events (actor_id, type, subject_id) values (actor, 'top10_changed', actor);
+end;
+
+create function private.retract_empty_top_ten() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  delete from feed_events
+  where subject_id = any (array(select user_id from removed)) and type = 'top10_changed'
+    and not exists (select from top_ten_entries where user_id = actor_id);
+  return null;
+end $$;
+create trigger retract after delete on top_ten_entries referencing old table as removed
+for each statement execute function private.retract_empty_top_ten();
+
+create function top_movies_of(person uuid) returns json[] language plpgsql stable as $$
+begin
+  return array(
+    select (select document from movie_documents where id = (select movie_id from copies where id = copy_id))
+    from top_ten_entries where user_id = person order by position limit 3
+  );
+end $$;
+grant execute on function top_movies_of to vhs_app;
+
 create view feed_documents with (security_invoker) as
 select f.id, f.created_at, case f.type
   when 'copy_added' then (
@@ -117,6 +142,7 @@ select f.id, f.created_at, case f.type
       from reviews r where r.id = f.subject_id
     ) event
   )
+  when 'top10_changed' then (select to_json(event) from (select common.*, top_movies_of(f.actor_id) as movies) event)
   when 'copies_imported' then (select to_json(event) from (select common.*, f.copy_count as count) event)
 end as document
 from feed_events f, lateral (
@@ -191,7 +217,36 @@ grant execute on function feed_event_ids, feed_page to vhs_app;
 create view private.movie_references with (security_invoker) as
 select movie_id from copies
 union all select movie_id from editions
-union all select movie_id from reviews;
+union all select movie_id from reviews
+union all select pending_movie_id from suggestions
+union all select former_movie_id from decisions;
+
+-- Everything about the viewer but their copies, which are read a page at a time.
+create function account_document() returns json language sql stable
+return json_build_object(
+  'account', me_document(),
+  'top_ten', array(select copy_id from top_ten_entries where user_id = viewer_id() order by position),
+  'titles', array(select (select document from movie_documents where id = t.id) from editable_titles() t),
+  'editions', array(
+    select (select with_movie from edition_documents where id = edition_id) from edition_submissions
+    where created_by = viewer_id()
+  ),
+  'suggestions', array(select document from suggestion_documents where author_id = viewer_id()),
+  'decisions', array(
+    select document from decision_documents join decisions using (id) where moderator_id = viewer_id()
+  ),
+  'reviews', array(
+    select document::jsonb || jsonb_build_object('movie', (select document from movie_documents where id = movie_id))
+    from review_documents where user_id = viewer_id()
+  ),
+  'vcrs', array(select to_jsonb(v) - 'owner_id' from vcrs v where owner_id = viewer_id()),
+  'friendships', array(
+    select json_build_object('user', document, 'state', state)
+    from viewer_friendships join user_documents on id = user_id
+  ),
+  'following', array(select document from follows join user_documents on id = followee_id)
+);
+grant execute on function account_document to vhs_app;
 
 -- Foreign keys remove what was the user's, and anonymize what they gave to the catalog.
 create function delete_account() returns void

@@ -45,7 +45,9 @@ async function connectToHolder(folder: string, ownName: string): Promise<Socket 
  * Takes a lock that dies with the process, or connects to the process that has it. Each contender
  * listens before it looks for others, so two that start at once can never both win.
  */
-export async function lockFolder(folder: string): Promise<{ lock: FolderLock } | { holder: Socket }> {
+export async function lockFolder(
+  folder: string,
+): Promise<{ lock: FolderLock } | { holder: Socket }> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   await chmod(folder, 0o700);
   const name = `${randomBytes(4).toString('hex')}.sock`;

@@ -12,6 +12,7 @@ import type { WithDefaults } from '../tables';
 export interface MoviesTable {
   id: Generated<string>;
   tmdb_id: number | null;
+  imdb_id: string | null;
   title: string;
   release_year: number | null;
   poster_path: string | null;
@@ -25,6 +26,7 @@ export interface EditionsTable extends WithDefaults<EditionFields> {
   id: Generated<string>;
   movie_id: string;
   status: Generated<ReviewStatus>;
+  catalog_key: Generated<string | null>;
   version: Generated<number>;
   created_at: Generated<string>;
 }

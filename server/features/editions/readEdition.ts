@@ -1,23 +1,39 @@
-import { sql } from 'kysely';
-import type { EditionDetail } from '../../../src/utils/contract/edition';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { UserRef } from '../../../src/utils/contract/account';
+import type { EditionDetail, EditionWithMovie } from '../../../src/utils/contract/edition';
+import type { SubmittedEdition } from '../../../src/utils/contract/moderation';
+import type { Tables } from '../../db/tables';
 import type { Transaction } from '../../db/viewer';
 import { orNotFound } from '../../http/refusal';
 
-export async function readEdition(db: Transaction, id: string): Promise<EditionDetail> {
-  const { with_movie, ...rest } = await db
-    .selectFrom('edition_documents as e')
-    .select(({ selectFrom }) => [
-      'with_movie',
-      'version',
-      'created_at',
-      sql<number>`edition_owner_count(e.id)`.as('owner_count'),
-      selectFrom('edition_submissions')
-        .innerJoin('user_documents as creator', 'creator.id', 'created_by')
-        .select('creator.document')
-        .whereRef('edition_id', '=', 'e.id')
-        .as('created_by'),
-    ])
-    .where('e.id', '=', id)
-    .executeTakeFirstOrThrow(orNotFound('edition'));
+interface SubmissionRow {
+  id: string;
+  with_movie: EditionWithMovie;
+  version: number;
+  created_at: string;
+  created_by: UserRef | null;
+}
+
+/** Editions with their creator, where the viewer may know who that is. */
+export function selectSubmissions(
+  db: Transaction,
+): SelectQueryBuilder<Tables, 'edition_documents', SubmissionRow> {
+  const creator = sql<UserRef | null>`(
+    select document from edition_submissions join user_documents u on u.id = created_by
+    where edition_id = edition_documents.id)`;
+  return db
+    .selectFrom('edition_documents')
+    .select(['id', 'with_movie', 'version', 'created_at', creator.as('created_by')]);
+}
+
+export function toSubmission({ with_movie, ...rest }: SubmissionRow): SubmittedEdition {
   return { ...with_movie, ...rest };
+}
+
+export async function readEdition(db: Transaction, id: string): Promise<EditionDetail> {
+  const row = await selectSubmissions(db)
+    .select(sql<number>`edition_owner_count(id)`.as('owner_count'))
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(orNotFound('edition'));
+  return { ...toSubmission(row), owner_count: row.owner_count };
 }

@@ -1,3 +1,185 @@
+import { editionDetail } from '../../../src/utils/contract/edition';
+import { idParams, noContent } from '../../../src/utils/contract/fields';
+import {
+  approval,
+  type ContributorRecord,
+  type DecisionInput,
+  decisionPage,
+  editionApproval,
+  editionRejection,
+  editionReview,
+  queueCounts,
+  rejection,
+  submittedEditionPage,
+  suggestionReview,
+} from '../../../src/utils/contract/moderation';
+import { pageQuery } from '../../../src/utils/contract/paging';
+import { suggestion, suggestionPage } from '../../../src/utils/contract/suggestion';
+import type { Transaction } from '../../db/viewer';
 import type { Feature } from '../../http/feature';
+import { fetchPage } from '../../http/paging';
+import { callFunction, sendJson } from '../../http/sqlFunctions';
+import { readEdition, selectSubmissions, toSubmission } from '../editions/readEdition';
+import { readSuggestion } from './readSuggestion';
+import { findTwins } from './twins';
 
-export const moderationRoutes: Feature = async () => {};
+const ACTIONS = [
+  { action: 'approve', verdict: 'approved', ofEdition: editionApproval, ofSuggestion: approval },
+  { action: 'reject', verdict: 'rejected', ofEdition: editionRejection, ofSuggestion: rejection },
+] as const;
+
+const recordOf = (db: Transaction, user: { id: string } | null): Promise<ContributorRecord> =>
+  callFunction(db, 'contributor_record', user?.id ?? null);
+
+export const moderationRoutes: Feature = async (app, { database }) => {
+  const params = idParams;
+  const querystring = pageQuery;
+
+  // The row rules would only show a collector their own items here; this says why there is no queue.
+  app.addHook('preValidation', async ({ session }) => {
+    await database.call(session, 'require_moderator', []);
+  });
+
+  app.get(
+    '/moderation/counts',
+    { schema: { summary: 'How many items are waiting', response: { 200: queueCounts } } },
+    async ({ session }, reply) => sendJson(reply, await database.call(session, 'queue_counts', [])),
+  );
+
+  app.get(
+    '/moderation/editions',
+    {
+      schema: {
+        summary: 'Pending editions, oldest first',
+        querystring,
+        response: { 200: submittedEditionPage },
+      },
+    },
+    ({ session, query }) =>
+      database.transaction(session, (db) => {
+        const pending = selectSubmissions(db).where('status', '=', 'pending');
+        return fetchPage(pending, query, toSubmission, 'oldest first');
+      }),
+  );
+
+  app.get(
+    '/moderation/editions/:id',
+    {
+      schema: {
+        summary: 'An edition with its twins and its contributor’s record',
+        params,
+        response: { 200: editionReview },
+      },
+    },
+    ({ session, params: { id } }) =>
+      database.transaction(session, async (db) => {
+        const edition = await readEdition(db, id);
+        const twins = await findTwins(db, {
+          except: id,
+          distributor: edition.distributor,
+          barcode: edition.barcode ?? undefined,
+          catalog_number: edition.catalog_number ?? undefined,
+        });
+        return { ...edition, twins, record: await recordOf(db, edition.created_by) };
+      }),
+  );
+
+  app.get(
+    '/moderation/suggestions',
+    {
+      schema: {
+        summary: 'Pending suggestions, oldest first',
+        querystring,
+        response: { 200: suggestionPage },
+      },
+    },
+    ({ session, query }) =>
+      database.transaction(session, (db) => {
+        const pending = db
+          .selectFrom('suggestion_documents')
+          .selectAll()
+          .where('status', '=', 'pending');
+        return fetchPage(pending, query, (row) => row.document, 'oldest first');
+      }),
+  );
+
+  app.get(
+    '/moderation/suggestions/:id',
+    {
+      schema: {
+        summary: 'A suggestion with its author’s record',
+        params,
+        response: { 200: suggestionReview },
+      },
+    },
+    ({ session, params: { id } }) =>
+      database.transaction(session, async (db) => {
+        const found = await readSuggestion(db, id);
+        return { ...found, record: await recordOf(db, found.author) };
+      }),
+  );
+
+  for (const { action, verdict, ofEdition, ofSuggestion } of ACTIONS) {
+    const summary = `Mark as ${verdict}; 403 for your own, 409 if decided or changed since`;
+
+    app.post(
+      `/moderation/editions/:id/${action}`,
+      { schema: { summary, params, body: ofEdition, response: { 200: editionDetail } } },
+      ({ session, params: { id }, body }) =>
+        database.transaction(session, async (db) => {
+          const { version, note = null, tidied = {}, duplicate_of = null }: DecisionInput = body;
+          await callFunction(
+            db,
+            'decide_edition',
+            id,
+            verdict,
+            version,
+            note,
+            tidied,
+            duplicate_of,
+          );
+          return readEdition(db, id);
+        }),
+    );
+
+    app.post(
+      `/moderation/suggestions/:id/${action}`,
+      { schema: { summary, params, body: ofSuggestion, response: { 200: suggestion } } },
+      ({ session, params: { id }, body: { version, note = null } }) =>
+        database.transaction(session, async (db) => {
+          await callFunction(db, 'decide_suggestion', id, verdict, version, note);
+          return readSuggestion(db, id);
+        }),
+    );
+  }
+
+  app.get(
+    '/moderation/decisions',
+    {
+      schema: {
+        summary: 'Past decisions, newest first',
+        querystring,
+        response: { 200: decisionPage },
+      },
+    },
+    ({ session, query }) =>
+      database.transaction(session, (db) =>
+        fetchPage(db.selectFrom('decision_documents').selectAll(), query, (row) => row.document),
+      ),
+  );
+
+  app.post(
+    '/moderation/decisions/:id/take-back',
+    {
+      schema: {
+        summary: 'Undo a decision, which returns its item to the queue',
+        params,
+        response: { 204: noContent },
+      },
+    },
+    async ({ session, params: { id } }, reply) => {
+      await database.call(session, 'take_back', [id]);
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,3 +1,74 @@
+import { noContent } from '../../../src/utils/contract/fields';
+import { movieParams } from '../../../src/utils/contract/movie';
+import { pageQuery } from '../../../src/utils/contract/paging';
+import { review, reviewInput, reviewPage } from '../../../src/utils/contract/review';
 import type { Feature } from '../../http/feature';
+import { fetchPage } from '../../http/paging';
+import { resolveMovieId } from '../movies/resolveMovie';
 
-export const reviewRoutes: Feature = async () => {};
+export const reviewRoutes: Feature = async (app, { database, tmdb }) => {
+  const params = movieParams;
+
+  app.get(
+    '/movies/:id/reviews',
+    {
+      schema: {
+        summary: 'A movie’s reviews, newest first',
+        params,
+        querystring: pageQuery,
+        response: { 200: reviewPage },
+      },
+    },
+    async ({ session, params, query, log }) => {
+      const movieId = await resolveMovieId({ database, session, tmdb }, params.id, log);
+      return database.transaction(session, (db) => {
+        const reviews = db
+          .selectFrom('review_documents')
+          .selectAll()
+          .where('movie_id', '=', movieId);
+        return fetchPage(reviews, query, (row) => row.document);
+      });
+    },
+  );
+
+  app.put(
+    '/movies/:id/review',
+    {
+      schema: {
+        summary: 'Rate and review a movie',
+        params,
+        body: reviewInput,
+        response: { 200: review },
+      },
+    },
+    async ({ session, params, body: { rating, body = null }, log }) => {
+      const movie_id = await resolveMovieId({ database, session, tmdb }, params.id, log);
+      return database.transaction(session, async (db) => {
+        const { id } = await db
+          .insertInto('reviews')
+          .values({ movie_id, rating, body })
+          .onConflict((key) => key.columns(['user_id', 'movie_id']).doUpdateSet({ rating, body }))
+          .returning('id')
+          .executeTakeFirstOrThrow();
+        const saved = db.selectFrom('review_documents').select('document').where('id', '=', id);
+        return (await saved.executeTakeFirstOrThrow()).document;
+      });
+    },
+  );
+
+  app.delete(
+    '/movies/:id/review',
+    { schema: { summary: 'Delete your review', params, response: { 204: noContent } } },
+    async ({ session, viewerId, params, log }, reply) => {
+      const movieId = await resolveMovieId({ database, session, tmdb }, params.id, log);
+      await database.transaction(session, (db) =>
+        db
+          .deleteFrom('reviews')
+          .where('movie_id', '=', movieId)
+          .where('user_id', '=', viewerId)
+          .execute(),
+      );
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,190 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { editionDetail } from '../../../src/utils/contract/edition';
+import { idParams } from '../../../src/utils/contract/fields';
+import { LIMITS } from '../../../src/utils/contract/limits';
+import {
+  companyPage,
+  companyQuery,
+  submittedEditionPage,
+  twinPage,
+  twinQuery,
+} from '../../../src/utils/contract/moderation';
+import { pageQuery } from '../../../src/utils/contract/paging';
+import {
+  type EditionActivity,
+  editionActivity,
+  editionChanges,
+  newSuggestion,
+  suggestion,
+  suggestionPage,
+} from '../../../src/utils/contract/suggestion';
+import type { Feature } from '../../http/feature';
+import { fetchPage } from '../../http/paging';
+import { idTaken, notFound, Refusal } from '../../http/refusal';
+import { callFunction } from '../../http/sqlFunctions';
+import { readEdition, selectSubmissions, toSubmission } from '../editions/readEdition';
+import { readSuggestion } from './readSuggestion';
+import { findTwins } from './twins';
+
+type Activity = EditionActivity['history'][number] & { is_pending: boolean };
+
+/** What any collector can do for the catalog. */
+export const contributionRoutes: Feature = async (app, { database }) => {
+  const params = idParams;
+
+  app.get(
+    '/editions/similar',
+    {
+      schema: {
+        summary: 'Editions with this barcode, or this distributor and catalog number',
+        querystring: twinQuery,
+        response: { 200: twinPage },
+      },
+    },
+    async ({ session, query }) => ({
+      items: await database.transaction(session, (db) => findTwins(db, query)),
+      next_cursor: null,
+    }),
+  );
+
+  app.get(
+    '/editions/companies',
+    {
+      schema: {
+        summary: 'Studios or distributors of approved editions that start with the text',
+        querystring: companyQuery,
+        response: { 200: companyPage },
+      },
+    },
+    async ({ session, query: { field, q } }) => ({
+      items: await database.transaction(session, (db) =>
+        callFunction<string[]>(db, 'company_names', field, q),
+      ),
+      next_cursor: null,
+    }),
+  );
+
+  app.patch(
+    '/editions/:id',
+    {
+      schema: {
+        summary: 'Edit your pending edition, or correct a rejected one and send it again',
+        params,
+        body: editionChanges,
+        response: { 200: editionDetail },
+      },
+    },
+    ({ session, params: { id }, body }) =>
+      database.transaction(session, async (db) => {
+        await readEdition(db, id);
+        await callFunction(db, 'edit_edition', id, body);
+        return readEdition(db, id);
+      }),
+  );
+
+  app.post(
+    '/editions/:id/move-copies',
+    {
+      schema: {
+        summary: 'Move your copies of a duplicate to the approved edition that it repeats',
+        params,
+        response: { 200: editionDetail },
+      },
+    },
+    ({ session, params: { id } }) =>
+      database.transaction(session, async (db) => {
+        const { duplicate_of } = await readEdition(db, id);
+        if (!duplicate_of) throw new Refusal(409, 'changed', 'This is not marked as a duplicate.');
+        const { movie_id } = await readEdition(db, duplicate_of);
+        const moved = { edition_id: duplicate_of, movie_id };
+        await db.updateTable('copies').set(moved).where('edition_id', '=', id).execute();
+        return readEdition(db, duplicate_of);
+      }),
+  );
+
+  app.get(
+    '/editions/:id/activity',
+    {
+      schema: {
+        summary: 'An edition’s pending suggestions and approved changes, newest first',
+        params,
+        response: { 200: editionActivity },
+      },
+    },
+    ({ session, params: { id } }) =>
+      database.transaction(session, async (db) => {
+        await readEdition(db, id);
+        const { rows } = await sql<Activity>`
+          select id, is_pending, reason, created_at,
+            with_movie_named(before) as before, with_movie_named(after) as after
+          from edition_activity(${id}) order by created_at desc limit ${LIMITS.page.max}`.execute(
+          db,
+        );
+        return {
+          suggestions: rows.filter((row) => row.is_pending),
+          history: rows.filter((row) => !row.is_pending),
+        };
+      }),
+  );
+
+  app.post(
+    '/suggestions',
+    {
+      schema: {
+        summary: 'Suggest a correction',
+        body: newSuggestion,
+        response: { 200: suggestion },
+      },
+    },
+    ({ session, viewerId, body: { id = randomUUID(), ...fields } }) =>
+      database.transaction(session, async (db) => {
+        const movieId = fields.target_type === 'movie_link' && fields.proposed_changes.movie_id;
+        if (movieId && !(await callFunction(db, 'can_see_movie', movieId))) throw notFound('movie');
+        await db
+          .insertInto('suggestions')
+          .values({ id, ...fields })
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
+        const saved = await readSuggestion(db, id, idTaken);
+        if (saved.author?.id !== viewerId) throw idTaken();
+        return saved;
+      }),
+  );
+
+  app.get(
+    '/me/editions',
+    {
+      schema: {
+        summary: 'The editions that you submitted, newest first',
+        querystring: pageQuery,
+        response: { 200: submittedEditionPage },
+      },
+    },
+    ({ session, viewerId, query }) =>
+      database.transaction(session, (db) => {
+        const own = sql<boolean>`id = any (array(
+          select edition_id from edition_submissions where created_by = ${viewerId}))`;
+        return fetchPage(selectSubmissions(db).where(own), query, toSubmission);
+      }),
+  );
+
+  app.get(
+    '/me/suggestions',
+    {
+      schema: {
+        summary: 'The corrections that you suggested, newest first',
+        querystring: pageQuery,
+        response: { 200: suggestionPage },
+      },
+    },
+    ({ session, viewerId, query }) =>
+      database.transaction(session, (db) => {
+        const own = db
+          .selectFrom('suggestion_documents')
+          .selectAll()
+          .where('author_id', '=', viewerId);
+        return fetchPage(own, query, (row) => row.document);
+      }),
+  );
+};

@@ -1,0 +1,31 @@
+import type { TmdbClient } from '../../tmdb/client';
+import type { Film } from '../../tmdb/replies';
+import { storedKeys } from './search/titleKeys';
+
+/** Calls a SQL function: as the viewer in a request, and as the operator in the scheduled job. */
+export type CallSql = (sqlFunction: string, args: unknown[]) => Promise<string | null>;
+
+/** Returns the film's catalog id. */
+export async function cacheFilm(
+  call: CallSql,
+  film: Film,
+  formerId: number | null = null,
+): Promise<string> {
+  const keys = storedKeys(film.title, film.other_titles);
+  return (await call('cache_tmdb_movie', [film, keys, formerId])) as string;
+}
+
+/** TMDB answers 404 for a film that it merged into another, so the IMDb id is tried next. */
+export async function refreshMovie(
+  call: CallSql,
+  tmdb: TmdbClient,
+  { tmdb_id, imdb_id }: Pick<Film, 'tmdb_id' | 'imdb_id'>,
+): Promise<void> {
+  let film = await tmdb.film(tmdb_id);
+  if (!film && imdb_id) {
+    const successor = await tmdb.findByImdbId(imdb_id);
+    film = successor && (await tmdb.film(successor.tmdb_id));
+  }
+  if (film) await cacheFilm(call, film, tmdb_id);
+  else await call('forget_tmdb_details', [tmdb_id]);
+}

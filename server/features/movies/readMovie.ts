@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+import type { MovieDetail } from '../../../src/utils/contract/movieSearch';
+import type { Transaction } from '../../db/viewer';
+import { orNotFound } from '../../http/refusal';
+
+export function readMovie(db: Transaction, id: string): Promise<MovieDetail> {
+  return db
+    .selectFrom('movies as m')
+    .select(['id', 'tmdb_id', 'title', 'release_year', 'poster_path', 'overview'])
+    .select([
+      sql<MovieDetail['editions']>`to_json(array(
+        select document from edition_documents where movie_id = m.id and usable
+        order by status, (document ->> 'release_year')::int, created_at, id))`.as('editions'),
+      sql<
+        number | null
+      >`(select round(avg(rating), 1)::float from reviews where movie_id = m.id)`.as(
+        'average_rating',
+      ),
+      sql<number>`(select count(*) from reviews where movie_id = m.id)`.as('review_count'),
+      sql<MovieDetail['my_review']>`(
+        select document from review_documents where movie_id = m.id and user_id = viewer_id())`.as(
+        'my_review',
+      ),
+      sql<boolean>`is_editable_title(m.id)`.as('editable'),
+    ])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(orNotFound('movie'));
+}

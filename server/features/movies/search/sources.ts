@@ -1,0 +1,76 @@
+import { articleFirst } from '../../../../src/utils/contract/fold';
+import type { SessionHash, ViewerDatabase } from '../../../db/viewer';
+import type { TmdbClient } from '../../../tmdb/client';
+import type { Film, FilmPage } from '../../../tmdb/replies';
+import type { Link, Reading } from './query';
+import { type Candidate, isStrong, MATCH, rank, type Ranked } from './ranking';
+
+/** Who is searching, and where. */
+export interface Searcher {
+  database: ViewerDatabase;
+  session: SessionHash;
+  tmdb: TmdbClient;
+}
+
+const WEAKEST_SHOWN = MATCH.loose / 2;
+
+async function candidates(
+  { database, session }: Searcher,
+  sqlFunction: string,
+  args: unknown[],
+): Promise<Candidate[]> {
+  const found = JSON.parse(
+    (await database.call(session, sqlFunction, args)) as string,
+  ) as Candidate[];
+  // A fixed order, so that pages of equally good matches never overlap.
+  return found.sort((a, b) => a.title.length - b.title.length || (`${a.id}` < `${b.id}` ? -1 : 1));
+}
+
+export function findInCatalog(
+  searcher: Searcher,
+  keys: string[],
+  links: Link[],
+): Promise<Candidate[]> {
+  const tmdbIds = links.flatMap((link) => link.tmdbId ?? []);
+  const imdbIds = links.flatMap((link) => link.imdbId ?? []);
+  return candidates(searcher, 'find_movies', [keys, tmdbIds, imdbIds]);
+}
+
+export async function searchCatalog(searcher: Searcher, readings: Reading[]): Promise<Ranked[]> {
+  const keys = [...new Set(readings.flatMap((each) => each.whole))];
+  let found = await candidates(searcher, 'search_movies', [keys, false]);
+  let ranked = rank(found, readings);
+  if (!ranked.some(isStrong)) {
+    const loose = await candidates(searcher, 'search_movies', [readings.at(-1)?.whole, true]);
+    found = [...new Map([...found, ...loose].map((movie) => [movie.id, movie])).values()];
+    ranked = rank(found, readings);
+  }
+  return ranked.filter(({ match }) => match >= WEAKEST_SHOWN);
+}
+
+/** With a year, TMDB is also asked without it, since the year on a box is often not the film's. */
+export async function searchTmdb(
+  tmdb: TmdbClient,
+  readings: Reading[],
+  page: number,
+): Promise<FilmPage> {
+  const pages = await Promise.all(
+    readings.flatMap(({ title, year }) => {
+      const query = articleFirst(title).toLowerCase();
+      const narrowed = year !== null && page === 1 ? [tmdb.search(query, 1, year)] : [];
+      return [...narrowed, tmdb.search(query, page)];
+    }),
+  );
+  const films = new Map(pages.flatMap((each) => each.films).map((film) => [film.tmdb_id, film]));
+  return { films: [...films.values()], totalPages: Math.max(...pages.map((p) => p.totalPages)) };
+}
+
+export function followLink(tmdb: TmdbClient, { tmdbId, imdbId = '' }: Link): Promise<Film | null> {
+  return tmdbId ? tmdb.film(tmdbId) : tmdb.findByImdbId(imdbId);
+}
+
+export const asCandidate = (film: Film): Candidate & Film => ({
+  ...film,
+  id: null,
+  edition_count: 0,
+});

@@ -1,0 +1,41 @@
+const PLAIN = /^[\w ]*$/;
+const ACCENTS = /[\u0300-\u036f]/g;
+// Spelled out as ranges: every letter of any script is kept, and no engine feature is needed.
+const MARKS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u00d7\u00f7\u2000-\u2bff\u3000-\u303f]+/g;
+const APOSTROPHES = /['’‘`´ʼ]/g;
+const UNDECOMPOSED = /[ßæœøłđðþı]/g;
+const SPELLED: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
+
+/** Lower-case words with single spaces: no accents, apostrophes or punctuation, and & as "and". */
+export function foldText(text: string): string {
+  const letters = PLAIN.test(text)
+    ? text.toLowerCase()
+    : text
+        .replace(APOSTROPHES, '')
+        .replace(/[¼½¾⅓⅔²³]/g, ' $&')
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(ACCENTS, '')
+        .replace(UNDECOMPOSED, (letter) => SPELLED[letter] ?? letter)
+        .replace(/&/g, ' and ');
+  return letters.replace(MARKS, ' ').trim();
+}
+
+/** "Thing, The" becomes "The Thing". */
+export function articleFirst(title: string): string {
+  return title.replace(/^(.+),\s*(the|an?)\s*$/i, '$2 $1');
+}
+
+export function withoutArticle(folded: string): string {
+  return folded.replace(/^(?:the|an?) /, '');
+}
