@@ -3,6 +3,13 @@ import { readConfig } from '../../server/config';
 import type { OpenDatabase } from '../../server/db/open';
 import { testDatabase } from './databases';
 
+// Even by mistake, no test reaches beyond loopback.
+export const NO_TMDB = {
+  TMDB_TOKEN: '',
+  TMDB_BASE_URL: 'http://127.0.0.1:9',
+  TMDB_IMAGE_URL: 'http://127.0.0.1:9',
+};
+
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real API on loopback. Given a database, it is one more process in front of that. */
@@ -11,7 +18,12 @@ export async function startTestServer(
   shared?: OpenDatabase,
 ) {
   const opened = shared ?? (await testDatabase());
-  const config = readConfig({ RATE_LIMIT_PER_MINUTE: '0', LOG_LEVEL: 'error', ...settings });
+  const config = readConfig({
+    RATE_LIMIT_PER_MINUTE: '0',
+    LOG_LEVEL: 'error',
+    ...NO_TMDB,
+    ...settings,
+  });
   const app = await buildApp({ config, database: opened.database });
   const url = await app.listen({ host: '127.0.0.1', port: config.port === 3000 ? 0 : config.port });
   async function close() {

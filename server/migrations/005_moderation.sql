@@ -375,6 +375,23 @@ begin
   );
 end $$;
 
+-- The first waiting item after this one that is not the viewer's own.
+create function next_in_queue(queue text, item uuid) returns uuid language sql stable
+return case queue
+  when 'editions' then (
+    select id from editions
+    where status = 'pending' and not submitted_by_viewer(id)
+      and (created_at, id) > ((select created_at from editions where id = item), item)
+    order by created_at, id limit 1
+  )
+  else (
+    select id from suggestions
+    where status = 'pending' and author_id is distinct from viewer_id()
+      and (created_at, id) > ((select created_at from suggestions where id = item), item)
+    order by created_at, id limit 1
+  )
+end;
+
 create function contributor_record(contributor uuid) returns json language sql stable
 return (
   select json_build_object(
@@ -412,5 +429,6 @@ end $$;
 grant select on suggestion_documents, decisions, decision_documents to vhs_app;
 grant execute on function
   edit_edition, is_suggested_movie, with_movie_named, require_moderator, decide_edition,
-  decide_suggestion, take_back, edition_activity, queue_counts, contributor_record, company_names
+  decide_suggestion, take_back, edition_activity, queue_counts, next_in_queue, contributor_record,
+  company_names
 to vhs_app;

@@ -1,3 +1,5 @@
+import type { RouteProp } from '@react-navigation/native';
+
 /** What a collector is in the middle of while they look for a film and its edition. */
 export interface Errand {
   /** A scanned code that matched nothing, kept for the new edition. */
@@ -26,11 +28,10 @@ export type ScreenParams = {
   AddTitle: (Errand & { title?: string }) | undefined;
   MyTitles: undefined;
   EditTitle: { movieId: string };
-  MatchTitle: { movieId: string };
   Review: { movieId: string };
 
-  /** With no `editionId` the copy is "Edition not identified". `scanned` is the code that led here. */
-  AddCopy: { movieId: string; editionId?: string; barcode?: string; scanned?: string };
+  /** With no `editionId` the copy is not identified. `barcode` is the code that led here, if any. */
+  AddCopy: { movieId: string; editionId?: string; barcode?: string };
   EditCopy: { copyId: string };
 
   Edition: Errand & { editionId: string };
@@ -39,8 +40,8 @@ export type ScreenParams = {
   SuggestFix: { editionId: string };
   Contributions: undefined;
   Moderation: undefined;
-  ReviewEdition: { editionId: string };
-  ReviewSuggestion: { suggestionId: string };
+  ReviewEdition: { id: string };
+  ReviewSuggestion: { id: string };
   Decisions: undefined;
 
   TopTen: { addCopyId?: string } | undefined;
@@ -53,9 +54,14 @@ export type ScreenParams = {
   Settings: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
-  Import: { importId?: string } | undefined;
+  Import: undefined;
+  ImportPreview: { importId: string };
   About: undefined;
 };
+
+export interface ScreenProps<Name extends keyof ScreenParams> {
+  route: RouteProp<ScreenParams, Name>;
+}
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace

@@ -8,6 +8,7 @@ import {
   editionApproval,
   editionRejection,
   editionReview,
+  nextItem,
   queueCounts,
   rejection,
   submittedEditionPage,
@@ -118,6 +119,22 @@ export const moderationRoutes: Feature = async (app, { database }) => {
         return { ...found, record: await recordOf(db, found.author) };
       }),
   );
+
+  for (const queue of ['editions', 'suggestions'] as const) {
+    app.get(
+      `/moderation/${queue}/:id/next`,
+      {
+        schema: {
+          summary: 'The next item that you can decide',
+          params,
+          response: { 200: nextItem },
+        },
+      },
+      async ({ session, params: { id } }) => ({
+        id: await database.call(session, 'next_in_queue', [queue, id]),
+      }),
+    );
+  }
 
   for (const { action, verdict, ofEdition, ofSuggestion } of ACTIONS) {
     const summary = `Mark as ${verdict}; 403 for your own, 409 if decided or changed since`;

@@ -17,6 +17,7 @@ export function text(max: number): z.ZodString {
   return z
     .string('Enter some text.')
     .trim()
+    .overwrite((value) => value.replace(/\r\n?/g, '\n'))
     .max(max, `Use at most ${max} characters.`)
     .refine(isStorableText, 'This has a character that can’t be saved. Type it again.');
 }

@@ -16,5 +16,5 @@ export const LIMITS = {
   page: { default: 50, max: 100 },
   feedPage: { default: 30, max: 100 },
   shelfPage: { default: 60, max: 1000 },
-  import: { rows: 20_000, bytes: 20 * 1024 * 1024 },
+  import: { rows: 20_000, columns: 200, bytes: 20 * 1024 * 1024 },
 } as const;

@@ -79,3 +79,6 @@ export const decision = change
   .meta({ id: 'Decision' });
 export type Decision = z.infer<typeof decision>;
 export const decisionPage = pageOf(decision);
+
+export const nextItem = z.object({ id: z.string().nullable() });
+export type NextItem = z.infer<typeof nextItem>;

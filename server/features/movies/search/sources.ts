@@ -36,11 +36,16 @@ export function findInCatalog(
   return candidates(searcher, 'find_movies', [keys, tmdbIds, imdbIds]);
 }
 
-export async function searchCatalog(searcher: Searcher, readings: Reading[]): Promise<Ranked[]> {
+/** If nothing is close, it looks further, unless only `close` matches are wanted. */
+export async function searchCatalog(
+  searcher: Searcher,
+  readings: Reading[],
+  reach: 'close' | 'far' = 'far',
+): Promise<Ranked[]> {
   const keys = [...new Set(readings.flatMap((each) => each.whole))];
   let found = await candidates(searcher, 'search_movies', [keys, false]);
   let ranked = rank(found, readings);
-  if (!ranked.some(isStrong)) {
+  if (reach === 'far' && !ranked.some(isStrong)) {
     const loose = await candidates(searcher, 'search_movies', [readings.at(-1)?.whole, true]);
     found = [...new Map([...found, ...loose].map((movie) => [movie.id, movie])).values()];
     ranked = rank(found, readings);

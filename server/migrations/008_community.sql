@@ -218,6 +218,7 @@ create view private.movie_references with (security_invoker) as
 select movie_id from copies
 union all select movie_id from editions
 union all select movie_id from reviews
+union all select movie_id from import_rows
 union all select pending_movie_id from suggestions
 union all select former_movie_id from decisions;
 
@@ -239,6 +240,7 @@ return json_build_object(
     select document::jsonb || jsonb_build_object('movie', (select document from movie_documents where id = movie_id))
     from review_documents where user_id = viewer_id()
   ),
+  'imports', array(select to_jsonb(i) - 'owner_id' - 'fingerprint' from imports i),
   'vcrs', array(select to_jsonb(v) - 'owner_id' from vcrs v where owner_id = viewer_id()),
   'friendships', array(
     select json_build_object('user', document, 'state', state)
@@ -266,6 +268,7 @@ create function private.prune() returns void language sql
 begin atomic
   delete from private.sessions where last_used_at < now() - private.session_lifetime();
   delete from private.sign_in_attempts where made_at < now() - private.attempt_window();
+  delete from imports where status <> 'done' and created_at < now() - interval '7 days';
   -- The margin covers a deletion that began before a token was issued and committed after.
   delete from deleted_copies where deleted_at < sync_horizon() - interval '1 day';
 end;

@@ -1,0 +1,56 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import type { Column, Layout } from '../../../src/utils/contract/imports';
+import type { SessionHash, ViewerDatabase } from '../../db/viewer';
+import { dateOrderOf } from './sheet/dates';
+import { columnFor } from './sheet/headers';
+import { readSheet } from './sheet/readSheet';
+
+const BATCH_ROWS = 2000;
+const MOST_OPEN_IMPORTS = 5;
+const DATE_COLUMNS: Column[] = ['found_on', 'created_at'];
+
+/** Stores a file's rows, a batch at a time. The commit refuses an upload that was cut short. */
+export async function createImport(
+  database: ViewerDatabase,
+  session: SessionHash,
+  file: Buffer,
+): Promise<string> {
+  const { headers, rows } = readSheet(file);
+  const fields = headers.map(columnFor);
+  const dates = rows.flatMap(({ cells }) =>
+    cells.filter((_, index) => DATE_COLUMNS.includes(fields[index] ?? 'other')),
+  );
+  const layout: Layout = { headers, fields, date_order: dateOrderOf(dates) };
+  // Of the cells, so that it is the same however the file was saved.
+  const fingerprint = createHash('sha256')
+    .update(JSON.stringify(rows.map((row) => row.cells)))
+    .digest('hex');
+
+  const id = randomUUID();
+  await database.transaction(session, async (db) => {
+    const oldest = db
+      .selectFrom('imports')
+      .select('id')
+      .where('status', '<>', 'done')
+      .orderBy('created_at', 'desc');
+    await db
+      .deleteFrom('imports')
+      .where('id', 'in', oldest.offset(MOST_OPEN_IMPORTS - 1))
+      .execute();
+    await db
+      .insertInto('imports')
+      .values({ id, fingerprint, layout, row_count: rows.length })
+      .execute();
+  });
+  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
+    const batch = JSON.stringify(rows.slice(start, start + BATCH_ROWS));
+    await database.transaction(session, (db) =>
+      sql`insert into import_rows (import_id, line, cells)
+        select ${id}, line, cells from jsonb_to_recordset(${batch}) as given (line int, cells jsonb)`.execute(
+        db,
+      ),
+    );
+  }
+  return id;
+}

@@ -1,0 +1,144 @@
+-- Spreadsheets on their way in. Rows are kept only until the commit.
+
+create table imports (
+  id uuid primary key default gen_random_uuid(),
+  owner_id uuid not null default viewer_id() references users on delete cascade,
+  status text not null default 'matching' check (status in ('matching', 'ready', 'done')),
+  -- A hash of the cells, for noticing the same file again.
+  fingerprint text not null,
+  -- The headers, what each one means, and the order of dates.
+  layout jsonb not null,
+  -- Goes up when the layout changes, so that matching that was under way is thrown out.
+  revision int not null default 1,
+  row_count int not null,
+  copy_count int,
+  created_at timestamptz(3) not null default now(),
+  committed_at timestamptz(3)
+);
+create index on imports (owner_id, created_at, id);
+alter table imports enable row level security;
+create policy own on imports using (owner_id = (select viewer_id()));
+grant select, insert (id, fingerprint, layout, row_count), update (status, layout, revision), delete
+on imports to vhs_app;
+
+alter table copies add foreign key (import_id) references imports on delete set null;
+
+create table import_rows (
+  import_id uuid not null references imports on delete cascade,
+  line int not null,
+  owner_id uuid not null default viewer_id(),
+  cells jsonb not null,
+  -- The user put it back in after it was left out.
+  forced boolean not null default false,
+  state text not null default 'unread'
+    check (state in ('unread', 'matched', 'needs_choice', 'waiting', 'left_out')),
+  -- What the preview shows, and the copy that it will become.
+  reading jsonb,
+  -- Null on a matched row means a new hand-added title.
+  movie_id uuid references movies,
+  edition_id uuid references editions,
+  primary key (import_id, line)
+);
+create index on import_rows (import_id, state, line);
+create index on import_rows (movie_id) where movie_id is not null;
+alter table import_rows enable row level security;
+create policy own on import_rows using (owner_id = (select viewer_id()))
+  with check (import_id in (select id from imports) and (movie_id is null or can_see_movie(movie_id)));
+grant select, delete, insert (import_id, line, cells),
+  update (forced, state, reading, movie_id, edition_id)
+on import_rows to vhs_app;
+
+-- Adds every matched row in one transaction. It checks editions itself, as one set, because the
+-- row rule's check for each copy would hold the embedded database for too long.
+create function commit_import(import uuid, most_copies int) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  stage text := (select status from imports where id = import and owner_id = viewer_id() for update);
+  total int;
+begin
+  if stage is null then
+    perform refuse(404, 'not_found', 'That import was not found.');
+  elsif stage = 'done' then
+    return;
+  elsif stage = 'matching' then
+    perform refuse(409, 'still_matching', 'The rows are still being matched. Try again in a moment.');
+  end if;
+
+  if (select count(*) from import_rows where import_id = import) <> (select row_count from imports where id = import) then
+    perform refuse(409, 'incomplete', 'The upload was cut short. Discard this import, and choose the file again.');
+  end if;
+  select coalesce(sum((reading ->> 'copies')::int), 0) into total
+  from import_rows where import_id = import and state = 'matched';
+  if total > most_copies then
+    perform refuse(400, 'too_large', format('One import can add %s copies at most.', most_copies));
+  end if;
+
+  perform add_titles(coalesce(jsonb_agg(distinct reading -> 'new_title'), '[]'))
+  from import_rows where import_id = import and state = 'matched' and movie_id is null;
+
+  with wanted as materialized (
+    select gen_random_uuid() as new_id, r.line, e.id as known_edition,
+      coalesce(e.movie_id, r.movie_id, (r.reading #>> '{new_title,id}')::uuid) as known_movie, copy.*
+    from import_rows r
+    left join editions e on e.id = r.edition_id and (e.status = 'approved' or submitted_by_viewer(e.id))
+    cross join jsonb_to_record(r.reading -> 'copy') as copy (
+      grade_box int, grade_sleeve int, grade_label int, grade_seal int, grade_playback int,
+      found_where text, found_on date, price_paid numeric, notes text, edition_hint jsonb,
+      created_at timestamptz
+    )
+    cross join generate_series(1, (r.reading ->> 'copies')::int)
+    where r.import_id = import and r.state = 'matched'
+  ), added as (
+    insert into copies (
+      id, import_id, movie_id, edition_id, grade_box, grade_sleeve, grade_label, grade_seal,
+      grade_playback, created_at
+    )
+    -- With no dates of its own, the sheet's order becomes the shelf's.
+    select new_id, import, known_movie, known_edition, grade_box, grade_sleeve, grade_label, grade_seal,
+      grade_playback, coalesce(created_at, now() - line * interval '1 millisecond')
+    from wanted
+  )
+  insert into copy_details (copy_id, found_where, found_on, price_paid, notes, edition_hint)
+  select * from (
+    select new_id, found_where, found_on, price_paid, notes,
+      case when known_edition is null then edition_hint end as hint
+    from wanted
+  ) details
+  where num_nonnulls(found_where, found_on, price_paid, notes, hint) > 0;
+
+  delete from import_rows where import_id = import;
+  update imports set status = 'done', copy_count = total, committed_at = now(),
+    layout = '{"headers": [], "fields": [], "date_order": null}'
+  where id = import;
+end $$;
+
+-- Removes the copies that have not been edited since, and the titles that only they used.
+create function undo_import(import uuid) returns json
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  made imports;
+  titles uuid[];
+  kept int;
+begin
+  perform private.lock_top_ten();
+  select * into made from imports where id = import and owner_id = viewer_id() for update;
+  if not found then
+    perform refuse(404, 'not_found', 'That import was not found.');
+  end if;
+  with removed as (
+    delete from copies where import_id = import and updated_at <= made.committed_at
+      and id not in (select copy_id from top_ten_entries where user_id = made.owner_id)
+    returning movie_id
+  )
+  select array_agg(movie_id) into titles from removed;
+  kept := (select count(*) from copies where import_id = import);
+
+  delete from feed_events where subject_id = import;
+  delete from imports where id = import;
+  delete from movies m
+  where id = any (titles) and created_by = made.owner_id and cached_at = made.committed_at
+    and not exists (select from private.movie_references where movie_id = m.id);
+  return json_build_object('removed', coalesce(cardinality(titles), 0), 'kept', kept);
+end $$;
+
+grant execute on function commit_import, undo_import to vhs_app;

@@ -1,0 +1,79 @@
+import type { ComponentType } from 'react';
+import type { ScreenParams, ScreenProps } from '../../utils/routes';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { AddCopyScreen } from '../screens/copy/AddCopyScreen';
+import { EditCopyScreen } from '../screens/copy/EditCopyScreen';
+import { ContributionsScreen } from '../screens/editions/ContributionsScreen';
+import { EditEditionScreen } from '../screens/editions/EditEditionScreen';
+import { EditionScreen } from '../screens/editions/EditionScreen';
+import { NewEditionScreen } from '../screens/editions/NewEditionScreen';
+import { SuggestFixScreen } from '../screens/editions/SuggestFixScreen';
+import { ImportPreviewScreen } from '../screens/imports/ImportPreviewScreen';
+import { ImportScreen } from '../screens/imports/ImportScreen';
+import { DecisionsScreen } from '../screens/moderation/DecisionsScreen';
+import { QueueScreen } from '../screens/moderation/QueueScreen';
+import { ReviewEditionScreen } from '../screens/moderation/ReviewEditionScreen';
+import { ReviewSuggestionScreen } from '../screens/moderation/ReviewSuggestionScreen';
+import { AddTitleScreen } from '../screens/movies/AddTitleScreen';
+import { EditTitleScreen } from '../screens/movies/EditTitleScreen';
+import { MovieScreen } from '../screens/movies/MovieScreen';
+import { MyTitlesScreen } from '../screens/movies/MyTitlesScreen';
+import { ReviewScreen } from '../screens/movies/ReviewScreen';
+import { SearchScreen } from '../screens/movies/SearchScreen';
+import { FriendRequestsScreen } from '../screens/people/FriendRequestsScreen';
+import { PeopleScreen } from '../screens/people/PeopleScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { VcrScreen } from '../screens/profile/VcrScreen';
+import { VcrsScreen } from '../screens/profile/VcrsScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TopTenRoute } from './TopTenRoute';
+
+/** Each screen's address under `/app/`, and its component. */
+export type Screens = {
+  [Name in keyof ScreenParams]?: [path: string, ComponentType<ScreenProps<Name>>];
+};
+
+export const SIGNED_OUT: Screens = {
+  SignIn: ['sign-in', SignInScreen],
+  SignUp: ['sign-up', SignUpScreen],
+  ResetPassword: ['reset-password', ResetPasswordScreen],
+};
+
+export const SIGNED_IN: Screens = {
+  Scan: ['scan', ScanScreen],
+  Search: ['search', SearchScreen],
+  Movie: ['movies/:movieId', MovieScreen],
+  AddTitle: ['titles/new', AddTitleScreen],
+  MyTitles: ['titles', MyTitlesScreen],
+  EditTitle: ['movies/:movieId/edit', EditTitleScreen],
+  Review: ['movies/:movieId/review', ReviewScreen],
+  AddCopy: ['movies/:movieId/add-copy', AddCopyScreen],
+  EditCopy: ['copies/:copyId', EditCopyScreen],
+  Edition: ['editions/:editionId', EditionScreen],
+  NewEdition: ['movies/:movieId/new-edition', NewEditionScreen],
+  EditEdition: ['editions/:editionId/edit', EditEditionScreen],
+  SuggestFix: ['editions/:editionId/suggest', SuggestFixScreen],
+  Contributions: ['contributions', ContributionsScreen],
+  Moderation: ['moderation', QueueScreen],
+  ReviewEdition: ['moderation/editions/:id', ReviewEditionScreen],
+  ReviewSuggestion: ['moderation/suggestions/:id', ReviewSuggestionScreen],
+  Decisions: ['moderation/decisions', DecisionsScreen],
+  Profile: ['users/:userId', ProfileScreen],
+  Vcrs: ['vcrs', VcrsScreen],
+  Vcr: ['vcr', VcrScreen],
+  People: ['people', PeopleScreen],
+  FriendRequests: ['friends', FriendRequestsScreen],
+  Settings: ['settings', SettingsScreen],
+  ChangePassword: ['settings/password', ChangePasswordScreen],
+  DeleteAccount: ['settings/delete-account', DeleteAccountScreen],
+  About: ['about', AboutScreen],
+  Import: ['imports', ImportScreen],
+  ImportPreview: ['imports/:importId', ImportPreviewScreen],
+  TopTen: ['top-10', TopTenRoute],
+};

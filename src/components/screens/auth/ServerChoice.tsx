@@ -1,0 +1,39 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { serverChanged } from '../../../state/session';
+import { serverForm } from '../../../utils/forms';
+import { Button } from '../../ui/Button';
+import { Field, VERBATIM } from '../../ui/Field';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+
+export function ServerChoice(): ReactElement {
+  const dispatch = useAppDispatch();
+  const server = useAppSelector((state) => state.session.server);
+  const [isOpen, setOpen] = useState(false);
+  const form = useForm({ resolver: zodResolver(serverForm), values: { server } });
+  const save = form.handleSubmit((values) => {
+    dispatch(serverChanged(values.server));
+    setOpen(false);
+  });
+  return (
+    <>
+      <ListRow title="Server" detail={server} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title="Server" onClose={() => setOpen(false)}>
+          <Field
+            {...VERBATIM}
+            control={form.control}
+            name="server"
+            label="Server address"
+            inputMode="url"
+            hint="Whoever runs your club’s server can tell you."
+          />
+          <Button kind="primary" label="Use this server" onPress={save} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { accountApi } from '../../../state/api/account';
+import { signInInput } from '../../../utils/contract/account';
+import { CAN_CHANGE_SERVER } from '../../../utils/device/network';
+import { SleeveFan } from '../../tape/SleeveFan';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/states';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { useSubmit } from '../../ui/useAction';
+import { AccountFields } from './AccountFields';
+import { ServerChoice } from './ServerChoice';
+
+export function SignInScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const [signIn] = accountApi.useSignInMutation();
+  const form = useForm({
+    resolver: zodResolver(signInInput),
+    defaultValues: { email: '', password: '' },
+  });
+  const submit = useSubmit(form, (values) => signIn(values).unwrap());
+  return (
+    <Screen
+      title="Sign in"
+      place="first"
+      footer={
+        <SubmitButton label="Sign in" action={submit}>
+          <Button fill label="Create an account" onPress={() => navigate('SignUp')} />
+        </SubmitButton>
+      }
+    >
+      <Empty
+        picture={<SleeveFan />}
+        title="VHS Collection Tracker"
+        text="Every tape you own, down to the edition. No ads, no tracking."
+      />
+      <AccountFields control={form.control} onDone={submit.run} />
+      <Button
+        kind="quiet"
+        label="Forgot your password?"
+        onPress={() => navigate('ResetPassword')}
+      />
+      {CAN_CHANGE_SERVER && <ServerChoice />}
+    </Screen>
+  );
+}

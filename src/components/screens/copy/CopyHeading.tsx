@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type { Copy } from '../../../utils/contract/copy';
+import { editionName, editionTraits, joined, NOT_IDENTIFIED } from '../../../utils/format';
+import { EditionNumbers, EditionStatus } from '../../tape/EditionRow';
+import { MovieHeading } from '../../tape/MovieHeading';
+import { Text } from '../../ui/Text';
+
+export type Subject = Pick<Copy, 'movie' | 'edition' | 'edition_hint'>;
+
+export function CopyHeading({ movie, edition, edition_hint: hint }: Subject): ReactElement {
+  const details = edition ?? hint ?? {};
+  const traits = joined(
+    !edition && joined(hint?.release_year, hint?.distributor),
+    ...editionTraits(details),
+  );
+  return (
+    <MovieHeading movie={movie}>
+      <Text variant="label">{edition ? editionName(edition) : NOT_IDENTIFIED}</Text>
+      {traits ? (
+        <Text variant="small" tone="muted">
+          {traits}
+        </Text>
+      ) : null}
+      <EditionNumbers edition={details} />
+      <EditionStatus edition={edition} />
+    </MovieHeading>
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { editionsApi } from '../../../state/api/editions';
+import type { Edition } from '../../../utils/contract/edition';
+import { editionName } from '../../../utils/format';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { useOverlays } from '../../ui/Overlays';
+import { useAction } from '../../ui/useAction';
+
+export function RejectionNotice({
+  edition,
+  chooseAnother,
+}: {
+  edition: Edition;
+  chooseAnother(): void;
+}): ReactElement {
+  const { navigate } = useNavigation();
+  const { toast } = useOverlays();
+  const [moveCopies] = editionsApi.useMoveCopiesMutation();
+  const move = useAction(async () =>
+    toast(`Moved to ${editionName(await moveCopies(edition.id).unwrap())}`),
+  );
+  return (
+    <Notice kind="problem" text={`The moderator’s note: ${edition.review_note}`}>
+      {edition.duplicate_of ? (
+        <Button
+          kind="primary"
+          label="Move my copies to the approved edition"
+          busy={move.busy}
+          onPress={move.run}
+        />
+      ) : null}
+      <Button label="Choose another edition" onPress={chooseAnother} />
+      <Button
+        label="Correct it and send it again"
+        onPress={() => navigate('EditEdition', { editionId: edition.id })}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { editionsApi } from '../../../state/api/editions';
+import type { ReviewStatus } from '../../../utils/contract/edition';
+import { timeAgo } from '../../../utils/dates';
+import { editionName, joined } from '../../../utils/format';
+import { ChangeLines } from '../../tape/ChangeLines';
+import { Segments } from '../../ui/choices';
+import { ListRow } from '../../ui/ListRow';
+import { byId, PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/states';
+import { Text, type Tone } from '../../ui/Text';
+
+const OUTCOMES: Record<ReviewStatus, [string, Tone]> = {
+  pending: ['Waiting for a moderator', 'accentText'],
+  approved: ['Approved', 'good'],
+  rejected: ['Rejected', 'danger'],
+};
+
+function Outcome({
+  status,
+  review_note,
+}: {
+  status: ReviewStatus;
+  review_note: string | null;
+}): ReactElement {
+  const [words, tone] = OUTCOMES[status];
+  return (
+    <Text variant="label" tone={tone}>
+      {review_note ? `${words}: ${review_note}` : words}
+    </Text>
+  );
+}
+
+function MyEditions(): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <PagedList
+      result={editionsApi.useMyEditionsInfiniteQuery()}
+      keyOf={byId}
+      row={(edition) => (
+        <ListRow
+          title={edition.movie.title}
+          detail={joined(editionName(edition), timeAgo(edition.created_at))}
+          onPress={() => navigate('Edition', { editionId: edition.id })}
+        >
+          <Outcome {...edition} />
+        </ListRow>
+      )}
+      empty={
+        <Empty
+          title="No editions yet"
+          text="When your tape is missing from the catalog, add it from the film’s page."
+        />
+      }
+    />
+  );
+}
+
+function MySuggestions(): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <PagedList
+      result={editionsApi.useMySuggestionsInfiniteQuery()}
+      keyOf={byId}
+      row={({ edition, ...suggestion }) => (
+        <ListRow
+          title={edition?.movie.title ?? 'An edition that is back in review'}
+          detail={timeAgo(suggestion.created_at)}
+          onPress={edition ? () => navigate('Edition', { editionId: edition.id }) : undefined}
+        >
+          <ChangeLines {...suggestion} />
+          <Outcome {...suggestion} />
+        </ListRow>
+      )}
+      empty={
+        <Empty
+          title="No suggestions yet"
+          text="When the catalog is wrong, choose Suggest fix on the edition."
+        />
+      }
+    />
+  );
+}
+
+const TABS = { editions: 'Editions', suggestions: 'Suggestions' };
+
+export function ContributionsScreen(): ReactElement {
+  const [tab, setTab] = useState<keyof typeof TABS>('editions');
+  return (
+    <Screen
+      fixed
+      title="My contributions"
+      toolbar={<Segments label="Kind" options={TABS} value={tab} onChange={setTab} />}
+    >
+      {tab === 'editions' ? <MyEditions /> : <MySuggestions />}
+    </Screen>
+  );
+}

@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { editionsApi } from '../../../state/api/editions';
+import { useEdition } from '../../../state/catalogHooks';
+import { useMe } from '../../../state/hooks';
+import { useErrand } from '../../../state/useErrand';
+import { EDITION_FIELDS, type EditionDetail } from '../../../utils/contract/edition';
+import type { EditionActivity } from '../../../utils/contract/suggestion';
+import { timeAgo } from '../../../utils/dates';
+import { counted, editionName } from '../../../utils/format';
+import type { Errand, ScreenProps } from '../../../utils/routes';
+import { ChangeLines } from '../../tape/ChangeLines';
+import { Comparison } from '../../tape/Comparison';
+import { EditionStatus } from '../../tape/EditionRow';
+import { MovieHeading } from '../../tape/MovieHeading';
+import { Button } from '../../ui/Button';
+import { Card, Row, Section } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { FailureNotice, Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Loaded } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { useAction } from '../../ui/useAction';
+
+function Changes({
+  title,
+  changes = [],
+}: {
+  title: string;
+  changes?: EditionActivity['history'];
+}): ReactElement | null {
+  if (changes.length === 0) return null;
+  return (
+    <Section title={title}>
+      {changes.map((change) => (
+        <Card key={change.id} gap={4}>
+          <ChangeLines {...change} />
+          <Text variant="small">{change.reason}</Text>
+          <Text variant="caption" tone="muted">
+            {timeAgo(change.created_at)}
+          </Text>
+        </Card>
+      ))}
+    </Section>
+  );
+}
+
+function Actions({
+  edition,
+  errand,
+}: {
+  edition: EditionDetail;
+  errand: Errand;
+}): ReactElement | null {
+  const { navigate } = useNavigation();
+  const choose = useAction(useErrand(errand));
+  const { id: editionId, status } = edition;
+  const isOwn = edition.created_by?.id === useMe().id;
+  if (status !== 'approved' && !isOwn) return null;
+  return (
+    <Row>
+      {status === 'approved' ? (
+        <Button fill label="Suggest fix" onPress={() => navigate('SuggestFix', { editionId })} />
+      ) : (
+        <Button
+          fill
+          label={status === 'pending' ? 'Edit' : 'Correct it and send it again'}
+          onPress={() => navigate('EditEdition', { editionId })}
+        />
+      )}
+      {status !== 'rejected' && (
+        <Button
+          fill
+          kind="primary"
+          label={errand.copyId ? 'Use this' : 'Add copy'}
+          busy={choose.busy}
+          onPress={() => choose.run(edition.movie_id, editionId)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): ReactElement {
+  const { editionId, ...errand } = params;
+  const { navigate } = useNavigation();
+  const result = useEdition(editionId);
+  const activity = editionsApi.useEditionActivityQuery(editionId);
+  const original = result.currentData?.duplicate_of;
+  return (
+    <Screen
+      title="Edition"
+      footer={result.currentData && <Actions edition={result.currentData} errand={errand} />}
+    >
+      <Loaded result={result}>
+        {(edition) => (
+          <>
+            <MovieHeading movie={edition.movie}>
+              <Text variant="label">{editionName(edition)}</Text>
+              <Text variant="small" tone="muted">
+                Owned by {counted(edition.owner_count, 'collector')}
+              </Text>
+              <EditionStatus edition={edition} />
+            </MovieHeading>
+            {edition.review_note ? (
+              <Notice
+                kind="problem"
+                text={`The moderator’s note: ${edition.review_note}`}
+                action={
+                  original
+                    ? {
+                        label: 'See it',
+                        onPress: () => navigate('Edition', { editionId: original }),
+                      }
+                    : undefined
+                }
+              />
+            ) : null}
+            <Comparison fields={[...EDITION_FIELDS]} columns={[{ values: edition }]} />
+            <ListRow
+              title="About this film"
+              onPress={() => navigate('Movie', { ...errand, movieId: edition.movie_id })}
+            />
+            {!result.error && <FailureNotice error={activity.error} retry={activity.refetch} />}
+            <Changes title="Pending suggestions" changes={activity.currentData?.suggestions} />
+            <Changes title="History" changes={activity.currentData?.history} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { editionsApi } from '../../../state/api/editions';
+import { useMovie } from '../../../state/catalogHooks';
+import { useAppSelector } from '../../../state/hooks';
+import { useCreation } from '../../../state/useCreation';
+import { useErrand } from '../../../state/useErrand';
+import type { Edition, EditionFields as Values } from '../../../utils/contract/edition';
+import type { Movie } from '../../../utils/contract/movie';
+import type { Errand, ScreenProps } from '../../../utils/routes';
+import { MovieHeading } from '../../tape/MovieHeading';
+import { Screen } from '../../ui/Screen';
+import { ScreenFor } from '../../ui/ScreenFor';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { Text } from '../../ui/Text';
+import { useAction, useSubmit } from '../../ui/useAction';
+import { useLeaveGuard } from '../../ui/useLeaveGuard';
+import { EditionFields, useEditionForm } from './EditionFields';
+import { EditionHints } from './EditionHints';
+
+const TITLE = 'New Edition';
+
+function NewEditionForm({ movie, errand }: { movie: Movie; errand: Errand }): ReactElement {
+  const kept = useAppSelector(
+    (state) => state.shelf.copies.find(({ id }) => id === errand.copyId)?.edition_hint,
+  );
+  const form = useEditionForm({ barcode: errand.barcode, ...kept });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const finishErrand = useErrand({ copyId: errand.copyId });
+  const [addEdition] = editionsApi.useAddEditionMutation();
+  const [editEdition] = editionsApi.useEditEditionMutation();
+  const create = useCreation<Values, Edition>(
+    (values) => addEdition({ ...values, movie_id: movie.id }),
+    editEdition,
+  );
+
+  function finish(edition: Edition): Promise<void> {
+    allowLeaving();
+    return finishErrand(edition.movie_id, edition.id, 'replace');
+  }
+  const submit = useSubmit(form, async (values) => finish(await create(values)));
+  const adopt = useAction(finish);
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <>
+          <EditionHints form={form} movie={movie} onUse={adopt.run} />
+          <SubmitButton label="Submit edition" action={submit} />
+        </>
+      }
+    >
+      <MovieHeading movie={movie}>
+        <Text variant="small" tone="muted">
+          Fill in what the box tells you. You can shelve it at once, and a moderator checks it for
+          the catalog.
+        </Text>
+      </MovieHeading>
+      <EditionFields form={form} />
+    </Screen>
+  );
+}
+
+export function NewEditionScreen({ route: { params } }: ScreenProps<'NewEdition'>): ReactElement {
+  const { movieId, ...errand } = params;
+  // The film's name is all that is needed, so the copy on the device will do.
+  const result = { ...useMovie(movieId), isFetching: false };
+  return (
+    <ScreenFor title={TITLE} result={result}>
+      {(movie) => <NewEditionForm movie={movie} errand={errand} />}
+    </ScreenFor>
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { moviesApi } from '../../../state/api/movies';
+import { useMovieSearch } from '../../../state/useMovieSearch';
+import type { Movie } from '../../../utils/contract/movie';
+import { titleWithYear } from '../../../utils/format';
+import { rowKey } from '../../../utils/movieResults';
+import { MoviePicker } from '../../tape/MoviePicker';
+import { Button } from '../../ui/Button';
+import { FailureNotice } from '../../ui/Notice';
+import { useAction } from '../../ui/useAction';
+
+interface Props {
+  start: Movie;
+  onChosen(movie: Movie): void;
+  onClose(): void;
+}
+
+/** Finds the movie that an edition belongs to. A misspelt title is put right by adding the right one. */
+export function OtherMovieSheet({ start, onChosen, onClose }: Props): ReactElement {
+  const [text, setText] = useState(start.title);
+  const [openMovie] = moviesApi.useLazyMovieQuery();
+  const [addTitle] = moviesApi.useAddTitleMutation();
+  const choose = useAction(async (fetching: () => { unwrap(): Promise<Movie> }) => {
+    onChosen(await fetching().unwrap());
+    onClose();
+  }, true);
+
+  const [, title = text.trim(), year] = /^(.+?)\s*\((\d{4})\)$/.exec(text.trim()) ?? [];
+  const release_year = year ? Number(year) : start.release_year;
+  return (
+    <MoviePicker
+      title="Which movie is it?"
+      text={text}
+      onType={setText}
+      results={useMovieSearch(text)}
+      onChoose={(row) => choose.run(() => openMovie(rowKey(row)))}
+      onClose={onClose}
+    >
+      <FailureNotice error={choose.failure} />
+      {title !== '' && (
+        <Button
+          kind="quiet"
+          label={`Add “${titleWithYear({ title, release_year })}” by hand`}
+          onPress={() => choose.run(() => addTitle({ id: uuid(), title, release_year }))}
+        />
+      )}
+    </MoviePicker>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { FeedEvent } from '../../../utils/contract/feed';
+import type { Movie } from '../../../utils/contract/movie';
+import { timeAgo } from '../../../utils/dates';
+import { counted, editionSummary } from '../../../utils/format';
+import { GradeBadge } from '../../tape/GradeBadge';
+import { Poster } from '../../tape/Poster';
+import { Avatar } from '../../ui/Avatar';
+import { ListRow } from '../../ui/ListRow';
+import { Tappable } from '../../ui/Tappable';
+import { Text } from '../../ui/Text';
+
+interface Story {
+  did: string;
+  detail?: string;
+  movie?: Movie;
+}
+
+function storyOf(event: FeedEvent): Story {
+  switch (event.type) {
+    case 'copy_added': {
+      const { movie, edition } = event.copy;
+      return {
+        did: `added ${movie.title}`,
+        detail: edition ? editionSummary(edition) : undefined,
+        movie,
+      };
+    }
+    case 'review_posted':
+      return {
+        did: `rated ${event.movie.title} ${event.review.rating}/10`,
+        detail: event.review.body ?? undefined,
+        movie: event.movie,
+      };
+    case 'top10_changed':
+      return {
+        did: 'changed their Top 10',
+        detail: event.movies.map(({ title }, index) => `${index + 1}. ${title}`).join('  '),
+        movie: event.movies[0],
+      };
+    case 'copies_imported':
+      return { did: `added ${counted(event.count, 'tape')}`, detail: 'From a spreadsheet' };
+  }
+}
+
+export function EventRow({ event }: { event: FeedEvent }): ReactElement {
+  const { navigate } = useNavigation();
+  const { did, detail, movie } = storyOf(event);
+  const { id: userId, username } = event.actor;
+  const copy = event.type === 'copy_added' ? event.copy : null;
+
+  function open(): void {
+    if (copy?.edition) navigate('Edition', { editionId: copy.edition.id });
+    else if (movie && event.type !== 'top10_changed') navigate('Movie', { movieId: movie.id });
+    else navigate('Profile', { userId });
+  }
+  return (
+    <ListRow
+      title={`${username} ${did}`}
+      detail={detail}
+      leading={<Poster movie={movie ?? { title: did, poster_path: null }} width={48} />}
+      trailing={copy?.overall_grade ? <GradeBadge grade={copy.overall_grade} /> : undefined}
+      onPress={open}
+      actions={
+        <Tappable
+          aria-label={`${username}’s profile`}
+          onPress={() => navigate('Profile', { userId })}
+        >
+          <Avatar username={username} size={44} />
+        </Tappable>
+      }
+    >
+      <Text variant="caption" tone="muted">
+        {timeAgo(event.created_at)}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import type { ReactElement } from 'react';
+import { peopleApi } from '../../../state/api/people';
+import { counted } from '../../../utils/format';
+import { itemsOf } from '../../../utils/loadable';
+import { Button, IconButton } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { byId, PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/states';
+import { useOnReturn } from '../../ui/useOnReturn';
+import { EventRow } from './EventRow';
+
+export function FeedScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const feed = peopleApi.useFeedInfiniteQuery();
+  const requests = peopleApi.useFriendsInfiniteQuery('incoming');
+  const waiting = itemsOf(requests).length;
+  const refresh = (): Promise<unknown> => Promise.all([feed.refetch(), requests.refetch()]);
+  // Somebody who has read on is left in their place.
+  useOnReturn(() => (feed.data?.pages.length ?? 0) < 2 && refresh());
+  return (
+    <Screen
+      fixed
+      title="Feed"
+      place="tab"
+      actions={
+        <>
+          <IconButton label="Refresh" icon={RefreshCw} onPress={refresh} />
+          <IconButton
+            label="Find collectors"
+            icon={UserRoundSearch}
+            onPress={() => navigate('People')}
+          />
+        </>
+      }
+    >
+      <PagedList
+        result={feed}
+        keyOf={byId}
+        header={
+          waiting > 0 && (
+            <Notice
+              kind="warning"
+              text={`${counted(waiting, 'friend request')} waiting`}
+              action={{ label: 'Open', onPress: () => navigate('FriendRequests') }}
+            />
+          )
+        }
+        row={(event) => <EventRow event={event} />}
+        empty={
+          <Empty title="Follow collectors to see their finds">
+            <Button kind="primary" label="Search users" onPress={() => navigate('People')} />
+          </Empty>
+        }
+      />
+    </Screen>
+  );
+}

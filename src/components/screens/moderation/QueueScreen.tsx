@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { moderationApi, type Queue } from '../../../state/api/moderation';
+import { useMe } from '../../../state/hooks';
+import type { UserRef } from '../../../utils/contract/account';
+import { timeAgo } from '../../../utils/dates';
+import { editionName, joined } from '../../../utils/format';
+import { ChangeLines } from '../../tape/ChangeLines';
+import { Poster } from '../../tape/Poster';
+import { Button } from '../../ui/Button';
+import { Segments } from '../../ui/choices';
+import { ListRow } from '../../ui/ListRow';
+import { byId, PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { nameOf, OWN_ITEM } from './Contributor';
+
+const ALL_CLEAR = <Empty title="All clear" text="Nothing is waiting for review." />;
+
+function Byline({ user, at }: { user: UserRef | null; at: string }): ReactElement {
+  const isOwn = user?.id === useMe().id;
+  return (
+    <Text variant="caption" tone={isOwn ? 'accentText' : 'muted'}>
+      {isOwn ? OWN_ITEM : joined(nameOf(user), timeAgo(at))}
+    </Text>
+  );
+}
+
+function PendingEditions(): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <PagedList
+      result={moderationApi.usePendingEditionsInfiniteQuery()}
+      keyOf={byId}
+      empty={ALL_CLEAR}
+      row={(edition) => (
+        <ListRow
+          title={edition.movie.title}
+          detail={editionName(edition)}
+          leading={<Poster movie={edition.movie} width={40} />}
+          onPress={() => navigate('ReviewEdition', { id: edition.id })}
+        >
+          <Byline user={edition.created_by} at={edition.created_at} />
+        </ListRow>
+      )}
+    />
+  );
+}
+
+function PendingSuggestions(): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <PagedList
+      result={moderationApi.usePendingSuggestionsInfiniteQuery()}
+      keyOf={byId}
+      empty={ALL_CLEAR}
+      row={({ edition, ...suggestion }) =>
+        edition && (
+          <ListRow
+            title={edition.movie.title}
+            leading={<Poster movie={edition.movie} width={40} />}
+            onPress={() => navigate('ReviewSuggestion', { id: suggestion.id })}
+          >
+            <ChangeLines {...suggestion} />
+            <Byline user={suggestion.author} at={suggestion.created_at} />
+          </ListRow>
+        )
+      }
+    />
+  );
+}
+
+export function QueueScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const [queue, setQueue] = useState<Queue>('editions');
+  const counts = moderationApi.useQueueCountsQuery().data;
+  const tabs = {
+    editions: `Pending Editions${counts ? ` (${counts.editions})` : ''}`,
+    suggestions: `Suggestions${counts ? ` (${counts.suggestions})` : ''}`,
+  };
+  return (
+    <Screen
+      fixed
+      title="Moderation"
+      actions={<Button kind="quiet" label="History" onPress={() => navigate('Decisions')} />}
+      toolbar={<Segments label="Queue" options={tabs} value={queue} onChange={setQueue} />}
+    >
+      {queue === 'editions' ? <PendingEditions /> : <PendingSuggestions />}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { moderationApi } from '../../../state/api/moderation';
+import type { EditionWithMovie } from '../../../utils/contract/edition';
+import type { SuggestionReview } from '../../../utils/contract/moderation';
+import { editionWarnings } from '../../../utils/editionWarnings';
+import type { ScreenProps } from '../../../utils/routes';
+import { ALL_FIELDS, Comparison, differs, fieldsOf } from '../../tape/Comparison';
+import { MovieHeading } from '../../tape/MovieHeading';
+import { Card } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Pending } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { Contributor } from './Contributor';
+import { DecisionBar } from './DecisionBar';
+import { useDecision } from './useDecision';
+
+const TITLE = 'Suggestion';
+const REASONS = {
+  'Already right': 'The catalog already has this right.',
+  'Another edition': 'This sounds like a different edition. Please add it as a new one.',
+  'Needs a source': 'Please say where on the box or tape this is printed.',
+};
+
+interface Props {
+  suggestion: SuggestionReview;
+  edition: EditionWithMovie;
+  reload(): unknown;
+}
+
+function SuggestionUnderReview({ suggestion, edition, reload }: Props): ReactElement {
+  const decide = useDecision('suggestions', suggestion, reload);
+  const { before, after, status, author } = suggestion;
+  const proposed = { ...edition, ...after };
+  const changed = fieldsOf(after);
+  const stale =
+    status === 'pending' ? changed.filter((field) => differs(before, edition, field)) : [];
+  const warnings = [
+    ...editionWarnings(proposed, after.movie ?? edition.movie),
+    ...(after.movie?.tmdb_id === null ? ['The new title was added by hand.'] : []),
+  ];
+  return (
+    <Screen
+      title={TITLE}
+      footer={<DecisionBar status={status} author={author} decide={decide} reasons={REASONS} />}
+    >
+      <MovieHeading movie={edition.movie}>
+        <Contributor user={author} record={suggestion.record} at={suggestion.created_at} />
+      </MovieHeading>
+      <Card>
+        <Text>{suggestion.reason}</Text>
+      </Card>
+      {stale.length > 0 && (
+        <>
+          <Notice kind="problem" text="The edition has changed since this was suggested." />
+          <Comparison
+            fields={stale}
+            columns={[
+              { title: 'Then', values: before },
+              { title: 'Now', values: edition },
+              { title: 'Proposed', values: after },
+            ]}
+          />
+        </>
+      )}
+      {warnings.length > 0 && <Notice kind="warning" text={warnings.join('\n')} />}
+      <Comparison
+        fields={[...changed, ...ALL_FIELDS.filter((field) => !changed.includes(field))]}
+        columns={[
+          { title: 'Current', values: edition },
+          { title: 'Proposed', values: proposed },
+        ]}
+      />
+    </Screen>
+  );
+}
+
+export function ReviewSuggestionScreen({
+  route: { params },
+}: ScreenProps<'ReviewSuggestion'>): ReactElement {
+  const result = moderationApi.useSuggestionReviewQuery(params.id, { refetchOnReconnect: false });
+  const suggestion = result.currentData;
+  if (!suggestion?.edition)
+    return (
+      <Screen title={TITLE}>
+        <Pending result={result} />
+      </Screen>
+    );
+  return (
+    <SuggestionUnderReview
+      key={params.id}
+      suggestion={suggestion}
+      edition={suggestion.edition}
+      reload={result.refetch}
+    />
+  );
+}

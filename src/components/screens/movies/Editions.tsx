@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useErrand } from '../../../state/useErrand';
+import type { MovieDetail } from '../../../utils/contract/movieSearch';
+import { NOT_IDENTIFIED } from '../../../utils/format';
+import type { Errand } from '../../../utils/routes';
+import { EditionRow } from '../../tape/EditionRow';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/choices';
+import { Section, Stack } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { useAction } from '../../ui/useAction';
+
+export function Editions({ movie, errand }: { movie: MovieDetail; errand: Errand }): ReactElement {
+  const { navigate } = useNavigation();
+  const choose = useAction(useErrand(errand));
+  const [isFixing, setFixing] = useState(false);
+  const approved = movie.editions.filter(({ status }) => status === 'approved');
+  const verb = errand.copyId ? 'Use this' : 'Add copy';
+
+  function fix(editionId: string): void {
+    setFixing(false);
+    navigate('SuggestFix', { editionId });
+  }
+  const [only, another] = approved;
+  return (
+    <Section
+      title="Editions"
+      action={
+        only && (
+          <Button
+            kind="quiet"
+            label="Suggest fix"
+            onPress={() => (another ? setFixing(true) : fix(only.id))}
+          />
+        )
+      }
+    >
+      <Stack gap={0}>
+        {movie.editions.map((edition) => (
+          <EditionRow
+            key={edition.id}
+            edition={edition}
+            onPress={() => navigate('Edition', { ...errand, editionId: edition.id })}
+            actions={
+              edition.status !== 'rejected' && (
+                <Chip label={verb} onPress={() => choose.run(movie.id, edition.id)} />
+              )
+            }
+          />
+        ))}
+        <ListRow
+          title={NOT_IDENTIFIED}
+          detail="Shelve it now, and work out the edition later."
+          onPress={() => choose.run(movie.id)}
+        />
+      </Stack>
+      <Button
+        kind={only && !errand.barcode ? 'secondary' : 'primary'}
+        label="Add new edition"
+        onPress={() => navigate('NewEdition', { ...errand, movieId: movie.id })}
+      />
+      {isFixing && (
+        <Sheet title="Which edition needs a fix?" onClose={() => setFixing(false)}>
+          {approved.map((edition) => (
+            <EditionRow key={edition.id} edition={edition} onPress={() => fix(edition.id)} />
+          ))}
+        </Sheet>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from 'react';
+import { moviesApi } from '../../../state/api/movies';
+import { useMovieSearch } from '../../../state/useMovieSearch';
+import type { Movie } from '../../../utils/contract/movie';
+import type { FoundMovie } from '../../../utils/contract/movieSearch';
+import { titleWithYear } from '../../../utils/format';
+import { itemsOf } from '../../../utils/loadable';
+import { MoviePicker } from '../../tape/MoviePicker';
+import { Notice } from '../../ui/Notice';
+import { useOverlays } from '../../ui/Overlays';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { useAction } from '../../ui/useAction';
+
+interface Props {
+  movie: Movie;
+  onMatched(filmId: string): void;
+  onClose(): void;
+}
+
+/** Moves what the collector has under a hand-added title to its TMDB film. */
+export function MatchSheet({ movie, onMatched, onClose }: Props): ReactElement {
+  const { toast } = useOverlays();
+  const [text, setText] = useState(titleWithYear(movie));
+  const [film, setFilm] = useState<FoundMovie>();
+  const results = useMovieSearch(text);
+  const [matchTitle] = moviesApi.useMatchTitleMutation();
+  const match = useAction(async () => {
+    const matched = await matchTitle({ id: movie.id, tmdb_id: film?.tmdb_id ?? 0 }).unwrap();
+    toast(`Matched to ${titleWithYear(matched)}`);
+    onMatched(matched.id);
+  }, true);
+
+  const items = itemsOf(results).filter((row) => row.tmdb_id !== null);
+  const fromTmdb = { ...results, currentData: results.currentData && { pages: [{ items }] } };
+  return (
+    <MoviePicker
+      title={`Match ${movie.title}`}
+      text={text}
+      onType={setText}
+      results={fromTmdb}
+      onChoose={setFilm}
+      onClose={onClose}
+    >
+      {film && (
+        <>
+          <Notice
+            kind="warning"
+            text={`Your copies, editions and review will move to ${titleWithYear(film)}.`}
+          />
+          <SubmitButton label="Match" action={match} />
+        </>
+      )}
+    </MoviePicker>
+  );
+}

@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { reviewsApi } from '../../../state/api/reviews';
+import { useMovie } from '../../../state/catalogHooks';
+import { useAppSelector } from '../../../state/hooks';
+import type { MovieDetail } from '../../../utils/contract/movieSearch';
+import type { Review } from '../../../utils/contract/review';
+import { timeAgo } from '../../../utils/dates';
+import { counted } from '../../../utils/format';
+import type { Errand, ScreenProps } from '../../../utils/routes';
+import { MovieHeading } from '../../tape/MovieHeading';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { Row, Section } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { FailureNotice, Notice } from '../../ui/Notice';
+import { byId, PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Pending } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { Editions } from './Editions';
+
+function ReviewRow({
+  review,
+  title,
+  onPress,
+}: {
+  review: Review;
+  title: string;
+  onPress(): void;
+}): ReactElement {
+  return (
+    <ListRow
+      title={title}
+      detail={timeAgo(review.created_at)}
+      leading={<Avatar username={review.user.username} />}
+      trailing={
+        <Text variant="osd" tone="accentText">
+          {review.rating}/10
+        </Text>
+      }
+      onPress={onPress}
+    >
+      {review.body ? <Text>{review.body}</Text> : null}
+    </ListRow>
+  );
+}
+
+function MovieBody({
+  movie,
+  errand,
+  notice,
+}: {
+  movie: MovieDetail;
+  errand: Errand;
+  notice: ReactElement | null;
+}): ReactElement {
+  const { navigate } = useNavigation();
+  const reviews = reviewsApi.useReviewsInfiniteQuery(movie.id);
+  const owned = useAppSelector(
+    (state) => state.shelf.copies.filter((copy) => copy.movie.id === movie.id).length,
+  );
+  const { id: movieId, my_review: own, average_rating: average } = movie;
+  const rate = (): void => navigate('Review', { movieId });
+
+  const header = (
+    <>
+      {notice}
+      <MovieHeading large movie={movie}>
+        {average === null ? (
+          <Text variant="small" tone="muted">
+            No ratings yet
+          </Text>
+        ) : (
+          <Row wrap>
+            <Text variant="number" tone="accentText">
+              {average.toFixed(1)}
+            </Text>
+            <Text variant="small" tone="muted">
+              average of {counted(movie.review_count, 'rating')}
+            </Text>
+          </Row>
+        )}
+        {owned > 0 && (
+          <Text variant="label" tone="good">
+            {counted(owned, 'copy', 'copies')} on your shelf
+          </Text>
+        )}
+      </MovieHeading>
+      {movie.overview ? <Text tone="muted">{movie.overview}</Text> : null}
+      {movie.editable && (
+        <Notice
+          text="You added this title by hand. It joins the catalog once one of its editions is approved."
+          action={{ label: 'Edit', onPress: () => navigate('EditTitle', { movieId }) }}
+        />
+      )}
+      <Editions movie={movie} errand={errand} />
+      <Section title="Reviews" action={<Button kind="quiet" label="Rate/Review" onPress={rate} />}>
+        {own && <ReviewRow review={own} title="Your review" onPress={rate} />}
+      </Section>
+    </>
+  );
+  return (
+    <PagedList
+      result={reviews}
+      keyOf={byId}
+      header={header}
+      row={(review) =>
+        review.id === own?.id ? null : (
+          <ReviewRow
+            review={review}
+            title={review.user.username}
+            onPress={() => navigate('Profile', { userId: review.user.id })}
+          />
+        )
+      }
+      empty={<Text tone="muted">Nobody has reviewed this film yet.</Text>}
+    />
+  );
+}
+
+export function MovieScreen({ route: { params } }: ScreenProps<'Movie'>): ReactElement {
+  const { movieId, ...errand } = params;
+  const result = useMovie(movieId);
+  const movie = result.currentData;
+  return (
+    <Screen fixed title={errand.copyId ? 'Choose the edition' : 'Movie'}>
+      {movie ? (
+        <MovieBody
+          movie={movie}
+          errand={errand}
+          notice={<FailureNotice error={result.error} retry={result.refetch} />}
+        />
+      ) : (
+        <Pending result={result} />
+      )}
+    </Screen>
+  );
+}

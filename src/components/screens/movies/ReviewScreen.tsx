@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { reviewsApi } from '../../../state/api/reviews';
+import { useMovie } from '../../../state/catalogHooks';
+import type { MovieDetail } from '../../../utils/contract/movieSearch';
+import { reviewInput } from '../../../utils/contract/review';
+import type { ScreenProps } from '../../../utils/routes';
+import { GradeInput } from '../../tape/GradeInput';
+import { MovieHeading } from '../../tape/MovieHeading';
+import { Button } from '../../ui/Button';
+import { Field } from '../../ui/Field';
+import { useOverlays } from '../../ui/Overlays';
+import { Screen } from '../../ui/Screen';
+import { ScreenFor } from '../../ui/ScreenFor';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { Text } from '../../ui/Text';
+import { useAction, useSubmit } from '../../ui/useAction';
+import { useLeaveGuard } from '../../ui/useLeaveGuard';
+
+const TITLE = 'Rate and review';
+
+function ReviewForm({ movie }: { movie: MovieDetail }): ReactElement {
+  const { goBack } = useNavigation();
+  const { confirm } = useOverlays();
+  const { id: movieId, my_review: own } = movie;
+  const form = useForm({
+    resolver: zodResolver(reviewInput),
+    defaultValues: { rating: own?.rating ?? 0, body: own?.body ?? '' },
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const [saveReview] = reviewsApi.useSaveReviewMutation();
+  const [deleteReview] = reviewsApi.useDeleteReviewMutation();
+
+  const save = useSubmit(form, async (values) => {
+    await saveReview({ movieId, ...values }).unwrap();
+    allowLeaving();
+    goBack();
+  });
+  const remove = useAction(async () => {
+    if (
+      !(await confirm({
+        title: 'Delete your review?',
+        text: 'Your rating goes with it.',
+        action: 'Delete',
+      }))
+    )
+      return;
+    await deleteReview(movieId).unwrap();
+    allowLeaving();
+    goBack();
+  });
+
+  const { rating: ratingError } = form.formState.errors;
+  return (
+    <Screen title={TITLE} footer={<SubmitButton label="Save" action={save} />}>
+      <MovieHeading movie={movie} />
+      <Controller
+        control={form.control}
+        name="rating"
+        render={({ field }) => (
+          <GradeInput
+            required
+            label="Rating"
+            hint="For the film, not the tape"
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {ratingError && (
+        <Text role="alert" variant="small" tone="danger">
+          {ratingError.message}
+        </Text>
+      )}
+      <Field
+        control={form.control}
+        name="body"
+        label="Review"
+        multiline
+        hint="Optional. Reviews are public, even when your shelf is private."
+      />
+      {own && <Button kind="danger" label="Delete review" onPress={remove.run} />}
+    </Screen>
+  );
+}
+
+export function ReviewScreen({ route: { params } }: ScreenProps<'Review'>): ReactElement {
+  return (
+    <ScreenFor title={TITLE} result={useMovie(params.movieId)}>
+      {(movie) => <ReviewForm movie={movie} />}
+    </ScreenFor>
+  );
+}

@@ -1,0 +1,38 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { type ReactElement, useState } from 'react';
+import { peopleApi } from '../../../state/api/people';
+import { useSettled } from '../../../state/useSettled';
+import { SearchField } from '../../ui/Field';
+import { byId, PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/states';
+import { PersonRow } from './PersonRow';
+
+export function PeopleScreen(): ReactElement {
+  const [text, setText] = useState('');
+  const query = useSettled(text.trim());
+  const result = peopleApi.usePeopleInfiniteQuery(query || skipToken);
+  return (
+    <Screen
+      fixed
+      title="Find collectors"
+      toolbar={<SearchField autoFocus label="Search by username" value={text} onChange={setText} />}
+    >
+      {query ? (
+        <PagedList
+          result={result}
+          keyOf={byId}
+          row={(user) => <PersonRow user={user} />}
+          empty={
+            <Empty
+              title="Nobody by that name"
+              text="Usernames are matched from their first letter."
+            />
+          }
+        />
+      ) : (
+        <Empty title="Who are you looking for?" text="Type the start of a username." />
+      )}
+    </Screen>
+  );
+}

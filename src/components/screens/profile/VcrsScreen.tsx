@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { vcrsApi } from '../../../state/api/vcrs';
+import { useMe } from '../../../state/hooks';
+import { Button } from '../../ui/Button';
+import { byId, PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/states';
+import { VcrRow } from './VcrRow';
+
+export function VcrsScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <Screen
+      fixed
+      title="VCRs"
+      footer={<Button kind="primary" label="Add a VCR" onPress={() => navigate('Vcr')} />}
+    >
+      <PagedList
+        result={vcrsApi.useVcrsInfiniteQuery(useMe().id)}
+        keyOf={byId}
+        row={(vcr) => <VcrRow vcr={vcr} onPress={() => navigate('Vcr', { vcrId: vcr.id })} />}
+        empty={
+          <Empty
+            title="No VCRs yet"
+            text="List what you play your tapes on. Other collectors can see this list."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { hasValidCheckDigit, stripBarcode } from '../../../utils/contract/barcode';
+import { barcodeQuery } from '../../../utils/contract/edition';
+import { Button } from '../../ui/Button';
+import { Field } from '../../ui/Field';
+import { Sheet } from '../../ui/Sheet';
+
+export function TypeCodeSheet({
+  onCode,
+  onClose,
+}: {
+  onCode(code: string): void;
+  onClose(): void;
+}): ReactElement {
+  const form = useForm({ resolver: zodResolver(barcodeQuery), defaultValues: { barcode: '' } });
+  const digits = stripBarcode(form.watch('barcode'));
+  const looksWrong = digits.length >= 12 && !hasValidCheckDigit(digits);
+  const lookUp = form.handleSubmit(({ barcode }) => {
+    onClose();
+    onCode(barcode);
+  });
+  return (
+    <Sheet title="Type the code" onClose={onClose}>
+      <Field
+        autoFocus
+        control={form.control}
+        name="barcode"
+        label="Barcode"
+        inputMode="numeric"
+        hint={
+          looksWrong
+            ? 'The check digit is wrong, so a digit may be mistyped.'
+            : 'The digits under the bars. The middle ten are enough.'
+        }
+        onSubmitEditing={() => lookUp()}
+      />
+      <Button kind="primary" label="Look up" onPress={lookUp} />
+    </Sheet>
+  );
+}

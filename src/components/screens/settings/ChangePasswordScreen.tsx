@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { accountApi } from '../../../state/api/account';
+import { passwordChange } from '../../../utils/contract/account';
+import { Field, VERBATIM } from '../../ui/Field';
+import { useOverlays } from '../../ui/Overlays';
+import { Screen } from '../../ui/Screen';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { useSubmit } from '../../ui/useAction';
+
+export function ChangePasswordScreen(): ReactElement {
+  const { goBack } = useNavigation();
+  const { toast } = useOverlays();
+  const [changePassword] = accountApi.useChangePasswordMutation();
+  const form = useForm({
+    resolver: zodResolver(passwordChange),
+    defaultValues: { current_password: '', password: '' },
+  });
+  const save = useSubmit(form, async (values) => {
+    await changePassword(values).unwrap();
+    toast('Your password is changed');
+    goBack();
+  });
+  const secret = { ...VERBATIM, control: form.control, secureTextEntry: true };
+  return (
+    <Screen title="Change password" footer={<SubmitButton label="Change password" action={save} />}>
+      <Field
+        {...secret}
+        name="current_password"
+        label="Current password"
+        autoComplete="current-password"
+      />
+      <Field
+        {...secret}
+        name="password"
+        label="New password"
+        autoComplete="new-password"
+        hint="At least 8 characters. Your other devices will be signed out."
+      />
+    </Screen>
+  );
+}

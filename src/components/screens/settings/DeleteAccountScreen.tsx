@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { accountApi } from '../../../state/api/account';
+import { accountDeletion } from '../../../utils/contract/account';
+import { Button } from '../../ui/Button';
+import { Field, VERBATIM } from '../../ui/Field';
+import { useOverlays } from '../../ui/Overlays';
+import { Screen } from '../../ui/Screen';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { Text } from '../../ui/Text';
+import { useSubmit } from '../../ui/useAction';
+
+export function DeleteAccountScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const { confirm } = useOverlays();
+  const [deleteAccount] = accountApi.useDeleteAccountMutation();
+  const form = useForm({ resolver: zodResolver(accountDeletion), defaultValues: { password: '' } });
+  const remove = useSubmit(form, async (values) => {
+    const question = {
+      title: 'Delete your account?',
+      text: 'This cannot be undone.',
+      action: 'Delete for good',
+    };
+    if (await confirm(question)) await deleteAccount(values).unwrap();
+  });
+  return (
+    <Screen
+      title="Delete account"
+      footer={<SubmitButton kind="danger" label="Delete my account" action={remove} />}
+    >
+      <Text>
+        Your copies, Top 10, reviews, VCRs, friends and follows are deleted. Editions and
+        corrections that you gave to the catalog stay, without your name.
+      </Text>
+      <Button label="Export your data first" onPress={() => navigate('Import')} />
+      <Field
+        {...VERBATIM}
+        control={form.control}
+        name="password"
+        label="Password"
+        secureTextEntry
+        autoComplete="current-password"
+      />
+    </Screen>
+  );
+}

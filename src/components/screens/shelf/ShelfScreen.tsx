@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import List from 'lucide-react-native/icons/list';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactElement, useState } from 'react';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { preferred } from '../../../state/preferences';
+import { useArrangedShelf } from '../../../state/shelf/useArrangedShelf';
+import { useShelf } from '../../../state/shelf/useShelf';
+import { OFFLINE } from '../../../utils/failure';
+import { counted, joined } from '../../../utils/format';
+import { Button, IconButton } from '../../ui/Button';
+import { SearchField } from '../../ui/Field';
+import { Row } from '../../ui/layout';
+import { FailureNotice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Empty, Pending } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { useOnReturn } from '../../ui/useOnReturn';
+import { AddButton, EmptyShelf } from './waysToAdd';
+import { ArrangeSheet, orderName } from './ArrangeSheet';
+import { PrivacyToggle } from './PrivacyToggle';
+import { TapeList } from './TapeList';
+
+export function ShelfScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const dispatch = useAppDispatch();
+  const shelf = useShelf();
+  const preferences = useAppSelector((state) => state.preferences);
+  const online = useAppSelector((state) => state.session.online);
+  const [query, setQuery] = useState('');
+  const [isArranging, setArranging] = useState(false);
+  const shown = useArrangedShelf(query);
+  useOnReturn(shelf.refetch);
+
+  const total = shelf.currentData?.length;
+  const { layout, formats } = preferences;
+  const count =
+    total === undefined
+      ? 'Loading'
+      : `${shown.length < total ? `${shown.length} of ` : ''}${counted(total, 'tape')}`;
+
+  function showAll(): void {
+    setQuery('');
+    dispatch(preferred({ formats: [] }));
+  }
+
+  const noMatch = (
+    <Empty title="No tapes match" text="Nothing on your shelf fits this search and filter.">
+      <Button label="Show all" onPress={showAll} />
+      {query !== '' && (
+        <Button label="Search all films" onPress={() => navigate('Search', { query })} />
+      )}
+    </Empty>
+  );
+  const toolbar = (
+    <>
+      {total !== 0 && (
+        <>
+          <Row gap={0}>
+            <SearchField label="Search your shelf" value={query} onChange={setQuery} />
+            <IconButton
+              label="Sort and filter"
+              icon={SlidersHorizontal}
+              tone={formats.length > 0 ? 'accentText' : 'text'}
+              onPress={() => setArranging(true)}
+            />
+            <IconButton
+              label={layout === 'grid' ? 'Show as list' : 'Show as grid'}
+              icon={layout === 'grid' ? List : LayoutGrid}
+              onPress={() => dispatch(preferred({ layout: layout === 'grid' ? 'list' : 'grid' }))}
+            />
+          </Row>
+          <Text role="status" variant="osd" tone="muted" numberOfLines={1}>
+            {joined(count, orderName(preferences), ...formats)}
+          </Text>
+        </>
+      )}
+      {(total !== undefined || shown.length > 0) && (
+        <FailureNotice
+          error={online ? shelf.error : OFFLINE}
+          retry={online ? shelf.refetch : undefined}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      fixed
+      title="Shelf"
+      place="tab"
+      width="wide"
+      actions={<PrivacyToggle />}
+      toolbar={toolbar}
+    >
+      {total === 0 ? (
+        <EmptyShelf />
+      ) : (
+        <>
+          <TapeList
+            copies={shown}
+            layout={layout}
+            arrangement={JSON.stringify([query, preferences])}
+            refresh={shelf.refetch}
+            empty={total === undefined ? <Pending result={shelf} /> : noMatch}
+          />
+          <AddButton />
+        </>
+      )}
+      {isArranging && <ArrangeSheet onClose={() => setArranging(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Preferences } from '../../../state/preferences';
+import type { Copy } from '../../../utils/contract/copy';
+import { TapeCard, useTapeGrid } from '../../tape/TapeCard';
+import { TapeRow } from '../../tape/TapeRow';
+import { LIST_DEFAULTS, usePullToRefresh } from '../../ui/PagedList';
+import { GUTTER } from '../../ui/theme';
+
+interface Props {
+  copies: Copy[];
+  layout: Preferences['layout'];
+  /** When this changes, the list starts from the top. */
+  arrangement: string;
+  refresh(): unknown;
+  empty: ReactElement;
+}
+
+export function TapeList({ copies, layout, arrangement, refresh, empty }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  const { columns, width } = useTapeGrid('wide');
+  const list = useRef<FlashListRef<Copy>>(null);
+  useLayoutEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [arrangement],
+  );
+
+  const open = useCallback((copy: Copy) => navigate('EditCopy', { copyId: copy.id }), [navigate]);
+  const renderItem = useCallback<ListRenderItem<Copy>>(
+    ({ item }) =>
+      layout === 'grid' ? (
+        <TapeCard copy={item} width={width} onOpen={open} />
+      ) : (
+        <TapeRow copy={item} onOpen={open} />
+      ),
+    [layout, width, open],
+  );
+
+  // With no key extractor, a new order redraws the cells in place instead of making new ones.
+  return (
+    <FlashList
+      {...LIST_DEFAULTS}
+      {...usePullToRefresh(refresh)}
+      key={layout}
+      ref={list}
+      testID="tapes"
+      data={copies}
+      renderItem={renderItem}
+      numColumns={layout === 'grid' ? columns : 1}
+      ListEmptyComponent={empty}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+// The last row can scroll clear of the buttons that float over it.
+const styles = StyleSheet.create({ content: { paddingHorizontal: GUTTER, paddingBottom: 88 } });

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { EDITION_FIELDS, type EditionField } from '../../utils/contract/edition';
+import type { SomeValues } from '../../utils/contract/suggestion';
+import { FIELD_LABELS, fieldText, titleWithYear } from '../../utils/format';
+import { Text } from '../ui/Text';
+import { RADIUS, themedStyles } from '../ui/theme';
+
+export type ComparedField = EditionField | 'movie';
+export const ALL_FIELDS: ComparedField[] = ['movie', ...EDITION_FIELDS];
+
+export const labelOf = (field: ComparedField): string =>
+  field === 'movie' ? 'Movie' : FIELD_LABELS[field];
+
+export const fieldsOf = (values: SomeValues): ComparedField[] =>
+  ALL_FIELDS.filter((field) => field in values);
+
+export function textOf(values: SomeValues, field: ComparedField): string {
+  if (field !== 'movie') return fieldText(values, field);
+  return values.movie ? titleWithYear(values.movie) : 'A title that is not public';
+}
+
+export function differs(a: SomeValues, b: SomeValues, field: ComparedField): boolean {
+  return field === 'movie' ? a.movie_id !== b.movie_id : a[field] !== b[field];
+}
+
+interface Props {
+  fields: ComparedField[];
+  /** The last column is marked wherever it differs from the one before it. */
+  columns: { title?: string; values: SomeValues }[];
+}
+
+/** An edition's values as a table: alone, or side by side. */
+export function Comparison({ fields, columns }: Props): ReactElement {
+  const styles = useStyles();
+  const [base, last] = columns.slice(-2);
+  return (
+    <View role="table" style={styles.table}>
+      {last && (
+        <View role="row" style={styles.row}>
+          <Text role="columnheader" variant="caption" tone="muted" style={styles.name}>
+            Field
+          </Text>
+          {columns.map(({ title }) => (
+            <Text key={title} role="columnheader" variant="label" style={styles.cell}>
+              {title}
+            </Text>
+          ))}
+        </View>
+      )}
+      {fields.map((field) => (
+        <View key={field} role="row" style={styles.row}>
+          <Text role="rowheader" variant="caption" tone="muted" style={styles.name}>
+            {labelOf(field)}
+          </Text>
+          {columns.map((column, index) => {
+            const isMarked = column === last && base && differs(base.values, last.values, field);
+            const text = textOf(column.values, field);
+            return (
+              <Text
+                key={index}
+                role="cell"
+                aria-label={isMarked ? `${text}, differs` : undefined}
+                variant={isMarked ? 'label' : 'small'}
+                tone={isMarked ? 'accentText' : 'text'}
+                style={[styles.cell, isMarked && styles.marked]}
+              >
+                {text}
+              </Text>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  table: {
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.hairline },
+  name: { width: '27%', paddingLeft: 10, paddingVertical: 9 },
+  cell: { flex: 1, minWidth: 0, paddingHorizontal: 8, paddingVertical: 7 },
+  marked: { backgroundColor: colors.accentWash },
+}));

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Edition } from '../../utils/contract/edition';
+import { editionName, editionTraits, joined, STATUS_WORDS } from '../../utils/format';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+
+export function EditionStatus({ edition }: { edition: Edition | null }): ReactElement | null {
+  const words = edition && STATUS_WORDS[edition.status];
+  if (!words) return null;
+  return (
+    <Text variant="caption" tone={edition.status === 'pending' ? 'accentText' : 'danger'}>
+      {words}
+    </Text>
+  );
+}
+
+/** The numbers on the spine and the back, which is how two like editions are told apart. */
+export function EditionNumbers({ edition }: { edition: Partial<Edition> }): ReactElement | null {
+  const numbers = joined(
+    edition.catalog_number && `No. ${edition.catalog_number}`,
+    edition.barcode,
+  );
+  return numbers ? (
+    <Text variant="osd" tone="muted" style={NUMBERS}>
+      {numbers}
+    </Text>
+  ) : null;
+}
+const NUMBERS = { fontSize: 17, letterSpacing: 0, textTransform: 'none' } as const;
+
+interface Props {
+  edition: Edition;
+  /** Names the film, where a list has several. */
+  film?: string;
+  onPress?(): void;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function EditionRow({ edition, film, onPress, actions, children }: Props): ReactElement {
+  return (
+    <ListRow
+      title={film ?? editionName(edition)}
+      detail={joined(film && editionName(edition), ...editionTraits(edition))}
+      onPress={onPress}
+      actions={actions}
+    >
+      <EditionNumbers edition={edition} />
+      <EditionStatus edition={edition} />
+      {children}
+    </ListRow>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { gradeText } from '../../utils/format';
+import { FONTS, PRINT } from '../ui/theme';
+
+/** A rental shop's sticker. */
+export function GradeBadge({
+  grade,
+  onPoster,
+}: {
+  grade: number | null;
+  onPoster?: boolean;
+}): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={1.4}
+      style={[styles.sticker, grade === null && styles.ungraded, onPoster && styles.stuck]}
+    >
+      {gradeText(grade)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  sticker: {
+    paddingHorizontal: 7,
+    borderRadius: 4,
+    overflow: 'hidden',
+    backgroundColor: PRINT.amber,
+    color: PRINT.ink,
+    fontFamily: FONTS.display,
+    fontSize: 23,
+    lineHeight: 26,
+  },
+  ungraded: { backgroundColor: PRINT.silver, fontSize: 16, lineHeight: 20, paddingHorizontal: 5 },
+  stuck: {
+    position: 'absolute',
+    right: 6,
+    bottom: 7,
+    transform: [{ rotate: '-5deg' }],
+    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.55)',
+  },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FoundMovie } from '../../utils/contract/movieSearch';
+import { counted, joined } from '../../utils/format';
+import { type MovieResults, rowKey } from '../../utils/movieResults';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { PagedList } from '../ui/PagedList';
+import { Empty } from '../ui/states';
+import { Text } from '../ui/Text';
+import { Poster } from './Poster';
+
+export function MovieRow({ movie, onPress }: { movie: FoundMovie; onPress(): void }): ReactElement {
+  const editions = movie.edition_count > 0 && counted(movie.edition_count, 'edition');
+  return (
+    <ListRow
+      title={movie.title}
+      detail={joined(movie.release_year, editions, movie.tmdb_id === null && 'Added by hand')}
+      leading={<Poster movie={movie} width={44} />}
+      onPress={onPress}
+    >
+      {movie.on_shelf && (
+        <Text variant="label" tone="good">
+          On your shelf
+        </Text>
+      )}
+    </ListRow>
+  );
+}
+
+const NOTICES: Record<string, string> = {
+  unreachable: 'The movie database is unreachable, so these are catalog results only.',
+  not_configured:
+    'This server has no movie database. Search covers the catalog and titles added by hand.',
+};
+
+/** Goes below the list, where its arrival moves no row. */
+export function ProviderNotice({ results }: { results: MovieResults }): ReactElement | null {
+  const text = NOTICES[results.provider ?? ''];
+  return text ? <Notice text={text} /> : null;
+}
+
+interface Props {
+  results: MovieResults;
+  onChoose(movie: FoundMovie): void;
+  footer?: ReactNode;
+}
+
+export function MovieResultList({ results, onChoose, footer }: Props): ReactElement {
+  if (results.isIdle) {
+    return (
+      <Empty
+        title="What’s on the box?"
+        text="Type a title, with its year if you like, or paste an IMDb or TMDB link."
+      />
+    );
+  }
+  return (
+    <PagedList
+      result={results}
+      keyOf={rowKey}
+      row={(movie) => <MovieRow movie={movie} onPress={() => onChoose(movie)} />}
+      empty={<Empty title="No films found" text="Check the spelling, or try fewer words." />}
+      footer={footer}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { memo, type ReactElement } from 'react';
+import type { Copy } from '../../utils/contract/copy';
+import { describeCopy, editionSummary, joined } from '../../utils/format';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { EditionStatus } from './EditionRow';
+import { GradeBadge } from './GradeBadge';
+import { Poster } from './Poster';
+
+interface Props {
+  copy: Copy;
+  onOpen(copy: Copy): void;
+  mark?: string;
+}
+
+export const TapeRow = memo(function TapeRow({ copy, onOpen, mark }: Props): ReactElement {
+  return (
+    <ListRow
+      label={joined(describeCopy(copy), mark)}
+      title={copy.movie.title}
+      detail={editionSummary(copy.edition)}
+      leading={<Poster movie={copy.movie} width={32} />}
+      trailing={<GradeBadge grade={copy.overall_grade} />}
+      onPress={() => onOpen(copy)}
+    >
+      <EditionStatus edition={copy.edition} />
+      {mark ? (
+        <Text variant="caption" tone="good">
+          {mark}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+});

@@ -1,0 +1,76 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Row, Stack } from './layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { themedStyles, useColors } from './theme';
+
+interface Props {
+  title: string;
+  detail?: string;
+  /** What a screen reader says, if the row's own text is not enough. */
+  label?: string;
+  leading?: ReactNode;
+  /** In place of the arrow. */
+  trailing?: ReactNode;
+  /** Controls of their own, beside the row's. */
+  actions?: ReactNode;
+  onPress?(): void;
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  detail,
+  label,
+  leading,
+  trailing,
+  actions,
+  onPress,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { muted } = useColors();
+  const content = (
+    <>
+      {leading}
+      <Stack fill gap={2}>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" tone="muted" numberOfLines={3}>
+            {detail}
+          </Text>
+        ) : null}
+        {children}
+      </Stack>
+      {trailing ?? (onPress && !actions && <ChevronRight size={18} color={muted} />)}
+    </>
+  );
+  return (
+    <Row style={styles.row}>
+      {onPress ? (
+        <Tappable aria-label={label} onPress={() => onPress()} style={styles.content}>
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {actions}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { borderBottomWidth: 1, borderColor: colors.hairline },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 10,
+  },
+}));

@@ -1,0 +1,10 @@
+export type CameraStatus = 'starting' | 'ready' | 'ready with torch' | 'denied' | 'unavailable';
+
+/** The one interface of the iOS, Android and browser scanners. */
+export interface CameraProps {
+  active: boolean;
+  torch: boolean;
+  /** Every read, however many times and however doubtful. Keep both callbacks stable. */
+  onRead(value: string): void;
+  onStatus(status: CameraStatus): void;
+}

@@ -1,0 +1,93 @@
+import {
+  type EditionDetail,
+  editionDetail,
+  type EditionFields,
+  type EditionWithMovie,
+  editionWithMovie,
+  type NewEdition,
+} from '../../utils/contract/edition';
+import {
+  companyPage,
+  type CompanyQuery,
+  type SubmittedEdition,
+  submittedEditionPage,
+  type Twin,
+  twinPage,
+  type TwinQuery,
+} from '../../utils/contract/moderation';
+import { type Page, pageOf } from '../../utils/contract/paging';
+import {
+  type EditionActivity,
+  editionActivity,
+  type NewSuggestion,
+  type Suggestion,
+  suggestion,
+  suggestionPage,
+} from '../../utils/contract/suggestion';
+import { viewed } from '../recent';
+import { refreshShelf } from '../shelf/refresh';
+import { api, byCursor, type Cursor, onReply } from './api';
+import { segment } from './request';
+
+const reply = editionDetail;
+const editionPage = pageOf(editionWithMovie);
+const catalog = ['Catalog' as const];
+
+export const editionsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    editionsByBarcode: build.query<Page<EditionWithMovie>, string>({
+      query: (barcode) => ({ path: '/editions', query: { barcode }, reply: editionPage }),
+    }),
+    edition: build.query<EditionDetail, string>({
+      query: (id) => ({ path: `/editions/${segment(id)}`, reply }),
+      providesTags: catalog,
+      onQueryStarted: onReply((edition: EditionDetail) => viewed({ editions: [edition] })),
+    }),
+    editionActivity: build.query<EditionActivity, string>({
+      query: (id) => ({ path: `/editions/${segment(id)}/activity`, reply: editionActivity }),
+      providesTags: catalog,
+    }),
+    similarEditions: build.query<Page<Twin>, TwinQuery>({
+      query: (query) => ({ path: '/editions/similar', query, reply: twinPage }),
+    }),
+    companies: build.query<Page<string>, CompanyQuery>({
+      query: (query) => ({ path: '/editions/companies', query, reply: companyPage }),
+    }),
+    myEditions: build.infiniteQuery<Page<SubmittedEdition>, void, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam: cursor }) => ({
+        path: '/me/editions',
+        query: { cursor },
+        reply: submittedEditionPage,
+      }),
+      providesTags: catalog,
+    }),
+    mySuggestions: build.infiniteQuery<Page<Suggestion>, void, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam: cursor }) => ({
+        path: '/me/suggestions',
+        query: { cursor },
+        reply: suggestionPage,
+      }),
+      providesTags: catalog,
+    }),
+    addEdition: build.mutation<EditionDetail, NewEdition>({
+      query: (body) => ({ method: 'POST', path: '/editions', body, reply }),
+      invalidatesTags: catalog,
+    }),
+    editEdition: build.mutation<EditionDetail, Partial<EditionFields> & { id: string }>({
+      query: ({ id, ...body }) => ({ method: 'PATCH', path: `/editions/${id}`, body, reply }),
+      invalidatesTags: catalog,
+      onQueryStarted: onReply(refreshShelf),
+    }),
+    moveCopies: build.mutation<EditionDetail, string>({
+      query: (id) => ({ method: 'POST', path: `/editions/${id}/move-copies`, reply }),
+      invalidatesTags: [...catalog, 'TopTen'],
+      onQueryStarted: onReply(refreshShelf),
+    }),
+    suggest: build.mutation<Suggestion, NewSuggestion>({
+      query: (body) => ({ method: 'POST', path: '/suggestions', body, reply: suggestion }),
+      invalidatesTags: catalog,
+    }),
+  }),
+});

@@ -1,0 +1,83 @@
+import {
+  importPage,
+  type ImportPreview,
+  importPreview,
+  type ImportRow,
+  type ImportSummary,
+  type LayoutChanges,
+  type RowChoice,
+  type RowState,
+  type UndoResult,
+  undoResult,
+} from '../../utils/contract/imports';
+import type { Page } from '../../utils/contract/paging';
+import { refreshShelf } from '../shelf/refresh';
+import { api, byCursor, type Cursor, onReply } from './api';
+import { segment } from './request';
+
+const reply = importPreview;
+const providesTags = ['Imports' as const];
+const invalidatesTags = providesTags;
+const onQueryStarted = onReply(refreshShelf);
+
+export const importsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    imports: build.infiniteQuery<Page<ImportSummary>, void, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam: cursor }) => ({
+        path: '/imports',
+        query: { cursor },
+        reply: importPage,
+      }),
+      providesTags,
+    }),
+    importProgress: build.query<ImportPreview, string>({
+      query: (id) => ({ path: `/imports/${segment(id)}`, query: { limit: 0 }, reply }),
+      providesTags,
+    }),
+    importRows: build.infiniteQuery<Page<ImportRow>, { id: string; state: RowState }, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ queryArg: { id, state }, pageParam: cursor }) => ({
+        path: `/imports/${id}`,
+        query: { state, cursor, limit: 100 },
+        reply,
+      }),
+      transformResponse: ({ rows, next_cursor }: ImportPreview) => ({ items: rows, next_cursor }),
+      providesTags,
+    }),
+    upload: build.mutation<ImportPreview, Blob>({
+      query: (file) => ({ method: 'POST', path: '/imports', file, reply, isLarge: true }),
+      invalidatesTags,
+    }),
+    changeLayout: build.mutation<null, LayoutChanges & { id: string }>({
+      query: ({ id, ...body }) => ({ method: 'PATCH', path: `/imports/${id}`, body }),
+      invalidatesTags,
+    }),
+    settleRow: build.mutation<null, RowChoice & { id: string; line: number }>({
+      query: ({ id, line, ...body }) => ({
+        method: 'PUT',
+        path: `/imports/${id}/rows/${line}`,
+        body,
+      }),
+      invalidatesTags,
+    }),
+    commitImport: build.mutation<ImportPreview, string>({
+      query: (id) => ({ method: 'POST', path: `/imports/${id}/commit`, reply, isLarge: true }),
+      invalidatesTags,
+      onQueryStarted,
+    }),
+    undoImport: build.mutation<UndoResult, string>({
+      query: (id) => ({
+        method: 'DELETE',
+        path: `/imports/${id}`,
+        reply: undoResult,
+        isLarge: true,
+      }),
+      invalidatesTags,
+      onQueryStarted,
+    }),
+    download: build.mutation<Blob, '/shelf/export.csv' | '/account/export.json'>({
+      query: (path) => ({ path, reply: 'file', isLarge: true }),
+    }),
+  }),
+});

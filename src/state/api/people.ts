@@ -1,0 +1,60 @@
+import type { UserRef } from '../../utils/contract/account';
+import type { Copy } from '../../utils/contract/copy';
+import { type FeedEvent, feedPage } from '../../utils/contract/feed';
+import type { Page } from '../../utils/contract/paging';
+import { type Friendship, type Profile, profile, userPage } from '../../utils/contract/people';
+import { copyPage } from '../../utils/contract/shelf';
+import { api, byCursor, type Cursor } from './api';
+import { segment } from './request';
+
+export interface Link {
+  kind: 'friends' | 'follows';
+  userId: string;
+  wanted: boolean;
+}
+
+const list = { infiniteQueryOptions: byCursor, providesTags: ['People' as const] };
+
+export const peopleApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    profile: build.query<Profile, string>({
+      query: (id) => ({ path: `/users/${segment(id)}`, reply: profile }),
+      providesTags: ['People'],
+    }),
+    shelfOf: build.infiniteQuery<Page<Copy>, string, Cursor>({
+      ...list,
+      query: ({ queryArg: id, pageParam: cursor }) => ({
+        path: `/users/${segment(id)}/shelf`,
+        query: { cursor },
+        reply: copyPage,
+      }),
+    }),
+    people: build.infiniteQuery<Page<UserRef>, string, Cursor>({
+      ...list,
+      query: ({ queryArg: q, pageParam: cursor }) => ({
+        path: '/users',
+        query: { q, cursor },
+        reply: userPage,
+      }),
+    }),
+    friends: build.infiniteQuery<Page<UserRef>, Friendship, Cursor>({
+      ...list,
+      query: ({ queryArg: state, pageParam: cursor }) => ({
+        path: '/friends',
+        query: { state, cursor },
+        reply: userPage,
+      }),
+    }),
+    feed: build.infiniteQuery<Page<FeedEvent>, void, Cursor>({
+      ...list,
+      query: ({ pageParam: cursor }) => ({ path: '/feed', query: { cursor }, reply: feedPage }),
+    }),
+    link: build.mutation<null, Link>({
+      query: ({ kind, userId, wanted }) =>
+        wanted
+          ? { method: 'POST', path: `/${kind}`, body: { user_id: userId } }
+          : { method: 'DELETE', path: `/${kind}/${userId}` },
+      invalidatesTags: ['People'],
+    }),
+  }),
+});

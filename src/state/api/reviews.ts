@@ -1,0 +1,25 @@
+import type { Page } from '../../utils/contract/paging';
+import { type Review, type ReviewInput, reviewPage } from '../../utils/contract/review';
+import { api, byCursor, type Cursor } from './api';
+
+export const reviewsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    reviews: build.infiniteQuery<Page<Review>, string, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ queryArg: id, pageParam: cursor }) => ({
+        path: `/movies/${id}/reviews`,
+        query: { cursor, limit: 20 },
+        reply: reviewPage,
+      }),
+      providesTags: ['Reviews'],
+    }),
+    saveReview: build.mutation<null, ReviewInput & { movieId: string }>({
+      query: ({ movieId, ...body }) => ({ method: 'PUT', path: `/movies/${movieId}/review`, body }),
+      invalidatesTags: ['Reviews'],
+    }),
+    deleteReview: build.mutation<null, string>({
+      query: (movieId) => ({ method: 'DELETE', path: `/movies/${movieId}/review` }),
+      invalidatesTags: ['Reviews'],
+    }),
+  }),
+});

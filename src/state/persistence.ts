@@ -1,0 +1,99 @@
+import * as z from 'zod';
+import { me } from '../utils/contract/account';
+import { readToken, writeToken } from '../utils/device/keychain';
+import { readStored, storage } from '../utils/device/storage';
+import { preferences, preferred } from './preferences';
+import { recent, viewed } from './recent';
+import { restored } from './session';
+import { ShelfCache } from './shelf/shelfCache';
+import { shelfLoaded } from './shelf/slice';
+import type { AppStore, RootState } from './store';
+import { Turns } from './turns';
+
+const DEVICE_KEY = 'device';
+const device = z.object({ server: z.string(), user: me.nullable() });
+
+/** The number goes up when the shape of anything cached changes. Other versions are then wiped. */
+const prefixFor = (userId: string): string => `account/1/${userId}/`;
+
+async function wipeAllBut(userId: string | undefined): Promise<void> {
+  const isKept = (key: string): boolean =>
+    key === DEVICE_KEY || (userId !== undefined && key.startsWith(prefixFor(userId)));
+  await storage.removeMany((await storage.getAllKeys()).filter((key) => !isKept(key)));
+}
+
+/** Keeps the device's storage in step with the store. Only what is named here is ever written. */
+export class Persistence {
+  private readonly writes = new Turns();
+  private shelfCache: ShelfCache | null = null;
+  private saved: RootState;
+
+  constructor(private readonly store: AppStore) {
+    this.saved = store.getState();
+  }
+
+  /** Restores the session at once, and then the shelf, which can take a while. */
+  async restore(): Promise<void> {
+    const { dispatch, getState } = this.store;
+    const [stored, token] = await Promise.all([
+      readStored(DEVICE_KEY, device),
+      readToken().catch(() => null),
+    ]);
+    // A keychain outlives an uninstall, so a token counts only with its user and server.
+    const current = token && stored?.user ? { token, user: stored.user } : null;
+    const prefix = current && prefixFor(current.user.id);
+    if (prefix) {
+      const [chosen, opened] = await Promise.all([
+        readStored(`${prefix}preferences`, preferences),
+        readStored(`${prefix}recent`, recent),
+      ]);
+      dispatch(preferred(chosen ?? {}));
+      dispatch(viewed(opened ?? {}));
+      this.shelfCache = new ShelfCache(prefix);
+    }
+    dispatch(restored({ server: stored?.server ?? getState().session.server, current }));
+    this.saved = getState();
+    void this.writes.take(() => wipeAllBut(current?.user.id));
+
+    const isSameAccount = (): boolean => getState().session.current?.user.id === current?.user.id;
+    const shelf = await this.shelfCache?.load((copies) => {
+      if (isSameAccount()) dispatch(shelfLoaded({ copies, syncToken: null }));
+    });
+    if (isSameAccount()) dispatch(shelfLoaded(shelf ?? { copies: [], syncToken: null }));
+  }
+
+  /** Writes what changed since the last time. A failure leaves it to be written the next time. */
+  save(): Promise<void> {
+    return this.writes.once(async () => {
+      const state = this.store.getState();
+      if (!state.session.restored) return;
+      await this.saveSession(state);
+      await this.saveAccount(state);
+      this.saved = state;
+    });
+  }
+
+  private async saveSession({ session: { current, server } }: RootState): Promise<void> {
+    const before = this.saved.session;
+    if (current?.token !== before.current?.token) await writeToken(current?.token ?? null);
+    if (current?.user.id !== before.current?.user.id) {
+      this.shelfCache = current && new ShelfCache(prefixFor(current.user.id));
+      await wipeAllBut(undefined);
+    }
+    if (current?.user !== before.current?.user || server !== before.server) {
+      await storage.setItem(DEVICE_KEY, JSON.stringify({ server, user: current?.user ?? null }));
+    }
+  }
+
+  private async saveAccount(state: RootState): Promise<void> {
+    const user = state.session.current?.user;
+    if (!user) return;
+    for (const name of ['preferences', 'recent'] as const) {
+      if (state[name] === this.saved[name]) continue;
+      await storage.setItem(prefixFor(user.id) + name, JSON.stringify(state[name]));
+    }
+    const { copies, syncToken } = state.shelf;
+    if (syncToken && state.shelf !== this.saved.shelf)
+      await this.shelfCache?.save({ copies, syncToken });
+  }
+}

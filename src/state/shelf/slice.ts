@@ -1,0 +1,30 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { Copy } from '../../utils/contract/copy';
+import type { Failure } from '../../utils/failure';
+import { applyChanges } from '../../utils/shelf/applyChanges';
+
+export interface ShelfState {
+  /** Newest first. */
+  copies: Copy[];
+  /** Set once `copies` is the whole shelf. Until then it is only the newest few. */
+  syncToken: string | null;
+  /** How many edits this device has made, so that a refresh can tell that it was overtaken. */
+  edits: number;
+  failure: Failure | null;
+}
+
+export const shelfLoaded = createAction<Pick<ShelfState, 'copies' | 'syncToken'>>('shelf/loaded');
+export const shelfFailed = createAction<Failure>('shelf/failed');
+export const shelfEdited = createAction<{ saved?: Copy; deletedId?: string }>('shelf/edited');
+
+const EMPTY: ShelfState = { copies: [], syncToken: null, edits: 0, failure: null };
+
+// Written by hand: Immer would walk and freeze 10,000 copies.
+export function shelfReducer(state: ShelfState = EMPTY, action: UnknownAction): ShelfState {
+  if (shelfLoaded.match(action)) return { ...state, ...action.payload, failure: null };
+  if (shelfFailed.match(action)) return { ...state, failure: action.payload };
+  if (!shelfEdited.match(action)) return state;
+  const { saved, deletedId } = action.payload;
+  const copies = applyChanges(state.copies, saved ? [saved] : [], deletedId ? [deletedId] : []);
+  return { ...state, copies, edits: state.edits + 1 };
+}

@@ -1,0 +1,47 @@
+import { watchNetwork } from '../utils/device/network';
+import { accountApi } from './api/account';
+import { api } from './api/api';
+import { Persistence } from './persistence';
+import { networkReported } from './session';
+import { refreshShelf } from './shelf/refresh';
+import type { AppStore } from './store';
+
+/** Connects a store to the device and keeps it fresh. Returns a function that stops that. */
+export function startStore(store: AppStore): () => void {
+  const persistence = new Persistence(store);
+  void store.dispatch((_dispatch, _getState, shelfWork) =>
+    shelfWork.take(() => persistence.restore()),
+  );
+
+  function refresh(): void {
+    if (!store.getState().session.current) return;
+    void store.dispatch(refreshShelf());
+    void store.dispatch(
+      accountApi.endpoints.me.initiate(undefined, { subscribe: false, forceRefetch: true }),
+    );
+  }
+
+  let userId: string | undefined;
+  const stopListening = store.subscribe(() => {
+    // With no room on the device the app still works online.
+    persistence.save().catch(() => undefined);
+
+    const previous = userId;
+    userId = store.getState().session.current?.user.id;
+    if (userId === previous) return;
+    if (previous) store.dispatch(api.util.resetApiState());
+    refresh();
+  });
+
+  const stopWatching = watchNetwork((online) => {
+    store.dispatch(networkReported(online));
+    if (!online) return;
+    store.dispatch(api.internalActions.onOnline());
+    refresh();
+  });
+
+  return () => {
+    stopListening();
+    stopWatching();
+  };
+}

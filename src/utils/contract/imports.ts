@@ -1,0 +1,128 @@
+import * as z from 'zod';
+import { edition } from './edition';
+import { id, timestamp } from './fields';
+import { LIMITS } from './limits';
+import { movie, movieParams } from './movie';
+import { pageOf } from './paging';
+
+/** What a column can mean, by the name that the export gives it. `other` goes into the notes. */
+export const COLUMNS = {
+  title: 'Title',
+  year: 'Year',
+  studio: 'Studio',
+  distributor: 'Distributor',
+  release_year: 'Tape year',
+  catalog_number: 'Catalog number',
+  barcode: 'Barcode',
+  case_type: 'Case',
+  big_box: 'Big box',
+  market: 'Market',
+  hifi_stereo: 'Hi-Fi Stereo',
+  screener: 'Screener',
+  variant_label: 'Variant',
+  extra_notes: 'Edition notes',
+  grade_box: 'Box',
+  grade_sleeve: 'Sleeve',
+  grade_label: 'Label',
+  grade_seal: 'Seal',
+  grade_playback: 'Playback',
+  found_where: 'Found where',
+  found_on: 'Found on',
+  price_paid: 'Price',
+  notes: 'Notes',
+  created_at: 'Added',
+  tmdb_id: 'TMDB id',
+  edition_id: 'Edition id',
+  imdb_id: 'IMDb id',
+  copies: 'Quantity',
+  format: 'Format',
+  ownership: 'Collection status',
+  other: 'Into the notes',
+} as const;
+export type Column = keyof typeof COLUMNS;
+
+export const FILE_TOO_LARGE = `A file can be ${LIMITS.import.bytes / 2 ** 20} MB at most. Split it in two.`;
+
+const fields = z.array(z.enum(Object.keys(COLUMNS) as Column[])).max(LIMITS.import.columns);
+const dateOrder = z.enum(['day_first', 'month_first']).nullable();
+
+export const layout = z.object({ headers: z.array(z.string()), fields, date_order: dateOrder });
+export type Layout = z.infer<typeof layout>;
+
+/** With neither field, it only tries the waiting rows again. */
+export const layoutChanges = z.object({ fields, date_order: dateOrder }).partial();
+export type LayoutChanges = z.infer<typeof layoutChanges>;
+
+export const rowState = z.enum(['unread', 'matched', 'needs_choice', 'waiting', 'left_out']);
+export type RowState = z.infer<typeof rowState>;
+
+const option = z.object({
+  /** `id` is a catalog uuid, or the TMDB id of a film that is not cached yet. */
+  movie,
+  edition: edition.nullable(),
+});
+export type RowOption = z.infer<typeof option>;
+
+export const importRow = z.object({
+  line: z.number(),
+  state: rowState,
+  title: z.string(),
+  year: z.number().nullable(),
+  copies: z.number(),
+  /** Why it is not matched. */
+  reason: z.string().nullable(),
+  /** Cells that could not be read, and went into the notes instead. */
+  messages: z.array(z.string()),
+  /** Null on a matched row means that the title will be added by hand. */
+  movie: movie.nullable(),
+  edition: edition.nullable(),
+  options: z.array(option),
+});
+export type ImportRow = z.infer<typeof importRow>;
+
+export const importSummary = z.object({
+  id: z.string(),
+  status: z.enum(['matching', 'ready', 'done']),
+  row_count: z.number(),
+  /** Set by the commit. */
+  copy_count: z.number().nullable(),
+  created_at: timestamp,
+});
+export type ImportSummary = z.infer<typeof importSummary>;
+export const importPage = pageOf(importSummary);
+
+export const importPreview = importSummary.extend({
+  layout,
+  counts: z.record(rowState, z.number()),
+  /** Set when this file has been imported before. */
+  warning: z.string().nullable(),
+  rows: z.array(importRow),
+  next_cursor: z.string().nullable(),
+});
+export type ImportPreview = z.infer<typeof importPreview>;
+
+export const previewQuery = z.object({
+  state: rowState.optional(),
+  cursor: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(2 ** 31 - 1)
+    .default(0),
+  limit: z.coerce.number().int().min(0).max(2000, 'Ask for at most 2000 rows.').default(2000),
+});
+
+export const rowParams = z.object({ id, line: z.coerce.number().pipe(z.int32()) });
+
+export const rowChoice = z.discriminatedUnion('choice', [
+  z.object({ choice: z.enum(['leave_out', 'put_back', 'new_title']) }),
+  z.object({
+    choice: z.literal('movie'),
+    movie_id: movieParams.shape.id,
+    edition_id: id.optional(),
+  }),
+]);
+export type RowChoice = z.infer<typeof rowChoice>;
+
+export const undoResult = z.object({ removed: z.number(), kept: z.number() });
+export type UndoResult = z.infer<typeof undoResult>;

@@ -1,0 +1,11 @@
+import type { FoundMovie, MovieSearch } from './contract/movieSearch';
+import type { LoadablePages } from './loadable';
+
+export interface MovieResults extends LoadablePages<FoundMovie> {
+  /** Too little has been typed. */
+  isIdle: boolean;
+  provider?: MovieSearch['provider'];
+}
+
+/** The same before and after a film is cached, and good as an id for `/movies/:id`. */
+export const rowKey = (movie: FoundMovie): string => `${movie.tmdb_id ?? movie.id}`;
