@@ -42,7 +42,7 @@ const offlineAndCompressed: Plugin = {
 
     for (const file of assets.filter((name) => /\.(js|css|wasm)$/.test(name))) {
       const content = readFileSync(`${OUT}/${file}`);
-      const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
+      const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
       writeFileSync(`${OUT}/${file}.gz`, gzipSync(content, { level: 9 }));
       writeFileSync(`${OUT}/${file}.br`, brotliCompressSync(content, { params }));
     }

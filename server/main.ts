@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { version } from '../package.json';
+import { VERSION } from './version';
 import { demo } from './commands/demo';
 import { type Operation, runOperation } from './commands/operations';
 import { serve } from './commands/serve';
@@ -46,7 +46,7 @@ function operationFor([command, first, second, ...extra]: string[]): Operation |
 
 async function main(args: string[]): Promise<void> {
   if (args.some((arg) => arg === '--help' || arg === '-h')) return console.log(HELP);
-  if (args[0] === '--version') return console.log(version);
+  if (args[0] === '--version') return console.log(VERSION);
 
   // Data and backups are for their owner's eyes only.
   process.umask(0o077);

@@ -1,4 +1,5 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
+import { checkDigit } from '../../src/utils/contract/barcode';
 
 export const PASSWORD = 'be kind rewind';
 
@@ -95,4 +96,20 @@ export async function approvedEdition(
   const { id } = await submitEdition(collector, fields);
   await server.operator.query(`update editions set status = 'approved' where id = $1`, [id]);
   return collector.get(`/editions/${id}`);
+}
+
+/** A valid UPC-A that no other test uses. */
+export function newBarcode() {
+  const body = `0${randomInt(1e9, 1e10)}`;
+  return body + checkDigit(body);
+}
+
+/** Copies with no edition, of new hand-added titles. */
+export async function addCopies(collector: Collector, titles: string[], fields = {}) {
+  const copies = [];
+  for (const title of titles) {
+    const movie = await collector.post('/movies', { title });
+    copies.push(await collector.post('/copies', { movie_id: movie.id, ...fields }));
+  }
+  return copies;
 }

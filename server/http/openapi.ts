@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
-import { version } from '../../package.json';
+import { VERSION } from '../version';
 import { errorReply } from '../../src/utils/contract/errors';
 
 /** Publishes `/openapi.json`, made from the schemas of the routes that are registered after it. */
@@ -9,7 +9,7 @@ export async function describeApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'VHS Collection Tracker', version },
+      info: { title: 'VHS Collection Tracker', version: VERSION },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       security: [{ session: [] }],
     },

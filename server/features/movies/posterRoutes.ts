@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
-import { version } from '../../../package.json';
+import { VERSION } from '../../version';
 import { about, POSTER_FILE, POSTER_SIZES } from '../../../src/utils/contract/movieSearch';
 import type { Feature } from '../../http/feature';
 import { notFound, Refusal } from '../../http/refusal';
@@ -76,7 +76,7 @@ export const posterRoutes: Feature = async (app, { config }) => {
   );
 
   app.get('/about', { schema: { summary: 'This server', response: { 200: about } } }, async () => ({
-    version,
+    version: VERSION,
     tmdb_logo: Boolean(logo),
   }));
 };

@@ -4,7 +4,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
@@ -18,9 +18,10 @@ import { IconButton } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADIUS, TARGET, themedStyles, useColors } from '../../ui/theme';
-import { type Drag, dropRow, followFinger, liftRow } from './drag';
+import type { Drag } from './drag';
 import { RankNumber } from './RankNumber';
 import { useHeldTouch } from './useHeldTouch';
+import { useRowDrag } from './useRowDrag';
 
 const LONG_PRESS_MS = 300;
 // Reanimated skips the spring by itself when the system asks for reduced motion.
@@ -56,24 +57,8 @@ export function RankedRow({
   const { title } = copy.movie;
   const { order, lift, top, rowHeight } = drag;
 
-  const callbacks = {
-    onActivate: (event: { absoluteY: number }) => {
-      'worklet';
-      liftRow(drag, id, event.absoluteY);
-    },
-    onUpdate: (event: { absoluteY: number }) => {
-      'worklet';
-      if (lift.get()?.id !== id) return;
-      drag.fingerY.set(event.absoluteY);
-      followFinger(drag);
-    },
-    onDeactivate: (event: { canceled: boolean }) => {
-      'worklet';
-      dropRow(drag, id, event.canceled, onDrop);
-    },
-  };
-  const byHandle = usePanGesture({ ...callbacks, minDistance: 0 });
-  const byLongPress = usePanGesture({ ...callbacks, activateAfterLongPress: LONG_PRESS_MS });
+  const byHandle = useRowDrag(drag, id, onDrop, 0);
+  const byLongPress = useRowDrag(drag, id, onDrop, LONG_PRESS_MS);
   const body = useHeldTouch(drag);
 
   const y = useSharedValue(index * rowHeight);

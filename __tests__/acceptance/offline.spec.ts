@@ -1,0 +1,85 @@
+import { expect, type Page } from '@playwright/test';
+import { button, choose, field, fill, see, signIn, tap, tapes, test } from '../support/browser';
+import { addCopies, signUp } from '../support/collectors';
+
+const stored = (page: Page) =>
+  page.evaluate(
+    () =>
+      new Promise<string>((done) => {
+        const opening = indexedDB.open('vhs-tracker');
+        opening.onsuccess = () => {
+          const reading = opening.result.transaction('entries').objectStore('entries').getAll();
+          reading.onsuccess = () => done(JSON.stringify([reading.result, localStorage]));
+        };
+      }),
+  );
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('acceptance check 11: offline, the shelf shows and a save is blocked', async ({ page, context, server, open }) => {
+    const collector = await signUp(server);
+    const { id: movie_id } = await collector.get('/movies/111');
+    await collector.post('/copies', { movie_id });
+    await open(collector, 'movies/111');
+    await see(page, '1 copy on your shelf');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+    await context.setOffline(true);
+    await page.goto(`${server.url}/app/`);
+    await tapes(page).click();
+    await choose(page, 'Box 3');
+    await fill(page, { Notes: 'Typed with no signal' });
+    await tap(page, 'Save');
+    await expect(page.getByTestId('toast')).toHaveText("You're offline");
+    await tap(page, 'About this film');
+    await see(page, 'overview of Alien');
+    await tap(page, 'Back');
+    await expect(field(page, 'Notes')).toHaveValue('Typed with no signal');
+
+    const refreshed = page.waitForResponse('**/shelf/changes?*');
+    await context.setOffline(false);
+    await refreshed;
+    expect(await collector.all('/shelf')).toMatchObject([{ notes: null }]);
+  });
+});
+
+test('a failing server leaves the cached shelf with Retry, which brings changes', async ({ page, server, open }) => {
+  const collector = await signUp(server);
+  const [first] = await addCopies(collector, ['Krull']);
+  await open(collector);
+  await expect.poll(() => stored(page)).toContain('syncToken');
+  await collector.delete(`/copies/${first.id}`);
+  await addCopies(collector, ['Tremors']);
+
+  await page.route('**/shelf/changes?*', (route) => route.fulfill({ status: 502, body: 'Bad gateway' }));
+  await page.reload();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await expect(tapes(page)).toHaveAccessibleName(/^Krull/);
+  await page.unrouteAll();
+  await tap(page, 'Retry');
+  await expect(tapes(page)).toHaveAccessibleName(/^Tremors/);
+});
+
+test('case 14: a slow reply for somebody who signed out leaves nothing behind', async ({ page, context, server, open }) => {
+  const [first, second] = [await signUp(server, 'first'), await signUp(server, 'second')];
+  await addCopies(first, ['Private Tape One']);
+  await addCopies(second, ['Tremors']);
+  await open(first);
+  await expect.poll(() => stored(page)).toContain('Private Tape One');
+  await addCopies(first, ['Private Tape Two']);
+
+  const fetched = Promise.withResolvers<() => Promise<void>>();
+  await page.route('**/shelf/changes?*', (route) => route.fetch().then((response) => fetched.resolve(() => route.fulfill({ response }))), { times: 1 });
+  await page.goto(`${server.url}/app/settings`);
+  const deliver = await fetched.promise;
+  await tap(page, 'Sign out');
+  await signIn(page, second);
+  await deliver();
+  await expect.poll(() => stored(page)).toContain('Tremors');
+  await context.setOffline(true);
+
+  for (const trace of ['Private Tape', first.username, first.token]) {
+    expect((await stored(page)) + (await page.content())).not.toContain(trace);
+  }
+});
