@@ -99,5 +99,5 @@ export default defineConfig(
     files: ['**/*.cjs', '__tests__/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  { files: ['__tests__/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  { files: ['__tests__/**', 'bench/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
 );

@@ -1,21 +1,21 @@
 @font-face {
   font-family: 'PublicSans-Regular';
-  src: url('../assets/fonts/PublicSans-Regular.woff2');
+  src: url('fonts/PublicSans-Regular.woff2');
   font-display: swap;
 }
 @font-face {
   font-family: 'PublicSans-SemiBold';
-  src: url('../assets/fonts/PublicSans-SemiBold.woff2');
+  src: url('fonts/PublicSans-SemiBold.woff2');
   font-display: swap;
 }
 @font-face {
   font-family: 'PublicSans-ExtraBold';
-  src: url('../assets/fonts/PublicSans-ExtraBold.woff2');
+  src: url('fonts/PublicSans-ExtraBold.woff2');
   font-display: swap;
 }
 @font-face {
   font-family: 'VT323-Regular';
-  src: url('../assets/fonts/VT323-Regular.woff2');
+  src: url('fonts/VT323-Regular.woff2');
   font-display: swap;
 }
 

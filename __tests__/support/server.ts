@@ -2,13 +2,7 @@ import { buildApp } from '../../server/app';
 import { readConfig } from '../../server/config';
 import type { OpenDatabase } from '../../server/db/open';
 import { testDatabase } from './databases';
-
-// Even by mistake, no test reaches beyond loopback.
-export const NO_TMDB = {
-  TMDB_TOKEN: '',
-  TMDB_BASE_URL: 'http://127.0.0.1:9',
-  TMDB_IMAGE_URL: 'http://127.0.0.1:9',
-};
+import { NO_TMDB } from './serverProcess';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -25,7 +19,7 @@ export async function startTestServer(
     ...settings,
   });
   const app = await buildApp({ config, database: opened.database });
-  const url = await app.listen({ host: '127.0.0.1', port: config.port === 3000 ? 0 : config.port });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
   async function close() {
     app.server.closeAllConnections();
     await app.close();

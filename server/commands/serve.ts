@@ -26,7 +26,10 @@ export async function serveFrom(
     void app.tmdb.checkCredential().then((report) => console.log(report));
 
     await stopped;
+    // A connection whose request finishes now would otherwise be kept open for another minute.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
     await Promise.all([app.close(), stopJobs()]);
+    clearInterval(sweep);
   } finally {
     await close();
   }

@@ -88,9 +88,9 @@ begin
     ));
   end if;
   return private.candidates(array(
-    select found from unnest(keys) typed, private.keys_from(typed, true, 100) found
-    union select found from unnest(keys) typed, private.keys_from(typed, false, 40) found
-    union select found from unnest(keys) typed, private.keys_near(typed) found where length(typed) > 2
+    select hit from unnest(keys) typed, private.keys_from(typed, true, 100) hit
+    union select hit from unnest(keys) typed, private.keys_from(typed, false, 40) hit
+    union select hit from unnest(keys) typed, private.keys_near(typed) hit where length(typed) > 2
   ));
 end $$;
 

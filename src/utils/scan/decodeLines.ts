@@ -1,9 +1,13 @@
 import { barWidths, sharpen } from './barWidths';
 import { readBars } from './readBars';
 
+// A UPC-E has 33 runs, of which blur may merge some. A line with hundreds is noise or small print.
+const RUNS = { fewest: 16, most: 260 };
+
 function decodeLine(line: number[]): string | null {
-  for (const reach of [0, 1, 2]) {
+  for (const reach of [0, 1, 3]) {
     const widths = barWidths(reach > 0 ? sharpen(line, reach) : line);
+    if (widths.length < RUNS.fewest || widths.length > RUNS.most) return null;
     const code = readBars(widths) ?? readBars(widths.reverse());
     if (code) return code;
   }

@@ -20,7 +20,7 @@ import { Text } from '../../ui/Text';
 import { RADIUS, TARGET, themedStyles, useColors } from '../../ui/theme';
 import type { Drag } from './drag';
 import { RankNumber } from './RankNumber';
-import { useHeldTouch } from './useHeldTouch';
+import { useBrowserInput } from './useBrowserInput';
 import { useRowDrag } from './useRowDrag';
 
 const LONG_PRESS_MS = 300;
@@ -59,7 +59,7 @@ export function RankedRow({
 
   const byHandle = useRowDrag(drag, id, onDrop, 0);
   const byLongPress = useRowDrag(drag, id, onDrop, LONG_PRESS_MS);
-  const body = useHeldTouch(drag);
+  const body = useBrowserInput(drag);
 
   const y = useSharedValue(index * rowHeight);
   useAnimatedReaction(

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">VhsTracker</string>
+    <string name="app_name">VHS Tracker</string>
 </resources>

@@ -1,38 +1,34 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { type AddressInfo, createServer } from 'node:net';
+import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-export interface Cluster {
-  /** Connects as an owner who is not a superuser, as on a hosted service. */
-  url: string;
-  restart(mode: 'fast' | 'immediate'): void;
-  remove(): void;
-}
-
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
-export async function freePort(): Promise<number> {
+export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
+  const { port } = probe.address();
   await once(probe.close(), 'close');
   return port;
 }
 
-/** Starts a throw-away PostgreSQL server on loopback, from the programs on this machine. */
-export async function startCluster(settings: string[] = []): Promise<Cluster> {
+/**
+ * Starts a throw-away PostgreSQL server on loopback, from the programs on this machine.
+ * It is plain JavaScript because CI runs it before any package is installed.
+ */
+export async function startCluster(settings = []) {
   const version = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).sort().at(-1) : undefined;
   const programs = version ? join(DEBIAN_HOME, version, 'bin') : '';
   const folder = mkdtempSync(join(tmpdir(), 'vhs-postgres-'));
 
   // PostgreSQL refuses to run as root.
-  const idOf = (flag: string): number => Number(execFileSync('id', [flag, 'postgres']));
+  const idOf = (flag) => Number(execFileSync('id', [flag, 'postgres']));
   const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
   if (user) chownSync(folder, user.uid, user.gid);
-  const run = (program: string, ...args: string[]): unknown =>
+  const run = (program, ...args) =>
     execFileSync(join(programs, program), args, { ...user, cwd: folder, stdio: 'pipe' });
 
   const port = await freePort();
@@ -42,7 +38,7 @@ export async function startCluster(settings: string[] = []): Promise<Cluster> {
     `unix_socket_directories=${folder}`,
   ];
   const flags = [...options, ...settings].map((setting) => `-c ${setting}`).join(' ');
-  const control = (...args: string[]): unknown =>
+  const control = (...args) =>
     run('pg_ctl', '-D', 'data', '-l', 'log', '-w', '-o', flags, ...args);
 
   run('initdb', '-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');
@@ -51,6 +47,7 @@ export async function startCluster(settings: string[] = []): Promise<Cluster> {
   for (const sql of owner) run('psql', '-h', folder, '-p', `${port}`, '-U', 'postgres', '-c', sql);
 
   return {
+    // As on a hosted service, the owner is not a superuser.
     url: `postgres://owner@127.0.0.1:${port}/vhs`,
     restart: (mode) => void control('restart', '-m', mode),
     remove() {

@@ -1,0 +1,112 @@
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { refreshMovies } from '../../server/jobs/refreshMovies';
+import { apiClient, approvedEdition, signUp } from '../support/collectors';
+import { serverForFile } from '../support/serverForFile';
+import { startTestServer } from '../support/server';
+import { API_KEY, FAULTS } from '../support/tmdbStandIn';
+
+const { server, tmdb } = await serverForFile();
+const collector = await signUp(server);
+await collector.get('/movies/111');
+
+/** Another process, so that its provider client has no memory of other tests. */
+async function freshClient(settings = {}) {
+  const fresh = await startTestServer({ ...tmdb.settings, LOG_LEVEL: 'silent', ...settings }, server);
+  onTestFinished(fresh.close);
+  tmdb.calls = [];
+  const { get } = apiClient(fresh.url, collector.token);
+  return { get, provider: fresh.app.tmdb, search: (q = 'alien') => get(`/movies/search?q=${q}`) };
+}
+const age = (days: number, ids: number[]) =>
+  server.operator.query(`update movies set cached_at = now() - $1 * interval '1 day' where tmdb_id = any ($2)`, [days, ids]);
+
+afterEach(() => {
+  tmdb.fault = null;
+  vi.useRealTimers();
+});
+
+test.each(Object.keys(FAULTS))('with %s from TMDB, search gives the catalog and the flag', async (fault) => {
+  const { search } = await freshClient();
+  tmdb.fault = FAULTS[fault];
+  expect(await search()).toMatchObject({ catalog_only: true, provider: 'unreachable', items: [{ title: 'Alien' }] });
+});
+
+test('other requests are answered while TMDB hangs', async () => {
+  const { search, get } = await freshClient();
+  tmdb.fault = FAULTS.hang;
+  const searching = search().then(() => 'search');
+  await vi.waitUntil(() => tmdb.calls.length);
+  expect(await Promise.race([searching, get('/movies/111').then(() => 'movie')])).toBe('movie');
+  await searching;
+});
+
+test('an odd row loses only itself', async () => {
+  const { search } = await freshClient();
+  const results = [null, { id: 'x' }, { id: 7, title: 'Odd\0 \ud800', release_date: '', poster_path: '/../x', overview: null }];
+  tmdb.fault = (response) => response.end(JSON.stringify({ results }));
+  expect(await search('odd')).toMatchObject({ catalog_only: false, items: [{ tmdb_id: 7, release_year: null, poster_path: null }] });
+});
+
+test('identical calls are shared and cached, with either kind of credential', async () => {
+  const { search, provider } = await freshClient({ TMDB_TOKEN: API_KEY });
+  await Promise.all([search('halloween'), search('Halloween')]);
+  expect((await search('halloween')).items).toHaveLength(2);
+  expect(tmdb.calls).toHaveLength(1);
+  expect(await provider.checkCredential()).toBe('TMDB is connected.');
+  expect(await (await freshClient({ TMDB_TOKEN: 'wrong' })).provider.checkCredential()).toContain('refused TMDB_TOKEN');
+});
+
+test.each([
+  ['429 with Retry-After', 1, 29_000],
+  ['500', 3, 9000],
+])('after %s it stops calling, and later recovers', async (fault, calls, stillPaused) => {
+  const { search } = await freshClient();
+  vi.useFakeTimers({ toFake: ['Date'] });
+  tmdb.fault = FAULTS[fault];
+  for (const q of ['aa', 'bb', 'cc', 'dd']) await search(q);
+  tmdb.fault = null;
+  vi.advanceTimersByTime(stillPaused);
+  expect([(await search()).catalog_only, tmdb.calls.length]).toEqual([true, calls]);
+  vi.advanceTimersByTime(2000);
+  expect((await search()).catalog_only).toBe(false);
+});
+
+test('a burst is spread under the rate limit, and what would wait too long is not sent', async () => {
+  const { provider } = await freshClient();
+  vi.useFakeTimers({ toFake: ['Date'] });
+  const calls = await Promise.allSettled(Array.from({ length: 100 }, (_, index) => provider.search(`q${index}`, 1)));
+  expect(calls.filter(({ status }) => status === 'rejected').length).toBeGreaterThanOrEqual(40);
+  expect(tmdb.calls.length).toBeLessThanOrEqual(60);
+});
+
+test('a stale movie opens as it was, and is refreshed behind the reply', async () => {
+  const { get } = await freshClient();
+  await age(8, [111]);
+  tmdb.films.find(({ id }) => id === 111)!.overview = 'Newer';
+  expect((await get('/movies/111')).overview).not.toBe('Newer');
+  await vi.waitUntil(async () => (await get('/movies/111')).overview === 'Newer', 10_000);
+});
+
+test('case 7: the job keeps a film that is gone, merges one that moved, and drops what is unused', async () => {
+  const [gone, moved] = [await collector.get('/movies/101'), await collector.get('/movies/108')];
+  const edition = await approvedEdition(server, collector, { movie_id: gone.id });
+  await collector.post('/copies', { edition_id: edition.id });
+  await collector.post('/copies', { movie_id: moved.id });
+  await collector.put('/movies/101/review', { rating: 5 });
+  const [successor, unused] = [await collector.get('/movies/107'), await collector.get('/movies/103')];
+  tmdb.films = tmdb.films.filter(({ id }) => id !== 101 && id !== 108);
+  tmdb.films.find(({ id }) => id === 107)!.imdb_id = 'tt0084787';
+  await age(160, [101, 108, 103]);
+
+  await refreshMovies(server.operator, (await freshClient()).provider);
+  expect(await collector.get('/movies/101')).toMatchObject({ title: 'Deathstalker', release_year: 1983, overview: '', poster_path: null, editions: [{ id: edition.id }], average_rating: 5 });
+  expect((await collector.all('/shelf')).map((copy) => copy.movie.id)).toEqual([successor.id, gone.id]);
+  expect((await collector.send('GET', `/movies/${unused.id}`)).status).toBe(404);
+});
+
+test('through a long outage, TMDB’s details are still dropped at six months', async () => {
+  await age(181, [107]);
+  tmdb.fault = FAULTS[503];
+  await refreshMovies(server.operator, (await freshClient()).provider);
+  expect(await server.operator.query('select title, overview from movies where tmdb_id = 107')).toEqual([{ title: 'The Thing', overview: '' }]);
+});

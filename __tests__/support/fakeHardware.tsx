@@ -1,0 +1,42 @@
+// The phone's hardware, and nothing else. Tests work it through `global.phone`.
+import '@shopify/flash-list/jestSetup';
+
+global.phone = {};
+beforeEach(() => {
+  Object.assign(phone, { permission: 'authorized', keychain: new Map(), camera: null, ticks: [] });
+  require('./phoneStorage').phoneStorage.values.clear();
+});
+
+jest.mock('../../app.json', () => ({ serverUrl: process.env.TEST_SERVER_URL }));
+jest.mock('@react-native-async-storage/async-storage', () => require('./phoneStorage'));
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-haptic-feedback', () => ({ trigger: (kind) => global.phone.ticks.push(kind) }));
+jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-share', () => ({}));
+
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: {},
+  getGenericPassword: async ({ service }) => global.phone.keychain.get(service) ?? false,
+  setGenericPassword: async (_, password, { service }) => global.phone.keychain.set(service, { password }),
+  resetGenericPassword: async ({ service }) => global.phone.keychain.delete(service),
+}));
+
+jest.mock('react-native-vision-camera', () => {
+  const device = { hasTorch: true };
+  return {
+    useCameraPermission: () => ({ hasPermission: global.phone.permission === 'authorized', canRequestPermission: false }),
+    useCameraDevice: () => device,
+    isScannedCode: (object) => 'value' in object,
+    useFrameOutput: (options) => options,
+    useObjectOutput(options) {
+      if (require('react-native').Platform.OS === 'android') throw new Error('Not on Android');
+      return options;
+    },
+    Camera(props) {
+      global.phone.camera = props;
+      return null;
+    },
+  };
+});

@@ -1,0 +1,52 @@
+import { beforeEach, expect, test } from 'vitest';
+import { ShelfCache } from '../../src/state/shelf/shelfCache';
+import { applyChanges } from '../../src/utils/shelf/applyChanges';
+import { phoneStorage } from '../support/phoneStorage';
+import { sampleCopy } from '../support/sampleCopy';
+
+const shelfOf = (count: number, notes: string) => ({
+  syncToken: 'first',
+  copies: applyChanges([], Array.from({ length: count }, (_, index) => sampleCopy(`Tape ${index}`, { notes })), []),
+});
+const afterRestart = () => new ShelfCache('a/').load(() => undefined);
+
+beforeEach(() => {
+  Object.assign(phoneStorage, { values: new Map(), writes: [], failAfter: Infinity });
+});
+
+test.each([
+  [2000, 'n'.repeat(1000)],
+  [200, '録'.repeat(5000)],
+])('case 15: %i copies with long notes all come back, from pieces under 1 MB', async (count, notes) => {
+  const shelf = shelfOf(count, notes);
+  await new ShelfCache('a/').save(shelf);
+  expect(await afterRestart()).toEqual(shelf);
+  expect(Math.max(...phoneStorage.writes.map((value) => Buffer.byteLength(value)))).toBeLessThan(1e6);
+});
+
+test('one edit rewrites one piece and the manifest', async () => {
+  const cache = new ShelfCache('a/');
+  const { copies } = shelfOf(2000, '');
+  await cache.save({ copies, syncToken: 'first' });
+  const keys = phoneStorage.values.size;
+  phoneStorage.writes = [];
+  const edited = { copies: applyChanges(copies, [{ ...copies[900], grade_box: 3 }], []), syncToken: 'second' };
+  await cache.save(edited);
+  expect([phoneStorage.writes.length, phoneStorage.values.size]).toEqual([2, keys]);
+  expect(await afterRestart()).toEqual(edited);
+});
+
+test('a save that is cut short leaves the shelf as it was', async () => {
+  const cache = new ShelfCache('a/');
+  const shelf = shelfOf(500, '');
+  await cache.save(shelf);
+  phoneStorage.failAfter = 2;
+  await expect(cache.save(shelfOf(500, 'other'))).rejects.toThrow();
+  expect(await afterRestart()).toEqual(shelf);
+});
+
+test.each(['', '[]', '[{"id":', '[{"id":"x"}]'])('a piece that reads "%s" drops the whole cache', async (damage) => {
+  await new ShelfCache('a/').save(shelfOf(500, ''));
+  phoneStorage.values.set([...phoneStorage.values.keys()][3], damage);
+  expect(await afterRestart()).toBeNull();
+});

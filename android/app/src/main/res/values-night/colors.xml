@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">@color/ink</color>
+</resources>
