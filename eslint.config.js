@@ -37,7 +37,7 @@ const layers = [
 ];
 
 const forbidImports = (regex, message) => ({
-  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
+  'no-restricted-imports': ['error', { patterns: [{ regex, message, allowTypeImports: true }] }],
 });
 
 export default defineConfig(
@@ -99,5 +99,8 @@ export default defineConfig(
     files: ['**/*.cjs', '__tests__/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  { files: ['__tests__/**', 'bench/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  {
+    files: ['__tests__/**', 'bench/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
 );

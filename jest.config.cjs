@@ -7,6 +7,8 @@ const platform = (name) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/fakeHardware.tsx'],
+  // Its React Native build is of no use to tests, which draw barcodes in Node.
+  moduleNameMapper: { '^bwip-js$': require.resolve('bwip-js') },
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   // The rest are published as ES modules, or with Flow or JSX in them.
   transformIgnorePatterns: [

@@ -4,7 +4,9 @@ import { defineConfig } from 'vitest/config';
 const folders = process.env.TEST_DATABASE_URL ? '{api,db}' : '{unit,api,db}';
 
 export default defineConfig({
-  resolve: { alias: { '@react-native-async-storage/async-storage': '/__tests__/support/phoneStorage.ts' } },
+  resolve: {
+    alias: { '@react-native-async-storage/async-storage': '/__tests__/support/phoneStorage.ts' },
+  },
   test: {
     include: [`__tests__/${folders}/**/*.test.ts`],
     globalSetup: '__tests__/support/prepareDatabase.ts',

@@ -18,7 +18,9 @@ const { dependencies } = JSON.parse(reactNative('config')) as {
   dependencies: Record<string, { platforms: Record<string, unknown> } | undefined>;
 };
 const nativeLibraries = Object.keys(manifest.devDependencies).filter((name) =>
-  readdirSync(`node_modules/${name}`).some((file) => file.endsWith('.podspec') && name !== 'react-native'),
+  readdirSync(`node_modules/${name}`).some(
+    (file) => file.endsWith('.podspec') && name !== 'react-native',
+  ),
 );
 
 for (const platform of PLATFORMS) {
@@ -26,13 +28,35 @@ for (const platform of PLATFORMS) {
   assert.deepEqual(unlinked, [], `Not autolinked for ${platform}: ${unlinked.join(', ')}`);
 
   const bundle = `${OUT}/${platform}.js`;
-  reactNative('bundle', '--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js', '--bundle-output', bundle);
+  reactNative(
+    'bundle',
+    '--platform',
+    platform,
+    '--dev',
+    'false',
+    '--minify',
+    'false',
+    '--entry-file',
+    'index.js',
+    '--bundle-output',
+    bundle,
+  );
   execFileSync(HERMES, ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
 
-  reactNative('codegen', '--path', '.', '--platform', platform, '--outputPath', `${OUT}/${platform}`);
+  reactNative(
+    'codegen',
+    '--path',
+    '.',
+    '--platform',
+    platform,
+    '--outputPath',
+    `${OUT}/${platform}`,
+  );
   const generated = readdirSync(`${OUT}/${platform}`, { recursive: true }).length;
   assert(generated > nativeLibraries.length, `Codegen wrote too little for ${platform}`);
 
   const megabytes = (statSync(`${bundle}.hbc`).size / 1e6).toFixed(1);
-  console.log(`${platform}: ${nativeLibraries.length} libraries linked, ${generated} files generated, ${megabytes} MB of bytecode`);
+  console.log(
+    `${platform}: ${nativeLibraries.length} libraries linked, ${generated} files generated, ${megabytes} MB of bytecode`,
+  );
 }

@@ -38,8 +38,7 @@ export async function startCluster(settings = []) {
     `unix_socket_directories=${folder}`,
   ];
   const flags = [...options, ...settings].map((setting) => `-c ${setting}`).join(' ');
-  const control = (...args) =>
-    run('pg_ctl', '-D', 'data', '-l', 'log', '-w', '-o', flags, ...args);
+  const control = (...args) => run('pg_ctl', '-D', 'data', '-l', 'log', '-w', '-o', flags, ...args);
 
   run('initdb', '-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');
   control('start');

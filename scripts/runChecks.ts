@@ -18,7 +18,9 @@ const checks: Check[] = [
   check('check:phone'),
   check('test:screens'),
   check('test:faults', '--short'),
-  ...(TEST_DATABASE_URL ? [{ ...check('test:node'), name: 'test:node on PostgreSQL', env: process.env }] : []),
+  ...(TEST_DATABASE_URL
+    ? [{ ...check('test:node'), name: 'test:node on PostgreSQL', env: process.env }]
+    : []),
   check('check:types'),
   check('check:lint'),
   check('check:format'),
@@ -28,9 +30,13 @@ const failed: string[] = [];
 
 async function run({ name, args, env = embedded }: Check): Promise<void> {
   const started = Date.now();
-  const child = spawn('npm', ['run', '--silent', ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn('npm', ['run', '--silent', ...args], {
+    env,
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (chunk) => (output += chunk));
   const [status] = await once(child, 'close');
   if (status !== 0) failed.push(name);
   const seconds = Math.round((Date.now() - started) / 1000);

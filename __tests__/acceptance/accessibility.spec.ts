@@ -8,16 +8,28 @@ async function seriousProblems(page: Page, name: string) {
   const problems = [];
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn, 50))));
+    await page.evaluate(
+      () => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn, 50))),
+    );
     const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-    const { violations } = await (colorScheme === 'dark' ? axe : axe.withRules('color-contrast')).analyze();
+    const { violations } = await (
+      colorScheme === 'dark' ? axe : axe.withRules('color-contrast')
+    ).analyze();
     for (const { id, impact, nodes } of violations) {
-      if (impact === 'serious' || impact === 'critical') problems.push(`${name}, ${colorScheme}: ${id} ${nodes[0].html}`);
+      if (impact === 'serious' || impact === 'critical')
+        problems.push(`${name}, ${colorScheme}: ${id} ${nodes[0].html}`);
     }
-    for (const [width, height] of process.env.SCREENSHOTS ? [[1280, 800], [390, 844]] : []) {
+    for (const [width, height] of process.env.SCREENSHOTS
+      ? [
+          [1280, 800],
+          [390, 844],
+        ]
+      : []) {
       await page.setViewportSize({ width, height });
       await page.waitForTimeout(150);
-      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${colorScheme}-${width}-${name}.png` });
+      await page.screenshot({
+        path: `${process.env.SCREENSHOTS}/${colorScheme}-${width}-${name}.png`,
+      });
     }
   }
   return problems;

@@ -7,7 +7,11 @@ test('acceptance check 1: a new account has an empty shelf', async ({ page, serv
   const taken = await signUp(server);
   await page.goto(server.url);
   await tap(page, 'Create an account');
-  await fill(page, { Username: taken.username.toUpperCase(), 'E-mail': 'new@example.com', Password: PASSWORD });
+  await fill(page, {
+    Username: taken.username.toUpperCase(),
+    'E-mail': 'new@example.com',
+    Password: PASSWORD,
+  });
   await tap(page, 'Sign up');
   await see(page, 'That username is taken.');
 
@@ -20,7 +24,10 @@ test('acceptance check 1: a new account has an empty shelf', async ({ page, serv
   await see(page, 'Your shelf is empty');
 });
 
-test('sign-in tells a wrong password from no connection, and takes a reset code', async ({ page, server }) => {
+test('sign-in tells a wrong password from no connection, and takes a reset code', async ({
+  page,
+  server,
+}) => {
   const { email, username } = await signUp(server);
   await page.goto(server.url);
   await fill(page, { 'E-mail': email, Password: 'not the password' });
@@ -30,14 +37,26 @@ test('sign-in tells a wrong password from no connection, and takes a reset code'
   await tap(page, 'Sign in');
   await see(page, 'No connection');
 
-  const printed = await perform({ name: 'reset password', username }, server.operator, server.config);
+  const printed = await perform(
+    { name: 'reset password', username },
+    server.operator,
+    server.config,
+  );
   await tap(page, 'Forgot your password?');
-  await fill(page, { 'One-time code': printed.split('\n')[1].toLowerCase(), 'E-mail': email, 'New password': 'a new password' });
+  await fill(page, {
+    'One-time code': printed.split('\n')[1].toLowerCase(),
+    'E-mail': email,
+    'New password': 'a new password',
+  });
   await tap(page, 'Set password');
   await see(page, 'Your shelf is empty');
 });
 
-test('settings rename, change the password, list VCRs and delete the account', async ({ page, server, open }) => {
+test('settings rename, change the password, list VCRs and delete the account', async ({
+  page,
+  server,
+  open,
+}) => {
   const collector = await signUp(server);
   await open(collector, 'me');
   await tap(page, 'Edit VCRs');

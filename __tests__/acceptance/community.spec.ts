@@ -26,7 +26,11 @@ test('acceptance check 7: a private shelf opens to a friend', async ({ page, ser
   await see(page, 'This shelf is private');
 });
 
-test('acceptance check 8: a followed collector’s new copy tops the feed', async ({ page, server, open }) => {
+test('acceptance check 8: a followed collector’s new copy tops the feed', async ({
+  page,
+  server,
+  open,
+}) => {
   const [followed, follower] = [await signUp(server, 'followed'), await signUp(server)];
   await open(follower, 'feed');
   await see(page, 'Follow collectors to see their finds');
@@ -42,13 +46,20 @@ test('acceptance check 8: a followed collector’s new copy tops the feed', asyn
 
   await addCopies(followed, ['Tremors']);
   await tap(page, 'Refresh');
-  const [newer, older] = [button(page, new RegExp(`^${followed.username} added Tremors`)), button(page, /added Krull/)];
+  const [newer, older] = [
+    button(page, new RegExp(`^${followed.username} added Tremors`)),
+    button(page, /added Krull/),
+  ];
   expect((await newer.boundingBox())!.y).toBeLessThan((await older.boundingBox())!.y);
   await newer.click();
   await see(page, 'Rate/Review');
 });
 
-test('acceptance check 12: a rating of 9 shows with its review, and moves the average', async ({ page, server, open }) => {
+test('acceptance check 12: a rating of 9 shows with its review, and moves the average', async ({
+  page,
+  server,
+  open,
+}) => {
   const other = await signUp(server);
   await other.put('/movies/105/review', { rating: 6, body: 'Not <b>bad</b>.' });
   await open(await signUp(server), 'movies/105');

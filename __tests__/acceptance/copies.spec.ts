@@ -2,7 +2,11 @@ import { expect } from '@playwright/test';
 import { button, choose, field, fill, see, tap, tapes, test } from '../support/browser';
 import { addCopies, approvedEdition, signUp } from '../support/collectors';
 
-test('acceptance check 3: a third copy is a third entry (and case 12: only one)', async ({ page, server, open }) => {
+test('acceptance check 3: a third copy is a third entry (and case 12: only one)', async ({
+  page,
+  server,
+  open,
+}) => {
   const collector = await signUp(server);
   const { id: edition_id, movie_id } = await approvedEdition(server, collector);
   for (const grade_box of [4, 9]) await collector.post('/copies', { edition_id, grade_box });
@@ -32,14 +36,23 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
         await fill(page, { Notes: notes });
         await tap(page, 'Save');
       }
-      await expect.poll(() => collector.all('/shelf')).toMatchObject([{ found_on: '2025-12-10', notes: 'three' }]);
+      await expect
+        .poll(() => collector.all('/shelf'))
+        .toMatchObject([{ found_on: '2025-12-10', notes: 'three' }]);
     });
   });
 }
 
-test('a copy keeps its grades through a change of film, asks before losing edits, and is deleted', async ({ page, server, open }) => {
+test('a copy keeps its grades through a change of film, asks before losing edits, and is deleted', async ({
+  page,
+  server,
+  open,
+}) => {
   const collector = await signUp(server);
-  await addCopies(collector, ['Alein'], { grade_box: 7, edition_hint: { catalog_number: 'K-1090' } });
+  await addCopies(collector, ['Alein'], {
+    grade_box: 7,
+    edition_hint: { catalog_number: 'K-1090' },
+  });
   await open(collector);
   await tapes(page).click();
   await fill(page, { 'Price paid': '1,299' });
@@ -57,7 +70,7 @@ test('a copy keeps its grades through a change of film, asks before losing edits
   await expect(field(page, 'Price paid')).toHaveValue('1,299');
   await fill(page, { 'Price paid': '16,55' });
   await tap(page, 'Save');
-  await expect(tapes(page)).toHaveAccessibleName(/^Alien.*pending edition, grade 7.0/);
+  await expect(tapes(page)).toHaveAccessibleName(/^Alien.*pending edition grade 7.0/);
   expect(await collector.all('/shelf')).toMatchObject([{ price_paid: '16.55' }]);
 
   await tapes(page).click();

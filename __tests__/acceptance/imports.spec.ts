@@ -4,11 +4,18 @@ import { see, tap, tapes, test } from '../support/browser';
 import { signUp } from '../support/collectors';
 
 async function upload(page: Page, text: string) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a file')]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, 'Choose a file'),
+  ]);
   await chooser.setFiles({ name: 'tapes.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
-test('an import is mapped, has a tie resolved, is committed, exported and undone', async ({ page, server, open }) => {
+test('an import is mapped, has a tie resolved, is committed, exported and undone', async ({
+  page,
+  server,
+  open,
+}) => {
   const collector = await signUp(server);
   await open(collector);
   await tap(page, 'Import a spreadsheet');
@@ -19,7 +26,10 @@ test('an import is mapped, has a tie resolved, is committed, exported and undone
   await tap(page, 'Columns');
   await tap(page, /^Source/);
   await page.getByRole('checkbox', { name: 'Found where' }).click();
-  await Promise.all([page.waitForResponse(/state=needs_choice/), tap(page, 'Match all rows again')]);
+  await Promise.all([
+    page.waitForResponse(/state=needs_choice/),
+    tap(page, 'Match all rows again'),
+  ]);
   await tap(page, /Halloween.*Several films/);
   await tap(page, 'Halloween (1978)');
   await page.getByRole('checkbox', { name: 'Left out (1)' }).click();
@@ -28,7 +38,10 @@ test('an import is mapped, has a tie resolved, is committed, exported and undone
   await tap(page, 'Import 2 rows');
   await tap(page, 'See your shelf');
   await expect(tapes(page)).toHaveCount(2);
-  expect(await collector.all('/shelf')).toMatchObject([{ found_where: 'Attic', movie: { tmdb_id: 103 } }, { movie: { tmdb_id: 218 } }]);
+  expect(await collector.all('/shelf')).toMatchObject([
+    { found_where: 'Attic', movie: { tmdb_id: 103 } },
+    { movie: { tmdb_id: 218 } },
+  ]);
 
   await open(collector, 'imports');
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Shelf as CSV')]);

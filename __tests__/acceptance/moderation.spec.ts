@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { button, choose, fill, see, tap, tapes, test } from '../support/browser';
-import { approvedEdition, newBarcode, signUp, signUpModerator, submitEdition } from '../support/collectors';
+import {
+  approvedEdition,
+  newBarcode,
+  signUp,
+  signUpModerator,
+  submitEdition,
+} from '../support/collectors';
 
 // Each test starts with an empty queue.
 test.beforeEach(({ server }) =>
@@ -8,9 +14,20 @@ test.beforeEach(({ server }) =>
     update suggestions set status = 'rejected' where status = 'pending'`),
 );
 
-test('acceptance check 5: an approved edition appears for everybody, and the next item opens', async ({ page, server, open }) => {
-  const [creator, reader, moderator] = [await signUp(server), await signUp(server), await signUpModerator(server)];
-  const { movie_id } = await submitEdition(creator, { title: 'Trancers', distributor: 'vestron video' });
+test('acceptance check 5: an approved edition appears for everybody, and the next item opens', async ({
+  page,
+  server,
+  open,
+}) => {
+  const [creator, reader, moderator] = [
+    await signUp(server),
+    await signUp(server),
+    await signUpModerator(server),
+  ];
+  const { movie_id } = await submitEdition(creator, {
+    title: 'Trancers',
+    distributor: 'vestron video',
+  });
   await submitEdition(moderator, { title: 'Their Own' });
   await submitEdition(creator, { title: 'Dollman', barcode: '028485150486', release_year: 1970 });
   await open(moderator, 'moderation');
@@ -24,14 +41,25 @@ test('acceptance check 5: an approved edition appears for everybody, and the nex
   await fill(page, { Distributor: 'Vestron Video' });
   await tap(page, 'Approve as tidied');
 
-  for (const flag of ['check digit is wrong', 'before VHS existed', 'before the film', 'added by hand', '1 approved']) await see(page, flag);
+  for (const flag of [
+    'check digit is wrong',
+    'before VHS existed',
+    'before the film',
+    'added by hand',
+    '1 approved',
+  ])
+    await see(page, flag);
   await tap(page, 'Approve');
   await see(page, 'Pending Editions (1)');
   await open(reader, `movies/${movie_id}`);
   await see(page, 'Vestron Video');
 });
 
-test('acceptance check 6: an approved suggestion shows, is in the history, and can be taken back', async ({ page, server, open }) => {
+test('acceptance check 6: an approved suggestion shows, is in the history, and can be taken back', async ({
+  page,
+  server,
+  open,
+}) => {
   const [author, moderator] = [await signUp(server), await signUpModerator(server)];
   const edition = await approvedEdition(server, author, { catalog_number: 'VA 5048' });
   await open(author, `movies/${edition.movie_id}`);
@@ -61,7 +89,11 @@ test('acceptance check 6: an approved suggestion shows, is in the history, and c
   expect(await author.get(`/editions/${edition.id}`)).toMatchObject({ catalog_number: 'VA 5048' });
 });
 
-test('a rejected edition shows its note, and is corrected and sent again', async ({ page, server, open }) => {
+test('a rejected edition shows its note, and is corrected and sent again', async ({
+  page,
+  server,
+  open,
+}) => {
   const [creator, moderator] = [await signUp(server), await signUpModerator(server)];
   const edition = await submitEdition(creator);
   await creator.post('/copies', { edition_id: edition.id });
@@ -85,9 +117,21 @@ test('a rejected edition shows its note, and is corrected and sent again', async
   await see(page, 'pending edition');
 });
 
-test('case 16: a duplicate is warned of, spotted, and its copies move in one tap', async ({ page, server, open }) => {
-  const [first, second, moderator] = [await signUp(server), await signUp(server), await signUpModerator(server)];
-  const original = await approvedEdition(server, first, { distributor: 'Warner Home Video', catalog_number: '11388', barcode: newBarcode() });
+test('case 16: a duplicate is warned of, spotted, and its copies move in one tap', async ({
+  page,
+  server,
+  open,
+}) => {
+  const [first, second, moderator] = [
+    await signUp(server),
+    await signUp(server),
+    await signUpModerator(server),
+  ];
+  const original = await approvedEdition(server, first, {
+    distributor: 'Warner Home Video',
+    catalog_number: '11388',
+    barcode: newBarcode(),
+  });
   await open(second, `movies/${original.movie_id}/new-edition`);
   await fill(page, { Barcode: `00${original.barcode}` });
   await see(page, 'Another edition has this barcode');
@@ -109,19 +153,30 @@ test('case 16: a duplicate is warned of, spotted, and its copies move in one tap
   await open(second, `copies/${copy.id}`);
   await tap(page, 'Move my copies to the approved edition');
   await see(page, 'No. 11388');
-  expect(await second.all('/shelf')).toMatchObject([{ id: copy.id, grade_box: 9, edition: { id: original.id } }]);
+  expect(await second.all('/shelf')).toMatchObject([
+    { id: copy.id, grade_box: 9, edition: { id: original.id } },
+  ]);
 });
 
-test('a stale suggestion shows then, now and proposed, and an edition can move to another movie', async ({ page, server, open }) => {
+test('a stale suggestion shows then, now and proposed, and an edition can move to another movie', async ({
+  page,
+  server,
+  open,
+}) => {
   const [author, moderator] = [await signUp(server), await signUpModerator(server)];
-  const edition = await approvedEdition(server, author, { title: 'Aleen', catalog_number: 'Then-1' });
+  const edition = await approvedEdition(server, author, {
+    title: 'Aleen',
+    catalog_number: 'Then-1',
+  });
   const { id } = await author.post('/suggestions', {
     target_type: 'edition',
     target_id: edition.id,
     proposed_changes: { catalog_number: 'Proposed-3' },
     reason: 'It is on the spine.',
   });
-  await server.operator.query(`update editions set catalog_number = 'Now-2' where id = $1`, [edition.id]);
+  await server.operator.query(`update editions set catalog_number = 'Now-2' where id = $1`, [
+    edition.id,
+  ]);
   await open(author, `editions/${edition.id}`);
   await tap(page, 'Suggest fix');
   await tap(page, 'It belongs to another movie');
@@ -133,9 +188,15 @@ test('a stale suggestion shows then, now and proposed, and an edition can move t
 
   await open(moderator, `moderation/suggestions/${id}`);
   await see(page, 'has changed since this was suggested');
-  await expect(page.getByRole('table').first().getByRole('cell')).toHaveText(['Then-1', 'Now-2', 'Proposed-3']);
+  await expect(page.getByRole('table').first().getByRole('cell')).toHaveText([
+    'Then-1',
+    'Now-2',
+    'Proposed-3',
+  ]);
   await tap(page, 'Approve');
   await see(page, 'The title is misspelt.');
   await tap(page, 'Approve');
-  await expect.poll(() => author.get(`/editions/${edition.id}`)).toMatchObject({ movie: { tmdb_id: 111 } });
+  await expect
+    .poll(() => author.get(`/editions/${edition.id}`))
+    .toMatchObject({ movie: { tmdb_id: 111 } });
 });

@@ -17,7 +17,12 @@ const stored = (page: Page) =>
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('acceptance check 11: offline, the shelf shows and a save is blocked', async ({ page, context, server, open }) => {
+  test('acceptance check 11: offline, the shelf shows and a save is blocked', async ({
+    page,
+    context,
+    server,
+    open,
+  }) => {
     const collector = await signUp(server);
     const { id: movie_id } = await collector.get('/movies/111');
     await collector.post('/copies', { movie_id });
@@ -44,7 +49,11 @@ test.describe('with the service worker', () => {
   });
 });
 
-test('a failing server leaves the cached shelf with Retry, which brings changes', async ({ page, server, open }) => {
+test('a failing server leaves the cached shelf with Retry, which brings changes', async ({
+  page,
+  server,
+  open,
+}) => {
   const collector = await signUp(server);
   const [first] = await addCopies(collector, ['Krull']);
   await open(collector);
@@ -52,7 +61,9 @@ test('a failing server leaves the cached shelf with Retry, which brings changes'
   await collector.delete(`/copies/${first.id}`);
   await addCopies(collector, ['Tremors']);
 
-  await page.route('**/shelf/changes?*', (route) => route.fulfill({ status: 502, body: 'Bad gateway' }));
+  await page.route('**/shelf/changes?*', (route) =>
+    route.fulfill({ status: 502, body: 'Bad gateway' }),
+  );
   await page.reload();
   await expect(button(page, 'Retry')).toBeVisible();
   await expect(tapes(page)).toHaveAccessibleName(/^Krull/);
@@ -61,7 +72,12 @@ test('a failing server leaves the cached shelf with Retry, which brings changes'
   await expect(tapes(page)).toHaveAccessibleName(/^Tremors/);
 });
 
-test('case 14: a slow reply for somebody who signed out leaves nothing behind', async ({ page, context, server, open }) => {
+test('case 14: a slow reply for somebody who signed out leaves nothing behind', async ({
+  page,
+  context,
+  server,
+  open,
+}) => {
   const [first, second] = [await signUp(server, 'first'), await signUp(server, 'second')];
   await addCopies(first, ['Private Tape One']);
   await addCopies(second, ['Tremors']);
@@ -70,7 +86,11 @@ test('case 14: a slow reply for somebody who signed out leaves nothing behind', 
   await addCopies(first, ['Private Tape Two']);
 
   const fetched = Promise.withResolvers<() => Promise<void>>();
-  await page.route('**/shelf/changes?*', (route) => route.fetch().then((response) => fetched.resolve(() => route.fulfill({ response }))), { times: 1 });
+  await page.route(
+    '**/shelf/changes?*',
+    (route) => route.fetch().then((response) => fetched.resolve(() => route.fulfill({ response }))),
+    { times: 1 },
+  );
   await page.goto(`${server.url}/app/settings`);
   const deliver = await fetched.promise;
   await tap(page, 'Sign out');

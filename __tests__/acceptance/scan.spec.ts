@@ -5,7 +5,12 @@ import { approvedEdition, newBarcode, signUp } from '../support/collectors';
 test.describe('with the camera allowed', () => {
   test.use({ permissions: ['camera'] });
 
-  test('acceptance check 2: a scanned edition is graded 7.0 (and case 2: it opens once)', async ({ page, server, camera, open }) => {
+  test('acceptance check 2: a scanned edition is graded 7.0 (and case 2: it opens once)', async ({
+    page,
+    server,
+    camera,
+    open,
+  }) => {
     const collector = await signUp(server);
     const barcode = newBarcode();
     await approvedEdition(server, collector, { barcode, release_year: 1985, big_box: true });
@@ -23,10 +28,17 @@ test.describe('with the camera allowed', () => {
     await choose(page, 'Box 8');
     await choose(page, 'Label 6');
     await tap(page, 'Save');
-    await expect(tapes(page)).toHaveAccessibleName('Deathstalker, 1985 · Vestron · Big box, grade 7.0');
+    await expect(tapes(page)).toHaveAccessibleName(
+      'Deathstalker 1985 · Vestron · Big box grade 7.0',
+    );
   });
 
-  test('acceptance check 4: an unknown barcode becomes a pending edition (and case 4)', async ({ page, server, camera, open }) => {
+  test('acceptance check 4: an unknown barcode becomes a pending edition (and case 4)', async ({
+    page,
+    server,
+    camera,
+    open,
+  }) => {
     const [creator, other] = [await signUp(server), await signUp(server)];
     const barcode = newBarcode();
     await camera.show(barcode);
@@ -52,10 +64,16 @@ test.describe('with the camera allowed', () => {
     await see(page, 'That edition was not found.');
   });
 
-  test('a haul keeps its place and date, at one tap a tape', async ({ page, server, camera, open }) => {
+  test('a haul keeps its place and date, at one tap a tape', async ({
+    page,
+    server,
+    camera,
+    open,
+  }) => {
     const collector = await signUp(server);
     const codes = [newBarcode(), newBarcode(), newBarcode()];
-    for (const [index, barcode] of codes.entries()) await approvedEdition(server, collector, { barcode, title: `Haul ${index}` });
+    for (const [index, barcode] of codes.entries())
+      await approvedEdition(server, collector, { barcode, title: `Haul ${index}` });
     await camera.show(codes[0]);
     await open(collector, 'scan');
     await fill(page, { 'Found where': 'Church sale', 'Found on': '20251210' });
@@ -66,13 +84,24 @@ test.describe('with the camera allowed', () => {
       await tap(page, 'Save and scan next');
     }
     await see(page, 'You own 1 copy of this edition');
-    expect(await collector.all('/shelf')).toMatchObject(Array(3).fill({ found_where: 'Church sale', found_on: '2025-12-10' }));
+    expect(await collector.all('/shelf')).toMatchObject(
+      Array(3).fill({ found_where: 'Church sale', found_on: '2025-12-10' }),
+    );
   });
 
-  test('case 17: another edition is noticed, and offline the device still answers', async ({ page, context, server, camera, open }) => {
+  test('case 17: another edition is noticed, and offline the device still answers', async ({
+    page,
+    context,
+    server,
+    camera,
+    open,
+  }) => {
     const collector = await signUp(server);
     const owned = await approvedEdition(server, collector, { barcode: newBarcode() });
-    const other = await approvedEdition(server, collector, { barcode: newBarcode(), movie_id: owned.movie_id });
+    const other = await approvedEdition(server, collector, {
+      barcode: newBarcode(),
+      movie_id: owned.movie_id,
+    });
     await collector.post('/copies', { edition_id: owned.id, grade_box: 9 });
     await camera.show(other.barcode);
     await open(collector, 'scan');
@@ -95,10 +124,15 @@ test('acceptance check 10: a denied camera is explained', async ({ page, server,
   await expect(field(page, 'Search by title')).toBeVisible();
 });
 
-test('a typed code that editions share opens a chooser, and never says no too early', async ({ page, server, open }) => {
+test('a typed code that editions share opens a chooser, and never says no too early', async ({
+  page,
+  server,
+  open,
+}) => {
   const collector = await signUp(server);
   const barcode = newBarcode();
-  for (const title of ['First', 'Second']) await approvedEdition(server, collector, { barcode, title });
+  for (const title of ['First', 'Second'])
+    await approvedEdition(server, collector, { barcode, title });
   const { promise: released, resolve: release } = Promise.withResolvers<void>();
   await page.route('**/shelf?*', (route) => released.then(() => route.continue()));
   await open(collector, 'scan');

@@ -3,7 +3,12 @@ import { button, field, fill, see, tap, tapes, test } from '../support/browser';
 import { addCopies, signUp } from '../support/collectors';
 import { FAULTS } from '../support/tmdbStandIn';
 
-test('with TMDB down, search says so and a cached movie still opens', async ({ page, server, tmdb, open }) => {
+test('with TMDB down, search says so and a cached movie still opens', async ({
+  page,
+  server,
+  tmdb,
+  open,
+}) => {
   const collector = await signUp(server);
   await collector.get('/movies/110');
   await open(collector, 'search');
@@ -15,14 +20,23 @@ test('with TMDB down, search says so and a cached movie still opens', async ({ p
   await see(page, "overview of Child's Play");
 });
 
-test('results page on scroll, show posters from our server, and ignore a late reply', async ({ page, server, open }) => {
+test('results page on scroll, show posters from our server, and ignore a late reply', async ({
+  page,
+  server,
+  open,
+}) => {
   await open(await signUp(server), 'search');
   const held = Promise.withResolvers<() => Promise<void>>();
-  await page.route('**/movies/search?q=halloween&page=1', (route) => held.resolve(() => route.continue()));
+  await page.route('**/movies/search?q=halloween&page=1', (route) =>
+    held.resolve(() => route.continue()),
+  );
   await field(page, 'Search by title').fill('halloween');
   const release = await held.promise;
   await field(page, 'Search by title').fill('deathstalker 1983');
-  await expect(page.locator('img[src*="/posters/w92/deathstalker.png"]')).toHaveJSProperty('naturalWidth', 2);
+  await expect(page.locator('img[src*="/posters/w92/deathstalker.png"]')).toHaveJSProperty(
+    'naturalWidth',
+    2,
+  );
   await Promise.all([page.waitForResponse(/q=halloween&page/), release()]);
   await expect(button(page, /^Halloween/)).toHaveCount(0);
 
@@ -34,7 +48,11 @@ test('results page on scroll, show posters from our server, and ignore a late re
   }).toPass();
 });
 
-test('a hand-added title is checked first, corrected, and matched later', async ({ page, server, open }) => {
+test('a hand-added title is checked first, corrected, and matched later', async ({
+  page,
+  server,
+  open,
+}) => {
   const collector = await signUp(server);
   await open(collector, 'search');
   await field(page, 'Search by title').fill('Mutilator');

@@ -6,31 +6,47 @@ import type { TestServer } from '../support/server';
 
 async function collectorWith(server: TestServer, letters: string) {
   const collector = await signUp(server);
-  const copies = await addCopies(collector, [...letters].map((letter) => `Tape ${letter}`));
+  const copies = await addCopies(
+    collector,
+    [...letters].map((letter) => `Tape ${letter}`),
+  );
   await collector.put('/top10', { copy_ids: copies.slice(0, 10).map((copy) => copy.id) });
   return { collector, copies };
 }
 
-const row = (page: Page, letter: string) => page.getByRole('listitem').filter({ hasText: `Tape ${letter}` });
-const top = async (page: Page, letter: string) => Math.round((await row(page, letter).boundingBox())!.y);
+const row = (page: Page, letter: string) =>
+  page.getByRole('listitem').filter({ hasText: `Tape ${letter}` });
+const top = async (page: Page, letter: string) =>
+  Math.round((await row(page, letter).boundingBox())!.y);
 const order = async (page: Page) =>
-  (await page.getByRole('listitem').allTextContents()).map((text) => /Tape (.)/.exec(text)![1]).join('');
+  (await page.getByRole('listitem').allTextContents())
+    .map((text) => /Tape (.)/.exec(text)![1])
+    .join('');
 const scrolled = (page: Page) => page.getByTestId('ranks').evaluate((list) => list.scrollTop);
 
 for (const kind of ['mouse', 'touch'] as const) {
   test.describe(`by ${kind}`, () => {
     test.use({ hasTouch: kind === 'touch' });
 
-    test('a row follows the pointer, goes back if cancelled, and its place survives a reload', async ({ page, server, open }) => {
+    test('a row follows the pointer, goes back if cancelled, and its place survives a reload', async ({
+      page,
+      server,
+      open,
+    }) => {
       await open((await collectorWith(server, 'ABCDE')).collector, 'top-10');
       const pointer = await pointerOn(page, kind);
       const [first, last] = [await top(page, 'A'), await top(page, 'E')];
 
       await pointer.down(30, first + 45);
       await pointer.moveTo(first + 45 + 200);
-      await expect.poll(async () => Math.abs((await top(page, 'A')) - first - 200)).toBeLessThan(22);
+      await expect
+        .poll(async () => Math.abs((await top(page, 'A')) - first - 200))
+        .toBeLessThan(22);
       await expect.poll(() => top(page, 'B')).toBe(first);
-      await expect(row(page, 'A').getByTestId('rank')).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, -72)');
+      await expect(row(page, 'A').getByTestId('rank')).toHaveCSS(
+        'transform',
+        'matrix(1, 0, 0, 1, 0, -72)',
+      );
       await pointer.cancel();
       await expect.poll(() => top(page, 'A')).toBe(first);
       expect(await order(page)).toBe('ABCDE');
@@ -61,7 +77,9 @@ for (const kind of ['mouse', 'touch'] as const) {
       await open((await collectorWith(server, 'ABCDEFGHIJ')).collector, 'top-10');
       const pointer = await pointerOn(page, kind);
       const first = await top(page, 'A');
-      const end = await page.getByTestId('ranks').evaluate((list) => list.scrollHeight - list.clientHeight);
+      const end = await page
+        .getByTestId('ranks')
+        .evaluate((list) => list.scrollHeight - list.clientHeight);
       for (const [from, to, offset, expected] of [
         [first + 45, 425, end, 'BCDEFGHIJA'],
         [390, first + 5, 0, 'ABCDEFGHIJ'],
@@ -71,7 +89,9 @@ for (const kind of ['mouse', 'touch'] as const) {
         await expect.poll(() => scrolled(page)).toBe(offset);
         await pointer.up();
         await expect.poll(() => order(page)).toBe(expected);
-        await expect.poll(async () => (await top(page, 'A')) + offset - first).toBe(expected.indexOf('A') * 90);
+        await expect
+          .poll(async () => (await top(page, 'A')) + offset - first)
+          .toBe(expected.indexOf('A') * 90);
       }
       if (kind === 'mouse') return;
       await pointer.down(180, 380);
@@ -83,7 +103,11 @@ for (const kind of ['mouse', 'touch'] as const) {
   });
 }
 
-test('acceptance check 9: an eleventh is blocked, and the limit is named', async ({ page, server, open }) => {
+test('acceptance check 9: an eleventh is blocked, and the limit is named', async ({
+  page,
+  server,
+  open,
+}) => {
   const { collector, copies } = await collectorWith(server, 'ABCDEFGHIJK');
   await open(collector, `copies/${copies[10].id}`);
   await tap(page, 'Add to Top 10');
@@ -97,7 +121,12 @@ test('acceptance check 9: an eleventh is blocked, and the limit is named', async
   expect(await order(page)).toBe('ABCDEFGHIJ');
 });
 
-test('the order outlives an undo, a failed save and a deletion elsewhere', async ({ page, context, server, open }) => {
+test('the order outlives an undo, a failed save and a deletion elsewhere', async ({
+  page,
+  context,
+  server,
+  open,
+}) => {
   const { collector, copies } = await collectorWith(server, 'ABCD');
   await open(collector, 'me');
   await tap(page, 'Edit Top 10');
@@ -118,5 +147,5 @@ test('the order outlives an undo, a failed save and a deletion elsewhere', async
   await see(page, "You're offline");
   await context.setOffline(false);
   await tap(page, 'Retry');
-  await expect(button(page, /^Number \d/)).toHaveText([/Tape B/, /Tape A/, /Tape D/]);
+  await expect(page.getByTestId('ranked')).toHaveText([/Tape B/, /Tape A/, /Tape D/]);
 });

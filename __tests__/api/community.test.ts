@@ -9,7 +9,8 @@ const { server } = await serverForFile();
 async function followedPair() {
   const [actor, follower] = [await signUp(server), await signUp(server)];
   await follower.post('/follows', { user_id: actor.id });
-  const types = async (cursor = '') => feedPage.parse(await follower.get(`/feed?cursor=${cursor}`)).items.map((event) => event.type);
+  const types = async (cursor = '') =>
+    feedPage.parse(await follower.get(`/feed?cursor=${cursor}`)).items.map((event) => event.type);
   return { actor, follower, types };
 }
 
@@ -47,19 +48,28 @@ test('paging the feed while events arrive repeats and skips nothing', async () =
   const add = async (n: number) => added.push((await actors[n].post('/copies', { movie_id })).id);
 
   await fc.assert(
-    fc.asyncProperty(fc.array(fc.nat(4), { maxLength: 4 }), fc.integer({ min: 2, max: 9 }), async (authors, limit) => {
-      await Promise.all(authors.map(add));
-      const expected = [...added].sort();
-      const seen = [];
-      for (let cursor = ''; cursor !== null; ) {
-        const page = await follower.get(`/feed?limit=${limit}&cursor=${cursor}`);
-        seen.push(...page.items);
-        cursor = page.next_cursor;
-        if (seen.length <= limit * 2) await add(limit % 5);
-      }
-      expect(seen.map((event) => event.copy.id).sort()).toEqual(expected);
-      expect(seen.map((event) => event.created_at)).toEqual(seen.map((event) => event.created_at).sort().reverse());
-    }),
+    fc.asyncProperty(
+      fc.array(fc.nat(4), { maxLength: 4 }),
+      fc.integer({ min: 2, max: 9 }),
+      async (authors, limit) => {
+        await Promise.all(authors.map(add));
+        const expected = [...added].sort();
+        const seen = [];
+        for (let cursor = ''; cursor !== null;) {
+          const page = await follower.get(`/feed?limit=${limit}&cursor=${cursor}`);
+          seen.push(...page.items);
+          cursor = page.next_cursor;
+          if (seen.length <= limit * 2) await add(limit % 5);
+        }
+        expect(seen.map((event) => event.copy.id).sort()).toEqual(expected);
+        expect(seen.map((event) => event.created_at)).toEqual(
+          seen
+            .map((event) => event.created_at)
+            .sort()
+            .reverse(),
+        );
+      },
+    ),
     { ...SEEDED, numRuns: 10, endOnFailure: true },
   );
 });
@@ -68,10 +78,19 @@ test('case 18: after a refusal, asking back is a new request', async () => {
   const [a, b] = [await signUp(server), await signUp(server)];
   await a.post('/friends', { user_id: b.id });
   await b.delete(`/friends/${a.id}`);
-  expect([await a.all('/friends?state=outgoing'), await b.all('/friends?state=incoming')]).toEqual([[], []]);
-  expect(await b.post('/friends', { user_id: a.id })).toMatchObject({ friendship: 'outgoing', friend_count: 0 });
+  expect([await a.all('/friends?state=outgoing'), await b.all('/friends?state=incoming')]).toEqual([
+    [],
+    [],
+  ]);
+  expect(await b.post('/friends', { user_id: a.id })).toMatchObject({
+    friendship: 'outgoing',
+    friend_count: 0,
+  });
   expect(await b.post('/friends', { user_id: a.id })).toMatchObject({ friendship: 'outgoing' });
-  expect(await a.post('/friends', { user_id: b.id })).toMatchObject({ friendship: 'friends', friend_count: 1 });
+  expect(await a.post('/friends', { user_id: b.id })).toMatchObject({
+    friendship: 'friends',
+    friend_count: 1,
+  });
 });
 
 test('two who ask at once are friends, and nobody befriends or follows themselves', async () => {

@@ -10,14 +10,20 @@ const { server } = await serverForFile();
 const [owner, other] = [await signUp(server), await signUp(server)];
 const edition = await approvedEdition(server, owner, { barcode: '028485150485' });
 
-test.each(['0028485150485', '00028485150485', '0 28485-15048 5', '2848515048', '28485150485', '02848515048'])(
-  'case 1: %s finds the edition, and warns of a duplicate',
-  async (barcode) => {
-    for (const path of ['/editions', '/editions/similar']) {
-      expect((await other.get(`${path}?barcode=${barcode}`)).items).toMatchObject([{ id: edition.id, movie: { title: 'Deathstalker' } }]);
-    }
-  },
-);
+test.each([
+  '0028485150485',
+  '00028485150485',
+  '0 28485-15048 5',
+  '2848515048',
+  '28485150485',
+  '02848515048',
+])('case 1: %s finds the edition, and warns of a duplicate', async (barcode) => {
+  for (const path of ['/editions', '/editions/similar']) {
+    expect((await other.get(`${path}?barcode=${barcode}`)).items).toMatchObject([
+      { id: edition.id, movie: { title: 'Deathstalker' } },
+    ]);
+  }
+});
 
 test('case 12: one id makes one copy and one feed event, and a fresh id makes another', async () => {
   const [adder, follower] = [await signUp(server), await signUp(server)];
@@ -29,44 +35,83 @@ test('case 12: one id makes one copy and one feed event, and a fresh id makes an
   expect((await follower.send('POST', '/copies', body)).status).toBe(409);
   await adder.post('/copies', { ...body, id: randomUUID() });
   expect(await adder.all('/shelf')).toHaveLength(2);
-  expect(await other.get(`/editions/${edition.id}`)).toMatchObject({ owner_count: 1, created_by: null });
+  expect(await other.get(`/editions/${edition.id}`)).toMatchObject({
+    owner_count: 1,
+    created_by: null,
+  });
 });
 
 test('the form’s overall grade is the database’s, halves rounding up', async () => {
-  const { id, overall_grade } = await owner.post('/copies', { edition_id: edition.id, grade_box: 8, grade_sleeve: 7, grade_label: 7, grade_seal: 7 });
+  const { id, overall_grade } = await owner.post('/copies', {
+    edition_id: edition.id,
+    grade_box: 8,
+    grade_sleeve: 7,
+    grade_label: 7,
+    grade_seal: 7,
+  });
   expect(overall_grade).toBe(7.3);
   const grade = fc.option(fc.integer({ min: 1, max: 10 }), { freq: 2 });
   await fc.assert(
-    fc.asyncProperty(fc.record(Object.fromEntries(GRADE_FIELDS.map((field) => [field, grade]))), async (grades) => {
-      const saved = copySchema.parse(await owner.patch(`/copies/${id}`, grades));
-      expect(saved.overall_grade).toBe(overallGrade(saved));
-    }),
+    fc.asyncProperty(
+      fc.record(Object.fromEntries(GRADE_FIELDS.map((field) => [field, grade]))),
+      async (grades) => {
+        const saved = copySchema.parse(await owner.patch(`/copies/${id}`, grades));
+        expect(saved.overall_grade).toBe(overallGrade(saved));
+      },
+    ),
     SEEDED,
   );
 });
 
 test('a change touches only its fields, and a change of edition keeps the rest', async () => {
-  const [{ id }] = await addCopies(owner, ['Krull'], { grade_box: 5, price_paid: 0, found_on: '2025-12-10', edition_hint: { barcode: '12345678' } });
+  const [{ id }] = await addCopies(owner, ['Krull'], {
+    grade_box: 5,
+    price_paid: 0,
+    found_on: '2025-12-10',
+    edition_hint: { barcode: '12345678' },
+  });
   const kept = { grade_box: 5, price_paid: '0.00', found_on: '2025-12-10', notes: 'Later' };
-  expect(await owner.patch(`/copies/${id}`, { notes: 'Later' })).toMatchObject({ ...kept, edition_hint: { barcode: '12345678' } });
-  expect(await owner.patch(`/copies/${id}`, { edition_id: edition.id })).toMatchObject({ ...kept, movie: edition.movie, edition_hint: null });
-  expect(await owner.patch(`/copies/${id}`, { edition_id: null })).toMatchObject({ ...kept, movie: edition.movie, edition: null });
+  expect(await owner.patch(`/copies/${id}`, { notes: 'Later' })).toMatchObject({
+    ...kept,
+    edition_hint: { barcode: '12345678' },
+  });
+  expect(await owner.patch(`/copies/${id}`, { edition_id: edition.id })).toMatchObject({
+    ...kept,
+    movie: edition.movie,
+    edition_hint: null,
+  });
+  expect(await owner.patch(`/copies/${id}`, { edition_id: null })).toMatchObject({
+    ...kept,
+    movie: edition.movie,
+    edition: null,
+  });
 });
 
-test.each([{ grade_box: 11 }, { grade_box: 7.5 }, { price_paid: -1 }, { price_paid: '1,299' }, { found_on: '2025-02-30' }, { notes: 'a\0b' }])(
-  '%j is refused, with the field named',
-  async (fields) => {
-    const { status, body } = await owner.send('POST', '/copies', { edition_id: edition.id, ...fields });
-    expect([status, Object.keys(body.error.fields)]).toEqual([400, Object.keys(fields)]);
-  },
-);
+test.each([
+  { grade_box: 11 },
+  { grade_box: 7.5 },
+  { price_paid: -1 },
+  { price_paid: '1,299' },
+  { found_on: '2025-02-30' },
+  { notes: 'a\0b' },
+])('%j is refused, with the field named', async (fields) => {
+  const { status, body } = await owner.send('POST', '/copies', {
+    edition_id: edition.id,
+    ...fields,
+  });
+  expect([status, Object.keys(body.error.fields)]).toEqual([400, Object.keys(fields)]);
+});
 
 test('another’s pending edition and copies are out of reach', async () => {
   const pending = await submitEdition(owner, { barcode: '086112005539' });
   const copy = await owner.post('/copies', { edition_id: pending.id });
   expect((await owner.get('/editions?barcode=086112005539')).items).toHaveLength(1);
   expect((await other.send('POST', '/copies', { edition_id: pending.id })).status).toBe(404);
-  expect((await other.all(`/users/${owner.id}/shelf`))[0]).toMatchObject({ id: copy.id, movie: pending.movie, edition: null });
+  expect((await other.all(`/users/${owner.id}/shelf`))[0]).toMatchObject({
+    id: copy.id,
+    movie: pending.movie,
+    edition: null,
+  });
   expect((await other.send('PATCH', `/copies/${copy.id}`, { notes: 'Mine' })).status).toBe(403);
   expect((await other.send('DELETE', `/copies/${copy.id}`)).status).toBe(403);
 });

@@ -5,16 +5,25 @@ import { serverForFile } from '../support/serverForFile';
 const { server } = await serverForFile();
 const [author, stranger] = [await signUp(server), await signUp(server)];
 const [moderator, second] = [await signUpModerator(server), await signUpModerator(server)];
-const statuses = async (...replies: Promise<{ status: number }>[]) => (await Promise.all(replies)).map(({ status }) => status);
+const statuses = async (...replies: Promise<{ status: number }>[]) =>
+  (await Promise.all(replies)).map(({ status }) => status);
 
 const suggest = (target_id: string, proposed_changes: object, target_type = 'edition') =>
-  author.send('POST', '/suggestions', { target_type, target_id, proposed_changes, reason: 'It says so on the box.' });
+  author.send('POST', '/suggestions', {
+    target_type,
+    target_id,
+    proposed_changes,
+    reason: 'It says so on the box.',
+  });
 async function approveSuggestion(editionId: string, changes: object, type?: string) {
   const { id, version } = (await suggest(editionId, changes, type)).body;
   await moderator.post(`/moderation/suggestions/${id}/approve`, { version });
-  return (await moderator.get('/moderation/decisions')).items.find((decision) => decision.suggestion_id === id);
+  return (await moderator.get('/moderation/decisions')).items.find(
+    (decision) => decision.suggestion_id === id,
+  );
 }
-const takeBack = async ({ id }: { id: string }) => (await second.send('POST', `/moderation/decisions/${id}/take-back`)).status;
+const takeBack = async ({ id }: { id: string }) =>
+  (await second.send('POST', `/moderation/decisions/${id}/take-back`)).status;
 
 test('of two moderators on one item, one wins and the other gets 409', async () => {
   for (let round = 0; round < 8; round++) {
@@ -24,7 +33,9 @@ test('of two moderators on one item, one wins and the other gets 409', async () 
       second.send('POST', `/moderation/editions/${id}/reject`, { version, note: 'No.' }),
     );
     expect([approving, rejecting].sort()).toEqual([200, 409]);
-    expect((await author.get(`/editions/${id}`)).status).toBe(approving === 200 ? 'approved' : 'rejected');
+    expect((await author.get(`/editions/${id}`)).status).toBe(
+      approving === 200 ? 'approved' : 'rejected',
+    );
   }
 });
 
@@ -36,19 +47,41 @@ test('of an edit and an approval, one wins, and nothing unseen is approved', asy
       moderator.send('POST', `/moderation/editions/${id}/approve`, { version }),
     );
     expect([editing, approving].sort()).toEqual([200, 409]);
-    expect(await author.get(`/editions/${id}`)).toMatchObject(editing === 200 ? { status: 'pending' } : { distributor: 'Vestron Video' });
+    expect(await author.get(`/editions/${id}`)).toMatchObject(
+      editing === 200 ? { status: 'pending' } : { distributor: 'Vestron Video' },
+    );
   }
 });
 
 test('nothing shows a pending or rejected edition to a stranger', async () => {
   const { movie_id } = await approvedEdition(server, author, { title: 'Hidden Twins' });
-  const fields = { movie_id, distributor: 'Zzz Secret', studio: 'Zzz Secret', catalog_number: 'Z1', barcode: '028485150959' };
-  const [pending, rejected] = [await submitEdition(author, fields), await submitEdition(author, fields)];
-  await moderator.post(`/moderation/editions/${rejected.id}/reject`, { version: 1, note: 'Zzz note' });
+  const fields = {
+    movie_id,
+    distributor: 'Zzz Secret',
+    studio: 'Zzz Secret',
+    catalog_number: 'Z1',
+    barcode: '028485150959',
+  };
+  const [pending, rejected] = [
+    await submitEdition(author, fields),
+    await submitEdition(author, fields),
+  ];
+  await moderator.post(`/moderation/editions/${rejected.id}/reject`, {
+    version: 1,
+    note: 'Zzz note',
+  });
   await stranger.post('/follows', { user_id: author.id });
   for (const { id } of [pending, rejected]) {
-    await author.put('/top10', { copy_ids: [(await author.post('/copies', { edition_id: id })).id] });
-    expect(await statuses(stranger.send('GET', `/editions/${id}`), stranger.send('GET', `/editions/${id}/activity`), stranger.send('PATCH', `/editions/${id}`, {}))).toEqual([404, 404, 404]);
+    await author.put('/top10', {
+      copy_ids: [(await author.post('/copies', { edition_id: id })).id],
+    });
+    expect(
+      await statuses(
+        stranger.send('GET', `/editions/${id}`),
+        stranger.send('GET', `/editions/${id}/activity`),
+        stranger.send('PATCH', `/editions/${id}`, {}),
+      ),
+    ).toEqual([404, 404, 404]);
   }
   const paths = [
     '/editions?barcode=028485150959',
@@ -60,17 +93,35 @@ test('nothing shows a pending or rejected edition to a stranger', async () => {
     `/users/${author.id}/top10`,
     '/feed',
   ];
-  for (const path of paths) expect(JSON.stringify(await stranger.get(path)), path).not.toMatch(new RegExp(`Zzz|${pending.id}|${rejected.id}`));
+  for (const path of paths)
+    expect(JSON.stringify(await stranger.get(path)), path).not.toMatch(
+      new RegExp(`Zzz|${pending.id}|${rejected.id}`),
+    );
   expect((await stranger.get('/movies/search?q=hidden+twins')).items[0].edition_count).toBe(1);
-  expect(await statuses(stranger.send('GET', '/moderation/editions'), stranger.send('GET', '/moderation/counts'))).toEqual([403, 403]);
+  expect(
+    await statuses(
+      stranger.send('GET', '/moderation/editions'),
+      stranger.send('GET', '/moderation/counts'),
+    ),
+  ).toEqual([403, 403]);
   expect((await moderator.get(paths[1])).items).toMatchObject([{ id: pending.id }]);
 });
 
 test('a suggestion needs a real change to a listed field', async () => {
   const { id } = await approvedEdition(server, author);
-  const refused = [{}, { distributor: 'Vestron Video' }, { status: 'rejected' }, { movie_id: id }, { barcode: '12' }];
-  expect(await statuses(...refused.map((changes) => suggest(id, changes)))).toEqual(refused.map(() => 400));
-  expect((await suggest(id, { distributor: 'Vestron Video', big_box: true })).body.proposed_changes).toEqual({ big_box: true });
+  const refused = [
+    {},
+    { distributor: 'Vestron Video' },
+    { status: 'rejected' },
+    { movie_id: id },
+    { barcode: '12' },
+  ];
+  expect(await statuses(...refused.map((changes) => suggest(id, changes)))).toEqual(
+    refused.map(() => 400),
+  );
+  expect(
+    (await suggest(id, { distributor: 'Vestron Video', big_box: true })).body.proposed_changes,
+  ).toEqual({ big_box: true });
 });
 
 test('a movie link moves copies but not reviews, and publishes the corrected title', async () => {
@@ -79,10 +130,16 @@ test('a movie link moves copies but not reviews, and publishes the corrected tit
   await stranger.put(`/movies/${edition.movie_id}/review`, { rating: 4 });
   const { id: movie_id } = await author.post('/movies', { title: 'Misspelt' });
   await suggest(edition.id, { movie_id }, 'movie_link');
-  expect(JSON.stringify(await stranger.get(`/editions/${edition.id}/activity`))).not.toContain('Misspelt');
+  expect(JSON.stringify(await stranger.get(`/editions/${edition.id}/activity`))).not.toContain(
+    'Misspelt',
+  );
 
   const decision = await approveSuggestion(edition.id, { movie_id }, 'movie_link');
-  expect((await stranger.all('/shelf'))[0]).toMatchObject({ id: copy.id, updated_at: copy.updated_at, movie: { title: 'Misspelt' } });
+  expect((await stranger.all('/shelf'))[0]).toMatchObject({
+    id: copy.id,
+    updated_at: copy.updated_at,
+    movie: { title: 'Misspelt' },
+  });
   expect(await stranger.get(`/movies/${movie_id}`)).toMatchObject({ review_count: 0 });
   expect(await takeBack(decision)).toBe(204);
   expect((await stranger.all('/shelf'))[0].movie.title).toBe('Mispelt');
@@ -90,19 +147,42 @@ test('a movie link moves copies but not reviews, and publishes the corrected tit
 
 test('a change cannot be taken back once it has been changed again', async () => {
   const { id } = await approvedEdition(server, author);
-  const [earlier, unrelated, later] = [await approveSuggestion(id, { catalog_number: 'A' }), await approveSuggestion(id, { screener: true }), await approveSuggestion(id, { catalog_number: 'B' })];
-  expect(later).toMatchObject({ moderator: { id: moderator.id }, before: { catalog_number: 'A' }, after: { catalog_number: 'B' } });
-  expect([await takeBack(earlier), await takeBack(unrelated), await takeBack(later), await takeBack(later), await takeBack(earlier)]).toEqual([409, 204, 204, 409, 204]);
-  expect(await author.get(`/editions/${id}`)).toMatchObject({ catalog_number: null, screener: false });
+  const [earlier, unrelated, later] = [
+    await approveSuggestion(id, { catalog_number: 'A' }),
+    await approveSuggestion(id, { screener: true }),
+    await approveSuggestion(id, { catalog_number: 'B' }),
+  ];
+  expect(later).toMatchObject({
+    moderator: { id: moderator.id },
+    before: { catalog_number: 'A' },
+    after: { catalog_number: 'B' },
+  });
+  expect([
+    await takeBack(earlier),
+    await takeBack(unrelated),
+    await takeBack(later),
+    await takeBack(later),
+    await takeBack(earlier),
+  ]).toEqual([409, 204, 204, 409, 204]);
+  expect(await author.get(`/editions/${id}`)).toMatchObject({
+    catalog_number: null,
+    screener: false,
+  });
 });
 
 test('an approval cannot be taken back while another collector owns the edition', async () => {
   const { id, version } = await submitEdition(author, { distributor: 'vestron' });
-  await moderator.post(`/moderation/editions/${id}/approve`, { version, tidied: { distributor: 'Vestron' } });
+  await moderator.post(`/moderation/editions/${id}/approve`, {
+    version,
+    tidied: { distributor: 'Vestron' },
+  });
   const [decision] = (await moderator.get('/moderation/decisions')).items;
   const copy = await stranger.post('/copies', { edition_id: id });
   expect(await takeBack(decision)).toBe(409);
   await stranger.delete(`/copies/${copy.id}`);
   expect(await takeBack(decision)).toBe(204);
-  expect(await author.get(`/editions/${id}`)).toMatchObject({ status: 'pending', distributor: 'vestron' });
+  expect(await author.get(`/editions/${id}`)).toMatchObject({
+    status: 'pending',
+    distributor: 'vestron',
+  });
 });

@@ -14,14 +14,27 @@ test('after any mix of changes, concurrent ones included, a refresh equals a ful
   const decide = (action: string) => async (n: number) => {
     const { items } = await moderator.get('/moderation/editions');
     const item = items[n % items.length];
-    return item && moderator.send('POST', `/moderation/editions/${item.id}/${action}`, { version: item.version, note: `Note ${n}` });
+    return (
+      item &&
+      moderator.send('POST', `/moderation/editions/${item.id}/${action}`, {
+        version: item.version,
+        note: `Note ${n}`,
+      })
+    );
   };
   const changes = {
-    add: async (n: number) => owner.post('/copies', { edition_id: (await submitEdition(owner, { title: `Film ${n}` })).id }),
+    add: async (n: number) =>
+      owner.post('/copies', {
+        edition_id: (await submitEdition(owner, { title: `Film ${n}` })).id,
+      }),
     grade: (n: number) => owner.send('PATCH', `/copies/${pick(n).id}`, { grade_box: (n % 10) + 1 }),
     note: (n: number) => owner.send('PATCH', `/copies/${pick(n).id}`, { notes: `Note ${n}` }),
     remove: (n: number) => owner.send('DELETE', `/copies/${pick(n).id}`),
-    retitle: (n: number) => server.operator.query('update movies set title = $2 where id = $1', [pick(n).movie.id, `Title ${n}`]),
+    retitle: (n: number) =>
+      server.operator.query('update movies set title = $2 where id = $1', [
+        pick(n).movie.id,
+        `Title ${n}`,
+      ]),
     approve: decide('approve'),
     reject: decide('reject'),
   };
@@ -52,7 +65,12 @@ test('an unchanged shelf costs a few bytes, and a token from elsewhere or long a
   const { sync_token } = await owner.get('/shelf');
   const [database, time, snapshot] = sync_token.split('_');
   const since = (token: string) => owner.get(`/shelf/changes?since=${token}`);
-  expect(await since(sync_token)).toMatchObject({ reset: false, changed: [], deleted_ids: [], total: 2 });
+  expect(await since(sync_token)).toMatchObject({
+    reset: false,
+    changed: [],
+    deleted_ids: [],
+    total: 2,
+  });
   expect(await since(`${crypto.randomUUID()}_${time}_${snapshot}`)).toEqual({ reset: true });
   expect(await since(`${database}_1_${snapshot}`)).toEqual({ reset: true });
 });

@@ -11,25 +11,38 @@ await collector.get('/movies/111');
 
 /** Another process, so that its provider client has no memory of other tests. */
 async function freshClient(settings = {}) {
-  const fresh = await startTestServer({ ...tmdb.settings, LOG_LEVEL: 'silent', ...settings }, server);
+  const fresh = await startTestServer(
+    { ...tmdb.settings, LOG_LEVEL: 'silent', ...settings },
+    server,
+  );
   onTestFinished(fresh.close);
   tmdb.calls = [];
   const { get } = apiClient(fresh.url, collector.token);
   return { get, provider: fresh.app.tmdb, search: (q = 'alien') => get(`/movies/search?q=${q}`) };
 }
 const age = (days: number, ids: number[]) =>
-  server.operator.query(`update movies set cached_at = now() - $1 * interval '1 day' where tmdb_id = any ($2)`, [days, ids]);
+  server.operator.query(
+    `update movies set cached_at = now() - $1 * interval '1 day' where tmdb_id = any ($2)`,
+    [days, ids],
+  );
 
 afterEach(() => {
   tmdb.fault = null;
   vi.useRealTimers();
 });
 
-test.each(Object.keys(FAULTS))('with %s from TMDB, search gives the catalog and the flag', async (fault) => {
-  const { search } = await freshClient();
-  tmdb.fault = FAULTS[fault];
-  expect(await search()).toMatchObject({ catalog_only: true, provider: 'unreachable', items: [{ title: 'Alien' }] });
-});
+test.each(Object.keys(FAULTS))(
+  'with %s from TMDB, search gives the catalog and the flag',
+  async (fault) => {
+    const { search } = await freshClient();
+    tmdb.fault = FAULTS[fault];
+    expect(await search()).toMatchObject({
+      catalog_only: true,
+      provider: 'unreachable',
+      items: [{ title: 'Alien' }],
+    });
+  },
+);
 
 test('other requests are answered while TMDB hangs', async () => {
   const { search, get } = await freshClient();
@@ -42,9 +55,16 @@ test('other requests are answered while TMDB hangs', async () => {
 
 test('an odd row loses only itself', async () => {
   const { search } = await freshClient();
-  const results = [null, { id: 'x' }, { id: 7, title: 'Odd\0 \ud800', release_date: '', poster_path: '/../x', overview: null }];
+  const results = [
+    null,
+    { id: 'x' },
+    { id: 7, title: 'Odd\0 \ud800', release_date: '', poster_path: '/../x', overview: null },
+  ];
   tmdb.fault = (response) => response.end(JSON.stringify({ results }));
-  expect(await search('odd')).toMatchObject({ catalog_only: false, items: [{ tmdb_id: 7, release_year: null, poster_path: null }] });
+  expect(await search('odd')).toMatchObject({
+    catalog_only: false,
+    items: [{ tmdb_id: 7, release_year: null, poster_path: null }],
+  });
 });
 
 test('identical calls are shared and cached, with either kind of credential', async () => {
@@ -53,7 +73,9 @@ test('identical calls are shared and cached, with either kind of credential', as
   expect((await search('halloween')).items).toHaveLength(2);
   expect(tmdb.calls).toHaveLength(1);
   expect(await provider.checkCredential()).toBe('TMDB is connected.');
-  expect(await (await freshClient({ TMDB_TOKEN: 'wrong' })).provider.checkCredential()).toContain('refused TMDB_TOKEN');
+  expect(await (await freshClient({ TMDB_TOKEN: 'wrong' })).provider.checkCredential()).toContain(
+    'refused TMDB_TOKEN',
+  );
 });
 
 test.each([
@@ -74,7 +96,9 @@ test.each([
 test('a burst is spread under the rate limit, and what would wait too long is not sent', async () => {
   const { provider } = await freshClient();
   vi.useFakeTimers({ toFake: ['Date'] });
-  const calls = await Promise.allSettled(Array.from({ length: 100 }, (_, index) => provider.search(`q${index}`, 1)));
+  const calls = await Promise.allSettled(
+    Array.from({ length: 100 }, (_, index) => provider.search(`q${index}`, 1)),
+  );
   expect(calls.filter(({ status }) => status === 'rejected').length).toBeGreaterThanOrEqual(40);
   expect(tmdb.calls.length).toBeLessThanOrEqual(60);
 });
@@ -93,14 +117,27 @@ test('case 7: the job keeps a film that is gone, merges one that moved, and drop
   await collector.post('/copies', { edition_id: edition.id });
   await collector.post('/copies', { movie_id: moved.id });
   await collector.put('/movies/101/review', { rating: 5 });
-  const [successor, unused] = [await collector.get('/movies/107'), await collector.get('/movies/103')];
+  const [successor, unused] = [
+    await collector.get('/movies/107'),
+    await collector.get('/movies/103'),
+  ];
   tmdb.films = tmdb.films.filter(({ id }) => id !== 101 && id !== 108);
   tmdb.films.find(({ id }) => id === 107)!.imdb_id = 'tt0084787';
   await age(160, [101, 108, 103]);
 
   await refreshMovies(server.operator, (await freshClient()).provider);
-  expect(await collector.get('/movies/101')).toMatchObject({ title: 'Deathstalker', release_year: 1983, overview: '', poster_path: null, editions: [{ id: edition.id }], average_rating: 5 });
-  expect((await collector.all('/shelf')).map((copy) => copy.movie.id)).toEqual([successor.id, gone.id]);
+  expect(await collector.get('/movies/101')).toMatchObject({
+    title: 'Deathstalker',
+    release_year: 1983,
+    overview: '',
+    poster_path: null,
+    editions: [{ id: edition.id }],
+    average_rating: 5,
+  });
+  expect((await collector.all('/shelf')).map((copy) => copy.movie.id)).toEqual([
+    successor.id,
+    gone.id,
+  ]);
   expect((await collector.send('GET', `/movies/${unused.id}`)).status).toBe(404);
 });
 
@@ -108,5 +145,7 @@ test('through a long outage, TMDB’s details are still dropped at six months', 
   await age(181, [107]);
   tmdb.fault = FAULTS[503];
   await refreshMovies(server.operator, (await freshClient()).provider);
-  expect(await server.operator.query('select title, overview from movies where tmdb_id = 107')).toEqual([{ title: 'The Thing', overview: '' }]);
+  expect(
+    await server.operator.query('select title, overview from movies where tmdb_id = 107'),
+  ).toEqual([{ title: 'The Thing', overview: '' }]);
 });

@@ -19,11 +19,20 @@ test('the database refuses an eleventh, a repeat and another’s copy, and the l
   const ids = await shelfOf(11);
   const [others] = await addCopies(await signUp(server), ['Krull']);
   await owner.put('/top10', { copy_ids: ids.slice(0, 2) });
-  for (const [wanted, status] of [[ids, 400], [[ids[0], ids[0]], 400], [[others.id], 403], [[crypto.randomUUID()], 404]]) {
-    await expect(sqlAs(server, owner)`select save_top_ten(${wanted})`).rejects.toMatchObject({ code: `VH${status}` });
+  for (const [wanted, status] of [
+    [ids, 400],
+    [[ids[0], ids[0]], 400],
+    [[others.id], 403],
+    [[crypto.randomUUID()], 404],
+  ]) {
+    await expect(sqlAs(server, owner)`select save_top_ten(${wanted})`).rejects.toMatchObject({
+      code: `VH${status}`,
+    });
     expect((await owner.send('PUT', '/top10', { copy_ids: wanted })).status).toBe(status);
   }
-  await expect(sqlAs(server, owner)`update top_ten_entries set position = 9`).rejects.toMatchObject({ code: '42501' });
+  await expect(sqlAs(server, owner)`update top_ten_entries set position = 9`).rejects.toMatchObject(
+    { code: '42501' },
+  );
   expect(await savedIds()).toEqual(ids.slice(0, 2));
 });
 
@@ -31,15 +40,19 @@ test('adds, moves, removals and deletions always leave positions 1 to n', async 
   const shelf = await shelfOf(12);
   const places = fc.shuffledSubarray([...shelf.keys()], { maxLength: 10 });
   await fc.assert(
-    fc.asyncProperty(places, fc.uniqueArray(fc.nat(11), { maxLength: 3 }), async (chosen, deleted) => {
-      const copy_ids = chosen.map((index) => shelf[index]);
-      await owner.put('/top10', { copy_ids });
-      for (const index of deleted) {
-        await owner.delete(`/copies/${shelf[index]}`);
-        shelf[index] = await newCopy();
-      }
-      expect(await savedIds()).toEqual(copy_ids.filter((id) => shelf.includes(id)));
-    }),
+    fc.asyncProperty(
+      places,
+      fc.uniqueArray(fc.nat(11), { maxLength: 3 }),
+      async (chosen, deleted) => {
+        const copy_ids = chosen.map((index) => shelf[index]);
+        await owner.put('/top10', { copy_ids });
+        for (const index of deleted) {
+          await owner.delete(`/copies/${shelf[index]}`);
+          shelf[index] = await newCopy();
+        }
+        expect(await savedIds()).toEqual(copy_ids.filter((id) => shelf.includes(id)));
+      },
+    ),
     { ...SEEDED, numRuns: 30, endOnFailure: true },
   );
 });

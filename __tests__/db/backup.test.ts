@@ -28,7 +28,13 @@ async function serverOn(opening: Promise<OpenDatabase>) {
 async function everyRow({ operator }: OpenDatabase) {
   const rows = {};
   for (const { name, columns } of await tablesToCopy(operator.query)) {
-    rows[name] = (await operator.query(`select to_jsonb(r)::text as row from (select ${columns} from ${name}) r`)).map(({ row }) => row).sort();
+    rows[name] = (
+      await operator.query(
+        `select to_jsonb(r)::text as row from (select ${columns} from ${name}) r`,
+      )
+    )
+      .map(({ row }) => row)
+      .sort();
   }
   return rows;
 }
@@ -43,7 +49,10 @@ test('the first release’s backup restores whole, and goes to the other engine 
   }
 
   const collector = await signUp(first);
-  await addCopies(collector, ['Léon 📼'], { notes: 'Tab\t, line\n, separator\u2028 and \\', price_paid: '0.10' });
+  await addCopies(collector, ['Léon 📼'], {
+    notes: 'Tab\t, line\n, separator\u2028 and \\',
+    price_paid: '0.10',
+  });
   const { sync_token } = await collector.get('/shelf');
   const expected = await everyRow(first);
   let from = first;
@@ -51,12 +60,19 @@ test('the first release’s backup restores whole, and goes to the other engine 
     await backUp(from.operator, join(folder, 'moving'));
     await restore(to.operator, join(folder, 'moving'));
     expect(await everyRow(to)).toEqual(expected);
-    expect(await apiClient(to.url, collector.token).get(`/shelf/changes?since=${sync_token}`)).toEqual({ reset: true });
+    expect(
+      await apiClient(to.url, collector.token).get(`/shelf/changes?since=${sync_token}`),
+    ).toEqual({ reset: true });
     from = to;
   }
-  const { token } = await apiClient(from.url).post('/auth/login', { email: 'sample_collector@example.com', password: DEMO_PASSWORD });
+  const { token } = await apiClient(from.url).post('/auth/login', {
+    email: 'sample_collector@example.com',
+    password: DEMO_PASSWORD,
+  });
   expect(await apiClient(from.url, token).all('/shelf')).toHaveLength(19);
-  expect((await from.operator.query('show server_version'))[0].server_version).toMatch(new RegExp(`^${POSTGRES_MAJOR}\\.`));
+  expect((await from.operator.query('show server_version'))[0].server_version).toMatch(
+    new RegExp(`^${POSTGRES_MAJOR}\\.`),
+  );
 });
 
 test('restore refuses a cut-off, foreign or newer file, and a database with data, changing nothing', async () => {
@@ -85,6 +101,8 @@ test('a job that is due runs in only one process', async () => {
   const { operator, app } = await serverOn(testDatabase());
   let runs = 0;
   const jobs = [{ name: 'count', every: '1 hour', run: async () => runs++ }];
-  await Promise.all([1, 2, 3].map(() => runDueJobs(operator, jobs, app.log, new AbortController().signal)));
+  await Promise.all(
+    [1, 2, 3].map(() => runDueJobs(operator, jobs, app.log, new AbortController().signal)),
+  );
   expect(runs).toBe(1);
 });

@@ -33,8 +33,12 @@ test('secrets and flags are out of reach', async () => {
   await expect(as`select token_hash from private.sessions`).rejects.toMatchObject(DENIED);
   await expect(as`select created_by from movies`).rejects.toMatchObject(DENIED);
   await expect(as`update users set is_moderator = true`).rejects.toMatchObject(DENIED);
-  await expect(as`update editions set status = 'approved' where id = ${id}`).rejects.toMatchObject(DENIED);
-  await expect(as`insert into friendships (requester_id, addressee_id, status) values (${owner.id}, ${intruder.id}, 'accepted')`).rejects.toMatchObject(DENIED);
+  await expect(as`update editions set status = 'approved' where id = ${id}`).rejects.toMatchObject(
+    DENIED,
+  );
+  await expect(
+    as`insert into friendships (requester_id, addressee_id, status) values (${owner.id}, ${intruder.id}, 'accepted')`,
+  ).rejects.toMatchObject(DENIED);
   expect(await as`select begin_attempt(${owner.email}, 'here') as hash`).toEqual([{ hash: null }]);
 });
 
@@ -50,12 +54,24 @@ test('another’s rows cannot be written, or pointed at when hidden', async () =
   await as`update reviews set rating = 1`;
   await as`delete from vcrs`;
   await as`update users set shelf_public = false`;
-  await expect(as`insert into copy_details (copy_id, notes) values (${copy.id}, 'Mine')`).rejects.toMatchObject(DENIED);
-  await expect(as`insert into copies (owner_id, movie_id) values (${owner.id}, ${copy.movie.id})`).rejects.toMatchObject(DENIED);
-  await expect(as`insert into copies (movie_id, edition_id) values (${pending.movie_id}, ${pending.id})`).rejects.toMatchObject(DENIED);
-  await expect(as`insert into editions (movie_id) values (${pending.movie_id})`).rejects.toMatchObject(DENIED);
-  await expect(as`insert into reviews (movie_id, rating) values (${pending.movie_id}, 1)`).rejects.toMatchObject(DENIED);
-  await expect(as`select edit_edition(${pending.id}, '{"big_box": true}')`).rejects.toMatchObject({ code: 'VH403' });
+  await expect(
+    as`insert into copy_details (copy_id, notes) values (${copy.id}, 'Mine')`,
+  ).rejects.toMatchObject(DENIED);
+  await expect(
+    as`insert into copies (owner_id, movie_id) values (${owner.id}, ${copy.movie.id})`,
+  ).rejects.toMatchObject(DENIED);
+  await expect(
+    as`insert into copies (movie_id, edition_id) values (${pending.movie_id}, ${pending.id})`,
+  ).rejects.toMatchObject(DENIED);
+  await expect(
+    as`insert into editions (movie_id) values (${pending.movie_id})`,
+  ).rejects.toMatchObject(DENIED);
+  await expect(
+    as`insert into reviews (movie_id, rating) values (${pending.movie_id}, 1)`,
+  ).rejects.toMatchObject(DENIED);
+  await expect(as`select edit_edition(${pending.id}, '{"big_box": true}')`).rejects.toMatchObject({
+    code: 'VH403',
+  });
   expect(await owner.get('/account/export.json')).toEqual(before);
 });
 

@@ -1,5 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { addCopies, apiClient, befriend, signUp, signUpModerator, submitEdition } from '../support/collectors';
+import {
+  addCopies,
+  apiClient,
+  befriend,
+  signUp,
+  signUpModerator,
+  submitEdition,
+} from '../support/collectors';
 import { serverForFile, sqlAs } from '../support/serverForFile';
 import { previewOf } from '../support/importing';
 
@@ -20,7 +27,12 @@ await viewers['pending friend'].post('/friends', { user_id: owner.id });
 for (const name of ['friend', 'former friend']) await befriend(viewers[name], owner);
 await owner.delete(`/friends/${viewers['former friend'].id}`);
 
-const [copy] = await addCopies(owner, ['Shelved Home Video'], { price_paid: '77.77', found_where: 'Secret Shop', found_on: '2001-02-03', notes: 'Secret note' });
+const [copy] = await addCopies(owner, ['Shelved Home Video'], {
+  price_paid: '77.77',
+  found_where: 'Secret Shop',
+  found_on: '2001-02-03',
+  notes: 'Secret note',
+});
 const unused = await owner.post('/movies', { title: 'Unused Home Video' });
 const { id: movie_id } = await owner.get('/movies/111');
 const edition = await submitEdition(owner, { movie_id, distributor: 'Pending Label' });
@@ -32,23 +44,70 @@ const { id: importId } = await previewOf(server.url, owner, 'Title\nImported Row
 type Rule = (name: string, isPublic: boolean) => boolean;
 const signedIn: Rule = (name) => name !== 'signed out';
 const ownerOnly: Rule = (name) => name === 'owner';
-const withShelf: Rule = (name, isPublic) => signedIn(name, isPublic) && (isPublic || name === 'owner' || name === 'friend');
-const inFeed = (rule: Rule): Rule => (name, isPublic) => ['follower', 'friend'].includes(name) && rule(name, isPublic);
+const withShelf: Rule = (name, isPublic) =>
+  signedIn(name, isPublic) && (isPublic || name === 'owner' || name === 'friend');
+const inFeed =
+  (rule: Rule): Rule =>
+  (name, isPublic) =>
+    ['follower', 'friend'].includes(name) && rule(name, isPublic);
 const user = `/users/${owner.id}`;
-const everywhere = [user, `${user}/shelf`, `${user}/top10`, '/feed', `/users?q=owner`, '/movies/111/reviews'];
+const everywhere = [
+  user,
+  `${user}/shelf`,
+  `${user}/top10`,
+  '/feed',
+  `/users?q=owner`,
+  '/movies/111/reviews',
+];
 
 // What it is, who may see it, a trace of it, and where to look by HTTP and by SQL.
 const DATA: [string, Rule, string, string[], string | null][] = [
   ['copies', withShelf, copy.id, [`${user}/shelf`], 'copies'],
   ['the count of copies', withShelf, '"copy_count":1', [user], null],
   ['the Top 10', withShelf, copy.id, [`${user}/top10`], 'top_ten_entries'],
-  ['a shelved hand-added title', withShelf, 'Shelved Home Video', [`/movies/${copy.movie.id}`], 'movie_documents'],
-  ['an unused hand-added title', ownerOnly, 'Unused Home Video', [`/movies/${unused.id}`, '/movies/search?q=unused+home'], 'movie_documents'],
-  ['a hand-added title in search', ownerOnly, 'Shelved Home Video', ['/movies/search?q=shelved+home'], null],
-  ...['77.77', 'Secret Shop', '2001-02-03', 'Secret note'].map((trace): (typeof DATA)[0] => [trace, ownerOnly, trace, everywhere, 'copy_details']),
+  [
+    'a shelved hand-added title',
+    withShelf,
+    'Shelved Home Video',
+    [`/movies/${copy.movie.id}`],
+    'movie_documents',
+  ],
+  [
+    'an unused hand-added title',
+    ownerOnly,
+    'Unused Home Video',
+    [`/movies/${unused.id}`, '/movies/search?q=unused+home'],
+    'movie_documents',
+  ],
+  [
+    'a hand-added title in search',
+    ownerOnly,
+    'Shelved Home Video',
+    ['/movies/search?q=shelved+home'],
+    null,
+  ],
+  ...['77.77', 'Secret Shop', '2001-02-03', 'Secret note'].map((trace): (typeof DATA)[0] => [
+    trace,
+    ownerOnly,
+    trace,
+    everywhere,
+    'copy_details',
+  ]),
   ['the e-mail address', ownerOnly, owner.email, [...everywhere, '/me'], 'me_document()'],
-  ['a pending edition', (name) => name === 'owner' || name === 'moderator', 'Pending Label', [`/editions/${edition.id}`], 'editions'],
-  ['who submitted it', (name) => name === 'owner' || name === 'moderator', owner.id, [`/editions/${edition.id}`], 'edition_submissions'],
+  [
+    'a pending edition',
+    (name) => name === 'owner' || name === 'moderator',
+    'Pending Label',
+    [`/editions/${edition.id}`],
+    'editions',
+  ],
+  [
+    'who submitted it',
+    (name) => name === 'owner' || name === 'moderator',
+    owner.id,
+    [`/editions/${edition.id}`],
+    'edition_submissions',
+  ],
   ['an import', ownerOnly, 'Imported Row', [`/imports/${importId}`], 'import_rows'],
   ['a review', signedIn, 'Public review', ['/movies/111/reviews'], 'reviews'],
   ['a VCR', signedIn, 'Public VCR', [`${user}/vcrs`], 'vcrs'],
@@ -63,9 +122,15 @@ describe.each([true, false])('with shelf_public %s', (isPublic) => {
     for (const [name, viewer] of Object.entries(viewers)) {
       const { send } = apiClient(server.url, viewer?.token);
       const replies = await Promise.all(paths.map(async (path) => (await send('GET', path)).body));
-      if (paths.length > 0) expect(JSON.stringify(replies).includes(trace), `${name}, by HTTP`).toBe(rule(name, isPublic));
+      if (paths.length > 0)
+        expect(JSON.stringify(replies).includes(trace), `${name}, by HTTP`).toBe(
+          rule(name, isPublic),
+        );
       if (!table) continue;
-      const rows = await sqlAs(server, viewer)(Object.assign([`select * from ${table}`], { raw: [] }));
+      const rows = await sqlAs(
+        server,
+        viewer,
+      )(Object.assign([`select * from ${table}`], { raw: [] }));
       expect(JSON.stringify(rows).includes(trace), `${name}, by SQL`).toBe(rule(name, isPublic));
     }
   });

@@ -8,13 +8,18 @@ export async function createWriter(url: string) {
   const acknowledged: string[] = [];
 
   const addOne = async (address: string) => {
-    acknowledged.push((await apiClient(address, collector.token).post('/copies', { movie_id, notes: 'Kept' })).id);
+    acknowledged.push(
+      (await apiClient(address, collector.token).post('/copies', { movie_id, notes: 'Kept' })).id,
+    );
   };
 
   function start(...addresses: string[]) {
     let isStopped = false;
     const lanes = [0, 1, 2, 3].map(async (lane) => {
-      while (!isStopped) await addOne(addresses[lane % addresses.length]).catch(() => new Promise((resume) => setTimeout(resume, 10)));
+      while (!isStopped)
+        await addOne(addresses[lane % addresses.length]).catch(
+          () => new Promise((resume) => setTimeout(resume, 10)),
+        );
     });
     return () => ((isStopped = true), Promise.all(lanes));
   }
@@ -22,15 +27,26 @@ export async function createWriter(url: string) {
   async function assertNothingLost(address: string) {
     const shelf = await apiClient(address, collector.token).all('/shelf?limit=1000');
     const kept = new Set(shelf.map((copy) => copy.id));
-    assert.deepEqual(acknowledged.filter((id) => !kept.has(id)), []);
-    assert.deepEqual(shelf.filter((copy) => copy.notes !== 'Kept'), [], 'half a write survived');
+    assert.deepEqual(
+      acknowledged.filter((id) => !kept.has(id)),
+      [],
+    );
+    assert.deepEqual(
+      shelf.filter((copy) => copy.notes !== 'Kept'),
+      [],
+      'half a write survived',
+    );
   }
   return { collector, acknowledged, addOne, start, assertNothingLost };
 }
 
 /** Users write and read at once, each with a secret that no other reply may hold. */
 export async function crowd(addresses: string[], size: number, seconds: number) {
-  const users: Collector[] = await Promise.all(Array.from({ length: size }, (_, index) => signUp({ url: addresses[index % addresses.length] })));
+  const users: Collector[] = await Promise.all(
+    Array.from({ length: size }, (_, index) =>
+      signUp({ url: addresses[index % addresses.length] }),
+    ),
+  );
   const deadline = Date.now() + seconds * 1000;
   let replies = 0;
   await Promise.all(
@@ -43,7 +59,11 @@ export async function crowd(addresses: string[], size: number, seconds: number) 
         assert.equal(saved.notes, `secret:${user.id}`);
         const me = await user.get('/me');
         assert.equal(me.email, user.email);
-        const seen = await Promise.all(['/shelf?limit=5', `/users/${neighbour.id}/shelf?limit=5`, '/feed?limit=5'].map((path) => user.get(path)));
+        const seen = await Promise.all(
+          ['/shelf?limit=5', `/users/${neighbour.id}/shelf?limit=5`, '/feed?limit=5'].map((path) =>
+            user.get(path),
+          ),
+        );
         assert.deepEqual([...new Set(JSON.stringify(seen).match(/secret:[\w-]+/g))], [saved.notes]);
         replies += 5;
       } while (Date.now() < deadline);

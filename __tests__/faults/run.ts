@@ -1,6 +1,14 @@
 // Does its worst to the built server. `--short` is the form that `npm test` runs.
 import assert from 'node:assert/strict';
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -104,16 +112,28 @@ test('a second server is turned away, commands reach the first, and shutdown fin
   assert.equal((await get('/me')).is_moderator, true);
   const file = join(scratch, 'live.vhsbackup');
   assert.equal((await run(['backup', file]).ended).status, 0);
-  assert.deepEqual([DATA_DIR, file].map((path) => statSync(path).mode & 0o777), [0o700, 0o600]);
+  assert.deepEqual(
+    [DATA_DIR, file].map((path) => statSync(path).mode & 0o777),
+    [0o700, 0o600],
+  );
   await get('/movies/search?q=secretterm');
 
   const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
   const slow = request(`${url}/vcrs`, { method: 'POST', headers });
-  const answered = new Promise((resolve) => slow.on('response', (reply) => resolve(reply.statusCode)));
+  const answered = new Promise((resolve) =>
+    slow.on('response', (reply) => resolve(reply.statusCode)),
+  );
   slow.write('{"brand":');
   await until(() => server.output().includes('"/vcrs"'));
   const stopping = server.stop();
-  await until(() => apiClient(url).get('/health').then(() => false, () => true));
+  await until(() =>
+    apiClient(url)
+      .get('/health')
+      .then(
+        () => false,
+        () => true,
+      ),
+  );
   slow.end('"JVC"}');
   assert.deepEqual([await answered, (await stopping).status], [200, 0]);
   for (const secret of [token, email, 'secretterm']) assert(!server.output().includes(secret));
@@ -125,13 +145,19 @@ test('a second server is turned away, commands reach the first, and shutdown fin
 
 test('a folder from another PostgreSQL major is refused untouched, and bad settings are named', async () => {
   const marker = join(DATA_DIR, 'database/PG_VERSION');
-  const [major, control] = [readFileSync(marker), () => readFileSync(join(DATA_DIR, 'database/global/pg_control'))];
+  const [major, control] = [
+    readFileSync(marker),
+    () => readFileSync(join(DATA_DIR, 'database/global/pg_control')),
+  ];
   const before = control();
   writeFileSync(marker, '12\n');
   assert.match((await serve().ended).output, /PostgreSQL 12.*vhs-tracker backup/);
   assert.deepEqual(control(), before);
   writeFileSync(marker, major);
-  assert.deepEqual(await serve({ PORT: 'eighty' }).ended, { status: 1, output: 'PORT must be a whole number from 0 to 65535.\n' });
+  assert.deepEqual(await serve({ PORT: 'eighty' }).ended, {
+    status: 1,
+    output: 'PORT must be a whole number from 0 to 65535.\n',
+  });
 });
 
 test(`${CROWD} users at once never see one another’s private data, on the embedded database`, async (context) => {
@@ -141,23 +167,32 @@ test(`${CROWD} users at once never see one another’s private data, on the embe
 });
 
 const skip = !existsSync('/usr/lib/postgresql') && isShort && 'PostgreSQL is not installed';
-test('two processes migrate at once, survive a crash of PostgreSQL, and keep users apart', { skip }, async (context) => {
-  const cluster = await startCluster();
-  context.after(cluster.remove);
-  const servers = [1, 2].map(() => serve({ DATABASE_URL: cluster.url }));
-  const urls = await Promise.all(servers.map((server) => server.ready));
-  const writer = await createWriter(urls[0]);
-  const stop = writer.start(...urls);
-  for (const mode of ['immediate', 'fast']) {
-    const target = writer.acknowledged.length + 100;
-    await until(() => writer.acknowledged.length >= target);
-    cluster.restart(mode);
-  }
-  await stop();
-  for (const url of urls) {
-    await until(() => writer.addOne(url).then(() => true, () => false));
-    await writer.assertNothingLost(url);
-  }
-  context.diagnostic(`${await crowd(urls, CROWD, SECONDS)} replies checked`);
-  await Promise.all(servers.map((server) => server.stop()));
-});
+test(
+  'two processes migrate at once, survive a crash of PostgreSQL, and keep users apart',
+  { skip },
+  async (context) => {
+    const cluster = await startCluster();
+    context.after(cluster.remove);
+    const servers = [1, 2].map(() => serve({ DATABASE_URL: cluster.url }));
+    const urls = await Promise.all(servers.map((server) => server.ready));
+    const writer = await createWriter(urls[0]);
+    const stop = writer.start(...urls);
+    for (const mode of ['immediate', 'fast']) {
+      const target = writer.acknowledged.length + 100;
+      await until(() => writer.acknowledged.length >= target);
+      cluster.restart(mode);
+    }
+    await stop();
+    for (const url of urls) {
+      await until(() =>
+        writer.addOne(url).then(
+          () => true,
+          () => false,
+        ),
+      );
+      await writer.assertNothingLost(url);
+    }
+    context.diagnostic(`${await crowd(urls, CROWD, SECONDS)} replies checked`);
+    await Promise.all(servers.map((server) => server.stop()));
+  },
+);

@@ -4,12 +4,21 @@ import { createFakeCamera } from './fakeCamera';
 import { startTestServer, type TestServer } from './server';
 import { startTmdbStandIn, type TmdbStandIn } from './tmdbStandIn';
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
-export const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true }).click();
-export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const choose = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true }).click();
+export const field = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
 // Covered screens stay in the page.
-export const shown = (page: Page, text: string | RegExp) => page.getByTestId('screen').or(page.getByRole('dialog')).getByText(text).filter({ visible: true }).first();
+export const shown = (page: Page, text: string | RegExp) =>
+  page
+    .getByTestId('screen')
+    .or(page.getByRole('dialog'))
+    .getByText(text)
+    .filter({ visible: true })
+    .first();
 export const see = (page: Page, text: string | RegExp) => expect(shown(page, text)).toBeVisible();
 export const tapes = (page: Page) => page.getByTestId('tape').filter({ visible: true });
 
@@ -24,7 +33,12 @@ export async function signIn(page: Page, { email, password }: { email: string; p
 }
 
 /** Leaves a session on the device as a past sign-in would have, then opens a screen. */
-export async function openAs(page: Page, url: string, { token, user }: Pick<Collector, 'token' | 'user'>, path = '') {
+export async function openAs(
+  page: Page,
+  url: string,
+  { token, user }: Pick<Collector, 'token' | 'user'>,
+  path = '',
+) {
   await page.goto(`${url}/health`);
   await page.evaluate(
     ([token, device]) =>
@@ -50,7 +64,10 @@ interface PerWorker {
 }
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from the pattern */
-export const test = base.extend<{ open(who: Collector, path?: string): Promise<void>; watchdog: void }, PerWorker>({
+export const test = base.extend<
+  { open(who: Collector, path?: string): Promise<void>; watchdog: void },
+  PerWorker
+>({
   tmdb: [
     async ({}, use) => {
       const tmdb = await startTmdbStandIn();
@@ -77,10 +94,19 @@ export const test = base.extend<{ open(who: Collector, path?: string): Promise<v
       const offences: string[] = [];
       camera.showNothing();
       context.on('request', (request) => {
-        if (!request.url().replace(/^blob:/, '').startsWith(server.url)) offences.push(request.url());
+        if (
+          !request
+            .url()
+            .replace(/^blob:/, '')
+            .startsWith(server.url)
+        )
+          offences.push(request.url());
       });
       context.on('weberror', (error) => offences.push(error.error().stack!));
-      context.on('console', (line) => line.text().includes('Content Security Policy') && offences.push(line.text()));
+      context.on(
+        'console',
+        (line) => line.text().includes('Content Security Policy') && offences.push(line.text()),
+      );
       await use();
       expect(offences).toEqual([]);
     },

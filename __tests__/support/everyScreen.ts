@@ -3,14 +3,20 @@ import { apiClient, type SeedTarget } from './collectors';
 import type { TestServer } from './server';
 
 async function signInAs(server: SeedTarget, name: string) {
-  const session = await apiClient(server.url).post('/auth/login', { email: `${name}@example.com`, password: DEMO_PASSWORD });
+  const session = await apiClient(server.url).post('/auth/login', {
+    email: `${name}@example.com`,
+    password: DEMO_PASSWORD,
+  });
   return { ...session, ...apiClient(server.url, session.token) };
 }
 
 /** Seeds the demo, and gives every signed-in screen's address with some text that shows it is ready. */
 export async function everyScreen(server: TestServer) {
   await seedDemo(server.url, server.operator);
-  const [user, friend] = [await signInAs(server, 'sample_collector'), await signInAs(server, 'sample_friend')];
+  const [user, friend] = [
+    await signInAs(server, 'sample_collector'),
+    await signInAs(server, 'sample_friend'),
+  ];
   await server.operator.query('update users set is_moderator = true where id = $1', [user.user.id]);
   const [own, copy] = await user.all('/shelf');
   const { id: twin } = (await friend.all('/me/editions'))[0];
@@ -57,5 +63,8 @@ export async function everyScreen(server: TestServer) {
     import: ['imports', 'not imported yet'],
     'import-preview': [`imports/${(await upload.json()).id}`, 'No film has quite'],
   };
-  return { user, screens: Object.entries(screens).map(([name, [path, text]]) => ({ name, path, text })) };
+  return {
+    user,
+    screens: Object.entries(screens).map(([name, [path, text]]) => ({ name, path, text })),
+  };
 }

@@ -9,7 +9,14 @@ import type { Plane } from '../../src/utils/scan/scanLines';
 const SYMBOLOGIES: Record<number, string> = { 8: 'upce', 12: 'upca', 13: 'ean13' };
 
 export function barcodePicture(text: string, bcid = SYMBOLOGIES[text.length]) {
-  return bwipjs.toBuffer({ bcid, text, scale: 3, includetext: true, backgroundcolor: 'FFFFFF', padding: 14 });
+  return bwipjs.toBuffer({
+    bcid,
+    text,
+    scale: 3,
+    includetext: true,
+    backgroundcolor: 'FFFFFF',
+    padding: 14,
+  });
 }
 
 /** A picture's brightness, in the middle of a grey frame if a size is given. */
@@ -32,10 +39,14 @@ export function createFakeCamera() {
   const file = join(mkdtempSync(join(tmpdir(), 'vhs-camera-')), 'frame.y4m');
   function showPlane({ pixels, width, height }: Plane) {
     const header = `YUV4MPEG2 W${width} H${height} F30:1 Ip A1:1 C420jpeg\nFRAME\n`;
-    writeFileSync(file, Buffer.concat([Buffer.from(header), pixels, Buffer.alloc(pixels.length / 2, 128)]));
+    writeFileSync(
+      file,
+      Buffer.concat([Buffer.from(header), pixels, Buffer.alloc(pixels.length / 2, 128)]),
+    );
   }
   const size = { width: 640, height: 480 };
-  const showNothing = () => showPlane({ ...size, pixels: new Uint8Array(640 * 480), bytesPerRow: 640 });
+  const showNothing = () =>
+    showPlane({ ...size, pixels: new Uint8Array(640 * 480), bytesPerRow: 640 });
   showNothing();
   return {
     showPlane,
@@ -43,7 +54,11 @@ export function createFakeCamera() {
     show: async (code: string) => showPlane(planeOf(await barcodePicture(code), size)),
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${file}`, '--disable-quic'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${file}`,
+        '--disable-quic',
+      ],
     },
   };
 }

@@ -9,24 +9,35 @@ beforeEach(() => {
 
 jest.mock('../../app.json', () => ({ serverUrl: process.env.TEST_SERVER_URL }));
 jest.mock('@react-native-async-storage/async-storage', () => require('./phoneStorage'));
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-haptic-feedback', () => ({ trigger: (kind) => global.phone.ticks.push(kind) }));
+jest.mock('react-native-haptic-feedback', () => ({
+  trigger: (kind) => global.phone.ticks.push(kind),
+}));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-share', () => ({}));
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
   getGenericPassword: async ({ service }) => global.phone.keychain.get(service) ?? false,
-  setGenericPassword: async (_, password, { service }) => global.phone.keychain.set(service, { password }),
+  setGenericPassword: async (_, password, { service }) =>
+    global.phone.keychain.set(service, { password }),
   resetGenericPassword: async ({ service }) => global.phone.keychain.delete(service),
 }));
 
 jest.mock('react-native-vision-camera', () => {
   const device = { hasTorch: true };
   return {
-    useCameraPermission: () => ({ hasPermission: global.phone.permission === 'authorized', canRequestPermission: false }),
+    useCameraPermission: () => ({
+      hasPermission: global.phone.permission === 'authorized',
+      canRequestPermission: false,
+    }),
     useCameraDevice: () => device,
     isScannedCode: (object) => 'value' in object,
     useFrameOutput: (options) => options,
@@ -40,3 +51,7 @@ jest.mock('react-native-vision-camera', () => {
     },
   };
 });
+
+// Replies from the real server arrive between a test's steps, where React would warn of each.
+const { error } = console;
+console.error = (message, ...rest) => /not wrapped in act/.test(message) || error(message, ...rest);

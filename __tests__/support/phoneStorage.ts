@@ -7,7 +7,8 @@ export const phoneStorage = {
   getAllKeys: async () => [...phoneStorage.values.keys()],
   removeMany: async (keys: string[]) => keys.forEach((key) => phoneStorage.values.delete(key)),
   async setItem(key: string, value: string) {
-    if (Buffer.byteLength(value) > 2 ** 21 || phoneStorage.failAfter-- <= 0) throw new Error('Could not write');
+    if (Buffer.byteLength(value) > 2 ** 21 || phoneStorage.failAfter-- <= 0)
+      throw new Error('Could not write');
     phoneStorage.writes.push(value);
     phoneStorage.values.set(key, value);
   },

@@ -11,8 +11,10 @@ export interface Pointer {
 export async function pointerOn(page: Page, kind: 'mouse' | 'touch'): Promise<Pointer> {
   const cdp = await page.context().newCDPSession(page);
   const at = { x: 0, y: 0 };
-  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', touchPoints = [at]) =>
-    cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touch = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    touchPoints = [at],
+  ) => cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
   const isMouse = kind === 'mouse';
   const move = () => (isMouse ? page.mouse.move(at.x, at.y) : touch('touchMove'));
   return {
@@ -27,6 +29,9 @@ export async function pointerOn(page: Page, kind: 'mouse' | 'touch'): Promise<Po
       }
     },
     up: () => (isMouse ? page.mouse.up() : touch('touchEnd', [])),
-    cancel: () => (isMouse ? page.keyboard.press('Escape').then(() => page.mouse.up()) : touch('touchCancel', [])),
+    cancel: () =>
+      isMouse
+        ? page.keyboard.press('Escape').then(() => page.mouse.up())
+        : touch('touchCancel', []),
   };
 }

@@ -18,7 +18,10 @@ export async function serverForFile(settings: Record<string, string> = {}) {
 /** Runs SQL as the restricted role, with no route in between. A null viewer is signed out. */
 export function sqlAs(server: TestServer, viewer: { token: string } | null) {
   return (strings: TemplateStringsArray, ...values: unknown[]) =>
-    server.database.transaction(viewer && hashSecret(viewer.token), async (db) => (await sql<Record<string, unknown>>(strings, ...values).execute(db)).rows);
+    server.database.transaction(
+      viewer && hashSecret(viewer.token),
+      async (db) => (await sql<Record<string, unknown>>(strings, ...values).execute(db)).rows,
+    );
 }
 
 export const SEEDED = { seed: 1976 };

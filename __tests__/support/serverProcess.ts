@@ -2,11 +2,27 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 // Even by mistake, no test reaches beyond loopback.
-export const NO_TMDB = { TMDB_TOKEN: '', TMDB_BASE_URL: 'http://127.0.0.1:9', TMDB_IMAGE_URL: 'http://127.0.0.1:9' };
+export const NO_TMDB = {
+  TMDB_TOKEN: '',
+  TMDB_BASE_URL: 'http://127.0.0.1:9',
+  TMDB_IMAGE_URL: 'http://127.0.0.1:9',
+};
 
 /** Runs the built `vhs-tracker` command. `ready` gives its address, or fails with what it printed. */
-export function runCommand(args: string[], settings: Record<string, string>, nodeArgs: string[] = []) {
-  const env = { ...process.env, ...NO_TMDB, DATABASE_URL: '', HOST: '', PORT: '0', RATE_LIMIT_PER_MINUTE: '0', ...settings };
+export function runCommand(
+  args: string[],
+  settings: Record<string, string>,
+  nodeArgs: string[] = [],
+) {
+  const env = {
+    ...process.env,
+    ...NO_TMDB,
+    DATABASE_URL: '',
+    HOST: '',
+    PORT: '0',
+    RATE_LIMIT_PER_MINUTE: '0',
+    ...settings,
+  };
   const child = spawn(process.execPath, [...nodeArgs, 'dist/main.js', ...args], { env });
   let output = '';
   const ended = once(child, 'close').then(([status]) => ({ status, output }));

@@ -1,9 +1,16 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { barcodeKey, barcodeKeys, barcodeSpellings, checkDigit, hasValidCheckDigit } from '../../src/utils/contract/barcode';
+import {
+  barcodeKey,
+  barcodeKeys,
+  barcodeSpellings,
+  checkDigit,
+  hasValidCheckDigit,
+} from '../../src/utils/contract/barcode';
 import { createConfirmer } from '../../src/utils/scan/confirmer';
 
-const digits = (length: number) => fc.string({ unit: fc.constantFrom(...'0000123456789'), minLength: length, maxLength: length });
+const digits = (length: number) =>
+  fc.string({ unit: fc.constantFrom(...'0000123456789'), minLength: length, maxLength: length });
 
 test('a UPC-E is expanded, not padded', () => {
   expect(barcodeKey('04965802')).toBe('00049000006582');
@@ -11,14 +18,23 @@ test('a UPC-E is expanded, not padded', () => {
 });
 
 test('a wrong check digit is noticed only where there is one', () => {
-  expect(['028485150485', '028485150486', '2848515048', '04965802'].map(hasValidCheckDigit)).toEqual([true, false, true, true]);
+  expect(
+    ['028485150485', '028485150486', '2848515048', '04965802'].map(hasValidCheckDigit),
+  ).toEqual([true, false, true, true]);
 });
 
 test('every way of writing one UPC-A finds it, and is found by it', () => {
   fc.assert(
     fc.property(digits(11), (body) => {
       const upc = body + checkDigit(body);
-      const ways = [upc, `0${upc}`, `00${upc}`, body, upc.slice(1, 11), ...(upc[0] === '0' ? [upc.slice(1)] : [])];
+      const ways = [
+        upc,
+        `0${upc}`,
+        `00${upc}`,
+        body,
+        upc.slice(1, 11),
+        ...(upc[0] === '0' ? [upc.slice(1)] : []),
+      ];
       for (const way of ways) {
         expect(barcodeSpellings(upc)).toContain(way);
         expect(barcodeSpellings(way)).toContain(upc);
@@ -31,7 +47,10 @@ test('every way of writing one UPC-A finds it, and is found by it', () => {
 
 test('case 2: ten reads of one code are one scan, also after coming back', () => {
   const confirmer = createConfirmer();
-  const readTenTimes = (from: number) => Array.from({ length: 10 }, (_, index) => confirmer.read('0028485150485', from + index * 30)).filter(Boolean);
+  const readTenTimes = (from: number) =>
+    Array.from({ length: 10 }, (_, index) =>
+      confirmer.read('0028485150485', from + index * 30),
+    ).filter(Boolean);
   expect(readTenTimes(10_000)).toEqual(['028485150485']);
   confirmer.resume(60_000);
   expect(readTenTimes(60_500)).toEqual([]);
@@ -41,5 +60,10 @@ test('case 2: ten reads of one code are one scan, also after coming back', () =>
 test('case 3: only a code that is read twice is used', () => {
   const confirmer = createConfirmer();
   const reads = ['2123714', '028485150486', '028485150485', '028485150485'];
-  expect(reads.map((read, index) => confirmer.read(read, 10_000 + index * 30))).toEqual([null, null, null, '028485150485']);
+  expect(reads.map((read, index) => confirmer.read(read, 10_000 + index * 30))).toEqual([
+    null,
+    null,
+    null,
+    '028485150485',
+  ]);
 });

@@ -11,9 +11,15 @@ test('the lockfile has no ad, analytics or ML Kit package, and no download addre
 });
 
 test('no native build file depends on one', () => {
-  const files = globSync(['android/**/build.gradle', 'ios/Podfile', 'node_modules/{*,@*/*}/{android/build.gradle*,*.podspec}']);
+  const files = globSync([
+    'android/**/build.gradle',
+    'ios/Podfile',
+    'node_modules/{*,@*/*}/{android/build.gradle*,*.podspec}',
+  ]);
   const lines = files.flatMap((file) => readFileSync(file, 'utf8').split('\n'));
-  const dependencies = lines.filter((line) => /^\s*(implementation|api|pod|\w+\.dependency)\b/.test(line));
+  const dependencies = lines.filter((line) =>
+    /^\s*(implementation|api|pod|\w+\.dependency)\b/.test(line),
+  );
   expect(dependencies.join()).toContain('androidx.camera');
   expect(dependencies.filter((line) => TRACKERS.test(line))).toEqual([]);
 });

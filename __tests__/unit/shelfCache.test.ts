@@ -6,7 +6,11 @@ import { sampleCopy } from '../support/sampleCopy';
 
 const shelfOf = (count: number, notes: string) => ({
   syncToken: 'first',
-  copies: applyChanges([], Array.from({ length: count }, (_, index) => sampleCopy(`Tape ${index}`, { notes })), []),
+  copies: applyChanges(
+    [],
+    Array.from({ length: count }, (_, index) => sampleCopy(`Tape ${index}`, { notes })),
+    [],
+  ),
 });
 const afterRestart = () => new ShelfCache('a/').load(() => undefined);
 
@@ -17,12 +21,17 @@ beforeEach(() => {
 test.each([
   [2000, 'n'.repeat(1000)],
   [200, '録'.repeat(5000)],
-])('case 15: %i copies with long notes all come back, from pieces under 1 MB', async (count, notes) => {
-  const shelf = shelfOf(count, notes);
-  await new ShelfCache('a/').save(shelf);
-  expect(await afterRestart()).toEqual(shelf);
-  expect(Math.max(...phoneStorage.writes.map((value) => Buffer.byteLength(value)))).toBeLessThan(1e6);
-});
+])(
+  'case 15: %i copies with long notes all come back, from pieces under 1 MB',
+  async (count, notes) => {
+    const shelf = shelfOf(count, notes);
+    await new ShelfCache('a/').save(shelf);
+    expect(await afterRestart()).toEqual(shelf);
+    expect(Math.max(...phoneStorage.writes.map((value) => Buffer.byteLength(value)))).toBeLessThan(
+      1e6,
+    );
+  },
+);
 
 test('one edit rewrites one piece and the manifest', async () => {
   const cache = new ShelfCache('a/');
@@ -30,7 +39,10 @@ test('one edit rewrites one piece and the manifest', async () => {
   await cache.save({ copies, syncToken: 'first' });
   const keys = phoneStorage.values.size;
   phoneStorage.writes = [];
-  const edited = { copies: applyChanges(copies, [{ ...copies[900], grade_box: 3 }], []), syncToken: 'second' };
+  const edited = {
+    copies: applyChanges(copies, [{ ...copies[900], grade_box: 3 }], []),
+    syncToken: 'second',
+  };
   await cache.save(edited);
   expect([phoneStorage.writes.length, phoneStorage.values.size]).toEqual([2, keys]);
   expect(await afterRestart()).toEqual(edited);
@@ -45,8 +57,11 @@ test('a save that is cut short leaves the shelf as it was', async () => {
   expect(await afterRestart()).toEqual(shelf);
 });
 
-test.each(['', '[]', '[{"id":', '[{"id":"x"}]'])('a piece that reads "%s" drops the whole cache', async (damage) => {
-  await new ShelfCache('a/').save(shelfOf(500, ''));
-  phoneStorage.values.set([...phoneStorage.values.keys()][3], damage);
-  expect(await afterRestart()).toBeNull();
-});
+test.each(['', '[]', '[{"id":', '[{"id":"x"}]'])(
+  'a piece that reads "%s" drops the whole cache',
+  async (damage) => {
+    await new ShelfCache('a/').save(shelfOf(500, ''));
+    phoneStorage.values.set([...phoneStorage.values.keys()][3], damage);
+    expect(await afterRestart()).toBeNull();
+  },
+);

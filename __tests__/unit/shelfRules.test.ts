@@ -7,14 +7,34 @@ import { copiesWithBarcode } from '../../src/utils/shelf/ownership';
 import { sampleCopy } from '../support/sampleCopy';
 
 test('case 8: titles sort as a shop would file them', () => {
-  const copies = ['Zombi', 'The Thing', 'eXistenZ', "A Bug's Life", 'Alien', 'Scream 10', 'Scream 2'].map((title) => sampleCopy(title));
-  expect(sortCopies(copies, 'title', false).map((copy) => copy.movie.title)).toEqual(['Alien', "A Bug's Life", 'eXistenZ', 'Scream 2', 'Scream 10', 'The Thing', 'Zombi']);
+  const copies = [
+    'Zombi',
+    'The Thing',
+    'eXistenZ',
+    "A Bug's Life",
+    'Alien',
+    'Scream 10',
+    'Scream 2',
+  ].map((title) => sampleCopy(title));
+  expect(sortCopies(copies, 'title', false).map((copy) => copy.movie.title)).toEqual([
+    'Alien',
+    "A Bug's Life",
+    'eXistenZ',
+    'Scream 2',
+    'Scream 10',
+    'The Thing',
+    'Zombi',
+  ]);
 });
 
 test('case 9: grades sort as numbers, with Ungraded last both ways', () => {
   const copies = [9.5, null, 2, 10].map((overall_grade) => sampleCopy('Krull', { overall_grade }));
-  const grades = (reversed: boolean) => sortCopies(copies, 'grade', reversed).map((copy) => copy.overall_grade);
-  expect([grades(false), grades(true)]).toEqual([[10, 9.5, 2, null], [2, 9.5, 10, null]]);
+  const grades = (reversed: boolean) =>
+    sortCopies(copies, 'grade', reversed).map((copy) => copy.overall_grade);
+  expect([grades(false), grades(true)]).toEqual([
+    [10, 9.5, 2, null],
+    [2, 9.5, 10, null],
+  ]);
 });
 
 test.each([
@@ -29,10 +49,26 @@ test.each([
 ])('case 11: the price "%s"', (typed, reading) => expect(readPrice(typed)).toEqual(reading));
 
 test('the shelf is searched in every field, and a copy with no edition counts by its barcode', () => {
-  const edition_hint = { distributor: 'Vestron', catalog_number: 'VA-5048', barcode: '028485150485' };
-  const wanted = sampleCopy('Child’s Play', { edition_hint, found_where: 'Église', notes: 'Sun-faded' });
+  const edition_hint = {
+    distributor: 'Vestron',
+    catalog_number: 'VA-5048',
+    barcode: '028485150485',
+  };
+  const wanted = sampleCopy('Child’s Play', {
+    edition_hint,
+    found_where: 'Église',
+    notes: 'Sun-faded',
+  });
   const copies = [sampleCopy('Alien'), wanted];
-  for (const query of ['childs', 'CHILDSPLAY', 'vestron play', 'va5048', '28485-15048', 'eglise', 'sun faded']) {
+  for (const query of [
+    'childs',
+    'CHILDSPLAY',
+    'vestron play',
+    'va5048',
+    '28485-15048',
+    'eglise',
+    'sun faded',
+  ]) {
     expect(filterCopies(copies, query), query).toEqual([wanted]);
   }
   expect(copiesWithBarcode(copies, '0028485150485')).toEqual([wanted]);

@@ -11,7 +11,10 @@ function luminance(hex: string) {
 }
 
 test.each(Object.entries(PALETTES))('text has a contrast of 4.5 in the %s theme', (_, colors) => {
-  const pairs = [['onAccent', 'accent'], ['text', 'accentGlow']];
+  const pairs = [
+    ['onAccent', 'accent'],
+    ['text', 'accentGlow'],
+  ];
   for (const ground of ['ground', 'surface', 'raised', 'accentWash', 'dangerWash']) {
     for (const ink of ['text', 'muted', 'accentText', 'danger', 'good']) pairs.push([ink, ground]);
   }

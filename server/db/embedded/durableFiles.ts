@@ -37,7 +37,9 @@ class SyncingNodeFS extends NodeFS {
  */
 function stopOnPanic(line: string): boolean {
   if (!/^[\d :.-]+\w+ \[\d+\] PANIC:/.test(line)) return true;
-  console.error(`${line}\nThe database stopped. Check the disk and its free space, then start again.`);
+  console.error(
+    `${line}\nThe database stopped. Check the disk and its free space, then start again.`,
+  );
   process.exit(1);
 }
 

@@ -35,7 +35,7 @@ export function Comparison({ fields, columns }: Props): ReactElement {
   const styles = useStyles();
   const [base, last] = columns.slice(-2);
   return (
-    <View role="table" style={styles.table}>
+    <View role="table" tabIndex={0} style={styles.table}>
       {last && (
         <View role="row" style={styles.row}>
           <Text role="columnheader" variant="caption" tone="muted" style={styles.name}>

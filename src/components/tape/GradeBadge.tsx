@@ -9,12 +9,19 @@ export function GradeBadge({
   onPoster,
 }: {
   grade: number | null;
-  onPoster?: boolean;
+  /** The width of the poster that it is stuck on. */
+  onPoster?: number;
 }): ReactElement {
   return (
     <Text
+      role="img"
+      aria-label={grade === null ? 'Ungraded' : `grade ${gradeText(grade)}`}
       maxFontSizeMultiplier={1.4}
-      style={[styles.sticker, grade === null && styles.ungraded, onPoster && styles.stuck]}
+      style={[
+        styles.sticker,
+        grade === null && styles.ungraded,
+        onPoster !== undefined && [styles.stuck, { top: onPoster * 1.5 - 33 }],
+      ]}
     >
       {gradeText(grade)}
     </Text>
@@ -36,7 +43,6 @@ const styles = StyleSheet.create({
   stuck: {
     position: 'absolute',
     right: 6,
-    bottom: 7,
     transform: [{ rotate: '-5deg' }],
     boxShadow: '0 1px 3px rgba(0, 0, 0, 0.55)',
   },

@@ -10,16 +10,21 @@ export const PosterServer = createContext('');
 interface Props {
   movie: Pick<Movie, 'title' | 'poster_path'>;
   width: number;
+  /** No title is printed beside it, so a screen reader should say it. */
+  standsAlone?: boolean;
 }
 
 /** The poster lies over a drawn sleeve, which shows while it loads, offline, and if there is none. */
-export function Poster({ movie: { title, poster_path }, width }: Props): ReactElement {
+export function Poster({ movie: { title, poster_path }, width, standsAlone }: Props): ReactElement {
   // Beyond twice the points, more pixels cost data and show nothing.
   const pixels = width * Math.min(PixelRatio.get(), 2);
   const size = POSTER_SIZES.find((name) => Number(name.slice(1)) >= pixels * 0.8) ?? 'w780';
   const uri = poster_path && `${use(PosterServer)}/posters/${size}${poster_path}`;
   return (
-    <View aria-hidden style={[styles.cover, { width, height: Math.round(width * 1.5) }]}>
+    <View
+      {...(standsAlone ? { role: 'img', 'aria-label': title } : { 'aria-hidden': true })}
+      style={[styles.cover, { width, height: Math.round(width * 1.5) }]}
+    >
       <Sleeve title={title} width={width} />
       {/* The key keeps a recycled row from showing the last film's poster. */}
       {uri ? <Image key={uri} source={{ uri }} style={StyleSheet.absoluteFill} /> : null}

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Poster } from './Poster';
 
 const TAPES = [
-  { title: 'Be kind', turn: '-12deg', x: -62, y: 14 },
-  { title: 'Rewind', turn: '12deg', x: 62, y: 14 },
+  { title: 'Be kind', turn: '-9deg', x: -88, y: 14 },
+  { title: 'Rewind', turn: '9deg', x: 88, y: 14 },
   { title: 'T-120', turn: '0deg', x: 0, y: 0 },
 ];
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Copy } from '../../utils/contract/copy';
-import { describeCopy, editionSummary } from '../../utils/format';
+import { editionSummary } from '../../utils/format';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { FONTS, GUTTER, WIDTHS } from '../ui/theme';
@@ -26,16 +26,8 @@ interface Props {
 
 export const TapeCard = memo(function TapeCard({ copy, width, onOpen }: Props): ReactElement {
   return (
-    <Tappable
-      testID="tape"
-      aria-label={describeCopy(copy)}
-      onPress={() => onOpen(copy)}
-      style={[styles.card, { width }]}
-    >
-      <View>
-        <Poster movie={copy.movie} width={width} />
-        <GradeBadge onPoster grade={copy.overall_grade} />
-      </View>
+    <Tappable testID="tape" onPress={() => onOpen(copy)} style={[styles.card, { width }]}>
+      <Poster movie={copy.movie} width={width} />
       <Text variant="small" numberOfLines={1} style={styles.title}>
         {copy.movie.title}
       </Text>
@@ -43,6 +35,7 @@ export const TapeCard = memo(function TapeCard({ copy, width, onOpen }: Props): 
         {editionSummary(copy.edition)}
       </Text>
       <EditionStatus edition={copy.edition} />
+      <GradeBadge onPoster={width} grade={copy.overall_grade} />
     </Tappable>
   );
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import type { Copy } from '../../utils/contract/copy';
-import { describeCopy, editionSummary, joined } from '../../utils/format';
+import { editionSummary } from '../../utils/format';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { EditionStatus } from './EditionRow';
@@ -16,7 +16,6 @@ interface Props {
 export const TapeRow = memo(function TapeRow({ copy, onOpen, mark }: Props): ReactElement {
   return (
     <ListRow
-      label={joined(describeCopy(copy), mark)}
       title={copy.movie.title}
       detail={editionSummary(copy.edition)}
       leading={<Poster movie={copy.movie} width={32} />}

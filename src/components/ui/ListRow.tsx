@@ -9,8 +9,6 @@ import { themedStyles, useColors } from './theme';
 interface Props {
   title: string;
   detail?: string;
-  /** What a screen reader says, if the row's own text is not enough. */
-  label?: string;
   leading?: ReactNode;
   /** In place of the arrow. */
   trailing?: ReactNode;
@@ -23,7 +21,6 @@ interface Props {
 export function ListRow({
   title,
   detail,
-  label,
   leading,
   trailing,
   actions,
@@ -52,7 +49,7 @@ export function ListRow({
   return (
     <Row style={styles.row}>
       {onPress ? (
-        <Tappable aria-label={label} onPress={() => onPress()} style={styles.content}>
+        <Tappable onPress={() => onPress()} style={styles.content}>
           {content}
         </Tappable>
       ) : (

@@ -25,6 +25,17 @@ export function Notice({ text, kind = 'info', action, children }: Props): ReactE
   );
 }
 
+export function Warnings({ lines }: { lines: string[] }): ReactElement | null {
+  if (lines.length === 0) return null;
+  return (
+    <Stack gap={4}>
+      {lines.map((line) => (
+        <Notice key={line} kind="warning" text={line} />
+      ))}
+    </Stack>
+  );
+}
+
 /** Shows nothing when there is no error. */
 export function FailureNotice({
   error,

@@ -35,7 +35,7 @@ export function SignInScreen(): ReactElement {
       <Empty
         picture={<SleeveFan />}
         title="VHS Collection Tracker"
-        text="Every tape you own, down to the edition. No ads, no tracking."
+        text={'Every tape you own, down to the edition.\nNo ads, no tracking.'}
       />
       <AccountFields control={form.control} onDone={submit.run} />
       <Button

@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../../utils/routes';
 import { otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
-import { FailureNotice, Notice } from '../../ui/Notice';
+import { FailureNotice, Warnings } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { Empty, Pending } from '../../ui/states';
@@ -33,7 +33,7 @@ function AlreadyOwned({ movie, edition }: Subject): ReactElement {
     ...ownedLine(same, 'this edition'),
     ...otherCopyLines(before.copies, [movie.id], same),
   ];
-  return <>{lines.length > 0 && <Notice kind="warning" text={lines.join('\n')} />}</>;
+  return <Warnings lines={lines} />;
 }
 
 function AddCopyForm({ barcode, ...subject }: Subject & { barcode?: string }): ReactElement {

@@ -9,7 +9,7 @@ import { ALL_FIELDS, Comparison } from '../../tape/Comparison';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
+import { Warnings } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Pending } from '../../ui/states';
 import { Contributor } from './Contributor';
@@ -83,7 +83,7 @@ function EditionUnderReview({
       <MovieHeading movie={edition.movie}>
         <Contributor user={edition.created_by} record={edition.record} at={edition.created_at} />
       </MovieHeading>
-      {warnings.length > 0 && <Notice kind="warning" text={warnings.join('\n')} />}
+      <Warnings lines={warnings} />
       <Comparison
         fields={ALL_FIELDS}
         columns={

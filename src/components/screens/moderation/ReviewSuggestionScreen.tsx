@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../../utils/routes';
 import { ALL_FIELDS, Comparison, differs, fieldsOf } from '../../tape/Comparison';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Card } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
+import { Notice, Warnings } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
@@ -63,7 +63,7 @@ function SuggestionUnderReview({ suggestion, edition, reload }: Props): ReactEle
           />
         </>
       )}
-      {warnings.length > 0 && <Notice kind="warning" text={warnings.join('\n')} />}
+      <Warnings lines={warnings} />
       <Comparison
         fields={[...changed, ...ALL_FIELDS.filter((field) => !changed.includes(field))]}
         columns={[

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Copy } from '../../../utils/contract/copy';
-import { describeCopy, editionSummary } from '../../../utils/format';
+import { editionSummary } from '../../../utils/format';
 import { GradeBadge } from '../../tape/GradeBadge';
 import { Poster } from '../../tape/Poster';
 import { Row, Stack } from '../../ui/layout';
@@ -23,14 +23,10 @@ export function TopTenDisplay({ copies: [first, ...rest], onOpen }: Props): Reac
   const room = Math.min(useWindowDimensions().width, WIDTHS.reading) - 2 * (GUTTER + PADDING + 1);
   const columns = room > 480 ? 5 : 3;
   const width = Math.floor((room - GAP * (columns - 1)) / columns);
-  const entry = (copy: Copy, rank: number) => ({
-    'aria-label': `Number ${rank}: ${describeCopy(copy)}`,
-    onPress: () => onOpen(copy),
-  });
   return (
     <Stack gap={PADDING} style={styles.wall}>
       {first && (
-        <Tappable {...entry(first, 1)} style={styles.first}>
+        <Tappable testID="ranked" onPress={() => onOpen(first)} style={styles.first}>
           <Poster movie={first.movie} width={Math.round(width * 1.3)} />
           <Stack fill gap={6} style={styles.firstText}>
             <Text variant="number" tone="accentText" allowFontScaling={false} style={styles.one}>
@@ -49,8 +45,8 @@ export function TopTenDisplay({ copies: [first, ...rest], onOpen }: Props): Reac
       {rest.length > 0 && (
         <Row wrap gap={GAP}>
           {rest.map((copy, index) => (
-            <Tappable key={copy.id} {...entry(copy, index + 2)}>
-              <Poster movie={copy.movie} width={width} />
+            <Tappable key={copy.id} testID="ranked" onPress={() => onOpen(copy)}>
+              <Poster standsAlone movie={copy.movie} width={width} />
               <View style={styles.tab}>
                 <Text variant="number" allowFontScaling={false} style={styles.rank}>
                   {index + 2}

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedReaction,
@@ -17,7 +17,7 @@ import { Poster } from '../../tape/Poster';
 import { IconButton } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { RADIUS, TARGET, themedStyles, useColors } from '../../ui/theme';
+import { RADIUS, TARGET, useColors } from '../../ui/theme';
 import type { Drag } from './drag';
 import { RankNumber } from './RankNumber';
 import { useBrowserInput } from './useBrowserInput';
@@ -51,7 +51,6 @@ export function RankedRow({
   onMove,
   onRemove,
 }: Props): ReactElement {
-  const styles = useStyles();
   const { ground, raised, muted } = useColors();
   const { id } = copy;
   const { title } = copy.movie;
@@ -137,7 +136,7 @@ export function RankedRow({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     position: 'absolute',
     left: 6,
@@ -145,8 +144,6 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS,
-    borderBottomWidth: 1,
-    borderColor: colors.hairline,
   },
   handle: {
     minWidth: TARGET,
@@ -157,4 +154,4 @@ const useStyles = themedStyles((colors) => ({
     cursor: 'pointer',
   },
   body: { flex: 1, height: '100%', flexDirection: 'row', alignItems: 'center', gap: 10 },
-}));
+});

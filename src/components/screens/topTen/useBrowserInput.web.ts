@@ -1,7 +1,10 @@
 import { useCallback, useEffect } from 'react';
 import type * as Native from './useBrowserInput';
 
-export const useBrowserInput: typeof Native.useBrowserInput = function useBrowserInput({ lift, order }) {
+export const useBrowserInput: typeof Native.useBrowserInput = function useBrowserInput({
+  lift,
+  order,
+}) {
   useEffect(() => {
     const cancelOnEscape = ({ key }: KeyboardEvent): void => {
       const lifted = lift.get();

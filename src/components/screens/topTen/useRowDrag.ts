@@ -2,7 +2,12 @@ import { type PanGesture, usePanGesture } from 'react-native-gesture-handler';
 import { type Drag, dropRow, followFinger, liftRow } from './drag';
 
 /** A gesture that drags one row, at once or after it has been held. */
-export function useRowDrag(drag: Drag, id: string, onDrop: (order: string[], id: string) => void, holdMs: number): PanGesture {
+export function useRowDrag(
+  drag: Drag,
+  id: string,
+  onDrop: (order: string[], id: string) => void,
+  holdMs: number,
+): PanGesture {
   return usePanGesture({
     minDistance: holdMs > 0 ? undefined : 0,
     activateAfterLongPress: holdMs,
