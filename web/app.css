@@ -57,3 +57,9 @@ body {
 [aria-hidden='true'] [data-testid='screen'] {
   visibility: hidden;
 }
+
+/* Rows that are dragged get layers of their own, so that moving one repaints nothing. */
+[data-testid='ranks'] [role='listitem'],
+[data-testid='rank'] {
+  will-change: transform;
+}

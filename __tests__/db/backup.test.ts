@@ -1,14 +1,19 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { DEMO_PASSWORD } from '../../server/commands/demoSeed';
+import { readConfig } from '../../server/config';
+import { takeAutomaticBackup, upgrade } from '../../server/db/backup/automatic';
 import { backUp } from '../../server/db/backup/backUp';
 import { tablesToCopy } from '../../server/db/backup/format';
 import { restore } from '../../server/db/backup/restore';
 import { POSTGRES_MAJOR } from '../../server/db/embedded/dataFolder';
-import type { OpenDatabase } from '../../server/db/open';
+import { embeddedEngine, startPglite } from '../../server/db/embedded/engine';
+import { appliedMigrations, knownMigrations, migrate } from '../../server/db/migrate';
+import { type OpenDatabase, waysInto } from '../../server/db/open';
+import { jobsFor } from '../../server/jobs/jobs';
 import { runDueJobs } from '../../server/jobs/scheduler';
 import { addCopies, apiClient, signUp } from '../support/collectors';
 import { embeddedDatabase, testDatabase } from '../support/databases';
@@ -95,6 +100,41 @@ test('restore refuses a cut-off, foreign or newer file, and a database with data
   const before = await everyRow(server);
   await expect(restore(server.operator, FIRST_RELEASE)).rejects.toThrow('has data');
   expect(await everyRow(server)).toEqual(before);
+});
+
+test('an upgrade is backed up first, few backups are kept, and newer data is refused', async () => {
+  const { operator, close } = waysInto(await embeddedEngine(await startPglite()));
+  onTestFinished(close);
+  const config = readConfig({ DATA_DIR: folder, BACKUPS_TO_KEEP: '2' });
+  const backups = () => readdirSync(join(folder, 'backups'));
+  await operator.transaction((query) => migrate(query, knownMigrations().slice(0, 3)));
+  await operator.query(`insert into users (username) values ('early')`);
+  await upgrade(operator, config);
+
+  const later = waysInto(await embeddedEngine(await startPglite()));
+  onTestFinished(later.close);
+  await restore(later.operator, join(folder, 'backups', backups()[0]));
+  expect(await appliedMigrations(later.operator.query)).toEqual(knownMigrations());
+  expect(await later.operator.query('select username from users')).toEqual([{ username: 'early' }]);
+
+  for (const name of ['2001-01-01T000000-daily.vhsbackup', 'mine.vhsbackup'])
+    writeFileSync(join(folder, 'backups', name), '');
+  await takeAutomaticBackup(operator, config, 'daily');
+  expect(
+    backups()
+      .map((name) => name.replace(/^[\dT-]+/, ''))
+      .sort(),
+  ).toEqual(['before-upgrade.vhsbackup', 'daily.vhsbackup', 'mine.vhsbackup']);
+
+  await operator.query(`insert into migrations values ('999_future.sql')`);
+  await expect(upgrade(operator, config)).rejects.toThrow('newer release');
+});
+
+test('every scheduled job runs without an error', async () => {
+  const { operator, app } = await serverOn(embeddedDatabase());
+  const jobs = jobsFor(readConfig({ DATA_DIR: join(folder, 'jobs') }), operator, app.tmdb);
+  for (const job of jobs) await job.run(new AbortController().signal);
+  expect(readdirSync(join(folder, 'jobs/backups'))).toEqual([expect.stringContaining('daily')]);
 });
 
 test('a job that is due runs in only one process', async () => {

@@ -5,11 +5,20 @@ import { type Connection, type Engine, inTransaction } from './engine';
 import type { Tables } from './tables';
 import type { Transaction, ViewerDatabase } from './viewer';
 
+const preparedNames = new Map<string, string>();
+
+/** Reads are prepared, since planning through row rules costs more than running. Writes vary by field. */
+function preparedName(sql: string): string | undefined {
+  if (sql.startsWith('select') && !preparedNames.has(sql))
+    preparedNames.set(sql, `read ${preparedNames.size}`);
+  return preparedNames.get(sql);
+}
+
 function queriesOn(connection: Connection, transaction: { open: boolean }): Transaction {
   const query = (sql: string, values: unknown[]): Promise<pg.QueryResult> => {
     // By now the connection may be serving somebody else.
     if (!transaction.open) throw new Error('The transaction has ended.');
-    return connection.query(sql, values);
+    return connection.query({ name: preparedName(sql), text: sql, values });
   };
   const client = { query, release: () => undefined } as unknown as PostgresPoolClient;
   const pool = { connect: async () => client, end: async () => undefined };

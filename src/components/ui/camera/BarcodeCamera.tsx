@@ -4,6 +4,8 @@ import { Camera, useCameraDevice, useCameraPermission } from 'react-native-visio
 import type { CameraProps } from './cameraProps';
 import { useBarcodeOutput } from './useBarcodeOutput';
 
+const DEVICE_WAIT_MS = 2000;
+
 export function BarcodeCamera({
   active,
   torch,
@@ -29,8 +31,10 @@ export function BarcodeCamera({
 
   useEffect(() => {
     if (!hasPermission) return;
-    if (device) onStatus(device.hasTorch ? 'ready with torch' : 'ready');
-    else onStatus('unavailable');
+    if (device) return onStatus(device.hasTorch ? 'ready with torch' : 'ready');
+    // The list of cameras is empty for a moment at first.
+    const timer = setTimeout(() => onStatus('unavailable'), DEVICE_WAIT_MS);
+    return () => clearTimeout(timer);
   }, [hasPermission, device, onStatus]);
 
   if (!hasPermission || !device) return null;
