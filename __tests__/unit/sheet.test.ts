@@ -41,6 +41,7 @@ test('what cannot be read is named and kept, and never guessed', () => {
     expect.stringContaining('ambiguous'),
     expect.stringContaining('ambiguous'),
   ]);
+  expect(read('Title,Price\nTotal,12')[0].doubt).toContain('a total');
   expect(read('Title,Year\nThing, The,1982')[0].doubt).toContain('more cells');
 });
 
@@ -56,6 +57,7 @@ test.each([
   [Buffer.from(CLEAN, 'utf16le'), 'CSV UTF-8'],
   ['Krull,1983\nAlien,1979', 'No title column'],
   ['Title\n"Krull\nAlien', 'Row 2 has a quotation mark'],
+  ['item_type,price,added\nmovie,1,2024-01-01\nbook,2,2024-01-01', 'No title column'],
   ['Title\n', 'no rows'],
   [`Title\n${'Krull\n'.repeat(20_001)}`, '20,000 rows'],
 ])('refusal %#: the cause is named', (file, cause) => expect(() => read(file)).toThrow(cause));

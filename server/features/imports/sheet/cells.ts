@@ -25,7 +25,7 @@ const by =
 const orBlank =
   (read: Reader): Reader =>
   (cell, ...rest) =>
-    NO_VALUE.test(cell) ? {} : read(cell, ...rest);
+    NO_VALUE.test(cell) ? {} : read(cell.normalize('NFKC'), ...rest);
 
 /** Spreadsheets may write 8 as 8.0 or 8,00. */
 const whole = (cell: string): number => Number(/^(\d+)(?:[.,]0{1,2})?$/.exec(cell)?.[1] ?? NaN);

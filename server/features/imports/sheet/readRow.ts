@@ -1,7 +1,7 @@
 import { barcodeKey } from '../../../../src/utils/contract/barcode';
 import type { Copy } from '../../../../src/utils/contract/copy';
 import { EDITION_FIELDS, type EditionFields } from '../../../../src/utils/contract/edition';
-import { articleFirst } from '../../../../src/utils/contract/fold';
+import { articleFirst, foldText } from '../../../../src/utils/contract/fold';
 import type { Column, Layout } from '../../../../src/utils/contract/imports';
 import { LIMITS } from '../../../../src/utils/contract/limits';
 import { READERS } from './cells';
@@ -29,6 +29,7 @@ const NOT_OWNED = /wish|want|order|sold|not in/i;
 const PLAINLY_FINE = /^(vhs|movie|film|in collection|owned)$/i;
 
 function doubtAbout(column: Column, cell: string): string | null {
+  if (column === 'title' && /^(grand |sub)?totals?:?$/i.test(cell)) return 'It looks like a total.';
   if (column === 'format' && OTHER_FORMATS.test(cell) && !/vhs/i.test(cell))
     return `Its format is “${cell}”, not VHS.`;
   return column === 'ownership' && NOT_OWNED.test(cell) ? `It is marked “${cell}”.` : null;
@@ -54,7 +55,7 @@ export function readRow(cells: string[], layout: Layout): SheetRow {
     const cell =
       isOwn && column !== 'barcode' ? unescapeCell(written) : written.replace(/^="(.*)"$/, '$1');
     if (cell === '') continue;
-    doubt ??= doubtAbout(column, cell);
+    if (!isOwn) doubt ??= doubtAbout(column, cell);
 
     const reading = column === 'title' ? { title: cell } : READERS[column]?.(cell, column, layout);
     const given = typeof reading === 'object' ? Object.entries(reading) : null;
@@ -64,7 +65,7 @@ export function readRow(cells: string[], layout: Layout): SheetRow {
       given?.every(([name, value]) => !(name in values) || isSame(values[name], value, name))
     ) {
       for (const [name, value] of given) values[name] ??= value;
-    } else if (!(['format', 'ownership'].includes(column) && PLAINLY_FINE.test(cell))) {
+    } else if (!(['format', 'ownership'].includes(column) && PLAINLY_FINE.test(foldText(cell)))) {
       strays.push(`${header}: ${cell}`);
     }
   }

@@ -37,6 +37,7 @@ function decode(file: Buffer): string {
 /** The separator and the row under which the most columns are known, the title among them. */
 function findHeader(text: string): { delimiter: string; index: number } {
   let best = { delimiter: ',', index: -1, known: 0 };
+  let mostKnown = 0;
   for (const delimiter of SEPARATORS) {
     const { data } = Papa.parse<string[]>(text.slice(0, 100_000), {
       delimiter,
@@ -53,10 +54,12 @@ function findHeader(text: string): { delimiter: string; index: number } {
         columns.size +
         Math.min(cells.filter(Boolean).length, MOST_COLUMNS) / 1000 -
         Number(columns.has('other'));
+      mostKnown = Math.max(mostKnown, Math.floor(known));
       if (columns.has('title') && known > best.known) best = { delimiter, index, known };
     }
   }
-  if (best.index < 0) {
+  // Under a header with no title, a cell that says "movie" is no header either.
+  if (best.index < 0 || (best.known < 2 && mostKnown > 2)) {
     throw unreadable(
       'No title column was found. Save it as CSV, with a row that names the columns and one called “Title”.',
     );
@@ -85,7 +88,7 @@ export function readSheet(file: Buffer): Sheet {
       if (line === index + 1)
         sheet.headers = data.slice(0, MOST_COLUMNS).map((cell) => cell.trim());
       else if (width > 0 && !cells.every((cell, at) => cell === sheet.headers[at] && width > 1)) {
-        sheet.rows.push({ line, cells });
+        if (cells.join('') !== '```') sheet.rows.push({ line, cells });
       }
       if (sheet.rows.length > LIMITS.import.rows || line > MOST_LINES) throw TOO_LONG;
     },
