@@ -1,17 +1,22 @@
 import { type ReactElement, useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Root } from './src/components/navigation/Root';
+import { Palette, PALETTES } from './src/components/ui/theme';
 import { startStore } from './src/state/start';
 import { createStore } from './src/state/store';
 
 export function App(): ReactElement {
   const [store] = useState(createStore);
   useEffect(() => startStore(store), [store]);
+  const colors = useColorScheme() === 'light' ? PALETTES.light : PALETTES.dark;
   return (
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Root />
+        <Palette value={colors}>
+          <Root />
+        </Palette>
       </SafeAreaProvider>
     </Provider>
   );

@@ -32,6 +32,7 @@ async function seriousProblems(page: Page, name: string) {
       });
     }
   }
+  await page.emulateMedia({ colorScheme: 'dark' });
   return problems;
 }
 

@@ -32,8 +32,8 @@ test('results page on scroll, show posters from our server, and ignore a late re
   );
   await field(page, 'Search by title').fill('halloween');
   const release = await held.promise;
-  await field(page, 'Search by title').fill('deathstalker 1983');
-  await expect(page.locator('img[src*="/posters/w92/deathstalker.png"]')).toHaveJSProperty(
+  await field(page, 'Search by title').fill('death race 2000');
+  await expect(page.locator('img[src*="/posters/w92/deathrace.png"]')).toHaveJSProperty(
     'naturalWidth',
     2,
   );

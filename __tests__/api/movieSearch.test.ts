@@ -85,7 +85,7 @@ test('matching a title to TMDB carries its copies, editions and review', async (
 
 test('posters pass through with long caching, and nothing else does', async () => {
   const { send } = apiClient(server.url);
-  const { status, headers } = await send('GET', '/posters/w185/deathstalker.png');
+  const { status, headers } = await send('GET', '/posters/w185/deathrace.png');
   expect([status, headers.get('content-type'), headers.get('cache-control')]).toEqual([
     200,
     'image/png',

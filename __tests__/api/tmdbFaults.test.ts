@@ -130,7 +130,6 @@ test('case 7: the job keeps a film that is gone, merges one that moved, and drop
     title: 'Deathstalker',
     release_year: 1983,
     overview: '',
-    poster_path: null,
     editions: [{ id: edition.id }],
     average_rating: 5,
   });

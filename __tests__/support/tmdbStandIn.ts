@@ -21,7 +21,7 @@ const film = (id: number, title: string, year: number, more = {}) => ({
 });
 
 const someFilms = () => [
-  film(101, 'Deathstalker', 1983, { poster_path: '/deathstalker.png' }),
+  film(101, 'Deathstalker', 1983),
   film(102, 'The Mutilator', 1984, { alternative: ['Fall Break'] }),
   film(103, 'Halloween', 1978),
   film(104, 'Halloween', 2007),
@@ -36,7 +36,7 @@ const someFilms = () => [
   film(113, 'M', 1931),
   film(114, '1941', 1979),
   film(115, 'Death Race', 2008),
-  film(116, 'Death Race 2000', 1975),
+  film(116, 'Death Race 2000', 1975, { poster_path: '/deathrace.png' }),
   film(218, 'The Terminator', 1984, { imdb_id: 'tt0088247' }),
   ...Array.from({ length: 45 }, (_, index) =>
     film(500 + index, `Ninja Academy ${index + 1}`, 1990),

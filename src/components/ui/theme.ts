@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 const dark = {
   ground: '#0E0D10',
@@ -56,8 +57,11 @@ export const RADIUS = 8;
 export const TARGET = 44;
 export const WIDTHS = { reading: 640, wide: 1200 };
 
+/** Set once at the root, so that only one component listens to the system. */
+export const Palette = createContext(dark);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'light' ? light : dark;
+  return use(Palette);
 }
 
 /** Makes a hook that gives the styles for the system's theme. */

@@ -6,10 +6,8 @@ import { LIMITS } from './limits';
 import { movie } from './movie';
 
 export const caseType = z.enum(['clamshell', 'slipcase', 'other'], 'Choose a case type.');
-export type CaseType = z.infer<typeof caseType>;
 
 export const market = z.enum(['rental', 'sell_through', 'unknown'], 'Choose a market.');
-export type Market = z.infer<typeof market>;
 
 export const reviewStatus = z.enum(['pending', 'approved', 'rejected']);
 export type ReviewStatus = z.infer<typeof reviewStatus>;

@@ -62,7 +62,6 @@ export const titleMatch = z.object({ tmdb_id: z.int().min(1).max(999_999_999) })
 export const titlePage = pageOf(movie);
 
 export const POSTER_SIZES = ['w92', 'w154', 'w185', 'w342', 'w500', 'w780'] as const;
-export type PosterSize = (typeof POSTER_SIZES)[number];
 export const POSTER_FILE = /^[A-Za-z0-9]{1,64}\.(jpg|png)$/;
 
 export const about = z.object({ version: z.string(), tmdb_logo: z.boolean() });

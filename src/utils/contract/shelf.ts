@@ -7,7 +7,6 @@ export const shelfQuery = pageQuery.extend({ limit: pageLimit(LIMITS.shelfPage) 
 
 /** Copies, newest first. */
 export const copyPage = pageOf(copy);
-export type CopyPage = z.infer<typeof copyPage>;
 
 /** Keep the `sync_token` of the first page, fetch the rest, then ask for the changes since it. */
 export const shelfPage = copyPage.extend({ sync_token: z.string() });
@@ -33,4 +32,3 @@ export const shelfChanges = z.discriminatedUnion('reset', [
     sync_token: z.string(),
   }),
 ]);
-export type ShelfChanges = z.infer<typeof shelfChanges>;

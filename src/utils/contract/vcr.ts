@@ -14,7 +14,6 @@ export type VcrFields = z.infer<typeof vcrFields>;
 export const vcrChanges = vcrFields.partial();
 
 export const newVcr = vcrChanges.extend({ id: id.optional(), brand: vcrFields.shape.brand });
-export type NewVcr = z.infer<typeof newVcr>;
 
 export const vcr = vcrFields.extend({ id: z.string() }).meta({ id: 'Vcr' });
 export type Vcr = z.infer<typeof vcr>;

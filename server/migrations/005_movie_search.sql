@@ -199,7 +199,9 @@ create function private.lock_editable_title(movie uuid) returns void language pl
 begin
   perform from movies where id = movie for no key update;
   if not is_editable_title(movie) then
-    perform refuse(403, 'forbidden', 'Only its creator can change a title, until it is public. Suggest a fix instead.');
+    perform refuse(
+      403, 'forbidden', 'Only its creator can change a title, until it is public. Suggest a fix instead.'
+    );
   end if;
 end $$;
 

@@ -53,7 +53,9 @@ begin
     where c.id = any (copy_ids) and owner_id <> viewer_id() and s.visible
   ) then
     perform refuse(403, 'forbidden', 'Only your own copies can be in your Top 10.');
-  elsif cardinality(copy_ids) <> (select count(*) from copies where id = any (copy_ids) and owner_id = viewer_id()) then
+  elsif cardinality(copy_ids) <> (
+    select count(*) from copies where id = any (copy_ids) and owner_id = viewer_id()
+  ) then
     perform refuse(404, 'copy_missing', 'One of those copies is no longer on your shelf.');
   elsif copy_ids = array(select copy_id from top_ten_entries where user_id = viewer_id() order by position) then
     return;

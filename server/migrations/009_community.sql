@@ -142,7 +142,9 @@ select f.id, f.created_at, case f.type
       from reviews r where r.id = f.subject_id
     ) event
   )
-  when 'top10_changed' then (select to_json(event) from (select common.*, top_movies_of(f.actor_id) as movies) event)
+  when 'top10_changed' then (
+    select to_json(event) from (select common.*, top_movies_of(f.actor_id) as movies) event
+  )
   when 'copies_imported' then (select to_json(event) from (select common.*, f.copy_count as count) event)
 end as document
 from feed_events f, lateral (

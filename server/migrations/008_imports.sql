@@ -64,7 +64,9 @@ begin
     perform refuse(409, 'still_matching', 'The rows are still being matched. Try again in a moment.');
   end if;
 
-  if (select count(*) from import_rows where import_id = import) <> (select row_count from imports where id = import) then
+  if (select count(*) from import_rows where import_id = import)
+    <> (select row_count from imports where id = import)
+  then
     perform refuse(409, 'incomplete', 'The upload was cut short. Discard this import, and choose the file again.');
   end if;
   select coalesce(sum((reading ->> 'copies')::int), 0) into total

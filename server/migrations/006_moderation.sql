@@ -416,7 +416,8 @@ declare
 begin
   while field in ('studio', 'distributor') and viewer_id() is not null and cardinality(names) < 8 loop
     execute format(
-      $query$ select %1$I from editions where status = 'approved' and %2$s >= $1 and %2$s > $2 order by %2$s limit 1 $query$,
+      $query$ select %1$I from editions where status = 'approved'
+        and %2$s >= $1 and %2$s > $2 order by %2$s limit 1 $query$,
       field, format('(match_key(%I) collate "C")', field)
     ) into name using start, after_key;
     after_key := match_key(name);
