@@ -58,6 +58,7 @@ export default defineConfig({
   build: {
     outDir: `../${OUT}`,
     emptyOutDir: true,
+    license: { fileName: 'licences.txt' },
     chunkSizeWarningLimit: 1500,
     reportCompressedSize: false,
   },

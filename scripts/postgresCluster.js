@@ -3,11 +3,19 @@ import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { delimiter, join } from 'node:path';
 
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
-export async function freePort() {
+const debianFolders = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).sort().reverse() : [];
+
+/** The folder with PostgreSQL's server programs, if this machine has them. */
+export const programs = [
+  ...debianFolders.map((version) => join(DEBIAN_HOME, version, 'bin')),
+  ...process.env.PATH.split(delimiter),
+].find((folder) => existsSync(join(folder, 'initdb')));
+
+async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();
@@ -20,8 +28,7 @@ export async function freePort() {
  * It is plain JavaScript because CI runs it before any package is installed.
  */
 export async function startCluster(settings = []) {
-  const version = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).sort().at(-1) : undefined;
-  const programs = version ? join(DEBIAN_HOME, version, 'bin') : '';
+  if (!programs) throw new Error('This needs PostgreSQL’s server programs. Install them first.');
   const folder = mkdtempSync(join(tmpdir(), 'vhs-postgres-'));
 
   // PostgreSQL refuses to run as root.

@@ -136,7 +136,8 @@ test('case 16: a duplicate is warned of, spotted, and its copies move in one tap
   await fill(page, { Barcode: `00${original.barcode}` });
   await see(page, 'Another edition has this barcode');
   await fill(page, { Barcode: '', Distributor: 'warn' });
-  await expect(button(page, 'Warner Home Video')).toBeVisible();
+  await tap(page, 'Warner Home Video');
+  await see(page, 'This film has a similar edition');
   await fill(page, { Distributor: 'warner home video', 'Catalog number': '11 388' });
   await see(page, 'Another edition has this distributor and catalog number');
   await tap(page, 'Submit edition');

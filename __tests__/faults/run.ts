@@ -14,7 +14,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
-import { startCluster } from '../../scripts/postgresCluster';
+import { programs, startCluster } from '../../scripts/postgresCluster';
 import { apiClient, signUp } from '../support/collectors';
 import { runCommand } from '../support/serverProcess';
 import { createWriter, crowd } from './load';
@@ -166,7 +166,7 @@ test(`${CROWD} users at once never see one another’s private data, on the embe
   await server.stop();
 });
 
-const skip = !existsSync('/usr/lib/postgresql') && isShort && 'PostgreSQL is not installed';
+const skip = !programs && isShort && 'PostgreSQL is not installed';
 test(
   'two processes migrate at once, survive a crash of PostgreSQL, and keep users apart',
   { skip },

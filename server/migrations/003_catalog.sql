@@ -34,9 +34,7 @@ create table movies (
 create index on movies (created_by) where created_by is not null;
 create index on movies (changed_xid);
 alter table movies enable row level security;
-create policy public_or_own_read on movies for select using (
-  (is_public and (select viewer_id()) is not null) or created_by = (select viewer_id())
-);
+-- Its row rule comes with the shelf, since it depends on copies.
 grant select (
   id, tmdb_id, title, release_year, poster_path, overview, cached_at, approved_edition_count,
   is_public, changed_xid

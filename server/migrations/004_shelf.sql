@@ -104,10 +104,17 @@ create function can_see_use_of_movie(movie uuid) returns boolean language plpgsq
 begin
   return exists (select from copies where movie_id = movie)
     or exists (select from editions where movie_id = movie)
-    or exists (select from reviews where movie_id = movie);
+    or exists (select from reviews where movie_id = movie)
+    or exists (select from suggestions where pending_movie_id = movie);
 end $$;
 grant execute on function can_see_use_of_movie to vhs_app;
-create policy used_read on movies for select using (can_see_use_of_movie(id));
+
+-- One policy, so that the cheap tests come first. Separate ones are tried in no useful order.
+create policy public_own_or_used_read on movies for select using (
+  (is_public and (select viewer_id()) is not null)
+  or created_by = (select viewer_id())
+  or can_see_use_of_movie(id)
+);
 
 -- Private shelves count too, which is why it is only ever a number.
 create function edition_owner_count(edition uuid) returns int

@@ -110,13 +110,6 @@ create policy suggest on suggestions for insert with check (
 );
 grant select, insert (id, target_type, target_id, proposed_changes, reason) on suggestions to vhs_app;
 
--- A moderator must see the title that a suggestion would move an edition to.
-create function is_suggested_movie(movie uuid) returns boolean language plpgsql stable as $$
-begin
-  return exists (select from suggestions where pending_movie_id = movie);
-end $$;
-create policy suggested_read on movies for select using (is_suggested_movie(id));
-
 create function private.check_suggestion() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
@@ -429,7 +422,7 @@ end $$;
 
 grant select on suggestion_documents, decisions, decision_documents to vhs_app;
 grant execute on function
-  edit_edition, is_suggested_movie, with_movie_named, require_moderator, decide_edition,
+  edit_edition, with_movie_named, require_moderator, decide_edition,
   decide_suggestion, take_back, edition_activity, queue_counts, next_in_queue, contributor_record,
   company_names
 to vhs_app;

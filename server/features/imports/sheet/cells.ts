@@ -5,6 +5,7 @@ import { editionFields } from '../../../../src/utils/contract/edition';
 import { id, year } from '../../../../src/utils/contract/fields';
 import { oneToTen } from '../../../../src/utils/contract/grade';
 import type { Column, Layout } from '../../../../src/utils/contract/imports';
+import { LIMITS } from '../../../../src/utils/contract/limits';
 import { readLink } from '../../movies/search/query';
 import { readDates } from './dates';
 import { squeeze } from './headers';
@@ -22,10 +23,13 @@ const by =
     const { data, error } = schema.safeParse(convert(cell));
     return error ? (error.issues[0]?.message ?? 'It could not be read.') : { [column]: data };
   };
+/** For numbers, dates and keywords, where "n/a" means nothing and a long text is never right. */
 const orBlank =
   (read: Reader): Reader =>
-  (cell, ...rest) =>
-    NO_VALUE.test(cell) ? {} : read(cell.normalize('NFKC'), ...rest);
+  (cell, ...rest) => {
+    if (cell.length > LIMITS.shortText) return 'That is too long for this column.';
+    return NO_VALUE.test(cell) ? {} : read(cell.normalize('NFKC'), ...rest);
+  };
 
 /** Spreadsheets may write 8 as 8.0 or 8,00. */
 const whole = (cell: string): number => Number(/^(\d+)(?:[.,]0{1,2})?$/.exec(cell)?.[1] ?? NaN);

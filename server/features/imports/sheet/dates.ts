@@ -12,7 +12,7 @@ const UNAMBIGUOUS = ['y M d', 'd MMM y', 'd MMMM y', 'MMM d y', 'MMMM d y', 'y M
 /** What a file's own dates show of their order. Null if they show nothing, or disagree. */
 export function dateOrderOf(cells: string[]): DateOrder {
   const dates = cells
-    .map((cell) => NUMERIC.exec(cell.replace(TIME, '')))
+    .map((cell) => NUMERIC.exec(cell.slice(0, 40).replace(TIME, '')))
     .filter((parts) => parts !== null);
   const isDayFirst = dates.some((parts) => Number(parts[1]) > 12);
   const isMonthFirst = dates.some((parts) => Number(parts[3]) > 12);

@@ -4,7 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { editionsApi } from '../../../state/api/editions';
 import { useSettled } from '../../../state/useSettled';
 import { barcode as validBarcode } from '../../../utils/contract/barcode';
-import type { Twin } from '../../../utils/contract/moderation';
+import type { Edition } from '../../../utils/contract/edition';
+import { foldText } from '../../../utils/contract/fold';
 import type { Movie } from '../../../utils/contract/movie';
 import { editionWarnings } from '../../../utils/editionWarnings';
 import { editionName, joined } from '../../../utils/format';
@@ -16,11 +17,13 @@ interface Props {
   movie: Movie;
   /** The edition that is being edited. */
   except?: string;
-  onUse?(twin: Twin): void;
+  /** The film's other editions. */
+  siblings?: Edition[];
+  onUse?(edition: Edition): void;
 }
 
 /** Warns of likely duplicates and mistakes as the form is filled in. It never blocks. */
-export function EditionHints({ form, movie, except, onUse }: Props): ReactElement {
+export function EditionHints({ form, movie, except, siblings = [], onUse }: Props): ReactElement {
   const typed = useWatch({ control: form.control });
   const barcode = useSettled(validBarcode.safeParse(typed.barcode).data, 400);
   const catalog_number = useSettled(typed.catalog_number?.trim() || undefined, 400);
@@ -32,6 +35,13 @@ export function EditionHints({ form, movie, except, onUse }: Props): ReactElemen
 
   // Only the first of each: this sits above the keyboard, where there is little room.
   const [twin] = twins;
+  const lookalike = siblings.find(
+    (other) =>
+      other.status !== 'rejected' &&
+      distributor !== '' &&
+      foldText(other.distributor) === foldText(distributor) &&
+      other.release_year === year,
+  );
   const [warning] = editionWarnings({ barcode, release_year: year }, movie);
   const shared = twin?.same_barcode ? 'barcode' : 'distributor and catalog number';
   return (
@@ -41,6 +51,13 @@ export function EditionHints({ form, movie, except, onUse }: Props): ReactElemen
           kind="warning"
           text={`Another edition has this ${shared}: ${joined(twin.movie.title, editionName(twin), twins.length > 1 && `and ${twins.length - 1} more`)}`}
           action={onUse && { label: 'Use it', onPress: () => onUse(twin) }}
+        />
+      )}
+      {lookalike && !twin && !catalog_number && (
+        <Notice
+          kind="warning"
+          text={`This film has a similar edition: ${editionName(lookalike)}`}
+          action={onUse && { label: 'Use it', onPress: () => onUse(lookalike) }}
         />
       )}
       {warning ? <Notice kind="warning" text={warning} /> : null}

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../state/hooks';
 import { useCreation } from '../../../state/useCreation';
 import { useErrand } from '../../../state/useErrand';
 import type { Edition, EditionFields as Values } from '../../../utils/contract/edition';
-import type { Movie } from '../../../utils/contract/movie';
+import type { MovieDetail } from '../../../utils/contract/movieSearch';
 import type { Errand, ScreenProps } from '../../../utils/routes';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Screen } from '../../ui/Screen';
@@ -19,7 +19,7 @@ import { EditionHints } from './EditionHints';
 
 const TITLE = 'New Edition';
 
-function NewEditionForm({ movie, errand }: { movie: Movie; errand: Errand }): ReactElement {
+function NewEditionForm({ movie, errand }: { movie: MovieDetail; errand: Errand }): ReactElement {
   const kept = useAppSelector(
     (state) => state.shelf.copies.find(({ id }) => id === errand.copyId)?.edition_hint,
   );
@@ -44,7 +44,7 @@ function NewEditionForm({ movie, errand }: { movie: Movie; errand: Errand }): Re
       title={TITLE}
       footer={
         <>
-          <EditionHints form={form} movie={movie} onUse={adopt.run} />
+          <EditionHints form={form} movie={movie} siblings={movie.editions} onUse={adopt.run} />
           <SubmitButton label="Submit edition" action={submit} />
         </>
       }
