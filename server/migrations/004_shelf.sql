@@ -30,7 +30,7 @@ create table copies (
 create index on copies (owner_id, created_at, id);
 create index on copies (owner_id, changed_xid);
 create index on copies (movie_id, owner_id);
-create index on copies (edition_id, owner_id);
+create index on copies (edition_id, owner_id) where edition_id is not null;
 create index on copies (import_id) where import_id is not null;
 
 create function can_own(movie uuid, edition uuid) returns boolean language plpgsql stable as $$

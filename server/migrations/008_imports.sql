@@ -55,6 +55,8 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   stage text := (select status from imports where id = import and owner_id = viewer_id() for update);
   total int;
+  -- Ids in a row after one random start are quicker to make and to index than random ones.
+  id_start text := left(gen_random_uuid()::text, 30);
 begin
   if stage is null then
     perform refuse(404, 'not_found', 'That import was not found.');
@@ -79,10 +81,16 @@ begin
   from import_rows where import_id = import and state = 'matched' and movie_id is null;
 
   with wanted as materialized (
-    select gen_random_uuid() as new_id, r.line, e.id as known_edition,
+    select (id_start || lpad(to_hex(row_number() over ()), 6, '0'))::uuid as new_id,
+      r.line, e.id as known_edition,
       coalesce(e.movie_id, r.movie_id, (r.reading #>> '{new_title,id}')::uuid) as known_movie, copy.*
     from import_rows r
-    left join editions e on e.id = r.edition_id and (e.status = 'approved' or submitted_by_viewer(e.id))
+    left join lateral (
+      select id, movie_id from editions
+      where r.edition_id is not null and id = r.edition_id
+        and (status = 'approved' or submitted_by_viewer(id))
+      limit 1
+    ) e on true
     cross join jsonb_to_record(r.reading -> 'copy') as copy (
       grade_box int, grade_sleeve int, grade_label int, grade_seal int, grade_playback int,
       found_where text, found_on date, price_paid numeric, notes text, edition_hint jsonb,

@@ -47,6 +47,8 @@ export function TapeList({ copies, layout, arrangement, refresh, empty }: Props)
       ref={list}
       testID="tapes"
       data={copies}
+      // About a row each way. Every keystroke may redraw all that is mounted.
+      drawDistance={150}
       renderItem={renderItem}
       numColumns={layout === 'grid' ? columns : 1}
       ListEmptyComponent={empty}
