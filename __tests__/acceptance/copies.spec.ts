@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { button, choose, field, fill, see, tap, tapes, test } from '../support/browser';
 import { addCopies, approvedEdition, signUp } from '../support/collectors';
 
-test('acceptance check 3: a third copy is a third entry (and case 12: only one)', async ({
+test('acceptance check 3: a third copy is a third entry, and only one', async ({
   page,
   server,
   open,
@@ -26,7 +26,7 @@ test('acceptance check 3: a third copy is a third entry (and case 12: only one)'
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
-    test('case 10: a date stays on its day', async ({ page, server, open }) => {
+    test('a date stays on its day', async ({ page, server, open }) => {
       const collector = await signUp(server);
       await addCopies(collector, ['Krull'], { found_on: '2025-12-10' });
       await open(collector);

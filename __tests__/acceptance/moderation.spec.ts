@@ -117,7 +117,7 @@ test('a rejected edition shows its note, and is corrected and sent again', async
   await see(page, 'pending edition');
 });
 
-test('case 16: a duplicate is warned of, spotted, and its copies move in one tap', async ({
+test('a duplicate is warned of, spotted, and its copies move in one tap', async ({
   page,
   server,
   open,

@@ -72,7 +72,7 @@ test('a failing server leaves the cached shelf with Retry, which brings changes'
   await expect(tapes(page)).toHaveAccessibleName(/^Tremors/);
 });
 
-test('case 14: a slow reply for somebody who signed out leaves nothing behind', async ({
+test('a slow reply for somebody who signed out leaves nothing behind', async ({
   page,
   context,
   server,

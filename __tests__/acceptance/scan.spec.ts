@@ -5,7 +5,7 @@ import { approvedEdition, newBarcode, signUp } from '../support/collectors';
 test.describe('with the camera allowed', () => {
   test.use({ permissions: ['camera'] });
 
-  test('acceptance check 2: a scanned edition is graded 7.0 (and case 2: it opens once)', async ({
+  test('acceptance check 2: a scanned edition is graded 7.0, and opens once', async ({
     page,
     server,
     camera,
@@ -33,7 +33,7 @@ test.describe('with the camera allowed', () => {
     );
   });
 
-  test('acceptance check 4: an unknown barcode becomes a pending edition (and case 4)', async ({
+  test('acceptance check 4: an unknown barcode becomes a pending edition', async ({
     page,
     server,
     camera,
@@ -89,7 +89,7 @@ test.describe('with the camera allowed', () => {
     );
   });
 
-  test('case 17: another edition is noticed, and offline the device still answers', async ({
+  test('another edition is noticed, and offline the device still answers', async ({
     page,
     context,
     server,

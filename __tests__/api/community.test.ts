@@ -14,7 +14,7 @@ async function followedPair() {
   return { actor, follower, types };
 }
 
-test('case 13: after going private only the review shows, on old cursors too', async () => {
+test('after going private only the review shows, on old cursors too', async () => {
   const { actor, follower, types } = await followedPair();
   const [copy] = await addCopies(actor, ['Krull']);
   await actor.put('/top10', { copy_ids: [copy.id] });
@@ -74,7 +74,7 @@ test('paging the feed while events arrive repeats and skips nothing', async () =
   );
 });
 
-test('case 18: after a refusal, asking back is a new request', async () => {
+test('after a refusal, asking back is a new request', async () => {
   const [a, b] = [await signUp(server), await signUp(server)];
   await a.post('/friends', { user_id: b.id });
   await b.delete(`/friends/${a.id}`);

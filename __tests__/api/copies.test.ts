@@ -17,7 +17,7 @@ test.each([
   '2848515048',
   '28485150485',
   '02848515048',
-])('case 1: %s finds the edition, and warns of a duplicate', async (barcode) => {
+])('%s finds the edition, and warns of a duplicate', async (barcode) => {
   for (const path of ['/editions', '/editions/similar']) {
     expect((await other.get(`${path}?barcode=${barcode}`)).items).toMatchObject([
       { id: edition.id, movie: { title: 'Deathstalker' } },
@@ -25,7 +25,7 @@ test.each([
   }
 });
 
-test('case 12: one id makes one copy and one feed event, and a fresh id makes another', async () => {
+test('one id makes one copy and one feed event, and a fresh id makes another', async () => {
   const [adder, follower] = [await signUp(server), await signUp(server)];
   await follower.post('/follows', { user_id: adder.id });
   const body = { id: randomUUID(), edition_id: edition.id, notes: 'Once' };

@@ -47,7 +47,7 @@ test('plain.csv gives five copies', async () => {
   expect(await collector.all('/me/editions')).toEqual([]);
 });
 
-test('excel-europe.csv gives four copies (and case 20: the tape’s year finds the film)', async () => {
+test('excel-europe.csv gives four copies, and the tape’s year finds the film', async () => {
   const { shelf, preview } = await importFile(sample('excel-europe'));
   expect(shelf).toMatchObject([
     {
@@ -87,7 +87,7 @@ test('clz-like.csv gives one copy, and libib-like.csv two, with the rest listed 
   expect(libib.preview.rows[1]).toMatchObject({ title: 'Dune', state: 'left_out' });
 });
 
-test('case 19: the same file warns; a commit is one feed row, safe to retry, and undone', async () => {
+test('the same file warns; a commit is one feed row, safe to retry, and undone', async () => {
   const [collector, follower] = [await signUp(server), await signUp(server)];
   await follower.post('/follows', { user_id: collector.id });
   const { preview, shelf } = await importFile(sample('plain'), collector);

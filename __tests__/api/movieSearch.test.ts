@@ -18,14 +18,11 @@ test.each([
   ['fall break', 102],
   ['https://www.imdb.com/title/tt0088247/?ref_=x', 218],
   ['themoviedb.org/movie/111-alien', 111],
-])(
-  'case 5: "%s" finds its film through TMDB, and then in the catalog alone',
-  async (q, tmdb_id) => {
-    expect(await first(q)).toMatchObject({ tmdb_id });
-    for (const { tmdb_id: id } of (await search(q)).items) await collector.get(`/movies/${id}`);
-    expect(await first(q, '&source=catalog')).toMatchObject({ tmdb_id });
-  },
-);
+])('"%s" finds its film through TMDB, and then in the catalog alone', async (q, tmdb_id) => {
+  expect(await first(q)).toMatchObject({ tmdb_id });
+  for (const { tmdb_id: id } of (await search(q)).items) await collector.get(`/movies/${id}`);
+  expect(await first(q, '&source=catalog')).toMatchObject({ tmdb_id });
+});
 
 test.each([
   ['Child’s Play', "Child's Play"],
@@ -41,7 +38,7 @@ test.each([
   ['empire strikes', 'Star Wars: The Empire Strikes Back'],
   ['nightmare elm streat', 'A Nightmare on Elm Street'],
   ['七人の', '七人の侍'],
-])('case 6: "%s" finds %s without TMDB', async (q, title) => {
+])('"%s" finds %s without TMDB', async (q, title) => {
   await collector.post('/movies', { title });
   expect(await first(q, '&source=catalog')).toMatchObject({ title });
 });

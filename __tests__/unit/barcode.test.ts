@@ -45,7 +45,7 @@ test('every way of writing one UPC-A finds it, and is found by it', () => {
   );
 });
 
-test('case 2: ten reads of one code are one scan, also after coming back', () => {
+test('ten reads of one code are one scan, also after coming back', () => {
   const confirmer = createConfirmer();
   const readTenTimes = (from: number) =>
     Array.from({ length: 10 }, (_, index) =>
@@ -57,7 +57,7 @@ test('case 2: ten reads of one code are one scan, also after coming back', () =>
   expect(readTenTimes(70_000)).toEqual(['028485150485']);
 });
 
-test('case 3: only a code that is read twice is used', () => {
+test('only a code that is read twice is used', () => {
   const confirmer = createConfirmer();
   const reads = ['2123714', '028485150486', '028485150485', '028485150485'];
   expect(reads.map((read, index) => confirmer.read(read, 10_000 + index * 30))).toEqual([

@@ -21,17 +21,14 @@ beforeEach(() => {
 test.each([
   [2000, 'n'.repeat(1000)],
   [200, '録'.repeat(5000)],
-])(
-  'case 15: %i copies with long notes all come back, from pieces under 1 MB',
-  async (count, notes) => {
-    const shelf = shelfOf(count, notes);
-    await new ShelfCache('a/').save(shelf);
-    expect(await afterRestart()).toEqual(shelf);
-    expect(Math.max(...phoneStorage.writes.map((value) => Buffer.byteLength(value)))).toBeLessThan(
-      1e6,
-    );
-  },
-);
+])('%i copies with long notes all come back, from pieces under 1 MB', async (count, notes) => {
+  const shelf = shelfOf(count, notes);
+  await new ShelfCache('a/').save(shelf);
+  expect(await afterRestart()).toEqual(shelf);
+  expect(Math.max(...phoneStorage.writes.map((value) => Buffer.byteLength(value)))).toBeLessThan(
+    1e6,
+  );
+});
 
 test('one edit rewrites one piece and the manifest', async () => {
   const cache = new ShelfCache('a/');

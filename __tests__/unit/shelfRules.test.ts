@@ -6,7 +6,7 @@ import { filterCopies, sortCopies } from '../../src/utils/shelf/arrange';
 import { copiesWithBarcode } from '../../src/utils/shelf/ownership';
 import { sampleCopy } from '../support/sampleCopy';
 
-test('case 8: titles sort as a shop would file them', () => {
+test('titles sort as a shop would file them', () => {
   const copies = [
     'Zombi',
     'The Thing',
@@ -27,7 +27,7 @@ test('case 8: titles sort as a shop would file them', () => {
   ]);
 });
 
-test('case 9: grades sort as numbers, with Ungraded last both ways', () => {
+test('grades sort as numbers, with Ungraded last both ways', () => {
   const copies = [9.5, null, 2, 10].map((overall_grade) => sampleCopy('Krull', { overall_grade }));
   const grades = (reversed: boolean) =>
     sortCopies(copies, 'grade', reversed).map((copy) => copy.overall_grade);
@@ -46,7 +46,7 @@ test.each([
   ['1,299', { problem: expect.stringContaining('ambiguous') }],
   ['-2', { problem: expect.stringContaining('negative') }],
   ['two', { problem: expect.stringContaining('like 2.50') }],
-])('case 11: the price "%s"', (typed, reading) => expect(readPrice(typed)).toEqual(reading));
+])('the price "%s"', (typed, reading) => expect(readPrice(typed)).toEqual(reading));
 
 test('the shelf is searched in every field, and a copy with no edition counts by its barcode', () => {
   const edition_hint = {

@@ -8,7 +8,7 @@ import { restored } from './session';
 import { ShelfCache } from './shelf/shelfCache';
 import { shelfLoaded } from './shelf/slice';
 import type { AppStore, RootState } from './store';
-import { Turns } from './turns';
+import { SerialQueue } from './serialQueue';
 
 const DEVICE_KEY = 'device';
 const device = z.object({ server: z.string(), user: me.nullable() });
@@ -24,7 +24,7 @@ async function wipeAllBut(userId: string | undefined): Promise<void> {
 
 /** Keeps the device's storage in step with the store. Only what is named here is ever written. */
 export class Persistence {
-  private readonly writes = new Turns();
+  private readonly writes = new SerialQueue();
   private shelfCache: ShelfCache | null = null;
   private saved: RootState;
 
@@ -53,7 +53,7 @@ export class Persistence {
     }
     dispatch(restored({ server: stored?.server ?? getState().session.server, current }));
     this.saved = getState();
-    void this.writes.take(() => wipeAllBut(current?.user.id));
+    void this.writes.add(() => wipeAllBut(current?.user.id));
 
     const isSameAccount = (): boolean => getState().session.current?.user.id === current?.user.id;
     const shelf = await this.shelfCache?.load((copies) => {
@@ -64,7 +64,7 @@ export class Persistence {
 
   /** Writes what changed since the last time. A failure leaves it to be written the next time. */
   save(): Promise<void> {
-    return this.writes.once(async () => {
+    return this.writes.addUnlessWaiting(async () => {
       const state = this.store.getState();
       if (!state.session.restored) return;
       await this.saveSession(state);

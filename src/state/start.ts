@@ -9,8 +9,8 @@ import type { AppStore } from './store';
 /** Connects a store to the device and keeps it fresh. Returns a function that stops that. */
 export function startStore(store: AppStore): () => void {
   const persistence = new Persistence(store);
-  void store.dispatch((_dispatch, _getState, shelfWork) =>
-    shelfWork.take(() => persistence.restore()),
+  void store.dispatch((_dispatch, _getState, shelfQueue) =>
+    shelfQueue.add(() => persistence.restore()),
   );
 
   function refresh(): void {

@@ -10,7 +10,7 @@ import { preferencesSlice } from './preferences';
 import { recentSlice } from './recent';
 import { sessionSlice, signedOut } from './session';
 import { shelfReducer } from './shelf/slice';
-import { Turns } from './turns';
+import { SerialQueue } from './serialQueue';
 
 const slices = combineReducers({
   session: sessionSlice.reducer,
@@ -26,14 +26,14 @@ const reducer: typeof slices = (state, action) =>
 
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the type is made from this
 export function createStore() {
-  const shelfWork = new Turns();
+  const shelfQueue = new SerialQueue();
   return configureStore({
     reducer,
     devTools: false,
     // The two checks would walk the whole shelf on every action.
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: shelfWork },
+        thunk: { extraArgument: shelfQueue },
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware),
@@ -42,4 +42,4 @@ export function createStore() {
 
 export type RootState = ReturnType<typeof slices>;
 export type AppStore = ReturnType<typeof createStore>;
-export type Thunk<Result> = ThunkAction<Result, RootState, Turns, UnknownAction>;
+export type Thunk<Result> = ThunkAction<Result, RootState, SerialQueue, UnknownAction>;

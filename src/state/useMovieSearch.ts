@@ -5,18 +5,18 @@ import type { FoundMovie } from '../utils/contract/movieSearch';
 import { itemsOf } from '../utils/loadable';
 import { type MovieResults, rowKey } from '../utils/movieResults';
 import { moviesApi } from './api/movies';
-import { useSettled } from './useSettled';
+import { useDebounced } from './useDebounced';
 
 /** How long catalog rows wait for the merged list, which usually lets it arrive in one piece. */
 const GRACE_MS = 350;
 
 /** Searches as the text changes. Each text has its own results, so a late reply replaces nothing. */
 export function useMovieSearch(typed: string): MovieResults {
-  const text = useSettled(typed.trim().slice(0, LIMITS.searchQuery.max));
+  const text = useDebounced(typed.trim().slice(0, LIMITS.searchQuery.max));
   const query = text.length >= LIMITS.searchQuery.min ? text : skipToken;
   const catalog = moviesApi.useSearchCatalogQuery(query);
   const merged = moviesApi.useSearchMoviesInfiniteQuery(query);
-  const isLate = useSettled(text, GRACE_MS) === text;
+  const isLate = useDebounced(text, GRACE_MS) === text;
 
   // Rows that are on screen keep their places, so none moves under a finger. Only strong matches
   // show early, which leaves the top of the list for TMDB when the catalog has nothing close.

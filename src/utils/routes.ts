@@ -1,7 +1,7 @@
 import type { RouteProp } from '@react-navigation/native';
 
 /** What a collector is in the middle of while they look for a film and its edition. */
-export interface Errand {
+export interface SearchPurpose {
   /** A scanned code that matched nothing, kept for the new edition. */
   barcode?: string;
   /** An owned copy whose edition or film is being changed, in place of adding one. */
@@ -22,10 +22,10 @@ export type ScreenParams = {
   Tabs: { screen: keyof TabParams } | undefined;
 
   Scan: undefined;
-  Search: (Errand & { query?: string }) | undefined;
+  Search: (SearchPurpose & { query?: string }) | undefined;
   /** `movieId` is a catalog uuid or a TMDB id. */
-  Movie: Errand & { movieId: string };
-  AddTitle: (Errand & { title?: string }) | undefined;
+  Movie: SearchPurpose & { movieId: string };
+  AddTitle: (SearchPurpose & { title?: string }) | undefined;
   MyTitles: undefined;
   EditTitle: { movieId: string };
   Review: { movieId: string };
@@ -34,8 +34,8 @@ export type ScreenParams = {
   AddCopy: { movieId: string; editionId?: string; barcode?: string };
   EditCopy: { copyId: string };
 
-  Edition: Errand & { editionId: string };
-  NewEdition: Errand & { movieId: string };
+  Edition: SearchPurpose & { editionId: string };
+  NewEdition: SearchPurpose & { movieId: string };
   EditEdition: { editionId: string };
   SuggestFix: { editionId: string };
   Contributions: undefined;

@@ -70,7 +70,7 @@ async function refresh(store: Store): Promise<void> {
 }
 
 /** Brings the device's shelf up to date. Refreshes take turns, after the cache has been read. */
-export const refreshShelf = (): Thunk<Promise<void>> => (dispatch, getState, shelfWork) =>
-  shelfWork.once(async () => {
+export const refreshShelf = (): Thunk<Promise<void>> => (dispatch, getState, shelfQueue) =>
+  shelfQueue.addUnlessWaiting(async () => {
     if (getState().session.current) await refresh({ dispatch, getState });
   });

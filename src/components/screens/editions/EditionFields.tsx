@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { editionsApi } from '../../../state/api/editions';
-import { useSettled } from '../../../state/useSettled';
+import { useDebounced } from '../../../state/useDebounced';
 import type { EditionFields as Values } from '../../../utils/contract/edition';
 import { CASE_LABELS, FIELD_LABELS, MARKET_LABELS } from '../../../utils/format';
 import { editionForm, type TypedEdition, typedEdition } from '../../../utils/forms';
@@ -28,7 +28,7 @@ interface CompanyProps {
 function CompanyField({ form, name, hint }: CompanyProps): ReactElement {
   const typed = useWatch({ control: form.control, name }) ?? '';
   const [start] = useState(typed);
-  const q = useSettled(typed.trim());
+  const q = useDebounced(typed.trim());
   const { currentData } = editionsApi.useCompaniesQuery(
     q && q !== start ? { field: name, q } : skipToken,
   );

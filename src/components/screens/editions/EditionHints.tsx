@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { editionsApi } from '../../../state/api/editions';
-import { useSettled } from '../../../state/useSettled';
+import { useDebounced } from '../../../state/useDebounced';
 import { barcode as validBarcode } from '../../../utils/contract/barcode';
 import type { Edition } from '../../../utils/contract/edition';
 import { foldText } from '../../../utils/contract/fold';
@@ -25,9 +25,9 @@ interface Props {
 /** Warns of likely duplicates and mistakes as the form is filled in. It never blocks. */
 export function EditionHints({ form, movie, except, siblings = [], onUse }: Props): ReactElement {
   const typed = useWatch({ control: form.control });
-  const barcode = useSettled(validBarcode.safeParse(typed.barcode).data, 400);
-  const catalog_number = useSettled(typed.catalog_number?.trim() || undefined, 400);
-  const distributor = useSettled(typed.distributor ?? '', 400);
+  const barcode = useDebounced(validBarcode.safeParse(typed.barcode).data, 400);
+  const catalog_number = useDebounced(typed.catalog_number?.trim() || undefined, 400);
+  const distributor = useDebounced(typed.distributor ?? '', 400);
   const query =
     barcode || catalog_number ? { barcode, catalog_number, distributor, except } : skipToken;
   const twins = editionsApi.useSimilarEditionsQuery(query).currentData?.items ?? [];

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { editionsApi } from '../../../state/api/editions';
 import { useEdition } from '../../../state/catalogHooks';
 import { useMe } from '../../../state/hooks';
-import { useErrand } from '../../../state/useErrand';
+import { useChooseEdition } from '../../../state/useChooseEdition';
 import { EDITION_FIELDS, type EditionDetail } from '../../../utils/contract/edition';
 import type { EditionActivity } from '../../../utils/contract/suggestion';
 import { timeAgo } from '../../../utils/dates';
 import { counted, editionName } from '../../../utils/format';
-import type { Errand, ScreenProps } from '../../../utils/routes';
+import type { SearchPurpose, ScreenProps } from '../../../utils/routes';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { Comparison } from '../../tape/Comparison';
 import { EditionStatus } from '../../tape/EditionRow';
@@ -47,13 +47,13 @@ function Changes({
 
 function Actions({
   edition,
-  errand,
+  purpose,
 }: {
   edition: EditionDetail;
-  errand: Errand;
+  purpose: SearchPurpose;
 }): ReactElement | null {
   const { navigate } = useNavigation();
-  const choose = useAction(useErrand(errand));
+  const choose = useAction(useChooseEdition(purpose));
   const { id: editionId, status } = edition;
   const isOwn = edition.created_by?.id === useMe().id;
   if (status !== 'approved' && !isOwn) return null;
@@ -72,7 +72,7 @@ function Actions({
         <Button
           fill
           kind="primary"
-          label={errand.copyId ? 'Use this' : 'Add copy'}
+          label={purpose.copyId ? 'Use this' : 'Add copy'}
           busy={choose.busy}
           onPress={() => choose.run(edition.movie_id, editionId)}
         />
@@ -82,7 +82,7 @@ function Actions({
 }
 
 export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): ReactElement {
-  const { editionId, ...errand } = params;
+  const { editionId, ...purpose } = params;
   const { navigate } = useNavigation();
   const result = useEdition(editionId);
   const activity = editionsApi.useEditionActivityQuery(editionId);
@@ -90,7 +90,7 @@ export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): Re
   return (
     <Screen
       title="Edition"
-      footer={result.currentData && <Actions edition={result.currentData} errand={errand} />}
+      footer={result.currentData && <Actions edition={result.currentData} purpose={purpose} />}
     >
       <Loaded result={result}>
         {(edition) => (
@@ -119,7 +119,7 @@ export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): Re
             <Comparison fields={[...EDITION_FIELDS]} columns={[{ values: edition }]} />
             <ListRow
               title="About this film"
-              onPress={() => navigate('Movie', { ...errand, movieId: edition.movie_id })}
+              onPress={() => navigate('Movie', { ...purpose, movieId: edition.movie_id })}
             />
             {!result.error && <FailureNotice error={activity.error} retry={activity.refetch} />}
             <Changes title="Pending suggestions" changes={activity.currentData?.suggestions} />

@@ -3,10 +3,10 @@ import { editionsApi } from '../../../state/api/editions';
 import { useMovie } from '../../../state/catalogHooks';
 import { useAppSelector } from '../../../state/hooks';
 import { useCreation } from '../../../state/useCreation';
-import { useErrand } from '../../../state/useErrand';
+import { useChooseEdition } from '../../../state/useChooseEdition';
 import type { Edition, EditionFields as Values } from '../../../utils/contract/edition';
 import type { MovieDetail } from '../../../utils/contract/movieSearch';
-import type { Errand, ScreenProps } from '../../../utils/routes';
+import type { SearchPurpose, ScreenProps } from '../../../utils/routes';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Screen } from '../../ui/Screen';
 import { ScreenFor } from '../../ui/ScreenFor';
@@ -19,13 +19,19 @@ import { EditionHints } from './EditionHints';
 
 const TITLE = 'New Edition';
 
-function NewEditionForm({ movie, errand }: { movie: MovieDetail; errand: Errand }): ReactElement {
+function NewEditionForm({
+  movie,
+  purpose,
+}: {
+  movie: MovieDetail;
+  purpose: SearchPurpose;
+}): ReactElement {
   const kept = useAppSelector(
-    (state) => state.shelf.copies.find(({ id }) => id === errand.copyId)?.edition_hint,
+    (state) => state.shelf.copies.find(({ id }) => id === purpose.copyId)?.edition_hint,
   );
-  const form = useEditionForm({ barcode: errand.barcode, ...kept });
+  const form = useEditionForm({ barcode: purpose.barcode, ...kept });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  const finishErrand = useErrand({ copyId: errand.copyId });
+  const chooseEdition = useChooseEdition({ copyId: purpose.copyId });
   const [addEdition] = editionsApi.useAddEditionMutation();
   const [editEdition] = editionsApi.useEditEditionMutation();
   const create = useCreation<Values, Edition>(
@@ -35,7 +41,7 @@ function NewEditionForm({ movie, errand }: { movie: MovieDetail; errand: Errand 
 
   function finish(edition: Edition): Promise<void> {
     allowLeaving();
-    return finishErrand(edition.movie_id, edition.id, 'replace');
+    return chooseEdition(edition.movie_id, edition.id, 'replace');
   }
   const submit = useSubmit(form, async (values) => finish(await create(values)));
   const adopt = useAction(finish);
@@ -61,12 +67,12 @@ function NewEditionForm({ movie, errand }: { movie: MovieDetail; errand: Errand 
 }
 
 export function NewEditionScreen({ route: { params } }: ScreenProps<'NewEdition'>): ReactElement {
-  const { movieId, ...errand } = params;
+  const { movieId, ...purpose } = params;
   // The film's name is all that is needed, so the copy on the device will do.
   const result = { ...useMovie(movieId), isFetching: false };
   return (
     <ScreenFor title={TITLE} result={result}>
-      {(movie) => <NewEditionForm movie={movie} errand={errand} />}
+      {(movie) => <NewEditionForm movie={movie} purpose={purpose} />}
     </ScreenFor>
   );
 }

@@ -18,7 +18,7 @@ import { useSubmit } from '../../ui/useAction';
 import { TitleFields, useTitleForm } from './TitleFields';
 
 export function AddTitleScreen({ route: { params = {} } }: ScreenProps<'AddTitle'>): ReactElement {
-  const { title = '', ...errand } = params;
+  const { title = '', ...purpose } = params;
   const navigation = useNavigation();
   const form = useTitleForm(title.trim(), null);
   const [findAlike] = moviesApi.useLazyAlikeMoviesQuery();
@@ -27,7 +27,7 @@ export function AddTitleScreen({ route: { params = {} } }: ScreenProps<'AddTitle
   const create = useCreation<Title, MovieDetail>(addTitle, correctTitle);
   const [checked, setChecked] = useState<{ title: string; alike: FoundMovie[] }>();
   const open = (movieId: string): void =>
-    navigation.dispatch(StackActions.replace('Movie', { ...errand, movieId }));
+    navigation.dispatch(StackActions.replace('Movie', { ...purpose, movieId }));
 
   const add = useSubmit(form, async (values) => {
     if (checked?.title !== values.title) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useErrand } from '../../../state/useErrand';
+import { useChooseEdition } from '../../../state/useChooseEdition';
 import type { MovieDetail } from '../../../utils/contract/movieSearch';
 import { NOT_IDENTIFIED } from '../../../utils/format';
-import type { Errand } from '../../../utils/routes';
+import type { SearchPurpose } from '../../../utils/routes';
 import { EditionRow } from '../../tape/EditionRow';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
@@ -12,12 +12,18 @@ import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { useAction } from '../../ui/useAction';
 
-export function Editions({ movie, errand }: { movie: MovieDetail; errand: Errand }): ReactElement {
+export function Editions({
+  movie,
+  purpose,
+}: {
+  movie: MovieDetail;
+  purpose: SearchPurpose;
+}): ReactElement {
   const { navigate } = useNavigation();
-  const choose = useAction(useErrand(errand));
+  const choose = useAction(useChooseEdition(purpose));
   const [isFixing, setFixing] = useState(false);
   const approved = movie.editions.filter(({ status }) => status === 'approved');
-  const verb = errand.copyId ? 'Use this' : 'Add copy';
+  const verb = purpose.copyId ? 'Use this' : 'Add copy';
 
   function fix(editionId: string): void {
     setFixing(false);
@@ -42,7 +48,7 @@ export function Editions({ movie, errand }: { movie: MovieDetail; errand: Errand
           <EditionRow
             key={edition.id}
             edition={edition}
-            onPress={() => navigate('Edition', { ...errand, editionId: edition.id })}
+            onPress={() => navigate('Edition', { ...purpose, editionId: edition.id })}
             actions={
               edition.status !== 'rejected' && (
                 <Chip label={verb} onPress={() => choose.run(movie.id, edition.id)} />
@@ -57,9 +63,9 @@ export function Editions({ movie, errand }: { movie: MovieDetail; errand: Errand
         />
       </Stack>
       <Button
-        kind={only && !errand.barcode ? 'secondary' : 'primary'}
+        kind={only && !purpose.barcode ? 'secondary' : 'primary'}
         label="Add new edition"
-        onPress={() => navigate('NewEdition', { ...errand, movieId: movie.id })}
+        onPress={() => navigate('NewEdition', { ...purpose, movieId: movie.id })}
       />
       {isFixing && (
         <Sheet title="Which edition needs a fix?" onClose={() => setFixing(false)}>

@@ -7,7 +7,7 @@ import type { MovieDetail } from '../../../utils/contract/movieSearch';
 import type { Review } from '../../../utils/contract/review';
 import { timeAgo } from '../../../utils/dates';
 import { counted } from '../../../utils/format';
-import type { Errand, ScreenProps } from '../../../utils/routes';
+import type { SearchPurpose, ScreenProps } from '../../../utils/routes';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
@@ -48,11 +48,11 @@ function ReviewRow({
 
 function MovieBody({
   movie,
-  errand,
+  purpose,
   notice,
 }: {
   movie: MovieDetail;
-  errand: Errand;
+  purpose: SearchPurpose;
   notice: ReactElement | null;
 }): ReactElement {
   const { navigate } = useNavigation();
@@ -94,7 +94,7 @@ function MovieBody({
           action={{ label: 'Edit', onPress: () => navigate('EditTitle', { movieId }) }}
         />
       )}
-      <Editions movie={movie} errand={errand} />
+      <Editions movie={movie} purpose={purpose} />
       <Section title="Reviews" action={<Button kind="quiet" label="Rate/Review" onPress={rate} />}>
         {own && <ReviewRow review={own} title="Your review" onPress={rate} />}
       </Section>
@@ -120,15 +120,15 @@ function MovieBody({
 }
 
 export function MovieScreen({ route: { params } }: ScreenProps<'Movie'>): ReactElement {
-  const { movieId, ...errand } = params;
+  const { movieId, ...purpose } = params;
   const result = useMovie(movieId);
   const movie = result.currentData;
   return (
-    <Screen fixed title={errand.copyId ? 'Choose the edition' : 'Movie'}>
+    <Screen fixed title={purpose.copyId ? 'Choose the edition' : 'Movie'}>
       {movie ? (
         <MovieBody
           movie={movie}
-          errand={errand}
+          purpose={purpose}
           notice={<FailureNotice error={result.error} retry={result.refetch} />}
         />
       ) : (

@@ -10,7 +10,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 
 export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>): ReactElement {
-  const { query = '', ...errand } = params;
+  const { query = '', ...purpose } = params;
   const { navigate } = useNavigation();
   const [text, setText] = useState(query);
   const results = useMovieSearch(text);
@@ -21,9 +21,9 @@ export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>):
       toolbar={
         <>
           <SearchField autoFocus label="Search by title" value={text} onChange={setText} />
-          {errand.barcode ? (
+          {purpose.barcode ? (
             <Text variant="osd" tone="muted">
-              Keeping barcode {errand.barcode}
+              Keeping barcode {purpose.barcode}
             </Text>
           ) : null}
         </>
@@ -34,14 +34,14 @@ export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>):
           <Button
             kind="quiet"
             label="Add a title by hand"
-            onPress={() => navigate('AddTitle', { ...errand, title: text })}
+            onPress={() => navigate('AddTitle', { ...purpose, title: text })}
           />
         </>
       }
     >
       <MovieResultList
         results={results}
-        onChoose={(movie) => navigate('Movie', { ...errand, movieId: movie.id ?? rowKey(movie) })}
+        onChoose={(movie) => navigate('Movie', { ...purpose, movieId: movie.id ?? rowKey(movie) })}
       />
     </Screen>
   );

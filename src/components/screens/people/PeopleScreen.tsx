@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
 import { peopleApi } from '../../../state/api/people';
-import { useSettled } from '../../../state/useSettled';
+import { useDebounced } from '../../../state/useDebounced';
 import { SearchField } from '../../ui/Field';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
@@ -10,7 +10,7 @@ import { PersonRow } from './PersonRow';
 
 export function PeopleScreen(): ReactElement {
   const [text, setText] = useState('');
-  const query = useSettled(text.trim());
+  const query = useDebounced(text.trim());
   const result = peopleApi.usePeopleInfiniteQuery(query || skipToken);
   return (
     <Screen

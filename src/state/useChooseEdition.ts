@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { Errand } from '../utils/routes';
+import type { SearchPurpose } from '../utils/routes';
 import { copiesApi } from './api/copies';
 
-type Finish = (movieId: string, editionId?: string, how?: 'push' | 'replace') => Promise<void>;
+type Choose = (movieId: string, editionId?: string, how?: 'push' | 'replace') => Promise<void>;
 
 /** Ends a search for an edition: it goes on the copy that is being changed, or on a new one. */
-export function useErrand({ copyId, barcode }: Errand): Finish {
+export function useChooseEdition({ copyId, barcode }: SearchPurpose): Choose {
   const navigation = useNavigation();
   const [changeCopy] = copiesApi.useChangeCopyMutation();
   return async (movieId, editionId, how = 'push') => {

@@ -1,0 +1,20 @@
+/** Runs work one piece at a time, in the order that it was added. */
+export class SerialQueue {
+  private last: Promise<unknown> = Promise.resolve();
+  private waiting: Promise<void> | null = null;
+
+  /** Runs after everything before it. */
+  add(work: () => Promise<void>): Promise<void> {
+    const result = this.last.then(work);
+    this.last = result.catch(() => undefined);
+    return result;
+  }
+
+  /** The same, but shares the run of an earlier such call that has not begun. */
+  addUnlessWaiting(work: () => Promise<void>): Promise<void> {
+    return (this.waiting ??= this.add(() => {
+      this.waiting = null;
+      return work();
+    }));
+  }
+}
