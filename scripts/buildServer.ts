@@ -17,5 +17,7 @@ await build({
   format: 'esm',
   target: 'node20',
 });
-await rm('dist/migrations', { recursive: true, force: true });
-await cp('server/migrations', 'dist/migrations', { recursive: true });
+for (const folder of ['migrations', 'schema']) {
+  await rm(`dist/${folder}`, { recursive: true, force: true });
+  await cp(`server/${folder}`, `dist/${folder}`, { recursive: true });
+}

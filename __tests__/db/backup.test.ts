@@ -11,7 +11,7 @@ import { tablesToCopy } from '../../server/db/backup/format';
 import { restore } from '../../server/db/backup/restore';
 import { POSTGRES_MAJOR } from '../../server/db/embedded/dataFolder';
 import { embeddedEngine, startPglite } from '../../server/db/embedded/engine';
-import { appliedMigrations, knownMigrations, migrate } from '../../server/db/migrate';
+import { appliedMigrations, buildTables, knownMigrations } from '../../server/db/migrate';
 import { type OpenDatabase, waysInto } from '../../server/db/open';
 import { jobsFor } from '../../server/jobs/jobs';
 import { runDueJobs } from '../../server/jobs/scheduler';
@@ -107,7 +107,7 @@ test('an upgrade is backed up first, few backups are kept, and newer data is ref
   onTestFinished(close);
   const config = readConfig({ DATA_DIR: folder, BACKUPS_TO_KEEP: '2' });
   const backups = () => readdirSync(join(folder, 'backups'));
-  await operator.transaction((query) => migrate(query, knownMigrations().slice(0, 3)));
+  await operator.transaction((query) => buildTables(query, knownMigrations().slice(0, 3)));
   await operator.query(`insert into users (username) values ('early')`);
   await upgrade(operator, config);
 

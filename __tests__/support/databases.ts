@@ -1,19 +1,14 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import pg from 'pg';
 import { embeddedEngine, startPglite } from '../../server/db/embedded/engine';
-import { knownMigrations, migrate } from '../../server/db/migrate';
+import { migrate } from '../../server/db/migrate';
 import { waysInto } from '../../server/db/open';
 import { openPostgres } from '../../server/db/postgres';
-import { MIGRATIONS_DIR } from '../../server/paths';
+import { thisRelease } from '../../server/db/release';
 
 const schemaHash = createHash('sha256')
-  .update(
-    knownMigrations()
-      .map((name) => readFileSync(join(MIGRATIONS_DIR, name)))
-      .join(),
-  )
+  .update(JSON.stringify(thisRelease()))
   .digest('hex')
   .slice(0, 12);
 

@@ -1,26 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Copy } from '../../src/utils/contract/copy';
+import { COPY_FIELDS } from '../../src/utils/contract/copyFields';
+import { columnOf } from '../../src/utils/contract/fieldTable';
 
 export function sampleCopy(title: string, fields: Partial<Copy> = {}): Copy {
-  const grades = {
-    grade_box: null,
-    grade_sleeve: null,
-    grade_label: null,
-    grade_seal: null,
-    grade_playback: null,
-  };
-  const details = {
-    found_where: null,
-    found_on: null,
-    price_paid: null,
-    notes: null,
-    edition_hint: null,
-  };
   const time = '2026-01-01T00:00:00.000Z';
   const movie = { id: randomUUID(), tmdb_id: null, title, release_year: null, poster_path: null };
   return {
-    ...grades,
-    ...details,
+    ...columnOf(COPY_FIELDS, 'default'),
+    edition_hint: null,
     id: randomUUID(),
     movie,
     edition: null,

@@ -1,9 +1,8 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { OperatorError } from '../operatorError';
-import { MIGRATIONS_DIR } from '../paths';
 import { RESTRICTED_ROLE } from './engine';
 import type { Query } from './operator';
+import { checksumOf, type Migration, type Release, thisRelease } from './release';
+import { applyCode, compareCode, removeCode } from './schemaCode';
 
 const MIGRATION_LOCK = 1976;
 
@@ -21,37 +20,93 @@ const PREPARE = `
     end if;
   end $$;
   create table if not exists migrations (name text primary key);
-  alter table migrations enable row level security`;
+  alter table migrations enable row level security, add column if not exists checksum text`;
 
-export function knownMigrations(): string[] {
-  return readdirSync(MIGRATIONS_DIR).sort();
+const fromNewerRelease = (what: string): OperatorError =>
+  new OperatorError(
+    `${what} is from a newer release, and nothing was changed. Install that release or a later one.`,
+  );
+
+export function knownMigrations({ migrations }: Release = thisRelease()): string[] {
+  return migrations.map(({ name }) => name);
+}
+
+/** Format 1 kept no checksums. Its migrations get theirs at the next upgrade. */
+async function readApplied(query: Query): Promise<{ name: string; checksum: string | null }[]> {
+  const [table] = await query(`select to_regclass('migrations') as name`);
+  if (!table?.name) return [];
+  return query(
+    `select name, to_jsonb(m) ->> 'checksum' as checksum from migrations m order by name`,
+  );
 }
 
 export async function appliedMigrations(query: Query): Promise<string[]> {
-  const [table] = await query(`select to_regclass('migrations') as name`);
-  if (!table?.name) return [];
-  const rows = await query<{ name: string }>('select name from migrations order by name');
-  return rows.map((row) => row.name);
+  return (await readApplied(query)).map(({ name }) => name);
 }
 
 export function requireKnown(migrations: string[], what: string): void {
   const known = knownMigrations();
-  if (migrations.some((name) => !known.includes(name))) {
-    throw new OperatorError(
-      `${what} is from a newer release, and nothing was changed. Install that release or a later one.`,
+  if (migrations.some((name) => !known.includes(name))) throw fromNewerRelease(what);
+}
+
+/** Whether `migrate` has work to do. It refuses a database that this release must not touch. */
+export async function schemaState(
+  query: Query,
+  release: Release = thisRelease(),
+): Promise<'empty' | 'behind' | 'current'> {
+  const applied = await readApplied(query);
+  if (applied.length === 0) return 'empty';
+  for (const { name, checksum } of applied) {
+    const known = release.migrations.find((migration) => migration.name === name);
+    if (!known) throw fromNewerRelease('This database');
+    if (checksum !== null && checksum !== checksumOf(known)) {
+      throw new OperatorError(
+        `The migration ${name} is not the one that this database was given, and nothing was changed. ` +
+          'Put that file back as it was, and make the change in a new migration.',
+      );
+    }
+  }
+  const code = await compareCode(query, release);
+  if (code === 'newer') throw fromNewerRelease('This database');
+  return code === 'same' && applied.length === release.migrations.length ? 'current' : 'behind';
+}
+
+async function lockedState(query: Query, release: Release): ReturnType<typeof schemaState> {
+  await query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
+  return schemaState(query, release);
+}
+
+async function applyMigrations(query: Query, migrations: Migration[]): Promise<void> {
+  await query(PREPARE);
+  await removeCode(query);
+  const applied = await appliedMigrations(query);
+  for (const migration of migrations) {
+    if (!applied.includes(migration.name)) {
+      await query(migration.sql);
+      await migration.step?.(query);
+      // A table with checks still waiting cannot be altered.
+      await query('set constraints all immediate');
+    }
+    await query(
+      'insert into migrations values ($1, $2) on conflict (name) do update set checksum = $2',
+      [migration.name, checksumOf(migration)],
     );
   }
 }
 
-/** Applies what is missing. Run it in a transaction, which then holds the lock until it ends. */
-export async function migrate(query: Query, wanted: string[] = knownMigrations()): Promise<void> {
-  await query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
-  const applied = await appliedMigrations(query);
-  requireKnown(applied, 'This database');
-  const missing = wanted.filter((name) => !applied.includes(name));
-  if (missing.length > 0) await query(PREPARE);
-  for (const name of missing) {
-    await query(readFileSync(join(MIGRATIONS_DIR, name), 'utf8'));
-    await query('insert into migrations values ($1)', [name]);
-  }
+/** Brings tables and code up to date. Run it in a transaction, which holds the lock until it ends. */
+export async function migrate(query: Query, release: Release = thisRelease()): Promise<void> {
+  if ((await lockedState(query, release)) === 'current') return;
+  await applyMigrations(query, release.migrations);
+  await applyCode(query, release);
+}
+
+/** Leaves the tables of these migrations with no code, so that rows load without triggers. */
+export async function buildTables(query: Query, wanted: string[]): Promise<void> {
+  const release = thisRelease();
+  await lockedState(query, release);
+  await applyMigrations(
+    query,
+    release.migrations.filter(({ name }) => wanted.includes(name)),
+  );
 }

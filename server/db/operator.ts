@@ -1,4 +1,4 @@
-import { type Engine, inTransaction } from './engine';
+import { type Connection, type Engine, inTransaction, runAlone } from './engine';
 
 export type Query = <Row = Record<string, unknown>>(
   sql: string,
@@ -11,16 +11,23 @@ export interface Operator {
   transaction<Result>(work: (query: Query) => Promise<Result>, mode?: string): Promise<Result>;
 }
 
+const queriesOn =
+  ({ client }: Connection): Query =>
+  async <Row>(sql: string, values?: unknown[]) =>
+    (await client.query(sql, values)).rows as Row[];
+
 export function createOperator(engine: Engine): Operator {
   return {
-    query: async (sql, values) =>
-      (await engine.unrestricted((connection) => connection.query(sql, values))).rows,
+    query: (sql, values) =>
+      engine.unrestricted((connection) =>
+        runAlone(connection, () => queriesOn(connection)(sql, values)),
+      ),
 
     // With row_security off, a query that a row rule would filter fails instead.
-    transaction: (work, mode = '') =>
+    transaction: (work, mode) =>
       engine.unrestricted((connection) =>
-        inTransaction(connection, `begin ${mode}; set local row_security = off`, () =>
-          work(async (sql, values) => (await connection.query(sql, values)).rows),
+        inTransaction(connection, { mode, first: 'set local row_security = off' }, () =>
+          work(queriesOn(connection)),
         ),
       ),
   };

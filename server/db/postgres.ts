@@ -3,12 +3,26 @@ import {
   type Connection,
   type Engine,
   RESTRICTED_ROLE,
-  SESSION_SETTINGS,
+  setAll,
+  SETTINGS,
   types,
   type WithConnection,
 } from './engine';
 
-function createPool(url: string, max: number, setUp: string): [pg.Pool, WithConnection] {
+type Settings = typeof SETTINGS;
+
+/**
+ * A pooler greets a client with a process id of its own making. One that goes unnoticed leaks
+ * nothing: `enter_session` refuses every request on a connection that has lost its role.
+ */
+async function setUp(client: pg.PoolClient, settings: Settings): Promise<Connection> {
+  const { rows } = await client.query<{ pid: number }>('select pg_backend_pid() as pid');
+  const isDirect = 'processID' in client && client.processID === rows[0]?.pid;
+  if (isDirect) await client.query(setAll(settings, 'session'));
+  return { client, setUpEachTime: isDirect ? null : setAll(settings, 'local') };
+}
+
+function createPool(url: string, max: number, settings: Settings): [pg.Pool, WithConnection] {
   const pool = new pg.Pool({
     connectionString: url,
     max,
@@ -21,13 +35,13 @@ function createPool(url: string, max: number, setUp: string): [pg.Pool, WithConn
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
-  const ready = new WeakSet<Connection>();
+  const ready = new WeakMap<pg.PoolClient, Connection>();
   const lend: WithConnection = async (work) => {
     const client = await pool.connect();
     try {
-      if (!ready.has(client)) await client.query(setUp);
-      ready.add(client);
-      return await work(client);
+      const connection = ready.get(client) ?? (await setUp(client, settings));
+      ready.set(client, connection);
+      return await work(connection);
     } finally {
       client.release();
     }
@@ -36,11 +50,14 @@ function createPool(url: string, max: number, setUp: string): [pg.Pool, WithConn
 }
 
 export function openPostgres(url: string, poolSize: number): Engine {
-  // Every query is a few index lookups, for which starting parallel workers only adds delay.
-  const limits = `set statement_timeout = '60s'; set max_parallel_workers_per_gather = 0`;
-  const asViewer = `${SESSION_SETTINGS}; ${limits}; set role ${RESTRICTED_ROLE}`;
-  const [requests, restricted] = createPool(url, poolSize, asViewer);
-  const [operations, unrestricted] = createPool(url, 2, SESSION_SETTINGS);
+  const [requests, restricted] = createPool(url, poolSize, {
+    ...SETTINGS,
+    statement_timeout: '60s',
+    // Every query is a few index lookups, for which starting parallel workers only adds delay.
+    max_parallel_workers_per_gather: '0',
+    role: RESTRICTED_ROLE,
+  });
+  const [operations, unrestricted] = createPool(url, 2, { ...SETTINGS, role: 'none' });
   return {
     restricted,
     unrestricted,

@@ -1,16 +1,16 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { type Connection, type Engine, inTransaction } from './engine';
+import { type Connection, type Engine, inTransaction, runAlone } from './engine';
 import type { Tables } from './tables';
 import type { Transaction, ViewerDatabase } from './viewer';
 
 const preparedNames = new Map<string, string>();
 
 /** Reads are prepared, since planning through row rules costs more than running. Writes vary by field. */
-function preparedName(sql: string): string | undefined {
-  if (sql.startsWith('select') && !preparedNames.has(sql))
-    preparedNames.set(sql, `read ${preparedNames.size}`);
+function preparedName(connection: Connection, sql: string): string | undefined {
+  if (connection.setUpEachTime || !sql.startsWith('select')) return undefined;
+  if (!preparedNames.has(sql)) preparedNames.set(sql, `read ${preparedNames.size}`);
   return preparedNames.get(sql);
 }
 
@@ -18,7 +18,7 @@ function queriesOn(connection: Connection, transaction: { open: boolean }): Tran
   const query = (sql: string, values: unknown[]): Promise<pg.QueryResult> => {
     // By now the connection may be serving somebody else.
     if (!transaction.open) throw new Error('The transaction has ended.');
-    return connection.query({ name: preparedName(sql), text: sql, values });
+    return connection.client.query({ name: preparedName(connection, sql), text: sql, values });
   };
   const client = { query, release: () => undefined } as unknown as PostgresPoolClient;
   const pool = { connect: async () => client, end: async () => undefined };
@@ -34,10 +34,10 @@ export function createViewerDatabase(engine: Engine): ViewerDatabase {
   return {
     async transaction(session, work) {
       refuseNesting();
-      const begin = `begin; select enter_session(${session ? pg.escapeLiteral(session) : 'null'})`;
+      const first = `select enter_session(${session ? pg.escapeLiteral(session) : 'null'})`;
       const state = { open: true };
       return engine.restricted((connection) =>
-        inTransaction(connection, begin, () =>
+        inTransaction(connection, { first }, () =>
           current
             .run(state, () => work(queriesOn(connection, state)))
             .finally(() => (state.open = false)),
@@ -48,14 +48,17 @@ export function createViewerDatabase(engine: Engine): ViewerDatabase {
     async call(session, sqlFunction, args) {
       refuseNesting();
       const placeholders = args.map((_, index) => `$${index + 2}`).join(', ');
+      // FROM runs first, so the role is checked and the viewer set before the function is called.
+      const text = `select ${pg.escapeIdentifier(sqlFunction)}(${placeholders})::text from enter_session($1)`;
       const { rows } = await engine.restricted((connection) =>
-        connection.query<[string | null]>({
-          name: sqlFunction,
-          // FROM runs first, so the viewer is set before the function is called.
-          text: `select ${pg.escapeIdentifier(sqlFunction)}(${placeholders})::text from enter_session($1)`,
-          values: [session, ...args],
-          rowMode: 'array',
-        }),
+        runAlone(connection, () =>
+          connection.client.query<[string | null]>({
+            name: preparedName(connection, text),
+            text,
+            values: [session, ...args],
+            rowMode: 'array',
+          }),
+        ),
       );
       return rows[0]?.[0] ?? null;
     },

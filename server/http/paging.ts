@@ -9,6 +9,9 @@ const START: Record<Order, Place> = {
   'oldest first': ['-infinity', '00000000-0000-0000-0000-000000000000'],
 };
 
+/** What a page needs of any `…_documents` view. */
+export const PAGED_DOCUMENT = ['id', 'created_at', 'document'] as const;
+
 /** The first page gets a place beyond every row, so that one indexed statement serves all pages. */
 export function placeOf(cursor: string | undefined, order: Order = 'newest first'): Place {
   const [milliseconds, id] = cursor?.split('_') ?? [];

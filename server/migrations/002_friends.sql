@@ -1,4 +1,4 @@
--- Friends and follows, and who may see whose shelf.
+-- Friends and follows.
 
 create table friendships (
   id uuid primary key default gen_random_uuid(),
@@ -13,56 +13,6 @@ create unique index one_friendship_per_pair
 create index on friendships (requester_id);
 create index on friendships (addressee_id);
 alter table friendships enable row level security;
-create policy parties_read on friendships for select using (
-  status <> 'declined'
-  and (requester_id = (select viewer_id()) or addressee_id = (select viewer_id()))
-);
-grant select on friendships to vhs_app;
-
--- Each friendship or open request, from the viewer's side.
-create view viewer_friendships with (security_invoker) as
-select addressee_id as user_id, created_at,
-  case status when 'accepted' then 'friends' else 'outgoing' end as state
-from friendships where requester_id = (select viewer_id()) and status <> 'declined'
-union all
-select requester_id, created_at, case status when 'accepted' then 'friends' else 'incoming' end
-from friendships where addressee_id = (select viewer_id()) and status <> 'declined';
-
--- A function, so that the plans of the many queries that never need it stay small.
-create function viewer_friend_ids() returns setof uuid language plpgsql stable rows 20 as $$
-begin
-  return query select user_id from viewer_friendships where state = 'friends';
-end $$;
-
--- The privacy rule. Read `visible` by a scalar subquery: with EXISTS or IN, the planner may scan
--- every user.
-create view shelves with (security_invoker) as
-select id as owner_id,
-  shelf_public or id = (select viewer_id()) or id in (select viewer_friend_ids()) as visible
-from users;
-
--- Asks, or accepts if the other has asked. After a refusal it is a new request.
-create function request_friendship(other uuid) returns void
-language sql security definer set search_path = public, pg_temp as $$
-  insert into friendships as earlier (requester_id, addressee_id) values (viewer_id(), other)
-  on conflict (least(requester_id, addressee_id), greatest(requester_id, addressee_id)) do update
-  set requester_id = excluded.requester_id, addressee_id = excluded.addressee_id, created_at = now(),
-    status = case earlier.status when 'pending' then 'accepted' else 'pending' end
-  where earlier.status = 'declined' or (earlier.status = 'pending' and earlier.requester_id = other)
-$$;
-
--- Declines the other's request, or else cancels the viewer's own or unfriends.
-create function end_friendship(other uuid) returns void
-language sql security definer set search_path = public, pg_temp as $$
-  update friendships set status = 'declined'
-  where requester_id = other and addressee_id = viewer_id() and status = 'pending';
-  delete from friendships
-  where status <> 'declined'
-    and (requester_id, addressee_id) in ((viewer_id(), other), (other, viewer_id()));
-$$;
-
-grant select on viewer_friendships, shelves to vhs_app;
-grant execute on function viewer_friend_ids, request_friendship, end_friendship to vhs_app;
 
 create table follows (
   follower_id uuid not null default viewer_id() references users on delete cascade,
@@ -73,5 +23,3 @@ create table follows (
 );
 create index on follows (followee_id);
 alter table follows enable row level security;
-create policy own on follows using (follower_id = (select viewer_id()));
-grant select, insert (followee_id), delete on follows to vhs_app;

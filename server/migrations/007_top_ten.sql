@@ -1,4 +1,4 @@
--- The Top 10. Nobody writes the table but the functions here.
+-- The Top 10.
 
 create table top_ten_entries (
   user_id uuid not null references users on delete cascade,
@@ -7,78 +7,3 @@ create table top_ten_entries (
   unique (user_id, position) deferrable initially deferred
 );
 alter table top_ten_entries enable row level security;
-create policy visible_shelf_read on top_ten_entries for select using (
-  (select visible from shelves where owner_id = user_id)
-);
-grant select on top_ten_entries to vhs_app;
-
--- A save and a deletion both take this before any row lock, so they queue instead of deadlocking.
-create function private.lock_top_ten() returns void language sql
-return pg_advisory_xact_lock(hashtextextended('top ten ' || viewer_id()::text, 0));
-
-create function private.lock_top_ten_first() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  perform private.lock_top_ten();
-  return null;
-end $$;
-create trigger lock_top_ten before delete on copies
-for each statement execute function private.lock_top_ten_first();
-
-create function private.close_gaps() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  update top_ten_entries entry set position = ranked.position
-  from (
-    select copy_id, row_number() over (partition by user_id order by position) as position
-    from top_ten_entries
-    where user_id = any (array(select id from users where id in (select user_id from removed)))
-  ) ranked
-  where entry.copy_id = ranked.copy_id and entry.position <> ranked.position;
-  return null;
-end $$;
-create trigger close_gaps after delete on top_ten_entries referencing old table as removed
-for each statement execute function private.close_gaps();
-
-create function save_top_ten(copy_ids uuid[]) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  perform private.lock_top_ten();
-  if cardinality(copy_ids) > 10 then
-    perform refuse(400, 'top_ten_full', 'Your Top 10 is full: the limit is 10.', 'copy_ids');
-  elsif cardinality(copy_ids) <> (select count(distinct id) from unnest(copy_ids) id) then
-    perform refuse(400, 'invalid', 'A copy can be in the Top 10 only once.', 'copy_ids');
-  elsif exists (
-    select from copies c join shelves s using (owner_id)
-    where c.id = any (copy_ids) and owner_id <> viewer_id() and s.visible
-  ) then
-    perform refuse(403, 'forbidden', 'Only your own copies can be in your Top 10.');
-  elsif cardinality(copy_ids) <> (
-    select count(*) from copies where id = any (copy_ids) and owner_id = viewer_id()
-  ) then
-    perform refuse(404, 'copy_missing', 'One of those copies is no longer on your shelf.');
-  elsif copy_ids = array(select copy_id from top_ten_entries where user_id = viewer_id() order by position) then
-    return;
-  end if;
-
-  insert into top_ten_entries
-  select viewer_id(), id, position from unnest(copy_ids) with ordinality as wanted (id, position)
-  on conflict (copy_id) do update set position = excluded.position;
-  delete from top_ten_entries where user_id = viewer_id() and copy_id <> all (copy_ids);
-  if cardinality(copy_ids) > 0 then
-    perform private.announce_top_ten(viewer_id());
-  end if;
-end $$;
-
-create function top_ten_of(person uuid) returns json language plpgsql stable as $$
-begin
-  perform require_visible_shelf(person);
-  return json_build_object('next_cursor', null, 'items', array(
-    select json_build_object(
-      'position', position, 'copy', (select document from copy_documents where id = copy_id)
-    )
-    from top_ten_entries where user_id = person order by position
-  ));
-end $$;
-
-grant execute on function save_top_ten, top_ten_of to vhs_app;

@@ -1,7 +1,7 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Config } from '../../config';
-import { appliedMigrations, knownMigrations, migrate } from '../migrate';
+import { migrate, schemaState } from '../migrate';
 import type { Operator } from '../operator';
 import { backUp } from './backUp';
 
@@ -26,8 +26,7 @@ export async function takeAutomaticBackup(
 
 /** Brings the schema up to date. An embedded database is backed up first. */
 export async function upgrade(operator: Operator, config: Config): Promise<void> {
-  const applied = await appliedMigrations(operator.query);
-  if (!config.databaseUrl && applied.length > 0 && applied.length < knownMigrations().length) {
+  if (!config.databaseUrl && (await schemaState(operator.query)) === 'behind') {
     await takeAutomaticBackup(operator, config, 'before-upgrade');
   }
   await operator.transaction(migrate);

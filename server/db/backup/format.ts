@@ -28,7 +28,7 @@ export async function tablesToCopy(query: Query): Promise<Table[]> {
     with recursive depths (id, depth) as (
       select oid, 0 from pg_class
       where relkind = 'r' and relnamespace::regnamespace::text in ('public', 'private')
-        and relname not in ('migrations', 'instance', 'job_runs')
+        and relname not in ('migrations', 'schema_code', 'instance', 'job_runs')
       union
       select conrelid, depth + 1 from depths
       join pg_constraint on contype = 'f' and confrelid = id and conrelid <> id

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { OperatorError } from '../../operatorError';
-import { appliedMigrations, migrate, requireKnown } from '../migrate';
+import { appliedMigrations, buildTables, migrate, requireKnown } from '../migrate';
 import type { Operator, Query } from '../operator';
 import { FORMAT, type Header, LAST_LINE, type Table, tablesToCopy } from './format';
 
@@ -34,7 +34,7 @@ function readHeader(line: string | undefined): Header {
 
 async function requireEmpty(query: Query, header: Header): Promise<Table[]> {
   const useAnother = 'Restore into a new DATA_DIR or an empty database. Nothing was changed.';
-  await migrate(query, header.migrations);
+  await buildTables(query, header.migrations);
   const tables = await tablesToCopy(query);
   await query(`lock table ${tables.map((table) => table.name).join(', ')}`);
   for (const { name } of tables) {
@@ -54,9 +54,6 @@ export async function restore(operator: Operator, file: string): Promise<void> {
 
   await operator.transaction(async (query) => {
     const tables = await requireEmpty(query, header);
-    // With triggers on, every copy and review would be announced a second time.
-    for (const { name } of tables) await query(`alter table ${name} disable trigger user`);
-
     let isWhole = false;
     for await (const line of lines) {
       isWhole = line === LAST_LINE;
@@ -72,7 +69,6 @@ export async function restore(operator: Operator, file: string): Promise<void> {
     if (!isWhole) throw damaged();
 
     await query('set constraints all immediate');
-    for (const { name } of tables) await query(`alter table ${name} enable trigger user`);
     await migrate(query);
     await query(`analyze ${tables.map((table) => table.name).join(', ')}`);
   });

@@ -1,10 +1,6 @@
 import type { Generated } from 'kysely';
-import type {
-  Edition,
-  EditionFields,
-  EditionWithMovie,
-  ReviewStatus,
-} from '../../../src/utils/contract/edition';
+import type { Edition, EditionWithMovie, ReviewStatus } from '../../../src/utils/contract/edition';
+import type { EditionFields } from '../../../src/utils/contract/editionFields';
 import type { Movie } from '../../../src/utils/contract/movie';
 import type { Review } from '../../../src/utils/contract/review';
 import type { WithDefaults } from '../tables';

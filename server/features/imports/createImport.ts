@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { Column, Layout } from '../../../src/utils/contract/imports';
+import type { Layout } from '../../../src/utils/contract/imports';
+import { COLUMNS } from '../../../src/utils/contract/sheetColumns';
 import type { SessionHash, ViewerDatabase } from '../../db/viewer';
 import { dateOrderOf } from './sheet/dates';
 import { columnFor } from './sheet/headers';
@@ -8,7 +9,6 @@ import { readSheet } from './sheet/readSheet';
 
 const BATCH_ROWS = 2000;
 const MOST_OPEN_IMPORTS = 5;
-const DATE_COLUMNS: Column[] = ['found_on', 'created_at'];
 
 /** Stores a file's rows, a batch at a time. The commit refuses an upload that was cut short. */
 export async function createImport(
@@ -19,7 +19,7 @@ export async function createImport(
   const { headers, rows } = readSheet(file);
   const fields = headers.map(columnFor);
   const dates = rows.flatMap(({ cells }) =>
-    cells.filter((_, index) => DATE_COLUMNS.includes(fields[index] ?? 'other')),
+    cells.filter((_, index) => COLUMNS[fields[index] ?? 'other'].kind === 'date'),
   );
   const layout: Layout = { headers, fields, date_order: dateOrderOf(dates) };
   // Of the cells, so that it is the same however the file was saved.

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
+import { EDITION_FIELD_NAMES } from '../../../src/utils/contract/editionFields';
 import { foldText } from '../../../src/utils/contract/fold';
-import { COLUMNS } from '../../../src/utils/contract/imports';
 import { LIMITS } from '../../../src/utils/contract/limits';
+import { headerOf } from '../../../src/utils/contract/sheetColumns';
 import type { Transaction } from '../../db/viewer';
 import { storedKeys } from '../movies/search/titleKeys';
 import type { Outcome } from './matchRow';
@@ -25,13 +26,11 @@ function newTitle(importId: string, { title, year }: SheetRow): object {
 
 /** Where the row says something else than its matched edition does, the notes keep that. */
 function notesFor({ row: { copy }, outcome: { edition } }: MatchedRow): string | null {
-  const differing = (
-    ['distributor', 'catalog_number', 'release_year', 'variant_label', 'extra_notes'] as const
-  )
+  const differing = EDITION_FIELD_NAMES.filter((field) => field !== 'barcode')
     .map(
       (field) =>
         [
-          COLUMNS[field],
+          headerOf(field),
           `${copy.edition_hint?.[field] ?? ''}`,
           `${edition?.[field] ?? ''}`,
         ] as const,

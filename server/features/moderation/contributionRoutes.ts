@@ -20,7 +20,7 @@ import {
   suggestionPage,
 } from '../../../src/utils/contract/suggestion';
 import type { Feature } from '../../http/feature';
-import { fetchPage } from '../../http/paging';
+import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { idTaken, notFound, Refusal } from '../../http/refusal';
 import { callFunction } from '../../http/sqlFunctions';
 import { readEdition, selectSubmissions, toSubmission } from '../editions/readEdition';
@@ -182,7 +182,7 @@ export const contributionRoutes: Feature = async (app, { database }) => {
       database.transaction(session, (db) => {
         const own = db
           .selectFrom('suggestion_documents')
-          .selectAll()
+          .select(PAGED_DOCUMENT)
           .where('author_id', '=', viewerId);
         return fetchPage(own, query, (row) => row.document);
       }),

@@ -18,7 +18,7 @@ import { pageQuery } from '../../../src/utils/contract/paging';
 import { suggestion, suggestionPage } from '../../../src/utils/contract/suggestion';
 import type { Transaction } from '../../db/viewer';
 import type { Feature } from '../../http/feature';
-import { fetchPage } from '../../http/paging';
+import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
 import { readEdition, selectSubmissions, toSubmission } from '../editions/readEdition';
 import { readSuggestion } from './readSuggestion';
@@ -98,7 +98,7 @@ export const moderationRoutes: Feature = async (app, { database }) => {
       database.transaction(session, (db) => {
         const pending = db
           .selectFrom('suggestion_documents')
-          .selectAll()
+          .select(PAGED_DOCUMENT)
           .where('status', '=', 'pending');
         return fetchPage(pending, query, (row) => row.document, 'oldest first');
       }),
@@ -181,7 +181,11 @@ export const moderationRoutes: Feature = async (app, { database }) => {
     },
     ({ session, query }) =>
       database.transaction(session, (db) =>
-        fetchPage(db.selectFrom('decision_documents').selectAll(), query, (row) => row.document),
+        fetchPage(
+          db.selectFrom('decision_documents').select(PAGED_DOCUMENT),
+          query,
+          (row) => row.document,
+        ),
       ),
   );
 

@@ -3,7 +3,7 @@ import { movieParams } from '../../../src/utils/contract/movie';
 import { pageQuery } from '../../../src/utils/contract/paging';
 import { review, reviewInput, reviewPage } from '../../../src/utils/contract/review';
 import type { Feature } from '../../http/feature';
-import { fetchPage } from '../../http/paging';
+import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { resolveMovieId } from '../movies/resolveMovie';
 
 export const reviewRoutes: Feature = async (app, { database, tmdb }) => {
@@ -24,7 +24,7 @@ export const reviewRoutes: Feature = async (app, { database, tmdb }) => {
       return database.transaction(session, (db) => {
         const reviews = db
           .selectFrom('review_documents')
-          .selectAll()
+          .select(PAGED_DOCUMENT)
           .where('movie_id', '=', movieId);
         return fetchPage(reviews, query, (row) => row.document);
       });

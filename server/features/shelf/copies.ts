@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type * as z from 'zod';
 import type { Copy, copyChanges, newCopy } from '../../../src/utils/contract/copy';
+import { PRIVATE_COPY_FIELDS, SHARED_COPY_FIELDS } from '../../../src/utils/contract/copyFields';
+import { pick } from '../../../src/utils/contract/fieldTable';
 import type { Transaction } from '../../db/viewer';
 import { idTaken, orNotFound, Refusal } from '../../http/refusal';
 
 type Changes = z.output<typeof copyChanges>;
-type Details = Pick<Changes, 'found_where' | 'found_on' | 'price_paid' | 'notes' | 'edition_hint'>;
 
 interface Subject {
   movie_id: string;
   edition_id: string | null;
 }
 
-const hasValues = (fields: object): boolean => Object.values(fields).some((v) => v !== undefined);
+const hasValues = (fields: object): boolean => Object.keys(fields).length > 0;
 
 /** The movie and edition that a request names, or undefined if it names neither. */
 async function findSubject(db: Transaction, changes: Changes): Promise<Subject | undefined> {
@@ -32,7 +33,8 @@ async function findSubject(db: Transaction, changes: Changes): Promise<Subject |
   return { movie_id: movie.id, edition_id: null };
 }
 
-async function saveDetails(db: Transaction, copyId: string, details: Details): Promise<void> {
+async function saveDetails(db: Transaction, copyId: string, changes: Changes): Promise<void> {
+  const details = pick(changes, [...PRIVATE_COPY_FIELDS, 'edition_hint']);
   if (!hasValues(details)) return;
   await db
     .insertInto('copy_details')
@@ -57,13 +59,16 @@ async function readOwnCopy(
 }
 
 /** Refuses with 404 for a copy that the viewer cannot see, and with 403 for somebody else's. */
-async function requireOwnCopy(db: Transaction, owner: string, id: string): Promise<void> {
-  const { owner_id } = await db
-    .selectFrom('copies')
-    .select('owner_id')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(orNotFound('copy'));
-  if (owner_id !== owner) throw new Refusal(403, 'forbidden', 'That copy is not yours.');
+async function refuseCopy(db: Transaction, id: string): Promise<never> {
+  const copy = db.selectFrom('copies').select('id').where('id', '=', id);
+  await copy.executeTakeFirstOrThrow(orNotFound('copy'));
+  throw new Refusal(403, 'forbidden', 'That copy is not yours.');
+}
+
+/** Every edit locks the copy before its details, so two at once queue instead of deadlocking. */
+async function lockOwnCopy(db: Transaction, id: string): Promise<void> {
+  const copy = db.selectFrom('copies').select('id').where('id', '=', id);
+  if (!(await copy.forNoKeyUpdate().executeTakeFirst())) await refuseCopy(db, id);
 }
 
 /** Sending an id again returns the copy that it made the first time. */
@@ -72,24 +77,14 @@ export async function addCopy(
   owner: string,
   input: z.output<typeof newCopy>,
 ): Promise<Copy> {
-  const {
-    id = randomUUID(),
-    found_where,
-    found_on,
-    price_paid,
-    notes,
-    edition_hint,
-    ...own
-  } = input;
+  const { id = randomUUID() } = input;
   const subject = (await findSubject(db, input)) as Subject;
   const { numInsertedOrUpdatedRows } = await db
     .insertInto('copies')
-    .values({ id, ...own, ...subject })
+    .values({ id, ...pick(input, SHARED_COPY_FIELDS), ...subject })
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirstOrThrow();
-  if (numInsertedOrUpdatedRows) {
-    await saveDetails(db, id, { found_where, found_on, price_paid, notes, edition_hint });
-  }
+  if (numInsertedOrUpdatedRows) await saveDetails(db, id, input);
   return readOwnCopy(db, owner, id, idTaken);
 }
 
@@ -99,19 +94,20 @@ export async function changeCopy(
   id: string,
   changes: Changes,
 ): Promise<Copy> {
-  await requireOwnCopy(db, owner, id);
-  const { found_where, found_on, price_paid, notes, edition_hint, ...own } = changes;
-  const columns = { ...own, ...(await findSubject(db, changes)) };
+  await lockOwnCopy(db, id);
+  const columns = {
+    ...pick(changes, [...SHARED_COPY_FIELDS, 'edition_id']),
+    ...(await findSubject(db, changes)),
+  };
   if (hasValues(columns))
     await db.updateTable('copies').set(columns).where('id', '=', id).execute();
 
   // A real edition takes the place of the details that were kept for finding one.
-  const hint = changes.edition_id ? null : edition_hint;
-  await saveDetails(db, id, { found_where, found_on, price_paid, notes, edition_hint: hint });
+  await saveDetails(db, id, changes.edition_id ? { ...changes, edition_hint: null } : changes);
   return readOwnCopy(db, owner, id);
 }
 
-export async function deleteCopy(db: Transaction, owner: string, id: string): Promise<void> {
-  await requireOwnCopy(db, owner, id);
-  await db.deleteFrom('copies').where('id', '=', id).execute();
+export async function deleteCopy(db: Transaction, id: string): Promise<void> {
+  const deletion = db.deleteFrom('copies').where('id', '=', id);
+  if (!(await deletion.executeTakeFirstOrThrow()).numDeletedRows) await refuseCopy(db, id);
 }

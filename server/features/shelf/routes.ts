@@ -87,8 +87,8 @@ export const shelfRoutes: Feature = async (app, { database }) => {
   app.delete(
     '/copies/:id',
     { schema: { summary: 'Delete a copy', params: idParams, response: { 204: noContent } } },
-    async ({ session, viewerId, params }, reply) => {
-      await database.transaction(session, (db) => deleteCopy(db, viewerId, params.id));
+    async ({ session, params }, reply) => {
+      await database.transaction(session, (db) => deleteCopy(db, params.id));
       return reply.code(204).send();
     },
   );

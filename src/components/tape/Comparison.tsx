@@ -1,22 +1,27 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EDITION_FIELDS, type EditionField } from '../../utils/contract/edition';
+import {
+  EDITION_FIELD_NAMES,
+  EDITION_FIELDS,
+  type EditionField,
+} from '../../utils/contract/editionFields';
 import type { SomeValues } from '../../utils/contract/suggestion';
-import { FIELD_LABELS, fieldText, titleWithYear } from '../../utils/format';
+import { fieldText } from '../../utils/text/fieldText';
+import { titleWithYear } from '../../utils/text/tapeText';
 import { Text } from '../ui/Text';
 import { RADIUS, themedStyles } from '../ui/theme';
 
 export type ComparedField = EditionField | 'movie';
-export const ALL_FIELDS: ComparedField[] = ['movie', ...EDITION_FIELDS];
+export const ALL_FIELDS: ComparedField[] = ['movie', ...EDITION_FIELD_NAMES];
 
 export const labelOf = (field: ComparedField): string =>
-  field === 'movie' ? 'Movie' : FIELD_LABELS[field];
+  field === 'movie' ? 'Movie' : EDITION_FIELDS[field].label;
 
 export const fieldsOf = (values: SomeValues): ComparedField[] =>
   ALL_FIELDS.filter((field) => field in values);
 
 export function textOf(values: SomeValues, field: ComparedField): string {
-  if (field !== 'movie') return fieldText(values, field);
+  if (field !== 'movie') return fieldText(EDITION_FIELDS[field], values[field]);
   return values.movie ? titleWithYear(values.movie) : 'A title that is not public';
 }
 

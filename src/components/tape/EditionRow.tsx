@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Edition } from '../../utils/contract/edition';
-import { editionName, editionTraits, joined, STATUS_WORDS } from '../../utils/format';
+import { joined } from '../../utils/text/phrases';
+import { editionName, editionTraits, STATUS_WORDS } from '../../utils/text/tapeText';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 

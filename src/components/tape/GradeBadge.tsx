@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { gradeText } from '../../utils/format';
+import { gradeText } from '../../utils/text/tapeText';
 import { FONTS, PRINT } from '../ui/theme';
 
 /** A rental shop's sticker. */

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Copy } from '../../utils/contract/copy';
-import { editionSummary } from '../../utils/format';
+import { editionSummary } from '../../utils/text/tapeText';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { FONTS, GUTTER, WIDTHS } from '../ui/theme';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import type { Copy } from '../../utils/contract/copy';
-import { editionSummary } from '../../utils/format';
+import { editionSummary } from '../../utils/text/tapeText';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { EditionStatus } from './EditionRow';

@@ -1,11 +1,11 @@
 import {
   type EditionDetail,
   editionDetail,
-  type EditionFields,
   type EditionWithMovie,
   editionWithMovie,
   type NewEdition,
 } from '../../utils/contract/edition';
+import type { EditionFields } from '../../utils/contract/editionFields';
 import {
   companyPage,
   type CompanyQuery,

@@ -1,22 +1,20 @@
 import * as z from 'zod';
-import { edition, editionFields, editionValues } from './edition';
-import { calendarDate, id, optionalText, timestamp } from './fields';
-import { grades } from './grade';
-import { LIMITS } from './limits';
+import { COPY_FIELDS } from './copyFields';
+import { edition, editionInput, editionValues } from './edition';
+import { id, timestamp } from './fields';
+import { columnOf } from './fieldTable';
 import { movie } from './movie';
-import { price } from './price';
-
-export const copyFields = grades.extend({
-  found_where: optionalText(LIMITS.shortText),
-  found_on: calendarDate.nullable(),
-  price_paid: price,
-  notes: optionalText(LIMITS.notes),
-  /** The barcode and other details that a copy with no edition came with. */
-  edition_hint: editionFields.partial().nullable(),
-});
 
 /** Naming an edition also sets its movie. Naming only a movie leaves the edition not identified. */
-export const copyChanges = copyFields.extend({ edition_id: id.nullable(), movie_id: id }).partial();
+export const copyChanges = z
+  .object({
+    ...columnOf(COPY_FIELDS, 'input'),
+    /** The barcode and other details that a copy with no edition came with. */
+    edition_hint: editionInput.partial().nullable(),
+    edition_id: id.nullable(),
+    movie_id: id,
+  })
+  .partial();
 export type CopyChanges = z.input<typeof copyChanges>;
 
 export const newCopy = copyChanges
@@ -27,9 +25,10 @@ export const newCopy = copyChanges
   });
 export type NewCopy = z.input<typeof newCopy>;
 
-/** A copy in any reply. For anyone but the owner, the five fields from `found_where` on are null. */
-export const copy = grades
-  .extend({
+/** A copy in any reply. To anyone but the owner, `edition_hint` and the private fields are blank. */
+export const copy = z
+  .object({
+    ...columnOf(COPY_FIELDS, 'reply'),
     id: z.string(),
     movie,
     /** Null when it is not identified, or when the viewer may not see it. */
@@ -37,10 +36,6 @@ export const copy = grades
     overall_grade: z.number().nullable(),
     created_at: timestamp,
     updated_at: timestamp,
-    found_where: z.string().nullable(),
-    found_on: z.string().nullable(),
-    price_paid: z.string().nullable(),
-    notes: z.string().nullable(),
     edition_hint: editionValues.partial().nullable(),
   })
   .meta({ id: 'Copy' });

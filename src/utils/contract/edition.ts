@@ -1,64 +1,19 @@
 import * as z from 'zod';
 import { userRef } from './account';
-import { barcode, stripBarcode } from './barcode';
-import { id, optionalText, text, timestamp, year } from './fields';
-import { LIMITS } from './limits';
+import { barcode } from './barcode';
+import { EDITION_FIELDS } from './editionFields';
+import { id, timestamp } from './fields';
+import { columnOf } from './fieldTable';
 import { movie } from './movie';
-
-export const caseType = z.enum(['clamshell', 'slipcase', 'other'], 'Choose a case type.');
-
-export const market = z.enum(['rental', 'sell_through', 'unknown'], 'Choose a market.');
 
 export const reviewStatus = z.enum(['pending', 'approved', 'rejected']);
 export type ReviewStatus = z.infer<typeof reviewStatus>;
 
-const company = text(LIMITS.shortText)
-  .nullable()
-  .transform((name) => name ?? '');
+export const editionInput = z.object(columnOf(EDITION_FIELDS, 'input'));
+export const editionValues = z.object(columnOf(EDITION_FIELDS, 'reply'));
 
-const optionalBarcode = z
-  .string('Send the barcode as text, so that it keeps its zeros.')
-  .nullable()
-  .transform((typed) => stripBarcode(typed ?? '') || null)
-  .pipe(barcode.nullable());
-
-/** What a collector may say about an edition: new editions, edits and suggestions all use it. */
-export const editionFields = z.object({
-  studio: company,
-  distributor: company,
-  release_year: year.nullable(),
-  catalog_number: optionalText(LIMITS.shortText),
-  barcode: optionalBarcode,
-  case_type: caseType,
-  big_box: z.boolean(),
-  market,
-  hifi_stereo: z.boolean(),
-  screener: z.boolean(),
-  variant_label: optionalText(LIMITS.shortText),
-  extra_notes: optionalText(LIMITS.notes),
-});
-export type EditionFields = z.output<typeof editionFields>;
-export type EditionField = keyof EditionFields;
-export const EDITION_FIELDS: readonly EditionField[] = editionFields.keyof().options;
-
-export const newEdition = editionFields.partial().extend({ id: id.optional(), movie_id: id });
+export const newEdition = editionInput.partial().extend({ id: id.optional(), movie_id: id });
 export type NewEdition = z.input<typeof newEdition>;
-
-/** The same fields in a reply, where nothing needs cleaning. */
-export const editionValues = z.object({
-  studio: z.string(),
-  distributor: z.string(),
-  release_year: z.number().nullable(),
-  catalog_number: z.string().nullable(),
-  barcode: z.string().nullable(),
-  case_type: caseType,
-  big_box: z.boolean(),
-  market,
-  hifi_stereo: z.boolean(),
-  screener: z.boolean(),
-  variant_label: z.string().nullable(),
-  extra_notes: z.string().nullable(),
-});
 
 export const edition = editionValues
   .extend({

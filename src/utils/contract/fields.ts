@@ -35,6 +35,12 @@ export const year = z
   .min(LIMITS.year.min, YEAR_MESSAGE)
   .max(LIMITS.year.max, YEAR_MESSAGE);
 
+const GRADE_MESSAGE = `Choose a whole number from ${LIMITS.grade.min} to ${LIMITS.grade.max}.`;
+export const oneToTen = z
+  .int(GRADE_MESSAGE)
+  .min(LIMITS.grade.min, GRADE_MESSAGE)
+  .max(LIMITS.grade.max, GRADE_MESSAGE);
+
 /** A day on the calendar as `YYYY-MM-DD`. It never becomes an instant, so no time zone moves it. */
 export const calendarDate = z.iso
   .date('Enter a date like 2025-12-10.')

@@ -4,46 +4,11 @@ import { id, timestamp } from './fields';
 import { LIMITS } from './limits';
 import { movie, movieParams } from './movie';
 import { pageOf } from './paging';
-
-/** What a column can mean, by the name that the export gives it. `other` goes into the notes. */
-export const COLUMNS = {
-  title: 'Title',
-  year: 'Year',
-  studio: 'Studio',
-  distributor: 'Distributor',
-  release_year: 'Tape year',
-  catalog_number: 'Catalog number',
-  barcode: 'Barcode',
-  case_type: 'Case',
-  big_box: 'Big box',
-  market: 'Market',
-  hifi_stereo: 'Hi-Fi Stereo',
-  screener: 'Screener',
-  variant_label: 'Variant',
-  extra_notes: 'Edition notes',
-  grade_box: 'Box',
-  grade_sleeve: 'Sleeve',
-  grade_label: 'Label',
-  grade_seal: 'Seal',
-  grade_playback: 'Playback',
-  found_where: 'Found where',
-  found_on: 'Found on',
-  price_paid: 'Price',
-  notes: 'Notes',
-  created_at: 'Added',
-  tmdb_id: 'TMDB id',
-  edition_id: 'Edition id',
-  imdb_id: 'IMDb id',
-  copies: 'Quantity',
-  format: 'Format',
-  ownership: 'Collection status',
-  other: 'Into the notes',
-} as const;
-export type Column = keyof typeof COLUMNS;
+import { COLUMN_NAMES } from './sheetColumns';
 
 export const FILE_TOO_LARGE = `A file can be ${LIMITS.import.bytes / 2 ** 20} MB at most. Split it in two.`;
 
-const fields = z.array(z.enum(Object.keys(COLUMNS) as Column[])).max(LIMITS.import.columns);
+const fields = z.array(z.enum(COLUMN_NAMES)).max(LIMITS.import.columns);
 const dateOrder = z.enum(['day_first', 'month_first']).nullable();
 
 export const layout = z.object({ headers: z.array(z.string()), fields, date_order: dateOrder });

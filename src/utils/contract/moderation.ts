@@ -1,25 +1,17 @@
 import * as z from 'zod';
 import { userRef } from './account';
 import { barcode } from './barcode';
-import { editionDetail, editionFields, editionWithMovie } from './edition';
+import { editionDetail, editionInput, editionWithMovie } from './edition';
 import { id, optionalText, text, timestamp } from './fields';
 import { LIMITS } from './limits';
 import { pageOf } from './paging';
 import { change, suggestion } from './suggestion';
 
-export const TIDY_FIELDS = [
-  'studio',
-  'distributor',
-  'catalog_number',
-  'variant_label',
-  'extra_notes',
-] as const;
-
 const version = z.int32('Send the version that you saw.');
 export const approval = z.object({ version, note: optionalText(LIMITS.reason.max).optional() });
 export const editionApproval = approval.extend({
   /** The same text in better letter case, spacing or punctuation. */
-  tidied: z.strictObject(editionFields.partial().shape).optional(),
+  tidied: z.strictObject(editionInput.partial().shape).optional(),
 });
 export const rejectionNote = text(LIMITS.reason.max).min(
   1,

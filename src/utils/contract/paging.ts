@@ -32,7 +32,7 @@ export function pageLimit(size: {
 const cursor = z
   .string()
   .regex(
-    /^(\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})?$/,
+    /^(\d{1,15}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})?$/,
     'That page is no longer available. Start again from the top.',
   );
 

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { userRef } from './account';
-import { optionalText, timestamp } from './fields';
-import { oneToTen } from './grade';
+import { oneToTen, optionalText, timestamp } from './fields';
 import { LIMITS } from './limits';
 import { pageOf } from './paging';
 

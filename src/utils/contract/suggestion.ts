@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { userRef } from './account';
-import { editionFields, editionValues, editionWithMovie, reviewStatus } from './edition';
+import { editionInput, editionValues, editionWithMovie, reviewStatus } from './edition';
 import { id, text, timestamp } from './fields';
 import { LIMITS } from './limits';
 import { movie } from './movie';
@@ -15,7 +15,7 @@ export const reason = text(max).refine(
 
 const common = z.object({ id: id.optional(), target_id: id, reason });
 const NOT_EDITABLE = 'That changes a field that cannot be changed here.';
-export const editionChanges = z.strictObject(editionFields.partial().shape, NOT_EDITABLE);
+export const editionChanges = z.strictObject(editionInput.partial().shape, NOT_EDITABLE);
 
 export const newSuggestion = z.discriminatedUnion('target_type', [
   common.extend({ target_type: z.literal('edition'), proposed_changes: editionChanges }),

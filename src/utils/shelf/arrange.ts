@@ -1,5 +1,5 @@
 import type { Copy } from '../contract/copy';
-import type { EditionFields } from '../contract/edition';
+import type { EditionFields } from '../contract/editionFields';
 import { foldText } from '../contract/fold';
 import { keysOf } from './copyKeys';
 

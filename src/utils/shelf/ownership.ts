@@ -1,6 +1,7 @@
 import { barcodeKeys } from '../contract/barcode';
 import type { Copy } from '../contract/copy';
-import { counted, gradeText } from '../format';
+import { counted } from '../text/phrases';
+import { gradeText } from '../text/tapeText';
 import { keysOf } from './copyKeys';
 
 export function copiesWithBarcode(copies: Copy[], barcode: string): Copy[] {

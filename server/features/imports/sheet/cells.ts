@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { barcode, hasValidCheckDigit, stripBarcode } from '../../../../src/utils/contract/barcode';
-import { copyFields } from '../../../../src/utils/contract/copy';
-import { editionFields } from '../../../../src/utils/contract/edition';
-import { id, year } from '../../../../src/utils/contract/fields';
-import { oneToTen } from '../../../../src/utils/contract/grade';
-import type { Column, Layout } from '../../../../src/utils/contract/imports';
+import { id, oneToTen, year } from '../../../../src/utils/contract/fields';
+import { type KindName, namesOf } from '../../../../src/utils/contract/fieldTable';
+import type { Layout } from '../../../../src/utils/contract/imports';
 import { LIMITS } from '../../../../src/utils/contract/limits';
+import { price } from '../../../../src/utils/contract/price';
+import { type Column, COLUMNS } from '../../../../src/utils/contract/sheetColumns';
 import { readLink } from '../../movies/search/query';
-import { readDates } from './dates';
+import { isInTheFuture, readDates } from './dates';
 import { squeeze } from './headers';
 
 /** The values that a cell gives, or why it gives none. */
@@ -72,51 +72,53 @@ const readMarket: Reader = (cell) => {
     : 'Write rental or sell-through.';
 };
 
+const readChoice: Reader = (cell, column) => {
+  const { choices = {} } = COLUMNS[column];
+  const [value] = namesOf(choices).filter((each) =>
+    [each, choices[each] ?? ''].map(squeeze).includes(squeeze(cell)),
+  );
+  return value ? { [column]: value } : `Write one of: ${Object.values(choices).join(', ')}.`;
+};
+
 const readDate: Reader = (cell, column, { date_order }) => {
-  const [date, another] = readDates(cell, date_order);
-  if (another)
-    return `This date is ambiguous: it may be ${date} or ${another}. Choose day first or month first.`;
-  return date ? { [column]: date } : 'That is not a date. Write it like 2025-12-10.';
+  const dates = readDates(cell, date_order);
+  const [date, another] = dates;
+  if (!date) return 'That is not a date. Write it like 2025-12-10.';
+  if (dates.every(isInTheFuture)) return 'That date is in the future.';
+  return another
+    ? `This date is ambiguous: it may be ${date} or ${another}. Choose day first or month first.`
+    : { [column]: date };
 };
 
 const readAdded: Reader = (cell, column, layout) => {
-  if (z.iso.datetime().safeParse(cell).success && cell >= '1971') return { created_at: cell };
   const reading = readDate(cell, column, layout);
   if (typeof reading === 'string') return reading;
-  const date = String(reading.created_at);
-  return date >= '1971' ? { created_at: `${date}T12:00:00Z` } : 'That is too long ago.';
+  const isInstant = z.iso.datetime().safeParse(cell).success;
+  const added = isInstant ? cell : `${reading.created_at as string}T12:00:00Z`;
+  if (added < '1971') return 'That is too long ago.';
+  // Later today would put it above the tapes that are added next.
+  return Date.parse(added) > Date.now() ? {} : { created_at: added };
 };
 
-const grade = orBlank(by(oneToTen, (cell) => whole(cell.replace(/\s*\/\s*10$/, ''))));
 const imdbId = (cell: string): unknown =>
   readLink(/^\d+$/.test(cell) ? `tt${cell.padStart(7, '0')}` : cell)?.imdbId;
-const { shape: edition } = editionFields;
-const { shape: copy } = copyFields;
 
-/** Columns that are not listed here are read by `readRow` itself. */
-export const READERS: Partial<Record<Column, Reader>> = {
+const BY_KIND: Record<KindName, Reader> = {
+  text: (cell, column, layout) => by(COLUMNS[column].input ?? z.never())(cell, column, layout),
+  choice: orBlank(readChoice),
+  flag: orBlank(readYesOrNo),
   year: orBlank(by(year, yearIn)),
-  release_year: orBlank(by(year, yearIn)),
-  studio: by(edition.studio),
-  distributor: by(edition.distributor),
-  catalog_number: by(edition.catalog_number),
-  variant_label: by(edition.variant_label),
-  extra_notes: by(edition.extra_notes),
+  grade: orBlank(by(oneToTen, (cell) => whole(cell.replace(/\s*\/\s*10$/, '')))),
+  date: orBlank(readDate),
+  price: orBlank(by(price)),
   barcode: orBlank(readBarcode),
+};
+
+/** Columns that take more spellings than their kind does, or that have no kind. */
+const BY_COLUMN: Partial<Record<Column, Reader>> = {
   case_type: orBlank(readCase),
   market: readMarket,
-  big_box: orBlank(readYesOrNo),
-  hifi_stereo: orBlank(readYesOrNo),
-  screener: orBlank(readYesOrNo),
-  grade_box: grade,
-  grade_sleeve: grade,
-  grade_label: grade,
-  grade_seal: grade,
-  grade_playback: grade,
-  found_where: by(copy.found_where),
-  found_on: orBlank(readDate),
   created_at: orBlank(readAdded),
-  price_paid: orBlank(by(copy.price_paid)),
   edition_id: by(id),
   tmdb_id: orBlank(
     by(z.int32('That is not a TMDB id.').min(1), (cell) => readLink(cell)?.tmdbId ?? whole(cell)),
@@ -131,3 +133,9 @@ export const READERS: Partial<Record<Column, Reader>> = {
     ),
   ),
 };
+
+/** Undefined for the columns that `readRow` reads itself. */
+export function readCell(cell: string, column: Column, layout: Layout): CellReading | undefined {
+  const { kind } = COLUMNS[column];
+  return (BY_COLUMN[column] ?? (kind && BY_KIND[kind]))?.(cell, column, layout);
+}

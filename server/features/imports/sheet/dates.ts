@@ -45,3 +45,10 @@ export function readDates(cell: string, order: DateOrder): string[] {
     .map((parsed) => format(parsed, 'yyyy-MM-dd'));
   return [...new Set(dates)];
 }
+
+// No time zone is further ahead of UTC.
+const FURTHEST_AHEAD_MS = 14 * 3_600_000;
+
+/** Whether that day has not begun anywhere. */
+export const isInTheFuture = (date: string): boolean =>
+  Date.parse(date) > Date.now() + FURTHEST_AHEAD_MS;

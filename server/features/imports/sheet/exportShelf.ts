@@ -1,12 +1,11 @@
 import Papa from 'papaparse';
 import type { Copy } from '../../../../src/utils/contract/copy';
-import { type Column, COLUMNS, type Layout } from '../../../../src/utils/contract/imports';
+import { namesOf } from '../../../../src/utils/contract/fieldTable';
+import type { Layout } from '../../../../src/utils/contract/imports';
+import { type Column, COLUMNS, headerOf } from '../../../../src/utils/contract/sheetColumns';
 
-const IMPORT_ONLY: Column[] = ['imdb_id', 'copies', 'format', 'ownership', 'other'];
-const EXPORTED = (Object.keys(COLUMNS) as Column[]).filter(
-  (column) => !IMPORT_ONLY.includes(column),
-);
-const NEVER_TEXT: Column[] = ['found_on', 'price_paid', 'created_at'];
+const EXPORTED = namesOf(COLUMNS, (column) => !column.isImportOnly);
+const NEVER_TEXT = namesOf(COLUMNS, ({ kind }) => kind === 'date' || kind === 'price');
 
 export const isOwnExport = ({ fields }: Layout): boolean => fields.includes('edition_id');
 
@@ -21,7 +20,7 @@ export const unescapeCell = (cell: string): string => cell.replace(/^'/, '');
 
 function cellsOf(copy: Copy): string[] {
   const { title, release_year: year, tmdb_id } = copy.movie;
-  const values: Partial<Record<Column, unknown>> = {
+  const values: Partial<Record<Column, string | number | boolean | null>> = {
     ...(copy.edition ?? copy.edition_hint),
     ...copy,
     ...{ title, year, tmdb_id, edition_id: copy.edition?.id },
@@ -39,7 +38,7 @@ const lines = (rows: string[][]): string => `${Papa.unparse(rows, { quotes: true
 
 /** The byte order mark is what makes Excel read accents as UTF-8. */
 export async function exportShelf(pages: AsyncIterable<Copy[]>): Promise<string> {
-  let csv = `\uFEFF${lines([EXPORTED.map((column) => COLUMNS[column])])}`;
+  let csv = `\uFEFF${lines([EXPORTED.map(headerOf)])}`;
   for await (const page of pages) if (page.length > 0) csv += lines(page.map(cellsOf));
   return csv;
 }

@@ -1,10 +1,13 @@
 import { barcodeKey } from '../../../../src/utils/contract/barcode';
 import type { Copy } from '../../../../src/utils/contract/copy';
-import { EDITION_FIELDS, type EditionFields } from '../../../../src/utils/contract/edition';
+import { COPY_FIELDS } from '../../../../src/utils/contract/copyFields';
+import { EDITION_FIELD_NAMES } from '../../../../src/utils/contract/editionFields';
+import { namesOf, pick } from '../../../../src/utils/contract/fieldTable';
 import { articleFirst, foldText } from '../../../../src/utils/contract/fold';
-import type { Column, Layout } from '../../../../src/utils/contract/imports';
+import type { Layout } from '../../../../src/utils/contract/imports';
 import { LIMITS } from '../../../../src/utils/contract/limits';
-import { READERS } from './cells';
+import type { Column } from '../../../../src/utils/contract/sheetColumns';
+import { readCell } from './cells';
 import { isOwnExport, unescapeCell } from './exportShelf';
 
 export interface SheetRow {
@@ -36,7 +39,7 @@ function doubtAbout(column: Column, cell: string): string | null {
 }
 
 const isSame = (a: unknown, b: unknown, column: string): boolean =>
-  column === 'barcode' ? barcodeKey(`${a}`) === barcodeKey(`${b}`) : a === b;
+  column === 'barcode' ? barcodeKey(a as string) === barcodeKey(b as string) : a === b;
 
 /** No cell is lost: one that has no column, or cannot be read, goes into the private notes. */
 export function readRow(cells: string[], layout: Layout): SheetRow {
@@ -57,7 +60,7 @@ export function readRow(cells: string[], layout: Layout): SheetRow {
     if (cell === '') continue;
     if (!isOwn) doubt ??= doubtAbout(column, cell);
 
-    const reading = column === 'title' ? { title: cell } : READERS[column]?.(cell, column, layout);
+    const reading = column === 'title' ? { title: cell } : readCell(cell, column, layout);
     const given = typeof reading === 'object' ? Object.entries(reading) : null;
     if (typeof reading === 'string') messages.push(`${header} “${cell.slice(0, 60)}”: ${reading}`);
     if (column === 'notes') notes.push(cell);
@@ -70,22 +73,8 @@ export function readRow(cells: string[], layout: Layout): SheetRow {
     }
   }
 
-  const hint = EDITION_FIELDS.filter((field) => field in values).map((field) => [
-    field,
-    values[field],
-  ]);
-  const {
-    title = '',
-    year = null,
-    copies = 1,
-    tmdb_id,
-    imdb_id,
-    edition_id,
-    ...rest
-  } = values as Partial<SheetRow>;
-  const own = Object.entries(rest).filter(
-    ([name]) => !EDITION_FIELDS.includes(name as keyof EditionFields),
-  );
+  const hint = pick(values, EDITION_FIELD_NAMES);
+  const { title = '', year = null, copies = 1, ...ids } = values as Partial<SheetRow>;
   const allNotes = [...notes, ...strays].join('\n');
 
   let fault = null;
@@ -98,14 +87,12 @@ export function readRow(cells: string[], layout: Layout): SheetRow {
     title: isOwn ? title : articleFirst(title.slice(0, LIMITS.title)),
     year,
     copies: Math.max(copies, 1),
-    tmdb_id,
-    imdb_id,
-    edition_id,
+    ...pick(ids, ['tmdb_id', 'imdb_id', 'edition_id']),
     copy: {
-      ...Object.fromEntries(own),
+      ...pick(values, [...namesOf(COPY_FIELDS), 'created_at']),
       notes: allNotes || null,
-      edition_hint: hint.length > 0 ? Object.fromEntries(hint) : null,
-    },
+      edition_hint: Object.keys(hint).length > 0 ? hint : null,
+    } as Partial<Copy>,
     messages,
     doubt: doubt ?? (copies === 0 ? 'Its quantity is 0.' : null),
     fault,

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { serverChanged } from '../../../state/session';
-import { serverForm } from '../../../utils/forms';
+import { serverForm } from '../../../utils/forms/serverForm';
 import { Button } from '../../ui/Button';
 import { Field, VERBATIM } from '../../ui/Field';
 import { ListRow } from '../../ui/ListRow';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Copy } from '../../../utils/contract/copy';
-import { editionName, editionTraits, joined, NOT_IDENTIFIED } from '../../../utils/format';
+import { joined } from '../../../utils/text/phrases';
+import { editionName, editionTraits, NOT_IDENTIFIED } from '../../../utils/text/tapeText';
 import { EditionNumbers, EditionStatus } from '../../tape/EditionRow';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Text } from '../../ui/Text';

@@ -8,7 +8,8 @@ import type { Edition } from '../../../utils/contract/edition';
 import { foldText } from '../../../utils/contract/fold';
 import type { Movie } from '../../../utils/contract/movie';
 import { editionWarnings } from '../../../utils/editionWarnings';
-import { editionName, joined } from '../../../utils/format';
+import { joined } from '../../../utils/text/phrases';
+import { editionName } from '../../../utils/text/tapeText';
 import { Notice } from '../../ui/Notice';
 import type { EditionForm } from './EditionFields';
 

@@ -4,11 +4,13 @@ import { editionsApi } from '../../../state/api/editions';
 import { useEdition } from '../../../state/catalogHooks';
 import { useMe } from '../../../state/hooks';
 import { useChooseEdition } from '../../../state/useChooseEdition';
-import { EDITION_FIELDS, type EditionDetail } from '../../../utils/contract/edition';
+import type { EditionDetail } from '../../../utils/contract/edition';
+import { EDITION_FIELD_NAMES } from '../../../utils/contract/editionFields';
 import type { EditionActivity } from '../../../utils/contract/suggestion';
 import { timeAgo } from '../../../utils/dates';
-import { counted, editionName } from '../../../utils/format';
 import type { SearchPurpose, ScreenProps } from '../../../utils/routes';
+import { counted } from '../../../utils/text/phrases';
+import { editionName } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { Comparison } from '../../tape/Comparison';
 import { EditionStatus } from '../../tape/EditionRow';
@@ -116,7 +118,7 @@ export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): Re
                 }
               />
             ) : null}
-            <Comparison fields={[...EDITION_FIELDS]} columns={[{ values: edition }]} />
+            <Comparison fields={EDITION_FIELD_NAMES} columns={[{ values: edition }]} />
             <ListRow
               title="About this film"
               onPress={() => navigate('Movie', { ...purpose, movieId: edition.movie_id })}

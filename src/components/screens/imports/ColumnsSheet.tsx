@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { importsApi } from '../../../state/api/imports';
-import { type Column, COLUMNS, type ImportPreview } from '../../../utils/contract/imports';
+import type { ImportPreview } from '../../../utils/contract/imports';
+import { type Column, COLUMN_NAMES, headerOf } from '../../../utils/contract/sheetColumns';
 import { Chip, Segments } from '../../ui/choices';
 import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
@@ -44,15 +45,15 @@ export function ColumnsSheet({
           <Stack key={index} gap={8}>
             <ListRow
               title={layout.headers[index] || `Column ${index + 1}`}
-              detail={COLUMNS[field]}
+              detail={headerOf(field)}
               onPress={() => setOpen(index)}
             />
             {index === open && (
               <Row wrap>
-                {(Object.keys(COLUMNS) as Column[]).map((column) => (
+                {COLUMN_NAMES.map((column) => (
                   <Chip
                     key={column}
-                    label={COLUMNS[column]}
+                    label={headerOf(column)}
                     checked={column === field}
                     onPress={() => choose(column)}
                   />

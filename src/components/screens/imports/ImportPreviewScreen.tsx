@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { importsApi } from '../../../state/api/imports';
-import { counted } from '../../../utils/format';
 import type { ScreenProps } from '../../../utils/routes';
+import { counted } from '../../../utils/text/phrases';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';

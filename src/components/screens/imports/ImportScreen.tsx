@@ -6,7 +6,7 @@ import { LIMITS } from '../../../utils/contract/limits';
 import { timeAgo } from '../../../utils/dates';
 import { pickFile, saveFile } from '../../../utils/device/files';
 import { refusal } from '../../../utils/failure';
-import { counted } from '../../../utils/format';
+import { counted } from '../../../utils/text/phrases';
 import { Button } from '../../ui/Button';
 import { Row, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { importsApi } from '../../../state/api/imports';
 import type { ImportPreview, ImportRow } from '../../../utils/contract/imports';
-import { counted, editionSummary, joined, titleWithYear } from '../../../utils/format';
+import { counted, joined } from '../../../utils/text/phrases';
+import { editionSummary, titleWithYear } from '../../../utils/text/tapeText';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
 import { Row } from '../../ui/layout';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useMovie } from '../../../state/catalogHooks';
 import type { Edition } from '../../../utils/contract/edition';
 import type { EditionReview } from '../../../utils/contract/moderation';
-import { titleWithYear } from '../../../utils/format';
+import { titleWithYear } from '../../../utils/text/tapeText';
 import { EditionRow } from '../../tape/EditionRow';
 import { Sheet } from '../../ui/Sheet';
 import { Loaded } from '../../ui/states';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { Edition } from '../../../utils/contract/edition';
-import { TIDY_FIELDS } from '../../../utils/contract/moderation';
-import { FIELD_LABELS } from '../../../utils/format';
-import { Field, VERBATIM } from '../../ui/Field';
+import { EDITION_FIELDS, EDITION_TEXT_FIELDS } from '../../../utils/contract/editionFields';
+import { TableField } from '../../tape/TableField';
+import { VERBATIM } from '../../ui/Field';
 import { Sheet } from '../../ui/Sheet';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
@@ -18,7 +18,7 @@ export function TidySheet({
   decide: Decide;
   onClose(): void;
 }): ReactElement {
-  const fields = TIDY_FIELDS.filter((field) => edition[field]);
+  const fields = EDITION_TEXT_FIELDS.filter((field) => edition[field]);
   // It follows the edition, so that a change by its creator is seen before it is approved.
   const form = useForm({
     values: Object.fromEntries(fields.map((field) => [field, edition[field]])),
@@ -37,13 +37,12 @@ export function TidySheet({
         Only letter case, spacing and punctuation. For anything more, reject it with a note.
       </Text>
       {fields.map((field) => (
-        <Field
+        <TableField
           {...VERBATIM}
           key={field}
           control={form.control}
           name={field}
-          label={FIELD_LABELS[field]}
-          multiline={field === 'extra_notes'}
+          table={EDITION_FIELDS}
         />
       ))}
     </Sheet>

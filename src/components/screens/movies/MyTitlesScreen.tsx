@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { moviesApi } from '../../../state/api/movies';
 import type { Movie } from '../../../utils/contract/movie';
-import { titleWithYear } from '../../../utils/format';
+import { titleWithYear } from '../../../utils/text/tapeText';
 import { Poster } from '../../tape/Poster';
 import { Chip } from '../../ui/choices';
 import { ListRow } from '../../ui/ListRow';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
-import { titleForm } from '../../../utils/forms';
+import { titleForm } from '../../../utils/forms/titleForm';
 import { Field } from '../../ui/Field';
 
 type TitleForm = UseFormReturn<z.input<typeof titleForm>, unknown, z.output<typeof titleForm>>;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Copy } from '../../../utils/contract/copy';
-import { editionSummary } from '../../../utils/format';
+import { editionSummary } from '../../../utils/text/tapeText';
 import { GradeBadge } from '../../tape/GradeBadge';
 import { Poster } from '../../tape/Poster';
 import { Row, Stack } from '../../ui/layout';

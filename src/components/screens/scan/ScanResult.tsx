@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useShelf } from '../../../state/shelf/useShelf';
 import type { EditionWithMovie } from '../../../utils/contract/edition';
-import { titleWithYear } from '../../../utils/format';
 import { copiesWithBarcode, otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';
+import { titleWithYear } from '../../../utils/text/tapeText';
 import { EditionRow } from '../../tape/EditionRow';
 import { FailureNotice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';

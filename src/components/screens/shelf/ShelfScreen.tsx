@@ -8,7 +8,7 @@ import { preferred } from '../../../state/preferences';
 import { useArrangedShelf } from '../../../state/shelf/useArrangedShelf';
 import { useShelf } from '../../../state/shelf/useShelf';
 import { OFFLINE } from '../../../utils/failure';
-import { counted, joined } from '../../../utils/format';
+import { counted, joined } from '../../../utils/text/phrases';
 import { Button, IconButton } from '../../ui/Button';
 import { SearchField } from '../../ui/Field';
 import { Row } from '../../ui/layout';
@@ -17,10 +17,10 @@ import { Screen } from '../../ui/Screen';
 import { Empty, Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useOnReturn } from '../../ui/useOnReturn';
-import { AddButton, EmptyShelf } from './waysToAdd';
 import { ArrangeSheet, orderName } from './ArrangeSheet';
 import { PrivacyToggle } from './PrivacyToggle';
 import { TapeList } from './TapeList';
+import { AddButton, EmptyShelf } from './waysToAdd';
 
 export function ShelfScreen(): ReactElement {
   const { navigate } = useNavigation();

@@ -12,7 +12,8 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import type { Copy } from '../../../utils/contract/copy';
-import { describeCopy, editionSummary, gradeText, joined } from '../../../utils/format';
+import { joined } from '../../../utils/text/phrases';
+import { describeCopy, editionSummary, gradeText } from '../../../utils/text/tapeText';
 import { Poster } from '../../tape/Poster';
 import { IconButton } from '../../ui/Button';
 import { Stack } from '../../ui/layout';

@@ -1,32 +1,8 @@
-import type { Copy } from './contract/copy';
-import type { Edition, EditionField, EditionFields } from './contract/edition';
-import type { Movie } from './contract/movie';
-
-export const CASE_LABELS = {
-  clamshell: 'Clamshell',
-  slipcase: 'Slipcase',
-  other: 'Other',
-} as const;
-export const MARKET_LABELS = {
-  rental: 'Rental',
-  sell_through: 'Sell-through',
-  unknown: 'Unknown',
-} as const;
-
-export const FIELD_LABELS: Record<EditionField, string> = {
-  studio: 'Studio',
-  distributor: 'Distributor',
-  release_year: 'Release year',
-  catalog_number: 'Catalog number',
-  barcode: 'Barcode',
-  case_type: 'Case type',
-  big_box: 'Big box',
-  market: 'Market',
-  hifi_stereo: 'Hi-Fi Stereo',
-  screener: 'Screener',
-  variant_label: 'Variant',
-  extra_notes: 'Other notes',
-};
+import type { Copy } from '../contract/copy';
+import type { Edition } from '../contract/edition';
+import { EDITION_FIELDS, type EditionFields } from '../contract/editionFields';
+import type { Movie } from '../contract/movie';
+import { joined } from './phrases';
 
 export const NOT_IDENTIFIED = 'Edition not identified';
 export const STATUS_WORDS = {
@@ -34,12 +10,6 @@ export const STATUS_WORDS = {
   pending: 'pending edition',
   rejected: 'Edition rejected – choose another',
 } as const;
-
-export const joined = (...parts: (string | number | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(' · ');
-
-export const counted = (count: number, one: string, many: string = `${one}s`): string =>
-  `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;
 
 export const gradeText = (grade: number | null): string => grade?.toFixed(1) ?? 'Ungraded';
 
@@ -49,22 +19,14 @@ export const titleWithYear = ({
 }: Pick<Movie, 'title' | 'release_year'>): string =>
   release_year ? `${title} (${release_year})` : title;
 
-export function fieldText(values: Partial<EditionFields>, field: EditionField): string {
-  const value = values[field];
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (field === 'case_type' && values.case_type) return CASE_LABELS[values.case_type];
-  if (field === 'market' && values.market) return MARKET_LABELS[values.market];
-  return String(value || '—');
-}
-
 /** What sets an edition apart, most telling first. */
 export function editionTraits(edition: Partial<EditionFields>): string[] {
   const { big_box, screener, case_type = 'other', market = 'unknown', hifi_stereo } = edition;
   return [
-    big_box && FIELD_LABELS.big_box,
-    screener && FIELD_LABELS.screener,
-    case_type !== 'other' && CASE_LABELS[case_type],
-    market !== 'unknown' && MARKET_LABELS[market],
+    big_box && EDITION_FIELDS.big_box.label,
+    screener && EDITION_FIELDS.screener.label,
+    case_type !== 'other' && EDITION_FIELDS.case_type.choices[case_type],
+    market !== 'unknown' && EDITION_FIELDS.market.choices[market],
     hifi_stereo && 'Hi-Fi',
   ].filter((trait) => trait !== false && trait !== undefined);
 }

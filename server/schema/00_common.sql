@@ -1,0 +1,39 @@
+-- What every feature uses. Requests run as vhs_app, which reaches nothing until it is granted.
+
+grant usage on schema public to vhs_app;
+
+-- Raises an error that the API turns into a reply with this status, code and message.
+create function refuse(status int, code text, message text, field text default '') returns void
+language plpgsql as $$
+begin
+  raise exception using errcode = 'VH' || status, hint = code, message = message, column = field;
+end $$;
+
+create function iso(instant timestamptz) returns text language sql stable
+return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
+-- Builds {items, next_cursor} from rows that were fetched with a limit of page_size + 1.
+create function page_document(documents json[], times timestamptz[], ids uuid[], page_size int)
+returns json language sql stable
+return json_build_object(
+  'items', coalesce(documents[:page_size], '{}'),
+  'next_cursor', case when cardinality(ids) > page_size
+    then (extract(epoch from times[page_size]) * 1000)::bigint::text || '_' || ids[page_size]::text
+  end
+);
+
+grant execute on function refuse, iso, page_document, viewer_id, match_key to vhs_app;
+
+-- `changed_xid` names the transaction that last changed what a shelf shows of a row. Comparing it
+-- with a snapshot finds every change since, in whatever order the transactions committed.
+create function private.stamp_change() returns trigger language plpgsql as $$
+begin
+  new.changed_xid := pg_current_xact_id();
+  return new;
+end $$;
+
+create function private.stamp_update() returns trigger language plpgsql as $$
+begin
+  new.updated_at := greatest(now(), old.updated_at + interval '1 millisecond');
+  return new;
+end $$;

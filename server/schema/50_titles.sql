@@ -1,0 +1,115 @@
+-- Writing movies: TMDB's films as they are cached, and titles added by hand.
+
+-- Moves what `whose` attached to one movie onto another, or what anybody did if `whose` is null.
+-- A user who reviewed both keeps both reviews, and the old movie stays for that.
+create function private.move_to_movie(old_movie uuid, new_movie uuid, whose uuid) returns void
+language plpgsql as $$
+begin
+  update editions set movie_id = new_movie
+  where movie_id = old_movie and (
+    whose is null or id in (select edition_id from edition_submissions where created_by = whose)
+  );
+  update copies set movie_id = new_movie
+  where movie_id = old_movie and edition_id is null and owner_id = coalesce(whose, owner_id);
+  update reviews r set movie_id = new_movie
+  where movie_id = old_movie and user_id = coalesce(whose, user_id)
+    and not exists (select from reviews where movie_id = new_movie and user_id = r.user_id);
+  update suggestions set proposed_changes = jsonb_build_object('movie_id', new_movie), version = version + 1
+  where pending_movie_id = old_movie and (whose is null or author_id = whose);
+  delete from movies m
+  where id = old_movie and not exists (select from private.movie_references where movie_id = m.id);
+end $$;
+
+-- Stores a film as TMDB gave it. `former_id` is the id that TMDB dropped in its favour, if any.
+create function cache_tmdb_movie(film jsonb, keys jsonb, former_id int) returns uuid
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  former uuid := (select id from movies where tmdb_id = former_id);
+  cached uuid;
+begin
+  -- With no row for the new id, the old row takes it, and nothing has to move.
+  update movies set tmdb_id = (film ->> 'tmdb_id')::int
+  where id = former and not exists (select from movies where tmdb_id = (film ->> 'tmdb_id')::int);
+
+  insert into movies (tmdb_id, imdb_id, title, other_titles, release_year, poster_path, overview)
+  select tmdb_id, imdb_id, title, other_titles, release_year, poster_path, overview
+  from jsonb_populate_record(null::movies, film)
+  on conflict (tmdb_id) do update
+  set (imdb_id, title, other_titles, release_year, poster_path, overview, cached_at) = (
+    excluded.imdb_id, excluded.title, excluded.other_titles, excluded.release_year,
+    excluded.poster_path, excluded.overview, now()
+  )
+  returning id into cached;
+  perform private.set_title_keys(cached, keys);
+  if former <> cached then
+    perform private.move_to_movie(former, cached, null);
+  end if;
+  return cached;
+end $$;
+
+-- Keeps only what collectors need to know their tapes by.
+create function forget_tmdb_details(film_id int) returns void
+language sql security definer set search_path = public, pg_temp as $$
+  update movies set poster_path = null, overview = '', other_titles = '{}', cached_at = now()
+  where tmdb_id = film_id
+$$;
+
+-- Takes [{id, title, release_year, keys}]. An id that exists is passed over, so a retry is safe.
+create function add_titles(titles jsonb) returns void
+language sql security definer set search_path = public, pg_temp as $$
+  with given as (
+    select * from jsonb_to_recordset(titles) as t (id uuid, title text, release_year int, keys jsonb)
+    where viewer_id() is not null
+  ), added as (
+    insert into movies (id, title, release_year, created_by)
+    select id, title, release_year, viewer_id() from given on conflict do nothing returning id
+  )
+  insert into private.title_keys
+  select id, key, value::boolean from added join given using (id), jsonb_each(keys)
+$$;
+
+-- The viewer's hand-added titles that are still theirs to change.
+create function editable_titles() returns table (id uuid, created_at timestamptz)
+language sql stable security definer set search_path = public, pg_temp as $$
+  select id, cached_at from movies where created_by = viewer_id() and not is_public
+$$;
+
+create function is_editable_title(movie uuid) returns boolean
+language sql stable security definer set search_path = public, pg_temp
+return exists (select from movies where id = movie and created_by = viewer_id() and not is_public);
+
+create function private.lock_editable_title(movie uuid) returns void language plpgsql as $$
+begin
+  perform from movies where id = movie for no key update;
+  if not is_editable_title(movie) then
+    perform refuse(
+      403, 'forbidden', 'Only its creator can change a title, until it is public. Suggest a fix instead.'
+    );
+  end if;
+end $$;
+
+create function correct_title(movie uuid, new_title text, new_year int, keys jsonb) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform private.lock_editable_title(movie);
+  update movies set title = new_title, release_year = new_year where id = movie;
+  perform private.set_title_keys(movie, keys);
+  -- A moderator who read the old title must look again.
+  update editions set version = version where movie_id = movie;
+  update suggestions set version = version + 1 where pending_movie_id = movie;
+end $$;
+
+create function match_title(movie uuid, film uuid) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform private.lock_editable_title(movie);
+  if not exists (select from movies where id = film and tmdb_id is not null) then
+    perform refuse(404, 'not_found', 'That movie was not found.');
+  end if;
+  perform private.move_to_movie(movie, film, viewer_id());
+end $$;
+
+grant execute on function
+  cache_tmdb_movie, forget_tmdb_details, add_titles, editable_titles, is_editable_title,
+  correct_title, match_title
+to vhs_app;

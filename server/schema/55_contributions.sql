@@ -1,0 +1,154 @@
+-- What collectors give to the catalog. Every change to an edition goes through a function that
+-- locks its row first.
+
+create function private.edition_fields() returns text[] language sql immutable
+return '{ {{edition_fields}} }'::text[];
+
+create function private.require_only(changes jsonb, allowed text[]) returns void language plpgsql as $$
+begin
+  if jsonb_typeof(changes) is distinct from 'object' or changes - allowed <> '{}' then
+    perform refuse(400, 'invalid', 'That changes a field that cannot be changed here.');
+  end if;
+end $$;
+
+create function private.apply_changes(edition uuid, changes jsonb) returns void language sql
+begin atomic
+  update editions e set (movie_id, status, {{edition_fields}}) = (
+    select movie_id, status, {{edition_fields}} from jsonb_populate_record(e, changes)
+  )
+  where e.id = edition;
+end;
+
+-- The edition's present values of the fields that `changes` names.
+create function private.values_of(edition editions, changes jsonb) returns jsonb language sql stable
+return (
+  select coalesce(jsonb_object_agg(key, value), '{}') from jsonb_each(to_jsonb(edition))
+  where changes ? key
+);
+
+create function private.without_unchanged(edition editions, changes jsonb) returns jsonb
+language sql stable
+return (
+  select coalesce(jsonb_object_agg(key, value), '{}') from jsonb_each(changes)
+  where value is distinct from to_jsonb(edition) -> key
+);
+
+create function private.set_verdict(edition uuid, moderator uuid, note text, twin uuid) returns void
+language sql
+begin atomic
+  update edition_submissions set reviewed_by = moderator, review_note = note, duplicate_of = twin
+  where edition_id = edition;
+end;
+
+-- The creator edits a pending edition, or corrects a rejected one, which sends it again.
+create function edit_edition(edition uuid, changes jsonb) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if not submitted_by_viewer(edition) then
+    perform refuse(403, 'forbidden', 'Only its creator can edit an edition. Suggest a fix instead.');
+  end if;
+  if (select status from editions where id = edition for update) = 'approved' then
+    perform refuse(409, 'already_decided', 'This edition has been approved. Suggest a fix instead.');
+  end if;
+  perform private.require_only(changes, private.edition_fields());
+  perform private.apply_changes(edition, changes || '{"status": "pending"}');
+  perform private.set_verdict(edition, null, null, null);
+end $$;
+create policy author_or_moderator_read on suggestions for select using (
+  author_id = (select viewer_id()) or (select viewer_is_moderator())
+);
+create policy suggest on suggestions for insert with check (
+  author_id = (select viewer_id())
+  and (target_type = 'edition' or can_see_movie((proposed_changes ->> 'movie_id')::uuid))
+);
+grant select, insert (id, target_type, target_id, proposed_changes, reason) on suggestions to vhs_app;
+
+create function private.check_suggestion() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  target editions;
+begin
+  if exists (select from suggestions where id = new.id) then
+    return null;
+  end if;
+  select * into target from editions where id = new.target_id and status = 'approved' for no key update;
+  if not found then
+    perform refuse(404, 'not_found', 'That edition is not in the catalog.');
+  end if;
+  perform private.require_only(
+    new.proposed_changes,
+    case new.target_type when 'movie_link' then '{movie_id}' else private.edition_fields() end
+  );
+  new.proposed_changes := private.without_unchanged(target, new.proposed_changes);
+  new.base_values := private.values_of(target, new.proposed_changes);
+  if new.proposed_changes = '{}' then
+    perform refuse(400, 'invalid', 'Change at least one field.', 'proposed_changes');
+  end if;
+  -- A trial that is rolled back, so that an edition's own constraints are the rules.
+  if new.target_type = 'edition' then
+    begin
+      perform private.apply_changes(new.target_id, new.proposed_changes);
+      raise no_data_found;
+    exception when no_data_found then null;
+    end;
+  end if;
+  return new;
+end $$;
+create trigger check_suggestion before insert on suggestions for each row
+execute function private.check_suggestion();
+
+-- Shows a movie by its document, where changes hold its id. Null for one that the viewer can't see.
+create function with_movie_named(changes jsonb) returns jsonb language sql stable
+return case when changes ? 'movie_id' then jsonb_build_object(
+  'movie_id', changes -> 'movie_id',
+  'movie', (select document from movie_documents where id = (changes ->> 'movie_id')::uuid)
+) else changes end;
+
+-- Its version includes the edition's, so a decision also fails if the target has just changed.
+create view suggestion_documents with (security_invoker) as
+select s.id, s.status, s.author_id, s.created_at, to_json(document) as document
+from suggestions s, lateral (
+  select s.id, s.target_type, s.target_id, s.proposed_changes, s.reason, s.status, s.review_note,
+    with_movie_named(s.base_values) as before, with_movie_named(s.proposed_changes) as after,
+    s.version + coalesce((select version from editions where id = s.target_id), 0) as version,
+    iso(s.created_at) as created_at,
+    (select document from user_documents where id = s.author_id) as author,
+    (select with_movie from edition_documents where id = s.target_id) as edition
+) document;
+
+-- Open suggestions and approved changes of a public edition, without who made them.
+create function edition_activity(edition uuid)
+returns table (id uuid, is_pending boolean, before jsonb, after jsonb, reason text, created_at timestamptz)
+language sql stable security definer set search_path = public, pg_temp as $$
+  select s.id, s.status = 'pending', coalesce(d.before, s.base_values), s.proposed_changes, s.reason,
+    coalesce(d.created_at, s.created_at)
+  from suggestions s
+  left join decisions d on d.edition_id = edition and d.suggestion_id = s.id and d.taken_back_at is null
+  where s.target_id = edition and s.status <> 'rejected' and viewer_id() is not null
+    and exists (select from editions where id = edition and status = 'approved')
+$$;
+
+-- Up to eight approved studios or distributors that start with the text: one index probe for each.
+create function company_names(field text, typed text) returns text[]
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+declare
+  start text := match_key(typed);
+  after_key text := '';
+  name text;
+  names text[] := '{}';
+begin
+  while field in ('studio', 'distributor') and viewer_id() is not null and cardinality(names) < 8 loop
+    execute format(
+      $query$ select %1$I from editions where status = 'approved'
+        and %2$s >= $1 and %2$s > $2 order by %2$s limit 1 $query$,
+      field, format('(match_key(%I) collate "C")', field)
+    ) into name using start, after_key;
+    after_key := match_key(name);
+    exit when name is null or not starts_with(after_key, start);
+    names := names || name;
+  end loop;
+  return names;
+end $$;
+
+grant select on suggestion_documents to vhs_app;
+grant execute on function edit_edition, with_movie_named, edition_activity, company_names to vhs_app;

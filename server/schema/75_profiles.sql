@@ -1,0 +1,23 @@
+-- Profiles and VCRs.
+
+create function profile_document(person uuid) returns json
+language sql stable security definer set search_path = public, pg_temp as $$
+  select to_json(profile) from (
+    select u.id, u.username, u.shelf_public, s.visible as shelf_visible,
+      case when s.visible then (select count(*) from copies where owner_id = u.id) end as copy_count,
+      (
+        select count(*) from friendships
+        where status = 'accepted' and (requester_id = u.id or addressee_id = u.id)
+      ) as friend_count,
+      (select count(*) from follows where followee_id = u.id) as follower_count,
+      coalesce((select state from viewer_friendships where user_id = u.id), 'none') as friendship,
+      exists (select from follows where follower_id = viewer_id() and followee_id = u.id) as following
+    from users u join shelves s on s.owner_id = u.id
+    where u.id = person and viewer_id() is not null
+  ) profile
+$$;
+grant execute on function profile_document to vhs_app;
+create policy signed_in_read on vcrs for select using ((select viewer_id()) is not null);
+create policy own_write on vcrs using (owner_id = (select viewer_id()));
+grant select, insert (id, brand, model, hifi, notes), update (brand, model, hifi, notes), delete
+on vcrs to vhs_app;

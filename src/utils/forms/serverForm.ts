@@ -1,0 +1,14 @@
+import * as z from 'zod';
+
+export const serverForm = z.object({
+  server: z
+    .string()
+    .trim()
+    .overwrite((address) =>
+      (address.includes('://') ? address : `https://${address}`).replace(/(\/app)?\/*$/, ''),
+    )
+    .regex(
+      /^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i,
+      'Enter an address like https://tapes.example.org',
+    ),
+});

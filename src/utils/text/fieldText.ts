@@ -1,0 +1,10 @@
+import type { Field } from '../contract/fieldTable';
+
+/** A field's value, as a table of details shows it. */
+export function fieldText(
+  { choices }: Field,
+  value: string | number | boolean | null | undefined,
+): string {
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  return choices?.[String(value)] ?? String(value || '—');
+}
