@@ -30,7 +30,7 @@ const layers = [
   {
     target: ['./server/features', './server/http'],
     from: './server/db',
-    except: ['./viewer.ts', './tables.ts', './tables'],
+    except: ['./viewer.ts', './generated.ts'],
     message: 'Routes reach the database only through the per-viewer transaction.',
   },
   { target: ['./server/features', './server/http'], from: ['./server/commands', './server/jobs'] },
@@ -74,6 +74,10 @@ export default defineConfig(
         {
           selector: 'ExportAllDeclaration, ExportNamedDeclaration[source]',
           message: 'No barrel files: import from the file that defines it.',
+        },
+        {
+          selector: 'CallExpression[callee.property.name=/^(selectAll|returningAll)$/]',
+          message: 'Name the columns: a prepared `select *` fails once an upgrade adds one.',
         },
       ],
     },

@@ -15,7 +15,7 @@ export const programs = [
   ...process.env.PATH.split(delimiter),
 ].find((folder) => existsSync(join(folder, 'initdb')));
 
-async function freePort() {
+export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();

@@ -115,3 +115,29 @@ test('another’s pending edition and copies are out of reach', async () => {
   expect((await other.send('PATCH', `/copies/${copy.id}`, { notes: 'Mine' })).status).toBe(403);
   expect((await other.send('DELETE', `/copies/${copy.id}`)).status).toBe(403);
 });
+
+test('two devices that edit one copy at once both have their way', async () => {
+  const owner = await signUp(server);
+  const [{ id }] = await addCopies(owner, ['Krull'], { notes: 'At first' });
+  for (let round = 0; round < 40; round++) {
+    const edits = [
+      { grade_box: (round % 10) + 1, found_where: `Shop ${round}` },
+      { notes: `Round ${round}` },
+    ];
+    await Promise.all(edits.map((edit) => owner.patch(`/copies/${id}`, edit)));
+    expect(await owner.all('/shelf')).toMatchObject([{ ...edits[0], ...edits[1] }]);
+  }
+});
+
+test('copies that are stored with a date far in the future still page', async () => {
+  const owner = await signUp(server);
+  const copies = await addCopies(owner, ['Krull', 'Alien', 'Tron']);
+  for (const [index, year] of [2924, 9999].entries()) {
+    await server.operator.query('update copies set created_at = $2 where id = $1', [
+      copies[index].id,
+      `${year}-03-01`,
+    ]);
+  }
+  const titles = (await owner.all('/shelf?limit=1')).map(({ movie }) => movie.title);
+  expect(titles).toEqual(['Alien', 'Krull', 'Tron']);
+});

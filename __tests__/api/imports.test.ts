@@ -235,3 +235,19 @@ test('an edition that the account cannot see arrives as not identified, with its
     },
   ]);
 });
+
+test('a date in the future is a message on its row, and stays in the notes', async () => {
+  const owner = await signUp(server);
+  const file = `Title,Date added,Found on
+    Alien,2924-03-01,
+    Alien,2924-03-01T10:00:00Z,
+    Alien,,01/02/2924
+    Alien,${new Date().toISOString().slice(0, 10)},`;
+  const { id, rows } = await previewOf(server.url, owner, file);
+  const inFuture = [expect.stringContaining('in the future')];
+  expect(rows.map((row) => row.messages)).toEqual([inFuture, inFuture, inFuture, []]);
+  await owner.post(`/imports/${id}/commit`);
+  const copies = await owner.all('/shelf');
+  expect(copies.filter(({ notes }) => notes?.includes('2924'))).toHaveLength(3);
+  expect(copies.filter(({ created_at }) => Date.parse(created_at) > Date.now())).toEqual([]);
+});

@@ -1,6 +1,7 @@
 import { buildApp } from '../../server/app';
 import { readConfig } from '../../server/config';
 import type { OpenDatabase } from '../../server/db/open';
+import { checkReplies } from './checkReplies';
 import { testDatabase } from './databases';
 import { NO_TMDB } from './serverProcess';
 
@@ -19,11 +20,13 @@ export async function startTestServer(
     ...settings,
   });
   const app = await buildApp({ config, database: opened.database });
+  const assertRepliesFitted = checkReplies(app);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   async function close() {
     app.server.closeAllConnections();
     await app.close();
     if (!shared) await opened.close();
+    assertRepliesFitted();
   }
   return { ...opened, app, config, url, close };
 }

@@ -2,7 +2,7 @@ import { type Connection, type Engine, inTransaction, runAlone } from './engine'
 
 export type Query = <Row = Record<string, unknown>>(
   sql: string,
-  values?: unknown[],
+  values?: readonly unknown[],
 ) => Promise<Row[]>;
 
 /** The unrestricted way in, for migrations, backups, jobs and commands. No route imports it. */
@@ -13,8 +13,8 @@ export interface Operator {
 
 const queriesOn =
   ({ client }: Connection): Query =>
-  async <Row>(sql: string, values?: unknown[]) =>
-    (await client.query(sql, values)).rows as Row[];
+  async <Row>(sql: string, values: readonly unknown[] = []) =>
+    (await client.query(sql, [...values])).rows as Row[];
 
 export function createOperator(engine: Engine): Operator {
   return {

@@ -47,6 +47,7 @@ async function hasHistory(query: Query): Promise<boolean> {
 }
 
 export async function removeCode(query: Query): Promise<void> {
+  await query('drop view if exists request_gate');
   await query(REMOVE_CODE);
   if (await hasHistory(query)) await query('update schema_code set is_in_place = false');
 }

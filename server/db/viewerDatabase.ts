@@ -2,7 +2,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { type Connection, type Engine, inTransaction, runAlone } from './engine';
-import type { Tables } from './tables';
+import type { Tables } from './generated';
 import type { Transaction, ViewerDatabase } from './viewer';
 
 const preparedNames = new Map<string, string>();
@@ -25,7 +25,26 @@ function queriesOn(connection: Connection, transaction: { open: boolean }): Tran
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 
+// FROM runs first, so the role is checked and the viewer set before anything that is selected.
+const asViewer = (session: string): string => `from request_gate, enter_session(${session})`;
+
+const DEADLOCK = '40P01';
+const MOST_TRIES = 3;
+
 export function createViewerDatabase(engine: Engine): ViewerDatabase {
+  // The loser of a deadlock has changed nothing, and the winner is out of its way by the next try.
+  async function restricted<Result>(
+    work: (connection: Connection) => Promise<Result>,
+  ): Promise<Result> {
+    for (let tries = 1; ; tries++) {
+      try {
+        return await engine.restricted(work);
+      } catch (error) {
+        if ((error as pg.DatabaseError).code !== DEADLOCK || tries === MOST_TRIES) throw error;
+      }
+    }
+  }
+
   const current = new AsyncLocalStorage<{ open: boolean }>();
   function refuseNesting(): void {
     if (current.getStore()?.open) throw new Error('A transaction is already open here.');
@@ -34,23 +53,22 @@ export function createViewerDatabase(engine: Engine): ViewerDatabase {
   return {
     async transaction(session, work) {
       refuseNesting();
-      const first = `select enter_session(${session ? pg.escapeLiteral(session) : 'null'})`;
-      const state = { open: true };
-      return engine.restricted((connection) =>
-        inTransaction(connection, { first }, () =>
+      const first = `select ${asViewer(session ? pg.escapeLiteral(session) : 'null')}`;
+      return restricted((connection) => {
+        const state = { open: true };
+        return inTransaction(connection, { first }, () =>
           current
             .run(state, () => work(queriesOn(connection, state)))
             .finally(() => (state.open = false)),
-        ),
-      );
+        );
+      });
     },
 
     async call(session, sqlFunction, args) {
       refuseNesting();
       const placeholders = args.map((_, index) => `$${index + 2}`).join(', ');
-      // FROM runs first, so the role is checked and the viewer set before the function is called.
-      const text = `select ${pg.escapeIdentifier(sqlFunction)}(${placeholders})::text from enter_session($1)`;
-      const { rows } = await engine.restricted((connection) =>
+      const text = `select ${pg.escapeIdentifier(sqlFunction)}(${placeholders})::text ${asViewer('$1')}`;
+      const { rows } = await restricted((connection) =>
         runAlone(connection, () =>
           connection.client.query<[string | null]>({
             name: preparedName(connection, text),

@@ -1,16 +1,17 @@
 import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
+import type { SqlFunctions } from '../db/generated';
 import type { Transaction } from '../db/viewer';
 
 /** Calls a SQL function inside a transaction, and returns its value. */
-export async function callFunction<Result>(
+export async function callFunction<Name extends keyof SqlFunctions>(
   db: Transaction,
-  name: string,
-  ...args: unknown[]
-): Promise<Result> {
-  const call = sql<Result>`${sql.id(name)}(${args.length > 0 ? sql.join(args) : sql``})`;
+  name: Name,
+  ...args: Parameters<SqlFunctions[Name]>
+): Promise<ReturnType<SqlFunctions[Name]>> {
+  const call = sql`${sql.id(name)}(${args.length > 0 ? sql.join(args) : sql``})`;
   const { result } = await db.selectNoFrom(call.as('result')).executeTakeFirstOrThrow();
-  return result as Result;
+  return result as ReturnType<SqlFunctions[Name]>;
 }
 
 /** Sends JSON that the database built, without parsing it and writing it again. */

@@ -1,5 +1,6 @@
 import type { Operator } from '../db/operator';
-import { type CallSql, refreshMovie } from '../features/movies/movieCache';
+import type { CallSql } from '../db/viewer';
+import { refreshMovie } from '../features/movies/movieCache';
 import type { TmdbClient } from '../tmdb/client';
 import { TmdbUnavailable } from '../tmdb/gate';
 import type { Film } from '../tmdb/replies';

@@ -2,6 +2,11 @@
 
 grant usage on schema public to vhs_app;
 
+-- Every request reads this before anything else, and an upgrade drops it before anything else. So
+-- an upgrade waits for the requests in flight, and later ones wait until the new code is in place.
+create view request_gate with (security_invoker) as select;
+grant select on request_gate to vhs_app;
+
 -- Raises an error that the API turns into a reply with this status, code and message.
 create function refuse(status int, code text, message text, field text default '') returns void
 language plpgsql as $$

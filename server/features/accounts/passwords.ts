@@ -1,6 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
 import type { FastifyRequest } from 'fastify';
-import type { Me } from '../../../src/utils/contract/account';
 import type { ViewerDatabase } from '../../db/viewer';
 import { fieldRefusal } from '../../http/refusal';
 import { callFunction } from '../../http/sqlFunctions';
@@ -47,7 +46,7 @@ export async function confirmPassword(
   password: string,
 ): Promise<void> {
   const { email } = await database.transaction(request.session, (db) =>
-    callFunction<Me>(db, 'me_document'),
+    callFunction(db, 'me_document'),
   );
   if (!(await checkPassword(database, request, email, password))) {
     throw fieldRefusal(403, 'wrong_password', field, 'That password is wrong.');

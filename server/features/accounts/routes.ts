@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import {
   accountDeletion,
-  type Me,
   me,
   meChanges,
   passwordChange,
@@ -37,7 +36,7 @@ export const accountRoutes: Feature = async (app, { database }) => {
         if (Object.keys(body).length > 0) {
           await db.updateTable('users').set(body).where('id', '=', viewerId).execute();
         }
-        return callFunction<Me>(db, 'me_document');
+        return callFunction(db, 'me_document');
       }),
   );
 
@@ -52,8 +51,10 @@ export const accountRoutes: Feature = async (app, { database }) => {
     },
     async (request) => {
       await confirmPassword(database, request, 'current_password', request.body.current_password);
-      const args = [request.ip, await hashPassword(request.body.password)];
-      return (await openSession(database, request.session, 'change_password', args)) as Session;
+      const newHash = await hashPassword(request.body.password);
+      return (await openSession((hash) =>
+        database.call(request.session, 'change_password', [request.ip, newHash, hash]),
+      )) as Session;
     },
   );
 

@@ -20,8 +20,10 @@ export const signInRoutes: Feature = async (app, { database }) => {
       schema: { summary: 'Create an account', body: signUpInput, response: { 200: session } },
     },
     async ({ body: { username, email, password } }) => {
-      const args = [username, email, emailKey(email), await hashPassword(password)];
-      return (await openSession(database, null, 'sign_up', args)) as Session;
+      const args = [username, email, emailKey(email), await hashPassword(password)] as const;
+      return (await openSession((hash) =>
+        database.call(null, 'sign_up', [...args, hash]),
+      )) as Session;
     },
   );
 
@@ -36,7 +38,9 @@ export const signInRoutes: Feature = async (app, { database }) => {
       const checkedHash = await checkPassword(database, request, email, password);
       const opened =
         checkedHash &&
-        (await openSession(database, null, 'sign_in', [emailKey(email), request.ip, checkedHash]));
+        (await openSession((hash) =>
+          database.call(null, 'sign_in', [emailKey(email), request.ip, checkedHash, hash]),
+        ));
       if (!opened) throw new Refusal(401, 'wrong_password', 'Wrong password or e-mail address.');
       return opened;
     },
@@ -55,8 +59,15 @@ export const signInRoutes: Feature = async (app, { database }) => {
     async (request) => {
       const { email, code, password } = request.body;
       await beginAttempt(database, request, email);
-      const args = [emailKey(email), hashResetCode(code), request.ip, await hashPassword(password)];
-      const opened = await openSession(database, null, 'reset_password', args);
+      const args = [
+        emailKey(email),
+        hashResetCode(code),
+        request.ip,
+        await hashPassword(password),
+      ] as const;
+      const opened = await openSession((hash) =>
+        database.call(null, 'reset_password', [...args, hash]),
+      );
       if (!opened) {
         throw fieldRefusal(401, 'wrong_code', 'code', 'That code is wrong, used or out of date.');
       }

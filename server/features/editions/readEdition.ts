@@ -2,7 +2,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { UserRef } from '../../../src/utils/contract/account';
 import type { EditionDetail, EditionWithMovie } from '../../../src/utils/contract/edition';
 import type { SubmittedEdition } from '../../../src/utils/contract/moderation';
-import type { Tables } from '../../db/tables';
+import type { Tables } from '../../db/generated';
 import type { Transaction } from '../../db/viewer';
 import { orNotFound } from '../../http/refusal';
 

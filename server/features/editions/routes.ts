@@ -25,8 +25,10 @@ export const editionRoutes: Feature = async (app, { database }) => {
       },
     },
     async ({ session, query }, reply) => {
-      const args = [barcodeSpellings(query.barcode)];
-      return sendJson(reply, await database.call(session, 'editions_by_barcode', args));
+      return sendJson(
+        reply,
+        await database.call(session, 'editions_by_barcode', [barcodeSpellings(query.barcode)]),
+      );
     },
   );
 

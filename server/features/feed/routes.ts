@@ -15,8 +15,10 @@ export const feedRoutes: Feature = async (app, { database }) => {
       },
     },
     async ({ session, query }, reply) => {
-      const args = [...placeOf(query.cursor), query.limit];
-      return sendJson(reply, await database.call(session, 'feed_page', args));
+      return sendJson(
+        reply,
+        await database.call(session, 'feed_page', [...placeOf(query.cursor), query.limit]),
+      );
     },
   );
 };

@@ -59,7 +59,7 @@ export const contributionRoutes: Feature = async (app, { database }) => {
     },
     async ({ session, query: { field, q } }) => ({
       items: await database.transaction(session, (db) =>
-        callFunction<string[]>(db, 'company_names', field, q),
+        callFunction(db, 'company_names', field, q),
       ),
       next_cursor: null,
     }),

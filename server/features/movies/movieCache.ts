@@ -1,9 +1,9 @@
+import type { CallSql } from '../../db/viewer';
 import type { TmdbClient } from '../../tmdb/client';
 import type { Film } from '../../tmdb/replies';
 import { storedKeys } from './search/titleKeys';
 
-/** Calls a SQL function: as the viewer in a request, and as the operator in the scheduled job. */
-export type CallSql = (sqlFunction: string, args: unknown[]) => Promise<string | null>;
+// `call` runs as the viewer in a request, and as the operator in the scheduled job.
 
 /** Returns the film's catalog id. */
 export async function cacheFilm(

@@ -1,7 +1,8 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { CallSql } from '../../db/viewer';
 import { notFound, Refusal } from '../../http/refusal';
 import { TmdbUnavailable } from '../../tmdb/gate';
-import { cacheFilm, type CallSql, refreshMovie } from './movieCache';
+import { cacheFilm, refreshMovie } from './movieCache';
 import type { Searcher } from './search/sources';
 
 const FRESH_FOR_MS = 7 * 24 * 3_600_000;

@@ -24,7 +24,7 @@ export const peopleRoutes: Feature = async (app, { database }) => {
   ): Promise<Profile> =>
     database.transaction(session, async (db) => {
       await action?.(db);
-      const found = await callFunction<Profile | null>(db, 'profile_document', userId);
+      const found = await callFunction(db, 'profile_document', userId);
       if (!found) throw notFound('collector');
       return found;
     });

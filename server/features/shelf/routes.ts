@@ -25,8 +25,10 @@ export const shelfRoutes: Feature = async (app, { database }) => {
       },
     },
     async ({ session, query }, reply) => {
-      const args = [...placeOf(query.cursor), query.limit];
-      return sendJson(reply, await database.call(session, 'own_shelf_page', args));
+      return sendJson(
+        reply,
+        await database.call(session, 'own_shelf_page', [...placeOf(query.cursor), query.limit]),
+      );
     },
   );
 
@@ -41,8 +43,10 @@ export const shelfRoutes: Feature = async (app, { database }) => {
       },
     },
     async ({ session, query }, reply) => {
-      const args = [query.since, LIMITS.shelfPage.max];
-      return sendJson(reply, await database.call(session, 'shelf_changes', args));
+      return sendJson(
+        reply,
+        await database.call(session, 'shelf_changes', [query.since, LIMITS.shelfPage.max]),
+      );
     },
   );
 
@@ -58,8 +62,14 @@ export const shelfRoutes: Feature = async (app, { database }) => {
       },
     },
     async ({ session, params, query }, reply) => {
-      const args = [params.id, ...placeOf(query.cursor), query.limit];
-      return sendJson(reply, await database.call(session, 'shelf_page', args));
+      return sendJson(
+        reply,
+        await database.call(session, 'shelf_page', [
+          params.id,
+          ...placeOf(query.cursor),
+          query.limit,
+        ]),
+      );
     },
   );
 

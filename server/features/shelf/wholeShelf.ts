@@ -11,7 +11,7 @@ export async function* wholeShelf(
 ): AsyncGenerator<Copy[]> {
   let cursor: string | undefined;
   do {
-    const args = [...placeOf(cursor), LIMITS.shelfPage.max];
+    const args = [...placeOf(cursor), LIMITS.shelfPage.max] as const;
     const json = await database.call(session, 'own_shelf_page', args);
     const page = JSON.parse(json as string) as ShelfPage;
     yield page.items;

@@ -1,5 +1,5 @@
 import { idParams } from '../../../src/utils/contract/fields';
-import { type TopTen, topTen, topTenInput } from '../../../src/utils/contract/topTen';
+import { topTen, topTenInput } from '../../../src/utils/contract/topTen';
 import type { Feature } from '../../http/feature';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
 
@@ -26,7 +26,7 @@ export const topTenRoutes: Feature = async (app, { database }) => {
     ({ session, viewerId, body }) =>
       database.transaction(session, async (db) => {
         await callFunction(db, 'save_top_ten', body.copy_ids);
-        return callFunction<TopTen>(db, 'top_ten_of', viewerId);
+        return callFunction(db, 'top_ten_of', viewerId);
       }),
   );
 };

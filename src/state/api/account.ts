@@ -15,7 +15,9 @@ import type { Thunk } from '../store';
 import { api, onReply } from './api';
 import { type Call, request } from './request';
 
-const opensSession = (path: string) => ({
+const opensSession = (
+  path: '/auth/signup' | '/auth/login' | '/auth/reset' | '/account/password',
+) => ({
   query: (body: object): Call => ({ method: 'POST', path, body, reply: session }),
   onQueryStarted: onReply<Session>(signedIn),
 });

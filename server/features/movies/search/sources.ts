@@ -14,39 +14,35 @@ export interface Searcher {
 
 const WEAKEST_SHOWN = MATCH.loose / 2;
 
-async function candidates(
-  { database, session }: Searcher,
-  sqlFunction: string,
-  args: unknown[],
-): Promise<Candidate[]> {
-  const found = JSON.parse(
-    (await database.call(session, sqlFunction, args)) as string,
-  ) as Candidate[];
+async function candidates(json: Promise<string | null>): Promise<Candidate[]> {
+  const found = JSON.parse((await json) as string) as Candidate[];
   // A fixed order, so that pages of equally good matches never overlap.
   return found.sort((a, b) => a.title.length - b.title.length || (`${a.id}` < `${b.id}` ? -1 : 1));
 }
 
 export function findInCatalog(
-  searcher: Searcher,
+  { database, session }: Searcher,
   keys: string[],
   links: Link[],
 ): Promise<Candidate[]> {
   const tmdbIds = links.flatMap((link) => link.tmdbId ?? []);
   const imdbIds = links.flatMap((link) => link.imdbId ?? []);
-  return candidates(searcher, 'find_movies', [keys, tmdbIds, imdbIds]);
+  return candidates(database.call(session, 'find_movies', [keys, tmdbIds, imdbIds]));
 }
 
 /** If nothing is close, it looks further, unless only `close` matches are wanted. */
 export async function searchCatalog(
-  searcher: Searcher,
+  { database, session }: Searcher,
   readings: Reading[],
   reach: 'close' | 'far' = 'far',
 ): Promise<Ranked[]> {
   const keys = [...new Set(readings.flatMap((each) => each.whole))];
-  let found = await candidates(searcher, 'search_movies', [keys, false]);
+  let found = await candidates(database.call(session, 'search_movies', [keys, false]));
   let ranked = rank(found, readings);
   if (reach === 'far' && !ranked.some(isStrong)) {
-    const loose = await candidates(searcher, 'search_movies', [readings.at(-1)?.whole, true]);
+    const loose = await candidates(
+      database.call(session, 'search_movies', [readings.at(-1)?.whole ?? [], true]),
+    );
     found = [...new Map([...found, ...loose].map((movie) => [movie.id, movie])).values()];
     ranked = rank(found, readings);
   }

@@ -1,0 +1,387 @@
+// Written by `npm run generate`, from the migrations and server/schema. Do not edit.
+import type { Generated } from 'kysely';
+import type { Json } from './jsonTypes';
+
+export interface Tables {
+  copies: {
+    id: Generated<string>;
+    owner_id: Generated<string>;
+    movie_id: string;
+    edition_id: string | null;
+    grade_box: number | null;
+    grade_sleeve: number | null;
+    grade_label: number | null;
+    grade_seal: number | null;
+    grade_playback: number | null;
+    overall_grade: Generated<string | null>;
+    import_id: string | null;
+    created_at: Generated<string>;
+    updated_at: Generated<string>;
+    changed_xid: Generated<string>;
+  };
+  copy_details: {
+    copy_id: string;
+    owner_id: Generated<string>;
+    found_where: string | null;
+    found_on: string | null;
+    price_paid: string | null;
+    notes: string | null;
+    edition_hint: Json<'copy_details.edition_hint'> | null;
+  };
+  copy_documents: {
+    id: string;
+    owner_id: string;
+    movie_id: string;
+    edition_id: string;
+    created_at: string;
+    document: Json<'copy_documents.document'>;
+  };
+  decision_documents: {
+    id: string;
+    created_at: string;
+    document: Json<'decision_documents.document'>;
+  };
+  decisions: {
+    id: Generated<string>;
+    edition_id: string;
+    suggestion_id: string | null;
+    verdict: 'approved' | 'rejected';
+    moderator_id: string | null;
+    note: string | null;
+    before: Json<'decisions.before'>;
+    after: Json<'decisions.after'>;
+    edition_version: number;
+    created_at: Generated<string>;
+    taken_back_at: string | null;
+    taken_back_by: string | null;
+    former_movie_id: Generated<string | null>;
+  };
+  deleted_copies: {
+    owner_id: string;
+    copy_id: string;
+    deleted_at: Generated<string>;
+    changed_xid: Generated<string>;
+  };
+  edition_documents: {
+    id: string;
+    movie_id: string;
+    barcode: string;
+    status: string;
+    version: number;
+    created_at: string;
+    usable: boolean;
+    document: Json<'edition_documents.document'>;
+    with_movie: Json<'edition_documents.with_movie'>;
+  };
+  edition_submissions: {
+    edition_id: string;
+    created_by: string | null;
+    reviewed_by: string | null;
+    review_note: string | null;
+    duplicate_of: string | null;
+  };
+  editions: {
+    id: Generated<string>;
+    movie_id: string;
+    studio: Generated<string>;
+    distributor: Generated<string>;
+    release_year: number | null;
+    catalog_number: string | null;
+    barcode: string | null;
+    case_type: Generated<'clamshell' | 'slipcase' | 'other'>;
+    big_box: Generated<boolean>;
+    market: Generated<'rental' | 'sell_through' | 'unknown'>;
+    hifi_stereo: Generated<boolean>;
+    screener: Generated<boolean>;
+    variant_label: string | null;
+    extra_notes: string | null;
+    status: Generated<'pending' | 'approved' | 'rejected'>;
+    version: Generated<number>;
+    created_at: Generated<string>;
+    changed_xid: Generated<string>;
+    catalog_key: Generated<string | null>;
+  };
+  feed_documents: {
+    id: string;
+    created_at: string;
+    document: Json<'feed_documents.document'>;
+  };
+  feed_events: {
+    id: Generated<string>;
+    actor_id: string;
+    type: 'copy_added' | 'review_posted' | 'top10_changed' | 'copies_imported';
+    subject_id: string;
+    copy_count: number | null;
+    created_at: Generated<string>;
+  };
+  follows: {
+    follower_id: Generated<string>;
+    followee_id: string;
+    created_at: Generated<string>;
+  };
+  friendships: {
+    id: Generated<string>;
+    requester_id: string;
+    addressee_id: string;
+    status: Generated<'pending' | 'accepted' | 'declined'>;
+    created_at: Generated<string>;
+  };
+  import_rows: {
+    import_id: string;
+    line: number;
+    owner_id: Generated<string>;
+    cells: Json<'import_rows.cells'>;
+    forced: Generated<boolean>;
+    state: Generated<'unread' | 'matched' | 'needs_choice' | 'waiting' | 'left_out'>;
+    reading: Json<'import_rows.reading'> | null;
+    movie_id: string | null;
+    edition_id: string | null;
+  };
+  imports: {
+    id: Generated<string>;
+    owner_id: Generated<string>;
+    status: Generated<'matching' | 'ready' | 'done'>;
+    fingerprint: string;
+    layout: Json<'imports.layout'>;
+    revision: Generated<number>;
+    row_count: number;
+    copy_count: number | null;
+    created_at: Generated<string>;
+    committed_at: string | null;
+  };
+  movie_documents: {
+    id: string;
+    document: Json<'movie_documents.document'>;
+  };
+  movies: {
+    id: Generated<string>;
+    tmdb_id: number | null;
+    title: string;
+    release_year: number | null;
+    poster_path: string | null;
+    overview: Generated<string>;
+    cached_at: Generated<string>;
+    approved_edition_count: Generated<number>;
+    is_public: Generated<boolean>;
+    changed_xid: Generated<string>;
+    imdb_id: string | null;
+    other_titles: Generated<string[]>;
+  };
+  review_documents: {
+    id: string;
+    movie_id: string;
+    user_id: string;
+    created_at: string;
+    document: Json<'review_documents.document'>;
+  };
+  reviews: {
+    id: Generated<string>;
+    user_id: Generated<string>;
+    movie_id: string;
+    rating: number;
+    body: string | null;
+    created_at: Generated<string>;
+    updated_at: Generated<string>;
+  };
+  shelves: {
+    owner_id: string;
+    visible: boolean;
+  };
+  suggestion_documents: {
+    id: string;
+    status: string;
+    author_id: string;
+    created_at: string;
+    document: Json<'suggestion_documents.document'>;
+  };
+  suggestions: {
+    id: Generated<string>;
+    target_type: 'edition' | 'movie_link';
+    target_id: string;
+    proposed_changes: Json<'suggestions.proposed_changes'>;
+    base_values: Json<'suggestions.base_values'>;
+    reason: string;
+    author_id: Generated<string | null>;
+    status: Generated<'pending' | 'approved' | 'rejected'>;
+    reviewer_id: string | null;
+    review_note: string | null;
+    version: Generated<number>;
+    created_at: Generated<string>;
+    pending_movie_id: Generated<string | null>;
+  };
+  top_ten_entries: {
+    user_id: string;
+    copy_id: string;
+    position: number;
+  };
+  user_documents: {
+    id: string;
+    document: Json<'user_documents.document'>;
+  };
+  users: {
+    id: Generated<string>;
+    username: string;
+    username_key: Generated<string>;
+    is_moderator: Generated<boolean>;
+    shelf_public: Generated<boolean>;
+    created_at: Generated<string>;
+  };
+  vcrs: {
+    id: Generated<string>;
+    owner_id: Generated<string>;
+    brand: string;
+    model: Generated<string>;
+    hifi: Generated<boolean>;
+    notes: string | null;
+    created_at: Generated<string>;
+  };
+  viewer_friendships: {
+    user_id: string;
+    created_at: string;
+    state: string;
+  };
+}
+
+export interface SqlFunctions {
+  account_document(...args: []): Json<'account_document'>;
+  add_titles(...args: [titles: object | string | null]): void;
+  begin_attempt(...args: [address_key: string | null, client: string | null]): string;
+  cache_tmdb_movie(
+    ...args: [film: object | string | null, keys: object | string | null, former_id: number | null]
+  ): string;
+  can_own(...args: [movie: string | null, edition: string | null]): boolean;
+  can_see_movie(...args: [movie: string | null]): boolean;
+  can_see_submission(...args: [edition: string | null]): boolean;
+  can_see_use_of_movie(...args: [movie: string | null]): boolean;
+  change_password(
+    ...args: [client: string | null, new_hash: string | null, session_hash: string | null]
+  ): Json<'change_password'>;
+  commit_import(...args: [import: string | null, most_copies: number | null]): void;
+  company_names(...args: [field: string | null, typed: string | null]): string[];
+  contributor_record(...args: [contributor: string | null]): Json<'contributor_record'>;
+  correct_title(
+    ...args: [
+      movie: string | null,
+      new_title: string | null,
+      new_year: number | null,
+      keys: object | string | null,
+    ]
+  ): void;
+  decide_edition(
+    ...args: [
+      edition: string | null,
+      verdict: string | null,
+      seen_version: number | null,
+      note: string | null,
+      tidied: object | string | null,
+      twin: string | null,
+    ]
+  ): void;
+  decide_suggestion(
+    ...args: [
+      suggestion: string | null,
+      verdict: string | null,
+      seen_version: number | null,
+      note: string | null,
+    ]
+  ): void;
+  delete_account(...args: []): void;
+  edit_edition(...args: [edition: string | null, changes: object | string | null]): void;
+  editable_titles(...args: []): string;
+  edition_activity(...args: [edition: string | null]): string;
+  edition_owner_count(...args: [edition: string | null]): number;
+  editions_by_barcode(...args: [spellings: string[] | null]): Json<'editions_by_barcode'>;
+  end_friendship(...args: [other: string | null]): void;
+  enter_session(...args: [session_hash: string | null]): string;
+  feed_event_ids(
+    ...args: [before_time: string | null, before_id: string | null, most: number | null]
+  ): string[];
+  feed_page(
+    ...args: [before_time: string | null, before_id: string | null, page_size: number | null]
+  ): Json<'feed_page'>;
+  find_movies(
+    ...args: [keys: string[] | null, tmdb_ids: number[] | null, imdb_ids: string[] | null]
+  ): Json<'find_movies'>;
+  forget_tmdb_details(...args: [film_id: number | null]): void;
+  is_editable_title(...args: [movie: string | null]): boolean;
+  iso(...args: [instant: string | null]): string;
+  match_key(...args: [value: string | null]): string;
+  match_title(...args: [movie: string | null, film: string | null]): void;
+  me_document(...args: []): Json<'me_document'>;
+  next_in_queue(...args: [queue: string | null, item: string | null]): string;
+  own_shelf_page(
+    ...args: [before_time: string | null, before_id: string | null, page_size: number | null]
+  ): string;
+  page_document(
+    ...args: [
+      documents: object | string[] | null,
+      times: string[] | null,
+      ids: string[] | null,
+      page_size: number | null,
+    ]
+  ): Json<'page_document'>;
+  profile_document(...args: [person: string | null]): Json<'profile_document'>;
+  queue_counts(...args: []): Json<'queue_counts'>;
+  refuse(
+    ...args: [
+      status: number | null,
+      code: string | null,
+      message: string | null,
+      field: string | null,
+    ]
+  ): void;
+  rejection_of(...args: [edition: string | null]): string;
+  request_friendship(...args: [other: string | null]): void;
+  require_moderator(...args: []): void;
+  require_visible_shelf(...args: [shelf_owner: string | null]): void;
+  reset_password(
+    ...args: [
+      address_key: string | null,
+      code_hash: string | null,
+      client: string | null,
+      new_hash: string | null,
+      session_hash: string | null,
+    ]
+  ): Json<'reset_password'>;
+  save_top_ten(...args: [copy_ids: string[] | null]): void;
+  search_movies(...args: [keys: string[] | null, loosely: boolean | null]): Json<'search_movies'>;
+  search_row_details(...args: [ids: string[] | null]): Json<'search_row_details'>;
+  shelf_changes(...args: [since: string | null, most: number | null]): Json<'shelf_changes'>;
+  shelf_page(
+    ...args: [
+      shelf_owner: string | null,
+      before_time: string | null,
+      before_id: string | null,
+      page_size: number | null,
+    ]
+  ): Json<'shelf_page'>;
+  sign_in(
+    ...args: [
+      address_key: string | null,
+      client: string | null,
+      checked_hash: string | null,
+      session_hash: string | null,
+    ]
+  ): Json<'sign_in'>;
+  sign_out(...args: [session_hash: string | null]): void;
+  sign_up(
+    ...args: [
+      username: string | null,
+      email: string | null,
+      email_key: string | null,
+      password_hash: string | null,
+      session_hash: string | null,
+    ]
+  ): Json<'sign_up'>;
+  submitted_by_viewer(...args: [edition: string | null]): boolean;
+  sync_horizon(...args: []): string;
+  sync_token(...args: []): string;
+  take_back(...args: [decision: string | null]): void;
+  top_movies_of(...args: [person: string | null]): Json<'top_movies_of'>[];
+  top_ten_of(...args: [person: string | null]): Json<'top_ten_of'>;
+  undo_import(...args: [import: string | null]): Json<'undo_import'>;
+  viewer_friend_ids(...args: []): string;
+  viewer_id(...args: []): string;
+  viewer_is_moderator(...args: []): boolean;
+  with_movie_named(...args: [changes: object | string | null]): Json<'with_movie_named'>;
+}
