@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { AppBoundary } from './src/components/navigation/boundaries';
 import { Root } from './src/components/navigation/Root';
 import { Palette, PALETTES } from './src/components/ui/theme';
 import { startStore } from './src/state/start';
@@ -15,7 +16,9 @@ export function App(): ReactElement {
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Palette value={colors}>
-          <Root />
+          <AppBoundary>
+            <Root />
+          </AppBoundary>
         </Palette>
       </SafeAreaProvider>
     </Provider>

@@ -40,6 +40,10 @@ const forbidImports = (regex, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ regex, message, allowTypeImports: true }] }],
 });
 
+// Each file is checked with the types of the first of these projects that includes it.
+const TYPE_CHECKED = ['App.tsx', 'src/**', 'web/**'];
+const PROJECTS = ['tsconfig.json', 'tsconfig.node.json'];
+
 export default defineConfig(
   globalIgnores(['android', 'ios', 'dist', '.cache', '.toolchain', 'test-results']),
   js.configs.recommended,
@@ -61,6 +65,18 @@ export default defineConfig(
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
+    },
+  },
+  {
+    files: TYPE_CHECKED,
+    ignores: ['**/*.js'],
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { project: PROJECTS, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      // A callback that is typed as a property can be passed around without its object.
+      '@typescript-eslint/method-signature-style': 'error',
+      '@typescript-eslint/no-deprecated': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
     },
   },
   {

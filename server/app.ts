@@ -15,6 +15,7 @@ import { reviewRoutes } from './features/reviews/routes';
 import { shelfRoutes } from './features/shelf/routes';
 import { topTenRoutes } from './features/topTen/routes';
 import { vcrRoutes } from './features/vcrs/routes';
+import { stateApiLevel, withApiLevel } from './http/apiLevel';
 import { requireSessions } from './http/authentication';
 import { registerBrowserBuild } from './http/browserBuild';
 import { replyNotFound, replyWithError } from './http/errors';
@@ -54,7 +55,7 @@ export async function buildApp({
 }: Omit<Services, 'tmdb'>): Promise<FastifyInstance> {
   const app: FastifyInstance = Fastify({
     ...serverOptions(config),
-    frameworkErrors: replyWithError,
+    frameworkErrors: (error, request, reply) => replyWithError(error, request, withApiLevel(reply)),
   });
   const tmdb = createTmdbClient(config.tmdb, app.log);
   app.decorate('tmdb', tmdb);
@@ -64,6 +65,7 @@ export async function buildApp({
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(replyNotFound);
 
+  stateApiLevel(app);
   await registerGuards(app, config);
   requireSessions(app, database);
   await describeApi(app);

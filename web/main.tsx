@@ -5,4 +5,4 @@ import { App } from '../App';
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);
 
 // Later, so that fetching the rest of the app does not slow the first screen.
-setTimeout(() => navigator.serviceWorker?.register('/app/service-worker.js'), 1500);
+setTimeout(() => void navigator.serviceWorker?.register('/app/service-worker.js'), 1500);

@@ -1,18 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { button, choose, field, fill, see, signIn, tap, tapes, test } from '../support/browser';
 import { addCopies, signUp } from '../support/collectors';
-
-const stored = (page: Page) =>
-  page.evaluate(
-    () =>
-      new Promise<string>((done) => {
-        const opening = indexedDB.open('vhs-tracker');
-        opening.onsuccess = () => {
-          const reading = opening.result.transaction('entries').objectStore('entries').getAll();
-          reading.onsuccess = () => done(JSON.stringify([reading.result, localStorage]));
-        };
-      }),
-  );
+import { stored } from './deviceStorage';
 
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
@@ -102,4 +91,19 @@ test('a slow reply for somebody who signed out leaves nothing behind', async ({
   for (const trace of ['Private Tape', first.username, first.token]) {
     expect((await stored(page)) + (await page.content())).not.toContain(trace);
   }
+});
+
+test('a screen that could not load offline loads by itself when the signal returns', async ({
+  page,
+  context,
+  server,
+  open,
+}) => {
+  await open(await signUp(server));
+  await expect(page.getByRole('heading', { name: 'Shelf' })).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole('tab', { name: 'Feed' }).click();
+  await see(page, 'This needs a connection');
+  await context.setOffline(false);
+  await see(page, 'Follow collectors to see their finds');
 });

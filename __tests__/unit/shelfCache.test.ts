@@ -62,3 +62,19 @@ test.each(['', '[]', '[{"id":', '[{"id":"x"}]'])(
     expect(await afterRestart()).toBeNull();
   },
 );
+
+test('a shelf that an app with fewer fields cached loads whole, and stays outdated until it is fetched', async () => {
+  const shelf = shelfOf(3, null);
+  const pieces = [{ key: 'a/piece/old', count: 3 }];
+  phoneStorage.values.set('a/manifest', JSON.stringify({ syncToken: 'first', pieces }));
+  phoneStorage.values.set(
+    'a/piece/old',
+    JSON.stringify(shelf.copies.map(({ notes, ...known }) => known)),
+  );
+  const outdated = { ...shelf, isOutdated: true };
+  expect(await afterRestart()).toEqual(outdated);
+  await new ShelfCache('a/').save(outdated);
+  expect(await afterRestart()).toEqual(outdated);
+  await new ShelfCache('a/').save(shelf);
+  expect(await afterRestart()).toEqual(shelf);
+});

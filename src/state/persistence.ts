@@ -2,9 +2,10 @@ import * as z from 'zod';
 import { me } from '../utils/contract/account';
 import { readToken, writeToken } from '../utils/device/keychain';
 import { readStored, storage } from '../utils/device/storage';
+import { handleDeviceError } from '../utils/failure';
 import { preferences, preferred } from './preferences';
 import { recent, viewed } from './recent';
-import { restored } from './session';
+import { rememberAccount, restored } from './session';
 import { ShelfCache } from './shelf/shelfCache';
 import { shelfLoaded } from './shelf/slice';
 import type { AppStore, RootState } from './store';
@@ -13,7 +14,7 @@ import { SerialQueue } from './serialQueue';
 const DEVICE_KEY = 'device';
 const device = z.object({ server: z.string(), user: me.nullable() });
 
-/** The number goes up when the shape of anything cached changes. Other versions are then wiped. */
+/** The number goes up when older data can no longer be read. Other versions are then wiped. */
 const prefixFor = (userId: string): string => `account/1/${userId}/`;
 
 async function wipeAllBut(userId: string | undefined): Promise<void> {
@@ -34,10 +35,10 @@ export class Persistence {
 
   /** Restores the session at once, and then the shelf, which can take a while. */
   async restore(): Promise<void> {
-    const { dispatch, getState } = this.store;
+    const { dispatch } = this.store;
     const [stored, token] = await Promise.all([
       readStored(DEVICE_KEY, device),
-      readToken().catch(() => null),
+      readToken().catch(handleDeviceError),
     ]);
     // A keychain outlives an uninstall, so a token counts only with its user and server.
     const current = token && stored?.user ? { token, user: stored.user } : null;
@@ -51,11 +52,11 @@ export class Persistence {
       dispatch(viewed(opened ?? {}));
       this.shelfCache = new ShelfCache(prefix);
     }
-    dispatch(restored({ server: stored?.server ?? getState().session.server, current }));
-    this.saved = getState();
-    void this.writes.add(() => wipeAllBut(current?.user.id));
+    dispatch(restored({ server: stored?.server ?? this.store.getState().session.server, current }));
+    this.saved = this.store.getState();
+    this.writes.add(() => wipeAllBut(current?.user.id)).catch(handleDeviceError);
 
-    const isSameAccount = (): boolean => getState().session.current?.user.id === current?.user.id;
+    const isSameAccount = rememberAccount(this.store);
     const shelf = await this.shelfCache?.load((copies) => {
       if (isSameAccount()) dispatch(shelfLoaded({ copies, syncToken: null }));
     });
@@ -92,8 +93,8 @@ export class Persistence {
       if (state[name] === this.saved[name]) continue;
       await storage.setItem(prefixFor(user.id) + name, JSON.stringify(state[name]));
     }
-    const { copies, syncToken } = state.shelf;
+    const { copies, syncToken, isOutdated } = state.shelf;
     if (syncToken && state.shelf !== this.saved.shelf)
-      await this.shelfCache?.save({ copies, syncToken });
+      await this.shelfCache?.save({ copies, syncToken, isOutdated });
   }
 }

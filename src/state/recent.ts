@@ -29,6 +29,7 @@ export const recentSlice = createSlice({
       movies: withNewest(state.movies, payload.movies ?? []),
       editions: withNewest(state.editions, payload.editions ?? []),
     }),
+    recentCleared: () => initialState,
   },
 });
-export const { viewed } = recentSlice.actions;
+export const { viewed, recentCleared } = recentSlice.actions;

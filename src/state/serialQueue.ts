@@ -3,11 +3,11 @@ export class SerialQueue {
   private last: Promise<unknown> = Promise.resolve();
   private waiting: Promise<void> | null = null;
 
-  /** Runs after everything before it. */
-  add(work: () => Promise<void>): Promise<void> {
+  /** Runs after everything before it. A failure does not stop the queue, and is the caller's to handle. */
+  async add(work: () => Promise<void>): Promise<void> {
     const result = this.last.then(work);
     this.last = result.catch(() => undefined);
-    return result;
+    await result;
   }
 
   /** The same, but shares the run of an earlier such call that has not begun. */

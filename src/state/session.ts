@@ -6,6 +6,8 @@ export interface SessionState {
   /** False until the device has been asked who was signed in. */
   restored: boolean;
   server: string;
+  /** The API level of the server's last reply. */
+  serverLevel: number | null;
   online: boolean;
   current: Session | null;
 }
@@ -13,6 +15,7 @@ export interface SessionState {
 const initialState: SessionState = {
   restored: false,
   server: DEFAULT_SERVER,
+  serverLevel: null,
   online: true,
   current: null,
 };
@@ -36,6 +39,9 @@ export const sessionSlice = createSlice({
     serverChanged(state, { payload }: PayloadAction<string>) {
       if (!state.current) state.server = payload;
     },
+    serverAnswered(state, { payload }: PayloadAction<number>) {
+      state.serverLevel = payload;
+    },
     networkReported(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;
     },
@@ -46,5 +52,17 @@ export const sessionSlice = createSlice({
     }),
 });
 
-export const { restored, signedIn, userChanged, serverChanged, networkReported } =
+export const { restored, signedIn, userChanged, serverChanged, serverAnswered, networkReported } =
   sessionSlice.actions;
+
+interface WithSession {
+  session: SessionState;
+}
+
+export const accountId = ({ session }: WithSession): string | undefined => session.current?.user.id;
+
+/** For slow work. What it returns tells whether the account that is signed in now still is. */
+export function rememberAccount(store: { getState: () => WithSession }): () => boolean {
+  const id = accountId(store.getState());
+  return () => accountId(store.getState()) === id;
+}

@@ -1,8 +1,10 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
 import { watchNetwork } from '../utils/device/network';
+import { handleDeviceError } from '../utils/failure';
 import { accountApi } from './api/account';
 import { api } from './api/api';
 import { Persistence } from './persistence';
-import { networkReported } from './session';
+import { accountId, networkReported } from './session';
 import { refreshShelf } from './shelf/refresh';
 import type { AppStore } from './store';
 
@@ -24,21 +26,22 @@ export function startStore(store: AppStore): () => void {
   let userId: string | undefined;
   const stopListening = store.subscribe(() => {
     // With no room on the device the app still works online.
-    persistence.save().catch(() => undefined);
+    persistence.save().catch(handleDeviceError);
 
     const previous = userId;
-    userId = store.getState().session.current?.user.id;
+    userId = accountId(store.getState());
     if (userId === previous) return;
     if (previous) store.dispatch(api.util.resetApiState());
     refresh();
   });
 
-  const stopWatching = watchNetwork((online) => {
-    store.dispatch(networkReported(online));
-    if (!online) return;
-    store.dispatch(api.internalActions.onOnline());
-    refresh();
-  });
+  const stopWatching = setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) =>
+    watchNetwork((online) => {
+      dispatch(networkReported(online));
+      dispatch(online ? onOnline() : onOffline());
+      if (online) refresh();
+    }),
+  );
 
   return () => {
     stopListening();

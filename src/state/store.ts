@@ -5,6 +5,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { api } from './api/api';
+import { reportEndpointBugs } from './api/reportEndpointBugs';
 import { haulSlice } from './haul';
 import { preferencesSlice } from './preferences';
 import { recentSlice } from './recent';
@@ -36,7 +37,7 @@ export function createStore() {
         thunk: { extraArgument: shelfQueue },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(api.middleware, reportEndpointBugs),
   });
 }
 

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { changedFields } from '../utils/changedFields';
 
-type Save<Fields, Row> = (input: Fields & { id: string }) => { unwrap(): Promise<Row> };
+type Save<Fields, Row> = (input: Fields & { id: string }) => { unwrap: () => Promise<Row> };
 
 /**
  * Creates one row however often it is tried, by sending the same id. If a reply was lost and the
@@ -19,6 +19,7 @@ export function useCreation<Fields extends object, Row>(
     tries.current.push(fields);
     const row = await create({ ...fields, id }).unwrap();
     const wasEdited = earlier.some((tried) => Object.keys(changedFields(tried, fields)).length > 0);
-    return wasEdited ? change({ ...fields, id }).unwrap() : row;
+    if (!wasEdited) return row;
+    return change({ ...changedFields(row as Record<keyof Fields, unknown>, fields), id }).unwrap();
   };
 }

@@ -3,12 +3,12 @@ export interface Loadable<Data> {
   currentData?: Data;
   error?: unknown;
   isFetching: boolean;
-  refetch(): unknown;
+  refetch: () => unknown;
 }
 
 export interface LoadablePages<Item> extends Loadable<{ pages: { items: Item[] }[] }> {
   hasNextPage?: boolean;
-  fetchNextPage?(): unknown;
+  fetchNextPage?: () => unknown;
 }
 
 export function itemsOf<Item>({ currentData }: LoadablePages<Item>): Item[] {

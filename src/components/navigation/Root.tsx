@@ -3,9 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { useAppSelector } from '../../state/hooks';
+import { accountId } from '../../state/session';
 import { PosterServer } from '../tape/Poster';
 import { OverlayHost } from '../ui/Overlays';
 import { PALETTES, useColors } from '../ui/theme';
+import { screenBoundary } from './boundaries';
 import { linkingFor } from './linking';
 import { SIGNED_IN, SIGNED_OUT } from './screens';
 import { Tabs } from './Tabs';
@@ -19,7 +21,7 @@ const documentTitle = {
 export function Root(): ReactElement | null {
   const restored = useAppSelector((state) => state.session.restored);
   const server = useAppSelector((state) => state.session.server);
-  const userId = useAppSelector((state) => state.session.current?.user.id);
+  const userId = useAppSelector(accountId);
   const linking = useMemo(() => linkingFor(userId !== undefined), [userId]);
   const colors = useColors();
   if (!restored) return null;
@@ -42,7 +44,7 @@ export function Root(): ReactElement | null {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <OverlayHost>
         <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenLayout={screenBoundary} screenOptions={{ headerShown: false }}>
             {userId && <Stack.Screen name="Tabs" component={Tabs} />}
             {Object.entries(userId ? SIGNED_IN : SIGNED_OUT).map(([name, [, component]]) => (
               <Stack.Screen key={name} name={name} component={component as ComponentType<object>} />

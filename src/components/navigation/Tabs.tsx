@@ -13,6 +13,7 @@ import { FeedScreen } from '../screens/feed/FeedScreen';
 import { OwnProfileScreen } from '../screens/profile/ProfileScreen';
 import { ShelfScreen } from '../screens/shelf/ShelfScreen';
 import { FONTS, useColors } from '../ui/theme';
+import { screenBoundary } from './boundaries';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -26,6 +27,7 @@ export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={screenBoundary}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accentText,

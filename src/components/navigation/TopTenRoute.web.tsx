@@ -10,7 +10,11 @@ export function TopTenRoute(props: ScreenProps<'TopTen'>): ReactElement {
   const [editor, setEditor] = useState<typeof Editor>();
   const [error, setError] = useState<unknown>();
   useEffect(() => {
-    import('../screens/topTen/TopTenScreen').then(setEditor, () => setError(UNREACHABLE));
+    import('../screens/topTen/TopTenScreen').then(setEditor, (reason: unknown) => {
+      // A lost connection and a module that threw both end here.
+      console.error(reason);
+      setError(UNREACHABLE);
+    });
   }, []);
   if (editor) return <editor.TopTenScreen {...props} />;
   return (

@@ -33,7 +33,7 @@ interface Props {
   edition: Edition;
   /** Names the film, where a list has several. */
   film?: string;
-  onPress?(): void;
+  onPress?: () => void;
   actions?: ReactNode;
   children?: ReactNode;
 }

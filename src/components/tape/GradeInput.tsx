@@ -11,7 +11,7 @@ interface Props {
   label: string;
   hint: string;
   value: number | null;
-  onChange(value: number | null): void;
+  onChange: (value: number | null) => void;
   /** Leaves out N/A. */
   required?: boolean;
 }

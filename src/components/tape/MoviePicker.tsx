@@ -11,10 +11,10 @@ import { MovieResultList, ProviderNotice } from './MovieResultList';
 interface Props {
   title: string;
   text: string;
-  onType(text: string): void;
+  onType: (text: string) => void;
   results: MovieResults;
-  onChoose(movie: FoundMovie): void;
-  onClose(): void;
+  onChoose: (movie: FoundMovie) => void;
+  onClose: () => void;
   /** Other ways out, below the results. */
   children?: ReactNode;
 }

@@ -9,7 +9,13 @@ import { Empty } from '../ui/states';
 import { Text } from '../ui/Text';
 import { Poster } from './Poster';
 
-export function MovieRow({ movie, onPress }: { movie: FoundMovie; onPress(): void }): ReactElement {
+export function MovieRow({
+  movie,
+  onPress,
+}: {
+  movie: FoundMovie;
+  onPress: () => void;
+}): ReactElement {
   const editions = movie.edition_count > 0 && counted(movie.edition_count, 'edition');
   return (
     <ListRow
@@ -41,7 +47,7 @@ export function ProviderNotice({ results }: { results: MovieResults }): ReactEle
 
 interface Props {
   results: MovieResults;
-  onChoose(movie: FoundMovie): void;
+  onChoose: (movie: FoundMovie) => void;
   footer?: ReactNode;
 }
 

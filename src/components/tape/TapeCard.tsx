@@ -21,7 +21,7 @@ export function useTapeGrid(screen: keyof typeof WIDTHS): { columns: number; wid
 interface Props {
   copy: Copy;
   width: number;
-  onOpen(copy: Copy): void;
+  onOpen: (copy: Copy) => void;
 }
 
 export const TapeCard = memo(function TapeCard({ copy, width, onOpen }: Props): ReactElement {

@@ -9,7 +9,7 @@ import { Poster } from './Poster';
 
 interface Props {
   copy: Copy;
-  onOpen(copy: Copy): void;
+  onOpen: (copy: Copy) => void;
   mark?: string;
 }
 

@@ -14,7 +14,7 @@ const TONES = {
 
 interface Props {
   label: string;
-  onPress(): unknown;
+  onPress: () => unknown;
   kind?: keyof typeof TONES;
   icon?: LucideIcon;
   busy?: boolean;

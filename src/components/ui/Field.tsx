@@ -69,7 +69,7 @@ export function Field<Values extends FieldValues, Output>({
 interface SearchProps {
   label: string;
   value: string;
-  onChange(text: string): void;
+  onChange: (text: string) => void;
   autoFocus?: boolean;
 }
 

@@ -14,7 +14,7 @@ interface Props {
   trailing?: ReactNode;
   /** Controls of their own, beside the row's. */
   actions?: ReactNode;
-  onPress?(): void;
+  onPress?: () => void;
   children?: ReactNode;
 }
 

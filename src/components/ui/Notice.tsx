@@ -8,7 +8,7 @@ import { RADIUS, themedStyles } from './theme';
 interface Props {
   text: string;
   kind?: 'info' | 'warning' | 'problem';
-  action?: { label: string; onPress(): unknown };
+  action?: { label: string; onPress: () => unknown };
   children?: ReactNode;
 }
 
@@ -42,7 +42,7 @@ export function FailureNotice({
   retry,
 }: {
   error: unknown;
-  retry?(): unknown;
+  retry?: () => unknown;
 }): ReactElement | null {
   if (!error) return null;
   const { kind, message } = asFailure(error);

@@ -18,7 +18,7 @@ import { GUTTER, RADIUS, themedStyles } from './theme';
 
 interface Toast {
   text: string;
-  action?: { label: string; onPress(): void };
+  action?: { label: string; onPress: () => void };
 }
 
 interface Question {
@@ -30,8 +30,8 @@ interface Question {
 }
 
 interface Overlays {
-  toast(text: string, action?: Toast['action']): void;
-  confirm(question: Question): Promise<boolean>;
+  toast: (text: string, action?: Toast['action']) => void;
+  confirm: (question: Question) => Promise<boolean>;
 }
 
 const OverlayContext = createContext<Overlays | null>(null);
@@ -43,7 +43,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
-  const [question, setQuestion] = useState<(Question & { answer(yes: boolean): void }) | null>(
+  const [question, setQuestion] = useState<(Question & { answer: (yes: boolean) => void }) | null>(
     null,
   );
 

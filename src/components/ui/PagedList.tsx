@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { itemsOf, type LoadablePages } from '../../utils/loadable';
 import { FailureNotice } from './Notice';
@@ -19,16 +19,19 @@ export function usePullToRefresh(
   const [refreshing, setRefreshing] = useState(false);
   async function onRefresh(): Promise<void> {
     setRefreshing(true);
-    await refresh();
-    setRefreshing(false);
+    try {
+      await refresh();
+    } finally {
+      setRefreshing(false);
+    }
   }
-  return { refreshing, onRefresh };
+  return { refreshing, onRefresh: () => void onRefresh() };
 }
 
 interface Props<Item> {
   result: LoadablePages<Item>;
-  row(item: Item): ReactElement | null;
-  keyOf(item: NoInfer<Item>): string;
+  row: (item: Item) => ReactElement | null;
+  keyOf: (item: NoInfer<Item>) => string;
   empty: ReactElement | null;
   header?: ReactNode;
   footer?: ReactNode;
@@ -46,6 +49,15 @@ export function PagedList<Item>({
   columns,
 }: Props<Item>): ReactElement {
   const hasData = result.currentData !== undefined;
+  const whenEmpty = result.hasNextPage ? null : empty;
+
+  // A page may hold only rows that this app passes over, and then gives the list nothing to scroll.
+  const hasMore = result.hasNextPage && !result.error;
+  const isLastPageBlank = result.currentData?.pages.at(-1)?.items.length === 0;
+  useEffect(() => {
+    if (hasMore && isLastPageBlank && !result.isFetching) result.fetchNextPage?.();
+  });
+
   return (
     <FlashList
       {...LIST_DEFAULTS}
@@ -56,14 +68,14 @@ export function PagedList<Item>({
       numColumns={columns}
       contentContainerStyle={styles.content}
       onEndReachedThreshold={1}
-      onEndReached={() => result.hasNextPage && !result.error && result.fetchNextPage?.()}
+      onEndReached={() => hasMore && result.fetchNextPage?.()}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
           {hasData && <FailureNotice error={result.error} retry={result.refetch} />}
         </View>
       }
-      ListEmptyComponent={hasData ? empty : <Pending result={result} />}
+      ListEmptyComponent={hasData ? whenEmpty : <Pending result={result} />}
       ListFooterComponent={
         <>
           {result.hasNextPage && result.isFetching && <Loading />}

@@ -7,7 +7,7 @@ interface Props<Data> {
   title: string;
   result: Loadable<Data>;
   /** Draws the whole screen. */
-  children(data: Data): ReactElement;
+  children: (data: Data) => ReactElement;
 }
 
 /**

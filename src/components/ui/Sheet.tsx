@@ -9,7 +9,7 @@ import { GUTTER, themedStyles, WIDTHS } from './theme';
 
 interface Props {
   title: string;
-  onClose(): void;
+  onClose: () => void;
   /** Tall, for content that scrolls itself. */
   fixed?: boolean;
   footer?: ReactNode;

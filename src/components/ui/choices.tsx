@@ -9,7 +9,7 @@ interface SegmentsProps<Value extends string> {
   label: string;
   options: Record<Value, string>;
   value: Value;
-  onChange(value: NoInfer<Value>): void;
+  onChange: (value: NoInfer<Value>) => void;
 }
 
 /** One of a few. */
@@ -45,7 +45,7 @@ export function Segments<Value extends string>({
 
 interface ChipProps {
   label: string;
-  onPress(): void;
+  onPress: () => void;
   /** Makes it a checkbox. Without this it is a button. */
   checked?: boolean;
 }
@@ -71,7 +71,7 @@ interface ToggleProps {
   label: string;
   hint?: string;
   value: boolean;
-  onChange(value: boolean): void;
+  onChange: (value: boolean) => void;
 }
 
 export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactElement {

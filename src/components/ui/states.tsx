@@ -60,7 +60,7 @@ export function Pending({ result }: { result: Loadable<unknown> }): ReactElement
 
 interface LoadedProps<Data> {
   result: Loadable<Data>;
-  children(data: Data): ReactNode;
+  children: (data: Data) => ReactNode;
 }
 
 /** Draws the data once there is any. A later failure leaves it on screen, under a notice. */

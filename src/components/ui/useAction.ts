@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { asFailure, type Failure } from '../../utils/failure';
+import { asFailure, type Failure, handleError } from '../../utils/failure';
 import { useOverlays } from './Overlays';
 
 export interface Action<Args extends unknown[] = []> {
-  run(...args: Args): Promise<void>;
+  /** Starts the work. Its outcome arrives in `busy` and `failure`. */
+  run: (...args: Args) => void;
   busy: boolean;
   /** Why the last run failed. */
   failure: Failure | null;
@@ -26,12 +27,17 @@ export function useAction<Args extends unknown[]>(
     if (running.current) return;
     running.current = true;
     setState({ busy: true, failure: null });
-    const failure = await work(...args).then(() => null, asFailure);
+    let failure: Failure | null = null;
+    try {
+      await work(...args);
+    } catch (error) {
+      failure = handleError(error);
+    }
     if (failure && (!isShown || failure.kind === 'offline')) toast(failure.message);
     running.current = false;
     setState({ busy: false, failure });
   }
-  return { ...state, run };
+  return { ...state, run: (...args) => void run(...args) };
 }
 
 /** Validates and sends a form. The server's objections go beside their fields, and the input stays. */
@@ -48,7 +54,7 @@ export function useSubmit<Values extends FieldValues, Output, Args extends unkno
       const own = fields.filter(([name]) => name in form.getValues());
       for (const [name, message] of own)
         form.setError(name as Path<Values>, { message }, { shouldFocus: true });
-      if (own.length === 0) throw failure;
+      if (own.length === 0) throw error;
     }
   }, true);
 }

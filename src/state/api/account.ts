@@ -10,6 +10,7 @@ import {
   type SignInInput,
   type SignUpInput,
 } from '../../utils/contract/account';
+import { handleError } from '../../utils/failure';
 import { signedIn, signedOut, userChanged } from '../session';
 import type { Thunk } from '../store';
 import { api, onReply } from './api';
@@ -46,6 +47,6 @@ export const accountApi = api.injectEndpoints({
 
 /** Signs out of this device at once, even offline. The server is told if it can be reached. */
 export const signOut = (): Thunk<void> => (dispatch, getState) => {
-  request({ dispatch, getState }, { method: 'POST', path: '/auth/logout' }).catch(() => undefined);
+  request({ dispatch, getState }, { method: 'POST', path: '/auth/logout' }).catch(handleError);
   dispatch(signedOut());
 };

@@ -1,12 +1,12 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { Page } from '../../utils/contract/paging';
-import { asFailure, type Failure } from '../../utils/failure';
+import { type Failure, handleError } from '../../utils/failure';
 import { type Call, request, type Store } from './request';
 
 const baseQuery: BaseQueryFn<Call, unknown, Failure> = (call, store) =>
   request(store as Store, call).then(
     (data) => ({ data }),
-    (error) => ({ error: asFailure(error) }),
+    (error: unknown) => ({ error: handleError(error) }),
   );
 
 /** Each resource adds its endpoints from its own file. */
@@ -29,7 +29,7 @@ export const byCursor = {
 
 interface Lifecycle<Reply> {
   queryFulfilled: Promise<{ data: Reply }>;
-  dispatch(action: never): unknown;
+  dispatch: (action: never) => unknown;
 }
 
 /** An `onQueryStarted` that dispatches an action for a good reply. The caller shows failures. */

@@ -1,9 +1,10 @@
+import type * as z from 'zod';
 import {
   importPage,
-  type ImportPreview,
   importPreview,
   type ImportRow,
   type ImportSummary,
+  layout,
   type LayoutChanges,
   type RowChoice,
   type RowState,
@@ -15,7 +16,10 @@ import { refreshShelf } from '../shelf/refresh';
 import { api, byCursor, type Cursor, onReply } from './api';
 import { segment } from './request';
 
-const reply = importPreview;
+/** `layout` is null when a column has a meaning that this app does not know, and so cannot send back. */
+const reply = importPreview.extend({ layout: layout.nullable() });
+export type ImportPreview = z.infer<typeof reply>;
+
 const providesTags = ['Imports' as const];
 const invalidatesTags = providesTags;
 const onQueryStarted = onReply(refreshShelf);

@@ -1,13 +1,15 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type * as z from 'zod';
-import { errorReply } from '../../utils/contract/errors';
-import { type Failure, OFFLINE, SERVER_FAULT, UNREACHABLE } from '../../utils/failure';
-import { type SessionState, signedOut } from '../session';
+import { API_LEVEL_HEADER } from '../../utils/contract/apiLevel';
+import { FailureError, OFFLINE, UNREACHABLE } from '../../utils/failure';
+import { parseJson } from '../../utils/json';
+import { rememberAccount, serverAnswered, type SessionState, signedOut } from '../session';
 import type { ShelfState } from '../shelf/slice';
+import { type Answer, readReply, requireSuccess, serverLevelOf } from './readReply';
 
 export interface Store {
-  getState(): { session: SessionState; shelf: ShelfState };
-  dispatch(action: UnknownAction): unknown;
+  getState: () => { session: SessionState; shelf: ShelfState };
+  dispatch: (action: UnknownAction) => unknown;
 }
 
 export interface Call<Reply = unknown> {
@@ -25,67 +27,66 @@ export interface Call<Reply = unknown> {
 
 const TIMEOUT_MS = { usual: 15_000, large: 300_000 };
 
+// Cutting text to a length can leave half of an emoji, which no address can hold.
+const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+
 function addressOf(server: string, { path, query = {} }: Call): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
-    value == null ? [] : `${name}=${encodeURIComponent(value)}`,
+    value == null
+      ? []
+      : `${name}=${encodeURIComponent(String(value).replace(LONE_SURROGATES, ''))}`,
   );
   return `${server}${path}${pairs.length > 0 ? `?${pairs.join('&')}` : ''}`;
 }
 
-async function send(
-  { server, current }: SessionState,
-  call: Call,
-): Promise<[number, Blob | string]> {
+async function bodyOf(response: Response, { reply }: Call): Promise<unknown> {
+  const isPage = response.headers.get('content-type')?.includes('html');
+  if (reply === 'file' && response.ok && !isPage) return response.blob();
+  return parseJson(await response.text());
+}
+
+async function send({ server, current }: SessionState, call: Call): Promise<Answer> {
   const headers: Record<string, string> = {};
   if (current) headers.authorization = `Bearer ${current.token}`;
   if (call.file ?? call.body) headers['content-type'] = call.file ? 'text/csv' : 'application/json';
 
+  const address = addressOf(server, call);
+  const body = call.file ?? JSON.stringify(call.body);
+
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS[call.isLarge ? 'large' : 'usual']);
   try {
-    const body = call.file ?? JSON.stringify(call.body);
     const { method } = call;
-    const response = await fetch(addressOf(server, call), {
-      method,
-      headers,
-      body,
-      signal: timeout.signal,
-    });
-    const isFile = response.ok && call.reply === 'file';
-    return [response.status, await (isFile ? response.blob() : response.text())];
+    const response = await fetch(address, { method, headers, body, signal: timeout.signal });
+    const levelHeader = response.headers.get(API_LEVEL_HEADER);
+    return { status: response.status, levelHeader, body: await bodyOf(response, call) };
   } catch {
-    throw UNREACHABLE;
+    throw new FailureError(UNREACHABLE);
   } finally {
     clearTimeout(timer);
   }
 }
 
-function parse<Reply>(schema: z.ZodType<Reply>, text: string): Reply {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    throw SERVER_FAULT;
-  }
-}
-
-/** Makes one call, or throws a Failure. It never retries, and never queues. */
+/** Makes one call, or throws a FailureError. It never retries, and never queues. */
 export async function request<Reply>(store: Store, call: Call<Reply>): Promise<Reply> {
   const { session } = store.getState();
-  if (!session.online) throw session.current ? OFFLINE : UNREACHABLE;
-  const [status, body] = await send(session, call);
-
+  if (!session.online) throw new FailureError(session.current ? OFFLINE : UNREACHABLE);
+  const isSameAccount = rememberAccount(store);
+  const answer = await send(session, call);
   // A slow reply for somebody who has since signed out must go nowhere.
-  const { current } = store.getState().session;
-  if (current?.user.id !== session.current?.user.id) throw UNREACHABLE;
+  if (!isSameAccount()) throw new FailureError(UNREACHABLE);
 
-  if (typeof body !== 'string') return body as Reply;
-  if (status < 300)
-    return typeof call.reply === 'object' ? parse(call.reply, body) : (null as Reply);
-  const { error } = parse(errorReply, body);
-  if (status >= 500) throw { kind: 'server', message: error.message } satisfies Failure;
-  if (status === 401 && current && current.token === session.current?.token)
-    store.dispatch(signedOut());
-  throw { kind: 'refused', status, ...error } satisfies Failure;
+  const level = serverLevelOf(answer);
+  if (level !== null) {
+    const { current, serverLevel } = store.getState().session;
+    if (level !== serverLevel) store.dispatch(serverAnswered(level));
+    if (answer.status === 401 && current && current.token === session.current?.token)
+      store.dispatch(signedOut());
+  }
+
+  requireSuccess(answer);
+  if (call.reply === 'file') return answer.body as Reply;
+  return call.reply ? readReply(call.reply, answer, call.body) : (null as Reply);
 }
 
 /** For an id that came from a link, which must stay one part of the path. */

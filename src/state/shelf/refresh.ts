@@ -1,9 +1,10 @@
 import type { Copy } from '../../utils/contract/copy';
 import { shelfChanges, shelfPage } from '../../utils/contract/shelf';
-import { asFailure } from '../../utils/failure';
+import { handleError } from '../../utils/failure';
 import { applyChanges } from '../../utils/shelf/applyChanges';
 import { keysOf } from '../../utils/shelf/copyKeys';
 import { request, type Store } from '../api/request';
+import { rememberAccount } from '../session';
 import type { Thunk } from '../store';
 import type { WholeShelf } from './shelfCache';
 import { shelfFailed, shelfLoaded } from './slice';
@@ -43,16 +44,14 @@ async function catchUp(store: Store, shelf: WholeShelf): Promise<WholeShelf | nu
 }
 
 async function refresh(store: Store): Promise<void> {
-  const { current } = store.getState().session;
-  const { copies, syncToken } = store.getState().shelf;
+  const { copies, syncToken, isOutdated } = store.getState().shelf;
   const preview = (newest: Copy[]): void => {
     if (!syncToken) store.dispatch(shelfLoaded({ copies: newest, syncToken: null }));
   };
-  const isSameAccount = (): boolean =>
-    store.getState().session.current?.user.id === current?.user.id;
+  const isSameAccount = rememberAccount(store);
 
   try {
-    let shelf: WholeShelf | null = syncToken ? { copies, syncToken } : null;
+    let shelf: WholeShelf | null = syncToken && !isOutdated ? { copies, syncToken } : null;
     let edits;
     // An edit made meanwhile may be missing from the reply, which would undo it on screen.
     do {
@@ -65,7 +64,8 @@ async function refresh(store: Store): Promise<void> {
     } while (edits !== store.getState().shelf.edits && isSameAccount());
     if (isSameAccount()) store.dispatch(shelfLoaded(shelf));
   } catch (error) {
-    if (isSameAccount()) store.dispatch(shelfFailed(asFailure(error)));
+    const failure = handleError(error);
+    if (isSameAccount()) store.dispatch(shelfFailed(failure));
   }
 }
 

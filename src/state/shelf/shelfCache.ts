@@ -1,6 +1,10 @@
 import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
+import { API_LEVEL } from '../../utils/contract/apiLevel';
 import { type Copy, copy } from '../../utils/contract/copy';
+import { COPY_FIELDS } from '../../utils/contract/copyFields';
+import { EDITION_FIELDS } from '../../utils/contract/editionFields';
+import { type FieldTable, mapTable } from '../../utils/contract/fieldTable';
 import { readStored, storage } from '../../utils/device/storage';
 import { newestFirst } from '../../utils/shelf/arrange';
 import { keysOf } from '../../utils/shelf/copyKeys';
@@ -9,7 +13,14 @@ const MOST_COPIES = 100;
 // At three bytes a character at worst, a piece stays under 1 MB. Android refuses values over 2.
 const MOST_CHARACTERS = 300_000;
 
+const choicesOf = (table: FieldTable): object =>
+  mapTable(table, ({ choices = {} }) => Object.keys(choices));
+
+/** What this app knows of a copy. Whatever else the server sent was dropped, or has a stand-in. */
+const SIGNATURE = JSON.stringify([API_LEVEL, choicesOf(COPY_FIELDS), choicesOf(EDITION_FIELDS)]);
+
 const manifest = z.object({
+  signature: z.string().optional(),
   syncToken: z.string(),
   pieces: z.array(z.object({ key: z.string(), count: z.number() })),
 });
@@ -23,6 +34,8 @@ interface Piece {
 export interface WholeShelf {
   copies: Copy[];
   syncToken: string;
+  /** The copies were read by an app with another signature, so a sync would not complete them. */
+  isOutdated?: boolean;
 }
 
 export const breathe = (): Promise<void> => new Promise((resume) => setTimeout(resume));
@@ -52,11 +65,12 @@ export class ShelfCache {
     }
     this.pieces = pieces;
     const copies = pieces.flatMap((piece) => piece.copies).sort(newestFirst);
-    return { copies, syncToken: stored.syncToken };
+    const shelf = { copies, syncToken: stored.syncToken };
+    return stored.signature === SIGNATURE ? shelf : { ...shelf, isOutdated: true };
   }
 
   /** Writes only the pieces that changed. */
-  async save({ copies, syncToken }: WholeShelf): Promise<void> {
+  async save({ copies, syncToken, isOutdated }: WholeShelf): Promise<void> {
     const storedKeys = (await storage.getAllKeys()).filter((key) =>
       key.startsWith(`${this.prefix}piece/`),
     );
@@ -77,7 +91,11 @@ export class ShelfCache {
     }
 
     const listed = pieces.map(({ key, copies }) => ({ key, count: copies.length }));
-    await storage.setItem(`${this.prefix}manifest`, JSON.stringify({ syncToken, pieces: listed }));
+    const signature = isOutdated ? undefined : SIGNATURE;
+    await storage.setItem(
+      `${this.prefix}manifest`,
+      JSON.stringify({ signature, syncToken, pieces: listed }),
+    );
     this.pieces = pieces;
     await storage.removeMany(
       storedKeys.filter((key) => !pieces.some((piece) => piece.key === key)),

@@ -8,12 +8,15 @@ export interface ShelfState {
   copies: Copy[];
   /** Set once `copies` is the whole shelf. Until then it is only the newest few. */
   syncToken: string | null;
+  /** Cached by an app that knew other fields or choices. It shows until it has been fetched again. */
+  isOutdated?: boolean;
   /** How many edits this device has made, so that a refresh can tell that it was overtaken. */
   edits: number;
   failure: Failure | null;
 }
 
-export const shelfLoaded = createAction<Pick<ShelfState, 'copies' | 'syncToken'>>('shelf/loaded');
+export const shelfLoaded =
+  createAction<Pick<ShelfState, 'copies' | 'syncToken' | 'isOutdated'>>('shelf/loaded');
 export const shelfFailed = createAction<Failure>('shelf/failed');
 export const shelfEdited = createAction<{ saved?: Copy; deletedId?: string }>('shelf/edited');
 
@@ -21,7 +24,8 @@ const EMPTY: ShelfState = { copies: [], syncToken: null, edits: 0, failure: null
 
 // Written by hand: Immer would walk and freeze 10,000 copies.
 export function shelfReducer(state: ShelfState = EMPTY, action: UnknownAction): ShelfState {
-  if (shelfLoaded.match(action)) return { ...state, ...action.payload, failure: null };
+  if (shelfLoaded.match(action))
+    return { ...state, isOutdated: false, ...action.payload, failure: null };
   if (shelfFailed.match(action)) return { ...state, failure: action.payload };
   if (!shelfEdited.match(action)) return state;
   const { saved, deletedId } = action.payload;

@@ -23,7 +23,8 @@ export async function saveFile(name: string, extension: string, content: Blob): 
   const reader = new FileReader();
   const url = await new Promise<string>((resolve, reject) => {
     reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(reader.error);
+    reader.onerror = () =>
+      reject(new Error('The file could not be read.', { cause: reader.error }));
     reader.readAsDataURL(content);
   });
   // The library finds the data by the length of the type, so a charset must not follow it.

@@ -7,8 +7,9 @@ export const pickFile: typeof Native.pickFile = () =>
     input.click();
   });
 
-export const saveFile: typeof Native.saveFile = async (name, extension, content) => {
+export const saveFile: typeof Native.saveFile = (name, extension, content) => {
   const href = URL.createObjectURL(content);
   Object.assign(document.createElement('a'), { href, download: `${name}.${extension}` }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
+  return Promise.resolve();
 };

@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { serverUrl } from '../../../app.json';
 
@@ -9,9 +9,10 @@ export const CAN_CHANGE_SERVER: boolean = true;
 export function watchNetwork(report: (online: boolean) => void): () => void {
   // By default NetInfo polls an address of Google's.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const stop = NetInfo.addEventListener(({ isConnected }) => report(isConnected !== false));
-  const foreground = AppState.addEventListener('change', async (state) => {
-    if (state === 'active') report((await NetInfo.refresh()).isConnected !== false);
+  const tell = ({ isConnected }: NetInfoState): void => report(isConnected !== false);
+  const stop = NetInfo.addEventListener(tell);
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh().then(tell);
   });
   return () => {
     stop();

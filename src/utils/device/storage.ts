@@ -1,5 +1,8 @@
 import { type AsyncStorage, createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type * as z from 'zod';
+import { handleDeviceError } from '../failure';
+import { parseJson } from '../json';
+import { parseAcrossVersions } from '../versions/parseAcrossVersions';
 
 export const storage: AsyncStorage = createAsyncStorage('vhs-tracker');
 
@@ -8,9 +11,6 @@ export async function readStored<Value>(
   key: string,
   schema: z.ZodType<Value>,
 ): Promise<Value | null> {
-  try {
-    return schema.parse(JSON.parse((await storage.getItem(key)) ?? ''));
-  } catch {
-    return null;
-  }
+  const text = await storage.getItem(key).catch(handleDeviceError);
+  return text ? (parseAcrossVersions(schema, parseJson(text)).data ?? null) : null;
 }

@@ -5,9 +5,9 @@ const OUT_OF_SIGHT_MS = 2500;
 
 export interface Confirmer {
   /** Takes each read from the camera. Returns a code once, when two reads in a row agree. */
-  read(value: string, now: number): string | null;
+  read: (value: string, now: number) => string | null;
   /** The camera was off for a while, so the last tape may still be in front of it. */
-  resume(now: number): void;
+  resume: (now: number) => void;
 }
 
 export function createConfirmer(): Confirmer {

@@ -7,7 +7,7 @@ interface Props<Values extends { email: string; password: string }> {
   control: Control<Values>;
   /** A label for a password that is being chosen. */
   newPassword?: string;
-  onDone(): void;
+  onDone: () => void;
 }
 
 export function AccountFields<Values extends { email: string; password: string }>({

@@ -15,7 +15,7 @@ import { AccountFields } from './AccountFields';
 import { ServerChoice } from './ServerChoice';
 
 export function SignInScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const [signIn] = accountApi.useSignInMutation();
   const form = useForm({
     resolver: zodResolver(signInInput),
@@ -28,7 +28,7 @@ export function SignInScreen(): ReactElement {
       place="first"
       footer={
         <SubmitButton label="Sign in" action={submit}>
-          <Button fill label="Create an account" onPress={() => navigate('SignUp')} />
+          <Button fill label="Create an account" onPress={() => navigation.navigate('SignUp')} />
         </SubmitButton>
       }
     >
@@ -41,7 +41,7 @@ export function SignInScreen(): ReactElement {
       <Button
         kind="quiet"
         label="Forgot your password?"
-        onPress={() => navigate('ResetPassword')}
+        onPress={() => navigation.navigate('ResetPassword')}
       />
       {CAN_CHANGE_SERVER && <ServerChoice />}
     </Screen>

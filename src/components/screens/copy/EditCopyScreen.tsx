@@ -3,7 +3,6 @@ import { type ReactElement, useRef, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
 import { useAppSelector } from '../../../state/hooks';
 import { useShelf } from '../../../state/shelf/useShelf';
-import { changedFields } from '../../../utils/changedFields';
 import type { Copy } from '../../../utils/contract/copy';
 import type { ScreenProps } from '../../../utils/routes';
 import { Button } from '../../ui/Button';
@@ -14,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { Empty, Loaded } from '../../ui/states';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { useAction, useSubmit } from '../../ui/useAction';
+import { useEditedFields } from '../../ui/useEditedFields';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { CopyFields, OverallGrade, useCopyForm } from './CopyFields';
 import { CopyHeading } from './CopyHeading';
@@ -22,7 +22,7 @@ import { RejectionNotice } from './RejectionNotice';
 const TITLE = 'Edit Copy';
 
 function EditCopyForm({ copy }: { copy: Copy }): ReactElement {
-  const { navigate, goBack } = useNavigation();
+  const navigation = useNavigation();
   const { confirm } = useOverlays();
   const [original] = useState(copy);
   const form = useCopyForm(original);
@@ -31,17 +31,11 @@ function EditCopyForm({ copy }: { copy: Copy }): ReactElement {
   const [deleteCopy] = copiesApi.useDeleteCopyMutation();
   const { id: copyId, movie, edition } = copy;
 
-  // Only what was edited is sent, which keeps changes from another device. A field from a failed
-  // try is sent again, since that try may have been saved after all.
-  const tried = useRef(new Set<string>());
+  const editedOf = useEditedFields(original);
   const save = useSubmit(form, async (values) => {
-    for (const name of Object.keys(changedFields(original, values))) tried.current.add(name);
-    const changes = Object.fromEntries(
-      Object.entries(values).filter(([name]) => tried.current.has(name)),
-    );
-    await changeCopy({ id: copyId, ...changes }).unwrap();
+    await changeCopy({ id: copyId, ...editedOf(values) }).unwrap();
     allowLeaving();
-    goBack();
+    navigation.goBack();
   });
 
   const remove = useAction(async () => {
@@ -49,10 +43,10 @@ function EditCopyForm({ copy }: { copy: Copy }): ReactElement {
     if (!(await confirm({ title: 'Delete this copy?', text, action: 'Delete' }))) return;
     await deleteCopy(copyId).unwrap();
     allowLeaving();
-    goBack();
+    navigation.goBack();
   });
 
-  const chooseEdition = (): void => navigate('Movie', { movieId: movie.id, copyId });
+  const chooseEdition = (): void => navigation.navigate('Movie', { movieId: movie.id, copyId });
   return (
     <Screen
       title={TITLE}
@@ -70,18 +64,24 @@ function EditCopyForm({ copy }: { copy: Copy }): ReactElement {
       {!edition && <Button label="Identify the edition" onPress={chooseEdition} />}
       <CopyFields form={form} />
       <Stack gap={0}>
-        <ListRow title="Add to Top 10" onPress={() => navigate('TopTen', { addCopyId: copyId })} />
-        <ListRow title="About this film" onPress={() => navigate('Movie', { movieId: movie.id })} />
+        <ListRow
+          title="Add to Top 10"
+          onPress={() => navigation.navigate('TopTen', { addCopyId: copyId })}
+        />
+        <ListRow
+          title="About this film"
+          onPress={() => navigation.navigate('Movie', { movieId: movie.id })}
+        />
         {edition && (
           <ListRow
             title="About this edition"
-            onPress={() => navigate('Edition', { editionId: edition.id })}
+            onPress={() => navigation.navigate('Edition', { editionId: edition.id })}
           />
         )}
         {edition && <ListRow title="Change edition" onPress={chooseEdition} />}
         <ListRow
           title="Change film"
-          onPress={() => navigate('Search', { copyId, query: movie.title })}
+          onPress={() => navigation.navigate('Search', { copyId, query: movie.title })}
         />
       </Stack>
       <Button kind="danger" label="Delete copy" busy={remove.busy} onPress={remove.run} />

@@ -13,9 +13,9 @@ export function RejectionNotice({
   chooseAnother,
 }: {
   edition: Edition;
-  chooseAnother(): void;
+  chooseAnother: () => void;
 }): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { toast } = useOverlays();
   const [moveCopies] = editionsApi.useMoveCopiesMutation();
   const move = useAction(async () =>
@@ -34,7 +34,7 @@ export function RejectionNotice({
       <Button label="Choose another edition" onPress={chooseAnother} />
       <Button
         label="Correct it and send it again"
-        onPress={() => navigate('EditEdition', { editionId: edition.id })}
+        onPress={() => navigation.navigate('EditEdition', { editionId: edition.id })}
       />
     </Notice>
   );

@@ -35,7 +35,7 @@ function Outcome({
 }
 
 function MyEditions(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   return (
     <PagedList
       result={editionsApi.useMyEditionsInfiniteQuery()}
@@ -44,7 +44,7 @@ function MyEditions(): ReactElement {
         <ListRow
           title={edition.movie.title}
           detail={joined(editionName(edition), timeAgo(edition.created_at))}
-          onPress={() => navigate('Edition', { editionId: edition.id })}
+          onPress={() => navigation.navigate('Edition', { editionId: edition.id })}
         >
           <Outcome {...edition} />
         </ListRow>
@@ -60,7 +60,7 @@ function MyEditions(): ReactElement {
 }
 
 function MySuggestions(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   return (
     <PagedList
       result={editionsApi.useMySuggestionsInfiniteQuery()}
@@ -69,7 +69,9 @@ function MySuggestions(): ReactElement {
         <ListRow
           title={edition?.movie.title ?? 'An edition that is back in review'}
           detail={timeAgo(suggestion.created_at)}
-          onPress={edition ? () => navigate('Edition', { editionId: edition.id }) : undefined}
+          onPress={
+            edition ? () => navigation.navigate('Edition', { editionId: edition.id }) : undefined
+          }
         >
           <ChangeLines {...suggestion} />
           <Outcome {...suggestion} />

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenFor } from '../../ui/ScreenFor';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { useSubmit } from '../../ui/useAction';
+import { useEditedFields } from '../../ui/useEditedFields';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { EditionFields, useEditionForm } from './EditionFields';
 import { EditionHints } from './EditionHints';
@@ -18,16 +19,17 @@ import { EditionHints } from './EditionHints';
 const TITLE = 'Edit edition';
 
 function EditEditionForm({ edition }: { edition: EditionDetail }): ReactElement {
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
   const { toast } = useOverlays();
   const form = useEditionForm(edition);
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const [editEdition] = editionsApi.useEditEditionMutation();
+  const editedOf = useEditedFields(edition);
   const save = useSubmit(form, async (values) => {
-    await editEdition({ id: edition.id, ...values }).unwrap();
+    await editEdition({ id: edition.id, ...editedOf(values) }).unwrap();
     toast('It is waiting for a moderator');
     allowLeaving();
-    goBack();
+    navigation.goBack();
   });
   return (
     <Screen

@@ -20,7 +20,7 @@ interface Props {
   except?: string;
   /** The film's other editions. */
   siblings?: Edition[];
-  onUse?(edition: Edition): void;
+  onUse?: (edition: Edition) => void;
 }
 
 /** Warns of likely duplicates and mistakes as the form is filled in. It never blocks. */

@@ -54,7 +54,7 @@ function Actions({
   edition: EditionDetail;
   purpose: SearchPurpose;
 }): ReactElement | null {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const choose = useAction(useChooseEdition(purpose));
   const { id: editionId, status } = edition;
   const isOwn = edition.created_by?.id === useMe().id;
@@ -62,12 +62,16 @@ function Actions({
   return (
     <Row>
       {status === 'approved' ? (
-        <Button fill label="Suggest fix" onPress={() => navigate('SuggestFix', { editionId })} />
+        <Button
+          fill
+          label="Suggest fix"
+          onPress={() => navigation.navigate('SuggestFix', { editionId })}
+        />
       ) : (
         <Button
           fill
           label={status === 'pending' ? 'Edit' : 'Correct it and send it again'}
-          onPress={() => navigate('EditEdition', { editionId })}
+          onPress={() => navigation.navigate('EditEdition', { editionId })}
         />
       )}
       {status !== 'rejected' && (
@@ -85,7 +89,7 @@ function Actions({
 
 export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): ReactElement {
   const { editionId, ...purpose } = params;
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const result = useEdition(editionId);
   const activity = editionsApi.useEditionActivityQuery(editionId);
   const original = result.currentData?.duplicate_of;
@@ -112,7 +116,7 @@ export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): Re
                   original
                     ? {
                         label: 'See it',
-                        onPress: () => navigate('Edition', { editionId: original }),
+                        onPress: () => navigation.navigate('Edition', { editionId: original }),
                       }
                     : undefined
                 }
@@ -121,7 +125,9 @@ export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): Re
             <Comparison fields={EDITION_FIELD_NAMES} columns={[{ values: edition }]} />
             <ListRow
               title="About this film"
-              onPress={() => navigate('Movie', { ...purpose, movieId: edition.movie_id })}
+              onPress={() =>
+                navigation.navigate('Movie', { ...purpose, movieId: edition.movie_id })
+              }
             />
             {!result.error && <FailureNotice error={activity.error} retry={activity.refetch} />}
             <Changes title="Pending suggestions" changes={activity.currentData?.suggestions} />

@@ -12,8 +12,8 @@ import { useAction } from '../../ui/useAction';
 
 interface Props {
   start: Movie;
-  onChosen(movie: Movie): void;
-  onClose(): void;
+  onChosen: (movie: Movie) => void;
+  onClose: () => void;
 }
 
 /** Finds the movie that an edition belongs to. A misspelt title is put right by adding the right one. */
@@ -21,7 +21,7 @@ export function OtherMovieSheet({ start, onChosen, onClose }: Props): ReactEleme
   const [text, setText] = useState(start.title);
   const [openMovie] = moviesApi.useLazyMovieQuery();
   const [addTitle] = moviesApi.useAddTitleMutation();
-  const choose = useAction(async (fetching: () => { unwrap(): Promise<Movie> }) => {
+  const choose = useAction(async (fetching: () => { unwrap: () => Promise<Movie> }) => {
     onChosen(await fetching().unwrap());
     onClose();
   }, true);

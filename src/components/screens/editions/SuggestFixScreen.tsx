@@ -32,7 +32,7 @@ const TITLE = 'Suggest fix';
 const reasonForm = z.object({ reason });
 
 function SuggestFixForm({ edition }: { edition: EditionDetail }): ReactElement {
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
   const { toast } = useOverlays();
   const fields = useEditionForm(edition);
   const why = useForm({ resolver: zodResolver(reasonForm), defaultValues: { reason: '' } });
@@ -64,7 +64,7 @@ function SuggestFixForm({ edition }: { edition: EditionDetail }): ReactElement {
         });
       toast('Thank you. A moderator will look at it.');
       allowLeaving();
-      goBack();
+      navigation.goBack();
     })(),
   );
 

@@ -46,15 +46,16 @@ function storyOf(event: FeedEvent): Story {
 }
 
 export function EventRow({ event }: { event: FeedEvent }): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { did, detail, movie } = storyOf(event);
   const { id: userId, username } = event.actor;
   const copy = event.type === 'copy_added' ? event.copy : null;
 
   function open(): void {
-    if (copy?.edition) navigate('Edition', { editionId: copy.edition.id });
-    else if (movie && event.type !== 'top10_changed') navigate('Movie', { movieId: movie.id });
-    else navigate('Profile', { userId });
+    if (copy?.edition) navigation.navigate('Edition', { editionId: copy.edition.id });
+    else if (movie && event.type !== 'top10_changed')
+      navigation.navigate('Movie', { movieId: movie.id });
+    else navigation.navigate('Profile', { userId });
   }
   return (
     <ListRow
@@ -66,7 +67,7 @@ export function EventRow({ event }: { event: FeedEvent }): ReactElement {
       actions={
         <Tappable
           aria-label={`${username}’s profile`}
-          onPress={() => navigate('Profile', { userId })}
+          onPress={() => navigation.navigate('Profile', { userId })}
         >
           <Avatar username={username} size={44} />
         </Tappable>

@@ -14,7 +14,7 @@ import { useOnReturn } from '../../ui/useOnReturn';
 import { EventRow } from './EventRow';
 
 export function FeedScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const feed = peopleApi.useFeedInfiniteQuery();
   const requests = peopleApi.useFriendsInfiniteQuery('incoming');
   const waiting = itemsOf(requests).length;
@@ -32,7 +32,7 @@ export function FeedScreen(): ReactElement {
           <IconButton
             label="Find collectors"
             icon={UserRoundSearch}
-            onPress={() => navigate('People')}
+            onPress={() => navigation.navigate('People')}
           />
         </>
       }
@@ -45,14 +45,18 @@ export function FeedScreen(): ReactElement {
             <Notice
               kind="warning"
               text={`${counted(waiting, 'friend request')} waiting`}
-              action={{ label: 'Open', onPress: () => navigate('FriendRequests') }}
+              action={{ label: 'Open', onPress: () => navigation.navigate('FriendRequests') }}
             />
           )
         }
         row={(event) => <EventRow event={event} />}
         empty={
           <Empty title="Follow collectors to see their finds">
-            <Button kind="primary" label="Search users" onPress={() => navigate('People')} />
+            <Button
+              kind="primary"
+              label="Search users"
+              onPress={() => navigation.navigate('People')}
+            />
           </Empty>
         }
       />

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { importsApi } from '../../../state/api/imports';
-import type { ImportPreview } from '../../../utils/contract/imports';
+import type { Layout } from '../../../utils/contract/imports';
 import { type Column, COLUMN_NAMES, headerOf } from '../../../utils/contract/sheetColumns';
 import { Chip, Segments } from '../../ui/choices';
 import { Row, Stack } from '../../ui/layout';
@@ -9,22 +9,27 @@ import { Sheet } from '../../ui/Sheet';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { useEditedFields } from '../../ui/useEditedFields';
 
 const DATE_ORDERS = { unknown: 'Not sure', day_first: 'Day first', month_first: 'Month first' };
 
 export function ColumnsSheet({
-  preview: { id, layout },
+  importId: id,
+  layout,
   onClose,
 }: {
-  preview: ImportPreview;
-  onClose(): void;
+  importId: string;
+  layout: Layout;
+  onClose: () => void;
 }): ReactElement {
   const [fields, setFields] = useState(layout.fields);
   const [order, setOrder] = useState<keyof typeof DATE_ORDERS>(layout.date_order ?? 'unknown');
   const [open, setOpen] = useState<number>();
   const [changeLayout] = importsApi.useChangeLayoutMutation();
+  const editedOf = useEditedFields(layout);
   const apply = useAction(async () => {
-    await changeLayout({ id, fields, date_order: order === 'unknown' ? null : order }).unwrap();
+    const date_order = order === 'unknown' ? null : order;
+    await changeLayout({ id, fields, ...editedOf({ date_order }) }).unwrap();
     onClose();
   }, true);
 

@@ -24,7 +24,7 @@ export function ImportPreviewScreen({
 
   useEffect(() => {
     if (preview?.status !== 'matching' || isFetching || error) return;
-    const timer = setTimeout(refetch, POLL_MS);
+    const timer = setTimeout(() => void refetch(), POLL_MS);
     return () => clearTimeout(timer);
   }, [preview, isFetching, error, refetch]);
 

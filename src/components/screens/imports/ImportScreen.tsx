@@ -17,7 +17,7 @@ import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 
 export function ImportScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const [upload] = importsApi.useUploadMutation();
   const [download] = importsApi.useDownloadMutation();
 
@@ -25,7 +25,7 @@ export function ImportScreen(): ReactElement {
     const file = await pickFile();
     if (!file) return;
     if (file.size > LIMITS.import.bytes) throw refusal(FILE_TOO_LARGE);
-    navigate('ImportPreview', { importId: (await upload(file).unwrap()).id });
+    navigation.navigate('ImportPreview', { importId: (await upload(file).unwrap()).id });
   }, true);
   const exportShelf = useAction(async () =>
     saveFile('vhs-shelf', 'csv', await download('/shelf/export.csv').unwrap()),
@@ -69,7 +69,7 @@ export function ImportScreen(): ReactElement {
                 : `${counted(copy_count, 'tape')} imported`
             }
             detail={timeAgo(created_at)}
-            onPress={() => navigate('ImportPreview', { importId: id })}
+            onPress={() => navigation.navigate('ImportPreview', { importId: id })}
           />
         )}
       />

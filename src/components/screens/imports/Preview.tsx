@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { importsApi } from '../../../state/api/imports';
-import type { ImportPreview, ImportRow } from '../../../utils/contract/imports';
+import { type ImportPreview, importsApi } from '../../../state/api/imports';
+import type { ImportRow } from '../../../utils/contract/imports';
 import { counted, joined } from '../../../utils/text/phrases';
 import { editionSummary, titleWithYear } from '../../../utils/text/tapeText';
+import { UPDATE_APP } from '../../../utils/versions/updateAdvice';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
 import { Row } from '../../ui/layout';
@@ -42,8 +43,8 @@ export function Preview({
   preview: ImportPreview;
   discard: ReactNode;
 }): ReactElement {
-  const { id, counts, warning } = preview;
-  const { confirm } = useOverlays();
+  const { id, counts, warning, layout } = preview;
+  const { confirm, toast } = useOverlays();
   const groups = (Object.keys(GROUPS) as Group[]).filter((name) => counts[name] > 0);
   const [chosen, setChosen] = useState<Group>();
   const group = groups.find((name) => name === chosen) ?? groups[0] ?? 'matched';
@@ -96,7 +97,10 @@ export function Preview({
       }
       footer={
         <SubmitButton label={`Import ${counted(counts.matched, 'row')}`} action={commit}>
-          <Button label="Columns" onPress={() => setSheet('columns')} />
+          <Button
+            label="Columns"
+            onPress={() => (layout ? setSheet('columns') : toast(UPDATE_APP))}
+          />
         </SubmitButton>
       }
     >
@@ -118,7 +122,9 @@ export function Preview({
           </ListRow>
         )}
       />
-      {sheet === 'columns' && <ColumnsSheet preview={preview} onClose={close} />}
+      {sheet === 'columns' && layout && (
+        <ColumnsSheet importId={id} layout={layout} onClose={close} />
+      )}
       {typeof sheet === 'object' && <RowSheet importId={id} row={sheet} onClose={close} />}
     </Screen>
   );

@@ -19,7 +19,7 @@ export function RowSheet({
 }: {
   importId: string;
   row: ImportRow;
-  onClose(): void;
+  onClose: () => void;
 }): ReactElement {
   const [text, setText] = useState<string>();
   const results = useMovieSearch(text ?? '');

@@ -2,10 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { useMe } from '../../../state/hooks';
+import { useAppSelector, useMe } from '../../../state/hooks';
 import type { UserRef } from '../../../utils/contract/account';
+import { API_LEVEL } from '../../../utils/contract/apiLevel';
 import type { ReviewStatus } from '../../../utils/contract/edition';
 import { rejectionNote } from '../../../utils/contract/moderation';
+import { UPDATE_APP } from '../../../utils/versions/updateAdvice';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
 import { Field } from '../../ui/Field';
@@ -29,14 +31,23 @@ interface Props {
 
 export function DecisionBar({ status, author, decide, reasons, children }: Props): ReactElement {
   const me = useMe();
+  const isAppBehind = useAppSelector(({ session }) => (session.serverLevel ?? 0) > API_LEVEL);
   const [isRejecting, setRejecting] = useState(false);
   const form = useForm({ resolver: zodResolver(noteForm), defaultValues: { note: '' } });
   if (status !== 'pending') return <Notice text={`This has already been ${status}.`} />;
   if (author?.id === me.id) return <Notice kind="warning" text={OWN_ITEM} />;
+  // A decision must apply to what the moderator read.
+  if (isAppBehind)
+    return (
+      <Notice
+        kind="warning"
+        text={`Some details may be missing here, so you cannot decide yet. ${UPDATE_APP}`}
+      />
+    );
 
   const reject = form.handleSubmit(({ note }) => {
     setRejecting(false);
-    return decide.run({ action: 'reject', note });
+    decide.run({ action: 'reject', note });
   });
   return (
     <>

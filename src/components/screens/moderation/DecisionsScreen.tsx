@@ -16,7 +16,7 @@ import { useAction } from '../../ui/useAction';
 import { nameOf } from './Contributor';
 
 export function DecisionsScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { confirm, toast } = useOverlays();
   const [sendTakeBack] = moderationApi.useTakeBackMutation();
   const takeBack = useAction(async (id: string) => {
@@ -37,7 +37,7 @@ export function DecisionsScreen(): ReactElement {
           <ListRow
             title={edition.movie.title}
             detail={editionName(edition)}
-            onPress={() => navigate('Edition', { editionId: edition.id })}
+            onPress={() => navigation.navigate('Edition', { editionId: edition.id })}
             actions={
               decision.taken_back_at ? (
                 <Text variant="label" tone="muted">

@@ -10,8 +10,8 @@ import { Text } from '../../ui/Text';
 
 interface Props {
   edition: EditionReview;
-  onChoose(original: Edition): void;
-  onClose(): void;
+  onChoose: (original: Edition) => void;
+  onClose: () => void;
 }
 
 const isApproved = ({ status }: Edition): boolean => status === 'approved';

@@ -29,7 +29,7 @@ function Byline({ user, at }: { user: UserRef | null; at: string }): ReactElemen
 }
 
 function PendingEditions(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   return (
     <PagedList
       result={moderationApi.usePendingEditionsInfiniteQuery()}
@@ -40,7 +40,7 @@ function PendingEditions(): ReactElement {
           title={edition.movie.title}
           detail={editionName(edition)}
           leading={<Poster movie={edition.movie} width={40} />}
-          onPress={() => navigate('ReviewEdition', { id: edition.id })}
+          onPress={() => navigation.navigate('ReviewEdition', { id: edition.id })}
         >
           <Byline user={edition.created_by} at={edition.created_at} />
         </ListRow>
@@ -50,7 +50,7 @@ function PendingEditions(): ReactElement {
 }
 
 function PendingSuggestions(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   return (
     <PagedList
       result={moderationApi.usePendingSuggestionsInfiniteQuery()}
@@ -61,7 +61,7 @@ function PendingSuggestions(): ReactElement {
           <ListRow
             title={edition.movie.title}
             leading={<Poster movie={edition.movie} width={40} />}
-            onPress={() => navigate('ReviewSuggestion', { id: suggestion.id })}
+            onPress={() => navigation.navigate('ReviewSuggestion', { id: suggestion.id })}
           >
             <ChangeLines {...suggestion} />
             <Byline user={suggestion.author} at={suggestion.created_at} />
@@ -73,7 +73,7 @@ function PendingSuggestions(): ReactElement {
 }
 
 export function QueueScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const [queue, setQueue] = useState<Queue>('editions');
   const counts = moderationApi.useQueueCountsQuery().data;
   const tabs = {
@@ -84,7 +84,9 @@ export function QueueScreen(): ReactElement {
     <Screen
       fixed
       title="Moderation"
-      actions={<Button kind="quiet" label="History" onPress={() => navigate('Decisions')} />}
+      actions={
+        <Button kind="quiet" label="History" onPress={() => navigation.navigate('Decisions')} />
+      }
       toolbar={<Segments label="Queue" options={tabs} value={queue} onChange={setQueue} />}
     >
       {queue === 'editions' ? <PendingEditions /> : <PendingSuggestions />}

@@ -40,7 +40,7 @@ function EditionUnderReview({
   reload,
 }: {
   edition: EditionReview;
-  reload(): unknown;
+  reload: () => unknown;
 }): ReactElement {
   const decide = useDecision('editions', edition, reload);
   const [sheet, setSheet] = useState<'tidy' | 'duplicate'>();

@@ -25,7 +25,7 @@ const REASONS = {
 interface Props {
   suggestion: SuggestionReview;
   edition: EditionWithMovie;
-  reload(): unknown;
+  reload: () => unknown;
 }
 
 function SuggestionUnderReview({ suggestion, edition, reload }: Props): ReactElement {

@@ -16,7 +16,7 @@ export function TidySheet({
 }: {
   edition: Edition;
   decide: Decide;
-  onClose(): void;
+  onClose: () => void;
 }): ReactElement {
   const fields = EDITION_TEXT_FIELDS.filter((field) => edition[field]);
   // It follows the edition, so that a change by its creator is seen before it is approved.

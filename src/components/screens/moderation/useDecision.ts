@@ -26,14 +26,14 @@ export function useDecision(
     } catch (error) {
       const failure = asFailure(error);
       if (failure.kind === 'refused' && failure.status === 409) reload();
-      throw failure;
+      throw error;
     }
     toast(verdict.action === 'approve' ? 'Approved' : 'Rejected');
     void dispatch(refreshShelf());
     const next = await findNext({ queue, after: item.id })
       .unwrap()
       .catch(() => null);
-    if (next?.id) navigation.setParams({ id: next.id } as never);
+    if (next?.id) navigation.setParams({ id: next.id });
     else navigation.goBack();
   }, true);
 }

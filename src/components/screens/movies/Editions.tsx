@@ -19,7 +19,7 @@ export function Editions({
   movie: MovieDetail;
   purpose: SearchPurpose;
 }): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const choose = useAction(useChooseEdition(purpose));
   const [isFixing, setFixing] = useState(false);
   const approved = movie.editions.filter(({ status }) => status === 'approved');
@@ -27,7 +27,7 @@ export function Editions({
 
   function fix(editionId: string): void {
     setFixing(false);
-    navigate('SuggestFix', { editionId });
+    navigation.navigate('SuggestFix', { editionId });
   }
   const [only, another] = approved;
   return (
@@ -48,7 +48,7 @@ export function Editions({
           <EditionRow
             key={edition.id}
             edition={edition}
-            onPress={() => navigate('Edition', { ...purpose, editionId: edition.id })}
+            onPress={() => navigation.navigate('Edition', { ...purpose, editionId: edition.id })}
             actions={
               edition.status !== 'rejected' && (
                 <Chip label={verb} onPress={() => choose.run(movie.id, edition.id)} />
@@ -65,7 +65,7 @@ export function Editions({
       <Button
         kind={only && !purpose.barcode ? 'secondary' : 'primary'}
         label="Add new edition"
-        onPress={() => navigate('NewEdition', { ...purpose, movieId: movie.id })}
+        onPress={() => navigation.navigate('NewEdition', { ...purpose, movieId: movie.id })}
       />
       {isFixing && (
         <Sheet title="Which edition needs a fix?" onClose={() => setFixing(false)}>

@@ -13,8 +13,8 @@ import { useAction } from '../../ui/useAction';
 
 interface Props {
   movie: Movie;
-  onMatched(filmId: string): void;
-  onClose(): void;
+  onMatched: (filmId: string) => void;
+  onClose: () => void;
 }
 
 /** Moves what the collector has under a hand-added title to its TMDB film. */

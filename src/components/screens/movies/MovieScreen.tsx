@@ -27,7 +27,7 @@ function ReviewRow({
 }: {
   review: Review;
   title: string;
-  onPress(): void;
+  onPress: () => void;
 }): ReactElement {
   return (
     <ListRow
@@ -55,13 +55,13 @@ function MovieBody({
   purpose: SearchPurpose;
   notice: ReactElement | null;
 }): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const reviews = reviewsApi.useReviewsInfiniteQuery(movie.id);
   const owned = useAppSelector(
     (state) => state.shelf.copies.filter((copy) => copy.movie.id === movie.id).length,
   );
   const { id: movieId, my_review: own, average_rating: average } = movie;
-  const rate = (): void => navigate('Review', { movieId });
+  const rate = (): void => navigation.navigate('Review', { movieId });
 
   const header = (
     <>
@@ -91,7 +91,7 @@ function MovieBody({
       {movie.editable && (
         <Notice
           text="You added this title by hand. It joins the catalog once one of its editions is approved."
-          action={{ label: 'Edit', onPress: () => navigate('EditTitle', { movieId }) }}
+          action={{ label: 'Edit', onPress: () => navigation.navigate('EditTitle', { movieId }) }}
         />
       )}
       <Editions movie={movie} purpose={purpose} />
@@ -110,7 +110,7 @@ function MovieBody({
           <ReviewRow
             review={review}
             title={review.user.username}
-            onPress={() => navigate('Profile', { userId: review.user.id })}
+            onPress={() => navigation.navigate('Profile', { userId: review.user.id })}
           />
         )
       }

@@ -12,7 +12,7 @@ import { Empty } from '../../ui/states';
 import { MatchSheet } from './MatchSheet';
 
 export function MyTitlesScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const [matching, setMatching] = useState<Movie>();
   const close = (): void => setMatching(undefined);
   return (
@@ -24,7 +24,7 @@ export function MyTitlesScreen(): ReactElement {
           <ListRow
             title={titleWithYear(movie)}
             leading={<Poster movie={movie} width={32} />}
-            onPress={() => navigate('Movie', { movieId: movie.id })}
+            onPress={() => navigation.navigate('Movie', { movieId: movie.id })}
             actions={<Chip label="Match" onPress={() => setMatching(movie)} />}
           />
         )}

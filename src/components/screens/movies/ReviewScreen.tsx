@@ -22,7 +22,7 @@ import { useLeaveGuard } from '../../ui/useLeaveGuard';
 const TITLE = 'Rate and review';
 
 function ReviewForm({ movie }: { movie: MovieDetail }): ReactElement {
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
   const { confirm } = useOverlays();
   const { id: movieId, my_review: own } = movie;
   const form = useForm({
@@ -36,7 +36,7 @@ function ReviewForm({ movie }: { movie: MovieDetail }): ReactElement {
   const save = useSubmit(form, async (values) => {
     await saveReview({ movieId, ...values }).unwrap();
     allowLeaving();
-    goBack();
+    navigation.goBack();
   });
   const remove = useAction(async () => {
     if (
@@ -49,7 +49,7 @@ function ReviewForm({ movie }: { movie: MovieDetail }): ReactElement {
       return;
     await deleteReview(movieId).unwrap();
     allowLeaving();
-    goBack();
+    navigation.goBack();
   });
 
   const { rating: ratingError } = form.formState.errors;

@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 
 export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>): ReactElement {
   const { query = '', ...purpose } = params;
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const [text, setText] = useState(query);
   const results = useMovieSearch(text);
   return (
@@ -34,14 +34,16 @@ export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>):
           <Button
             kind="quiet"
             label="Add a title by hand"
-            onPress={() => navigate('AddTitle', { ...purpose, title: text })}
+            onPress={() => navigation.navigate('AddTitle', { ...purpose, title: text })}
           />
         </>
       }
     >
       <MovieResultList
         results={results}
-        onChoose={(movie) => navigate('Movie', { ...purpose, movieId: movie.id ?? rowKey(movie) })}
+        onChoose={(movie) =>
+          navigation.navigate('Movie', { ...purpose, movieId: movie.id ?? rowKey(movie) })
+        }
       />
     </Screen>
   );

@@ -20,7 +20,7 @@ const ANSWERS: Record<Tab, Record<string, boolean>> = {
 };
 
 export function FriendRequestsScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const [tab, setTab] = useState<Tab>('incoming');
   const [link] = peopleApi.useLinkMutation();
   const answer = useAction((userId: string, wanted: boolean) =>
@@ -48,7 +48,7 @@ export function FriendRequestsScreen(): ReactElement {
             title={tab === 'friends' ? 'No friends yet' : 'No requests'}
             text="Friends can see each other’s shelves, even private ones."
           >
-            <Button label="Find collectors" onPress={() => navigate('People')} />
+            <Button label="Find collectors" onPress={() => navigation.navigate('People')} />
           </Empty>
         }
       />

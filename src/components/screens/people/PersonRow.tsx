@@ -5,13 +5,13 @@ import { Avatar } from '../../ui/Avatar';
 import { ListRow } from '../../ui/ListRow';
 
 export function PersonRow({ user, actions }: { user: UserRef; actions?: ReactNode }): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   return (
     <ListRow
       title={user.username}
       leading={<Avatar username={user.username} />}
       actions={actions}
-      onPress={() => navigate('Profile', { userId: user.id })}
+      onPress={() => navigation.navigate('Profile', { userId: user.id })}
     />
   );
 }

@@ -57,7 +57,7 @@ function LinkButtons({ profile }: { profile: Profile }): ReactElement {
 }
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const me = useMe();
   return (
     <>
@@ -74,9 +74,13 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
       </Row>
       {profile.id === me.id ? (
         <Row>
-          <Button fill label="Friend Requests" onPress={() => navigate('FriendRequests')} />
+          <Button
+            fill
+            label="Friend Requests"
+            onPress={() => navigation.navigate('FriendRequests')}
+          />
           {me.is_moderator && (
-            <Button fill label="Moderation" onPress={() => navigate('Moderation')} />
+            <Button fill label="Moderation" onPress={() => navigation.navigate('Moderation')} />
           )}
         </Row>
       ) : (

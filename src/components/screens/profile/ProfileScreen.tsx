@@ -26,8 +26,14 @@ import { VcrRow } from './VcrRow';
 
 const NO_PAGES = { pages: [] };
 
-function ProfileBody({ profile, refetch }: { profile: Profile; refetch(): unknown }): ReactElement {
-  const { navigate } = useNavigation();
+function ProfileBody({
+  profile,
+  refetch,
+}: {
+  profile: Profile;
+  refetch: () => unknown;
+}): ReactElement {
+  const navigation = useNavigation();
   const isOwn = profile.id === useMe().id;
   const shelfOwner = profile.shelf_visible ? profile.id : skipToken;
   const shelf = peopleApi.useShelfOfInfiniteQuery(shelfOwner);
@@ -36,12 +42,14 @@ function ProfileBody({ profile, refetch }: { profile: Profile; refetch(): unknow
   const { columns, width } = useTapeGrid('reading');
 
   function open({ id, edition, movie }: Copy): void {
-    if (isOwn) navigate('EditCopy', { copyId: id });
-    else if (edition) navigate('Edition', { editionId: edition.id });
-    else navigate('Movie', { movieId: movie.id });
+    if (isOwn) navigation.navigate('EditCopy', { copyId: id });
+    else if (edition) navigation.navigate('Edition', { editionId: edition.id });
+    else navigation.navigate('Movie', { movieId: movie.id });
   }
   const edit = (label: string, screen: 'TopTen' | 'Vcrs'): ReactElement | null =>
-    isOwn ? <Button kind="quiet" label={label} onPress={() => navigate(screen)} /> : null;
+    isOwn ? (
+      <Button kind="quiet" label={label} onPress={() => navigation.navigate(screen)} />
+    ) : null;
 
   const header = (
     <>
@@ -123,13 +131,19 @@ export function ProfileScreen({ route: { params } }: ScreenProps<'Profile'>): Re
 }
 
 export function OwnProfileScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   return (
     <Screen
       fixed
       title="Profile"
       place="tab"
-      actions={<IconButton label="Settings" icon={Settings} onPress={() => navigate('Settings')} />}
+      actions={
+        <IconButton
+          label="Settings"
+          icon={Settings}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
     >
       {useProfileContent(useMe().id)}
     </Screen>

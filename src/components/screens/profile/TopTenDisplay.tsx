@@ -14,7 +14,7 @@ const GAP = 10;
 
 interface Props {
   copies: Copy[];
-  onOpen(copy: Copy): void;
+  onOpen: (copy: Copy) => void;
 }
 
 /** A shop's chart wall: number one large, and the other nine in three rows beneath it. */

@@ -3,7 +3,7 @@ import type { Vcr } from '../../../utils/contract/vcr';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 
-export function VcrRow({ vcr, onPress }: { vcr: Vcr; onPress?(): void }): ReactElement {
+export function VcrRow({ vcr, onPress }: { vcr: Vcr; onPress?: () => void }): ReactElement {
   return (
     <ListRow
       title={`${vcr.brand} ${vcr.model}`.trim()}

@@ -19,7 +19,7 @@ import { useAction, useSubmit } from '../../ui/useAction';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 
 function VcrForm({ vcr }: { vcr?: Vcr }): ReactElement {
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
   const { confirm } = useOverlays();
   const { brand = '', model = '', hifi = false, notes } = vcr ?? {};
   const form = useForm({
@@ -35,7 +35,7 @@ function VcrForm({ vcr }: { vcr?: Vcr }): ReactElement {
   const save = useSubmit(form, async (values) => {
     await (vcr ? changeVcr({ ...values, id: vcr.id }).unwrap() : create(values));
     allowLeaving();
-    goBack();
+    navigation.goBack();
   });
   const remove = useAction(async (id: string) => {
     if (
@@ -48,7 +48,7 @@ function VcrForm({ vcr }: { vcr?: Vcr }): ReactElement {
       return;
     await deleteVcr(id).unwrap();
     allowLeaving();
-    goBack();
+    navigation.goBack();
   });
 
   const { control } = form;

@@ -9,17 +9,21 @@ import { Empty } from '../../ui/states';
 import { VcrRow } from './VcrRow';
 
 export function VcrsScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   return (
     <Screen
       fixed
       title="VCRs"
-      footer={<Button kind="primary" label="Add a VCR" onPress={() => navigate('Vcr')} />}
+      footer={
+        <Button kind="primary" label="Add a VCR" onPress={() => navigation.navigate('Vcr')} />
+      }
     >
       <PagedList
         result={vcrsApi.useVcrsInfiniteQuery(useMe().id)}
         keyOf={byId}
-        row={(vcr) => <VcrRow vcr={vcr} onPress={() => navigate('Vcr', { vcrId: vcr.id })} />}
+        row={(vcr) => (
+          <VcrRow vcr={vcr} onPress={() => navigation.navigate('Vcr', { vcrId: vcr.id })} />
+        )}
         empty={
           <Empty
             title="No VCRs yet"

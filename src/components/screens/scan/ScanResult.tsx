@@ -40,8 +40,8 @@ function Ownership({ scan: { code, editions = [] } }: { scan: Scan }): ReactElem
 
 interface Props {
   scan: Scan;
-  onChoose(edition: EditionWithMovie, code: string): void;
-  retry(): void;
+  onChoose: (edition: EditionWithMovie, code: string) => void;
+  retry: () => void;
 }
 
 export function ScanResult({ scan, onChoose, retry }: Props): ReactElement {

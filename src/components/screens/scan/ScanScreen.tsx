@@ -31,7 +31,7 @@ const PROBLEMS: Partial<Record<CameraStatus, { title: string; text: string }>> =
 };
 
 export function ScanScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const scanner = useScanner();
@@ -45,7 +45,7 @@ export function ScanScreen(): ReactElement {
 
   const { scan } = scanner;
   const problem = PROBLEMS[status];
-  const search = (): void => navigate('Search', { barcode: scan?.code });
+  const search = (): void => navigation.navigate('Search', { barcode: scan?.code });
   return (
     <Screen
       fixed

@@ -11,8 +11,8 @@ export function TypeCodeSheet({
   onCode,
   onClose,
 }: {
-  onCode(code: string): void;
-  onClose(): void;
+  onCode: (code: string) => void;
+  onClose: () => void;
 }): ReactElement {
   const form = useForm({ resolver: zodResolver(barcodeQuery), defaultValues: { barcode: '' } });
   const digits = stripBarcode(form.watch('barcode'));

@@ -15,9 +15,9 @@ export interface Scan {
 
 interface Scanner {
   scan: Scan | null;
-  onRead(value: string): void;
-  lookUp(code: string): Promise<void>;
-  addCopyOf(edition: EditionWithMovie, code: string): void;
+  onRead: (value: string) => void;
+  lookUp: (code: string) => void;
+  addCopyOf: (edition: EditionWithMovie, code: string) => void;
 }
 
 /** From the camera's reads to Add Copy. */
@@ -59,5 +59,5 @@ export function useScanner(): Scanner {
     [confirmer, lookUp, navigation],
   );
 
-  return { scan, onRead, lookUp, addCopyOf };
+  return { scan, onRead, lookUp: (code) => void lookUp(code), addCopyOf };
 }

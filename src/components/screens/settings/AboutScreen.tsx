@@ -1,19 +1,24 @@
 import { type ReactElement, use } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { moviesApi } from '../../../state/api/movies';
+import { useAppSelector } from '../../../state/hooks';
+import { updateAdvice } from '../../../utils/versions/updateAdvice';
 import { PosterServer } from '../../tape/Poster';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { Section } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 
 export function AboutScreen(): ReactElement {
   const { data } = moviesApi.useAboutQuery();
   const server = use(PosterServer);
+  const advice = useAppSelector(({ session }) => updateAdvice(session.serverLevel));
   return (
     <Screen title="About">
       <SleeveFan />
       <Text variant="title">VHS Collection Tracker {data?.version}</Text>
+      {advice ? <Notice kind="warning" text={advice} /> : null}
       <Text tone="muted">No ads and no tracking. The app talks only to {server}.</Text>
       <Section title="Credits">
         {data?.tmdb_logo && (

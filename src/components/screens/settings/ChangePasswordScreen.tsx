@@ -11,7 +11,7 @@ import { SubmitButton } from '../../ui/SubmitButton';
 import { useSubmit } from '../../ui/useAction';
 
 export function ChangePasswordScreen(): ReactElement {
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
   const { toast } = useOverlays();
   const [changePassword] = accountApi.useChangePasswordMutation();
   const form = useForm({
@@ -21,7 +21,7 @@ export function ChangePasswordScreen(): ReactElement {
   const save = useSubmit(form, async (values) => {
     await changePassword(values).unwrap();
     toast('Your password is changed');
-    goBack();
+    navigation.goBack();
   });
   const secret = { ...VERBATIM, control: form.control, secureTextEntry: true };
   return (

@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { useSubmit } from '../../ui/useAction';
 
 export function DeleteAccountScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { confirm } = useOverlays();
   const [deleteAccount] = accountApi.useDeleteAccountMutation();
   const form = useForm({ resolver: zodResolver(accountDeletion), defaultValues: { password: '' } });
@@ -34,7 +34,7 @@ export function DeleteAccountScreen(): ReactElement {
         Your copies, Top 10, reviews, VCRs, friends and follows are deleted. Editions and
         corrections that you gave to the catalog stay, without your name.
       </Text>
-      <Button label="Export your data first" onPress={() => navigate('Import')} />
+      <Button label="Export your data first" onPress={() => navigation.navigate('Import')} />
       <Field
         {...VERBATIM}
         control={form.control}

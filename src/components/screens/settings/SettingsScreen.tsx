@@ -18,7 +18,7 @@ import { useAction, useSubmit } from '../../ui/useAction';
 const usernameForm = signUpInput.pick({ username: true });
 
 export function SettingsScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { toast } = useOverlays();
   const me = useMe();
@@ -53,15 +53,21 @@ export function SettingsScreen(): ReactElement {
         onChange={setPrivacy.run}
       />
       <Stack gap={0}>
-        {me.is_moderator && <ListRow title="Moderation" onPress={() => navigate('Moderation')} />}
-        <ListRow title="My contributions" onPress={() => navigate('Contributions')} />
-        <ListRow title="Titles added by hand" onPress={() => navigate('MyTitles')} />
-        <ListRow title="Import and export" onPress={() => navigate('Import')} />
-        <ListRow title="Change password" onPress={() => navigate('ChangePassword')} />
-        <ListRow title="About" onPress={() => navigate('About')} />
+        {me.is_moderator && (
+          <ListRow title="Moderation" onPress={() => navigation.navigate('Moderation')} />
+        )}
+        <ListRow title="My contributions" onPress={() => navigation.navigate('Contributions')} />
+        <ListRow title="Titles added by hand" onPress={() => navigation.navigate('MyTitles')} />
+        <ListRow title="Import and export" onPress={() => navigation.navigate('Import')} />
+        <ListRow title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
+        <ListRow title="About" onPress={() => navigation.navigate('About')} />
       </Stack>
       <Button label="Sign out" onPress={() => dispatch(signOut())} />
-      <Button kind="danger" label="Delete account" onPress={() => navigate('DeleteAccount')} />
+      <Button
+        kind="danger"
+        label="Delete account"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </Screen>
   );
 }

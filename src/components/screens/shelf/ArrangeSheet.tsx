@@ -16,7 +16,7 @@ const DIRECTIONS: Record<Sort, Record<'usual' | 'reversed', string>> = {
 export const orderName = ({ sort, reversed }: Preferences): string =>
   DIRECTIONS[sort][reversed ? 'reversed' : 'usual'];
 
-export function ArrangeSheet({ onClose }: { onClose(): void }): ReactElement {
+export function ArrangeSheet({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const { sort, reversed, formats } = useAppSelector((state) => state.preferences);
   const prefer = (changes: Partial<Preferences>): void => void dispatch(preferred(changes));

@@ -23,7 +23,7 @@ import { TapeList } from './TapeList';
 import { AddButton, EmptyShelf } from './waysToAdd';
 
 export function ShelfScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const shelf = useShelf();
   const preferences = useAppSelector((state) => state.preferences);
@@ -49,7 +49,7 @@ export function ShelfScreen(): ReactElement {
     <Empty title="No tapes match" text="Nothing on your shelf fits this search and filter.">
       <Button label="Show all" onPress={showAll} />
       {query !== '' && (
-        <Button label="Search all films" onPress={() => navigate('Search', { query })} />
+        <Button label="Search all films" onPress={() => navigation.navigate('Search', { query })} />
       )}
     </Empty>
   );

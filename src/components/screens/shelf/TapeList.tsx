@@ -14,12 +14,12 @@ interface Props {
   layout: Preferences['layout'];
   /** When this changes, the list starts from the top. */
   arrangement: string;
-  refresh(): unknown;
+  refresh: () => unknown;
   empty: ReactElement;
 }
 
 export function TapeList({ copies, layout, arrangement, refresh, empty }: Props): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { columns, width } = useTapeGrid('wide');
   const list = useRef<FlashListRef<Copy>>(null);
   useLayoutEffect(
@@ -27,7 +27,10 @@ export function TapeList({ copies, layout, arrangement, refresh, empty }: Props)
     [arrangement],
   );
 
-  const open = useCallback((copy: Copy) => navigate('EditCopy', { copyId: copy.id }), [navigate]);
+  const open = useCallback(
+    (copy: Copy) => navigation.navigate('EditCopy', { copyId: copy.id }),
+    [navigation],
+  );
   const renderItem = useCallback<ListRenderItem<Copy>>(
     ({ item }) =>
       layout === 'grid' ? (

@@ -12,16 +12,20 @@ import { GUTTER, themedStyles, useColors } from '../../ui/theme';
 
 /** Straight to the camera, since that is the quickest way in. Search is one tap further. */
 export function AddButton(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   return (
-    <Tappable aria-label="Add a tape" onPress={() => navigate('Scan')} style={useStyles().floating}>
+    <Tappable
+      aria-label="Add a tape"
+      onPress={() => navigation.navigate('Scan')}
+      style={useStyles().floating}
+    >
       <Plus size={30} color={useColors().onAccent} />
     </Tappable>
   );
 }
 
 export function EmptyShelf(): ReactElement {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   return (
     <ScrollView contentContainerStyle={useStyles().empty}>
       <Empty
@@ -29,10 +33,19 @@ export function EmptyShelf(): ReactElement {
         title="Your shelf is empty"
         text="Scan the barcode on a box, or search for its title."
       >
-        <Button kind="primary" label="Scan" icon={ScanBarcode} onPress={() => navigate('Scan')} />
-        <Button label="Search" icon={Search} onPress={() => navigate('Search')} />
+        <Button
+          kind="primary"
+          label="Scan"
+          icon={ScanBarcode}
+          onPress={() => navigation.navigate('Scan')}
+        />
+        <Button label="Search" icon={Search} onPress={() => navigation.navigate('Search')} />
       </Empty>
-      <Button kind="quiet" label="Import a spreadsheet" onPress={() => navigate('Import')} />
+      <Button
+        kind="quiet"
+        label="Import a spreadsheet"
+        onPress={() => navigation.navigate('Import')}
+      />
     </ScrollView>
   );
 }

@@ -17,8 +17,8 @@ import { GUTTER } from '../../ui/theme';
 
 interface Props {
   chosen: string[];
-  onChange(ids: string[]): void;
-  onClose(): void;
+  onChange: (ids: string[]) => void;
+  onClose: () => void;
 }
 
 export function PickerSheet({ chosen, onChange, onClose }: Props): ReactElement {

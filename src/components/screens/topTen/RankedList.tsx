@@ -10,8 +10,8 @@ import { RankedRow } from './RankedRow';
 
 interface Props {
   copies: Copy[];
-  onOrder(ids: string[]): void;
-  onRemove(copy: Copy): void;
+  onOrder: (ids: string[]) => void;
+  onRemove: (copy: Copy) => void;
 }
 
 export function RankedList({ copies, onOrder, onRemove }: Props): ReactElement {

@@ -38,9 +38,9 @@ interface Props {
   index: number;
   isLast: boolean;
   drag: Drag;
-  onDrop(order: string[], id: string): void;
-  onMove(id: string, by: number): void;
-  onRemove(copy: Copy): void;
+  onDrop: (order: string[], id: string) => void;
+  onMove: (id: string, by: number) => void;
+  onRemove: (copy: Copy) => void;
 }
 
 export function RankedRow({

@@ -29,7 +29,7 @@ const withAdded = (ids: string[], id: string | undefined): string[] =>
   id && !ids.includes(id) && ids.length < LIMITS.topTen ? [...ids, id] : ids;
 
 function Editor({ saved, addCopyId }: { saved: Copy[]; addCopyId?: string }): ReactElement {
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
   const { toast } = useOverlays();
   const shelf = useShelf();
   const [saveTopTen] = topTenApi.useSaveTopTenMutation();
@@ -55,7 +55,7 @@ function Editor({ saved, addCopyId }: { saved: Copy[]; addCopyId?: string }): Re
       throw error;
     }
     allowLeaving();
-    goBack();
+    navigation.goBack();
   }, true);
 
   function remove({ id, movie }: Copy): void {

@@ -50,9 +50,12 @@ export function BarcodeCamera({ active, torch, onRead, onStatus }: CameraProps):
       await readFrames(element, onRead, stop.signal);
     }
 
-    run(element).catch((error: Error) =>
-      onStatus(error.name === 'NotAllowedError' ? 'denied' : 'unavailable'),
-    );
+    run(element).catch((error: Error) => {
+      if (error.name === 'NotAllowedError') return onStatus('denied');
+      // A missing camera, a lost connection and a reader that threw all end here.
+      console.error(error);
+      onStatus('unavailable');
+    });
     return () => stop.abort();
   }, [active, onRead, onStatus]);
 

@@ -5,6 +5,6 @@ export interface CameraProps {
   active: boolean;
   torch: boolean;
   /** Every read, however many times and however doubtful. Keep both callbacks stable. */
-  onRead(value: string): void;
-  onStatus(status: CameraStatus): void;
+  onRead: (value: string) => void;
+  onStatus: (status: CameraStatus) => void;
 }

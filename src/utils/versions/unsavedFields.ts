@@ -1,0 +1,25 @@
+import { COPY_FIELDS } from '../contract/copyFields';
+import { EDITION_FIELDS } from '../contract/editionFields';
+import type { FieldTable } from '../contract/fieldTable';
+import { isObject } from '../json';
+
+function missingFrom(table: FieldTable, sent: unknown, saved: unknown): string[] {
+  if (!isObject(sent) || !isObject(saved)) return [];
+  const isFilledIn = (name: string, blank: unknown): boolean =>
+    sent[name] !== undefined && JSON.stringify(sent[name]) !== JSON.stringify(blank);
+  return Object.entries(table)
+    .filter(([name, field]) => !(name in saved) && isFilledIn(name, field.default))
+    .map(([, { label }]) => label);
+}
+
+/**
+ * The labels of the fields that were filled in, and that the saved copy or edition came back
+ * without. An older server drops what it does not know, and still answers with success.
+ */
+export function unsavedFields(sent: unknown, saved: unknown): string[] {
+  if (!isObject(sent) || !isObject(saved)) return [];
+  return [
+    ...missingFrom({ ...COPY_FIELDS, ...EDITION_FIELDS }, sent, saved),
+    ...missingFrom(EDITION_FIELDS, sent.edition_hint, saved.edition_hint),
+  ];
+}
