@@ -21,7 +21,7 @@ export const newCopy = copyChanges
   .extend({ id: id.optional() })
   .refine((copy) => copy.edition_id ?? copy.movie_id, {
     path: ['movie_id'],
-    message: 'Choose an edition or a movie.',
+    error: 'Choose an edition or a movie.',
   });
 export type NewCopy = z.input<typeof newCopy>;
 
