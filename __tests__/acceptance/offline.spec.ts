@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
-import { button, choose, field, fill, see, signIn, tap, tapes, test } from '../support/browser';
+import { button, choose, field, fill, openAs, see, signIn, tap, tapes, test } from '../support/browser';
 import { addCopies, signUp } from '../support/collectors';
+import { startTestServer } from '../support/server';
 import { stored } from './deviceStorage';
 
 test.describe('with the service worker', () => {
@@ -106,4 +107,41 @@ test('a screen that could not load offline loads by itself when the signal retur
   await see(page, 'This needs a connection');
   await context.setOffline(false);
   await see(page, 'Follow collectors to see their finds');
+});
+
+test.describe('once it has been visited', () => {
+  // The watchdog would take this test's own server for another host.
+  test.use({ serviceWorkers: 'allow', watchdog: async ({ server: _ }, use) => use() });
+
+  test('the app reloads with its server stopped, and can go on a home screen', async ({
+    page,
+    server,
+  }) => {
+    const own = await startTestServer({}, server);
+    const collector = await signUp(own);
+    await addCopies(collector, ['Krull']);
+    await openAs(page, own.url, collector);
+    await expect.poll(() => stored(page)).toContain('syncToken');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const browser = await page.context().newCDPSession(page);
+    const { errors, manifest } = await browser.send('Page.getAppManifest');
+    expect([errors, manifest.startUrl]).toEqual([[], `${own.url}/app/`]);
+    for (const { url } of manifest.icons!)
+      expect((await fetch(url)).headers.get('content-type')).toBe('image/png');
+
+    await own.close();
+    await page.reload();
+    await expect(tapes(page)).toHaveAccessibleName(/^Krull/);
+  });
+});
+
+test('an open app catches up when it comes to the front', async ({ page, server, open }) => {
+  const collector = await signUp(server);
+  await addCopies(collector, ['Krull']);
+  await open(collector);
+  await see(page, '1 tape');
+  await page.waitForLoadState('networkidle');
+  await addCopies(collector, ['Tremors']);
+  await page.evaluate(() => dispatchEvent(new Event('focus')));
+  await expect(tapes(page)).toHaveCount(2);
 });

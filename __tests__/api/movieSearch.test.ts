@@ -38,6 +38,9 @@ test.each([
   ['empire strikes', 'Star Wars: The Empire Strikes Back'],
   ['nightmare elm streat', 'A Nightmare on Elm Street'],
   ['七人の', '七人の侍'],
+  ['トトロ', 'となりのトトロ'],
+  ['e.t.', 'E.T. the Extra-Terrestrial'],
+  ['first blood 2', 'Rambo: First Blood Part II'],
 ])('"%s" finds %s without TMDB', async (q, title) => {
   await collector.post('/movies', { title });
   expect(await first(q, '&source=catalog')).toMatchObject({ title });
@@ -96,4 +99,13 @@ test('posters pass through with long caching, and nothing else does', async () =
     response.writeHead(200, { 'content-type': 'image/jpeg' }).end(Buffer.alloc(3e6));
   expect((await send('GET', '/posters/w185/huge.jpg')).status).toBe(502);
   tmdb.fault = null;
+});
+
+test('other people’s private titles do not crowd your own out of a misspelt search', async () => {
+  const titles = Array.from({ length: 45 }, (_, index) => `Wedding of Jhon and Marry ${index}`);
+  await addCopies(await signUp(server), titles);
+  await collector.post('/movies', { title: 'The Wedding of John and Mary' });
+  expect((await search('weding of jhon and marry', '&source=catalog')).items).toMatchObject([
+    { title: 'The Wedding of John and Mary' },
+  ]);
 });

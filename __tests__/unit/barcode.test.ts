@@ -23,8 +23,8 @@ test('a wrong check digit is noticed only where there is one', () => {
   ).toEqual([true, false, true, true]);
 });
 
-test('every way of writing one UPC-A finds it, and is found by it', () => {
-  fc.assert(
+test('every way of writing one UPC-A finds it, and is found by it', async () => {
+  await fc.assert(
     fc.property(digits(11), (body) => {
       const upc = body + checkDigit(body);
       const ways = [

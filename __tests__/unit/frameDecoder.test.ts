@@ -39,8 +39,8 @@ test.each([
   }
 });
 
-test('random stripes are no barcode', () => {
-  fc.assert(
+test('random stripes are no barcode', async () => {
+  await fc.assert(
     fc.property(
       fc.array(fc.integer({ min: 2, max: 12 }), { minLength: 120, maxLength: 120 }),
       (widths) => {

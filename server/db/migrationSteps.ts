@@ -1,4 +1,4 @@
-import { storedKeys } from '../features/movies/search/titleKeys';
+import { storedKeys } from '../../src/utils/contract/titleKeys';
 import type { Query } from './operator';
 
 /** It runs on the tables as its migration left them, with no SQL code and so no triggers in place. */
@@ -28,4 +28,4 @@ export const rebuildTitleKeys: Step = async (query) => {
 };
 
 /** By the name of the migration that each belongs to. */
-export const MIGRATION_STEPS: Record<string, Step> = {};
+export const MIGRATION_STEPS: Record<string, Step> = { '012_title_keys.sql': rebuildTitleKeys };

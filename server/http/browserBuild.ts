@@ -13,7 +13,8 @@ export async function registerBrowserBuild(app: FastifyInstance): Promise<void> 
     suppressWarning: true,
   });
 
-  for (const path of ['/', '/app']) app.get(path, PAGE, (_, reply) => reply.redirect('/app/'));
+  // Permanent, so that a browser remembers the way when it has no signal.
+  for (const path of ['/', '/app']) app.get(path, PAGE, (_, reply) => reply.redirect('/app/', 301));
 
   app.get<{ Params: { '*': string } }>('/app/*', PAGE, ({ params }, reply) => {
     const path = params['*'];

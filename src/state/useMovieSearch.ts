@@ -32,7 +32,7 @@ export function useMovieSearch(typed: string): MovieResults {
   return {
     ...merged,
     currentData: merged.currentData || items.length > 0 ? { pages: [{ items }] } : undefined,
-    isIdle: query === skipToken,
+    isIdle: typed.trim().length < LIMITS.searchQuery.min,
     provider: merged.currentData?.pages.at(-1)?.provider,
   };
 }

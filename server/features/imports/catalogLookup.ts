@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { barcodeSpellings } from '../../../src/utils/contract/barcode';
 import type { EditionWithMovie } from '../../../src/utils/contract/edition';
+import { titleKeys } from '../../../src/utils/contract/titleKeys';
 import type { Candidate } from '../movies/search/ranking';
 import { findInCatalog, type Searcher } from '../movies/search/sources';
-import { titleKeys } from '../movies/search/titleKeys';
 import { readingsOf } from './chooseFilm';
 import type { SheetRow } from './sheet/readRow';
 

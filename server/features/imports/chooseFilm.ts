@@ -1,4 +1,4 @@
-import { type Reading, reading, readQuery } from '../movies/search/query';
+import { type Reading, reading, readQuery } from '../../../src/utils/contract/titleQuery';
 import { type Candidate, isSameTitle, rank } from '../movies/search/ranking';
 import type { SheetRow } from './sheet/readRow';
 

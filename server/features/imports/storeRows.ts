@@ -4,8 +4,8 @@ import { EDITION_FIELD_NAMES } from '../../../src/utils/contract/editionFields';
 import { foldText } from '../../../src/utils/contract/fold';
 import { LIMITS } from '../../../src/utils/contract/limits';
 import { headerOf } from '../../../src/utils/contract/sheetColumns';
+import { storedKeys } from '../../../src/utils/contract/titleKeys';
 import type { Transaction } from '../../db/viewer';
-import { storedKeys } from '../movies/search/titleKeys';
 import type { Outcome } from './matchRow';
 import type { SheetRow } from './sheet/readRow';
 

@@ -1,7 +1,7 @@
+import { storedKeys } from '../../../src/utils/contract/titleKeys';
 import type { CallSql } from '../../db/viewer';
 import type { TmdbClient } from '../../tmdb/client';
 import type { Film } from '../../tmdb/replies';
-import { storedKeys } from './search/titleKeys';
 
 // `call` runs as the viewer in a request, and as the operator in the scheduled job.
 

@@ -11,13 +11,13 @@ import {
   titlePage,
 } from '../../../src/utils/contract/movieSearch';
 import { pageQuery } from '../../../src/utils/contract/paging';
+import { storedKeys } from '../../../src/utils/contract/titleKeys';
 import type { Feature } from '../../http/feature';
 import { fetchPage } from '../../http/paging';
 import { callFunction } from '../../http/sqlFunctions';
 import { readMovie } from './readMovie';
 import { resolveMovieId } from './resolveMovie';
 import { searchMovies } from './search/searchMovies';
-import { storedKeys } from './search/titleKeys';
 
 export const movieRoutes: Feature = async (app, { database, tmdb }) => {
   const params = movieParams;

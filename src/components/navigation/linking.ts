@@ -10,7 +10,8 @@ const pathsOf = (screens: Screens): Record<string, string> =>
 
 /** A link opens its screen on top of the first one, so that Back always leads somewhere. */
 export function linkingFor(isSignedIn: boolean): LinkingOptions<Linked> {
-  const Tabs = { screens: { Shelf: '', Feed: 'feed', Me: 'me' } };
+  // An empty path would make the address `/app`, which is outside the service worker's scope.
+  const Tabs = { screens: { Shelf: 'shelf', Feed: 'feed', Me: 'me' } };
   return {
     enabled: Platform.OS === 'web',
     prefixes: [],

@@ -39,19 +39,29 @@ const NOTICES: Record<string, string> = {
     'This server has no movie database. Search covers the catalog and titles added by hand.',
 };
 
+const NO_FILMS = { title: 'No films found', text: 'Check the spelling, or try fewer words.' };
+const NOTHING_FOUND: Record<string, typeof NO_FILMS> = {
+  unreachable: {
+    title: 'Not in the catalog',
+    text: 'The movie database could not be asked, and may well have it.',
+  },
+};
+
 /** Goes below the list, where its arrival moves no row. */
 export function ProviderNotice({ results }: { results: MovieResults }): ReactElement | null {
   const text = NOTICES[results.provider ?? ''];
-  return text ? <Notice text={text} /> : null;
+  const canRetry = results.provider === 'unreachable';
+  const action = canRetry ? { label: 'Retry', onPress: results.refetch } : undefined;
+  return text ? <Notice text={text} action={action} /> : null;
 }
 
 interface Props {
   results: MovieResults;
   onChoose: (movie: FoundMovie) => void;
-  footer?: ReactNode;
+  header?: ReactNode;
 }
 
-export function MovieResultList({ results, onChoose, footer }: Props): ReactElement {
+export function MovieResultList({ results, onChoose, header }: Props): ReactElement {
   if (results.isIdle) {
     return (
       <Empty
@@ -65,8 +75,8 @@ export function MovieResultList({ results, onChoose, footer }: Props): ReactElem
       result={results}
       keyOf={rowKey}
       row={(movie) => <MovieRow movie={movie} onPress={() => onChoose(movie)} />}
-      empty={<Empty title="No films found" text="Check the spelling, or try fewer words." />}
-      footer={footer}
+      empty={<Empty {...(NOTHING_FOUND[results.provider ?? ''] ?? NO_FILMS)} />}
+      header={header}
     />
   );
 }

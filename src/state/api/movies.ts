@@ -31,6 +31,7 @@ export const moviesApi = api.injectEndpoints({
         reply: movieSearch,
       }),
       keepUnusedDataFor: 0,
+      providesTags: ['Catalog'],
     }),
     searchMovies: build.infiniteQuery<MovieSearch, string, number>({
       infiniteQueryOptions: { initialPageParam: 1, getNextPageParam: (last) => last.next_page },
@@ -40,6 +41,7 @@ export const moviesApi = api.injectEndpoints({
         reply: movieSearch,
       }),
       keepUnusedDataFor: 0,
+      providesTags: ['Catalog'],
     }),
     alikeMovies: build.query<FoundMovie[], TitleFields>({
       query: ({ title, release_year }) => ({
@@ -67,6 +69,7 @@ export const moviesApi = api.injectEndpoints({
     }),
     addTitle: build.mutation<MovieDetail, TitleFields & { id: string }>({
       query: (body) => ({ method: 'POST', path: '/movies', body, reply }),
+      invalidatesTags: ['Catalog'],
     }),
     correctTitle: build.mutation<MovieDetail, Partial<TitleFields> & { id: string }>({
       query: ({ id, ...body }) => ({ method: 'PATCH', path: `/movies/${id}`, body, reply }),

@@ -12,6 +12,8 @@ export interface ShelfState {
   isOutdated?: boolean;
   /** How many edits this device has made, so that a refresh can tell that it was overtaken. */
   edits: number;
+  /** The copy that this device added last. */
+  lastAdded?: Copy;
   failure: Failure | null;
 }
 
@@ -30,5 +32,6 @@ export function shelfReducer(state: ShelfState = EMPTY, action: UnknownAction): 
   if (!shelfEdited.match(action)) return state;
   const { saved, deletedId } = action.payload;
   const copies = applyChanges(state.copies, saved ? [saved] : [], deletedId ? [deletedId] : []);
-  return { ...state, copies, edits: state.edits + 1 };
+  const lastAdded = copies.length > state.copies.length ? saved : state.lastAdded;
+  return { ...state, copies, lastAdded, edits: state.edits + 1 };
 }

@@ -1,12 +1,21 @@
 import { useMemo } from 'react';
-import type { Copy } from '../../utils/contract/copy';
 import { filterCopies, sortCopies } from '../../utils/shelf/arrange';
+import { type Found, searchShelf } from '../../utils/shelf/search';
 import { useAppSelector } from '../hooks';
 
-/** The shelf in the chosen order, narrowed by the chosen formats and this text. */
-export function useArrangedShelf(query: string): Copy[] {
+export interface ArrangedShelf extends Found {
+  /** How many tapes fit the search, but not the filter. */
+  filteredOut: number;
+}
+
+/** The shelf in the chosen order, narrowed by this text and the chosen formats. */
+export function useArrangedShelf(query: string): ArrangedShelf {
   const copies = useAppSelector((state) => state.shelf.copies);
   const { sort, reversed, formats } = useAppSelector((state) => state.preferences);
   const sorted = useMemo(() => sortCopies(copies, sort, reversed), [copies, sort, reversed]);
-  return useMemo(() => filterCopies(sorted, query, formats), [sorted, query, formats]);
+  return useMemo(() => {
+    const { matches: all, nearMisses } = searchShelf(sorted, query);
+    const matches = filterCopies(all, formats);
+    return { matches, nearMisses, filteredOut: query.trim() ? all.length - matches.length : 0 };
+  }, [sorted, query, formats]);
 }

@@ -1,8 +1,11 @@
-const PLAIN = /^[\w ]*$/;
+// Most text has none of these, and takes the short way.
+const NEEDS_CARE = /[&'`\u0080-\uffff]|[.*] ?[a-z]\b/i;
 const ACCENTS = /[\u0300-\u036f]/g;
 // Spelled out as ranges: every letter of any script is kept, and no engine feature is needed.
-const MARKS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u00d7\u00f7\u2000-\u2bff\u3000-\u303f]+/g;
+const MARKS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u00d7\u00f7\u2000-\u2bff\u3000-\u303f\u30fb]+/g;
 const APOSTROPHES = /['’‘`´ʼ]/g;
+// The marks in "E.T." and "M*A*S*H", which are one word each.
+const BETWEEN_INITIALS = /\b([a-z])(?:\*(?=[a-z]\b)|\.(?=[a-z]\b)|\. (?=[a-z]\.))/g;
 const UNDECOMPOSED = /[ßæœøłđðþı]/g;
 const SPELLED: Record<string, string> = {
   ß: 'ss',
@@ -18,7 +21,7 @@ const SPELLED: Record<string, string> = {
 
 /** Lower-case words with single spaces: no accents, apostrophes or punctuation, and & as "and". */
 export function foldText(text: string): string {
-  const letters = PLAIN.test(text)
+  const letters = !NEEDS_CARE.test(text)
     ? text.toLowerCase()
     : text
         .replace(APOSTROPHES, '')
@@ -27,6 +30,7 @@ export function foldText(text: string): string {
         .toLowerCase()
         .replace(ACCENTS, '')
         .replace(UNDECOMPOSED, (letter) => SPELLED[letter] ?? letter)
+        .replace(BETWEEN_INITIALS, '$1')
         .replace(/&/g, ' and ');
   return letters.replace(MARKS, ' ').trim();
 }
@@ -34,8 +38,4 @@ export function foldText(text: string): string {
 /** "Thing, The" becomes "The Thing". */
 export function articleFirst(title: string): string {
   return title.replace(/^(.+),\s*(the|an?)\s*$/i, '$2 $1');
-}
-
-export function withoutArticle(folded: string): string {
-  return folded.replace(/^(?:the|an?) /, '');
 }

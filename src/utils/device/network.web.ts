@@ -8,7 +8,8 @@ export const watchNetwork: typeof Native.watchNetwork = (report) => {
   const check = (): void => {
     if (!document.hidden) report(navigator.onLine);
   };
-  for (const event of ['online', 'offline', 'visibilitychange']) {
+  // A window beside another is never hidden, and comes to the front by gaining focus.
+  for (const event of ['online', 'offline', 'visibilitychange', 'focus']) {
     addEventListener(event, check, { signal: stop.signal });
   }
   check();

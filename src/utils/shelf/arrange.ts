@@ -1,21 +1,20 @@
 import type { Copy } from '../contract/copy';
-import type { EditionFields } from '../contract/editionFields';
-import { foldText } from '../contract/fold';
+import type { EditionField, EditionFields } from '../contract/editionFields';
 import { keysOf } from './copyKeys';
 
 export const SORTS = { added: 'Date added', title: 'Title', grade: 'Grade' } as const;
 export type Sort = keyof typeof SORTS;
 
-type Test = (edition: Partial<EditionFields>) => boolean | undefined;
+/** Each filter is one value of one field. */
 export const FORMATS = {
-  'Big box': (edition) => edition.big_box,
-  Clamshell: (edition) => edition.case_type === 'clamshell',
-  Slipcase: (edition) => edition.case_type === 'slipcase',
-  Rental: (edition) => edition.market === 'rental',
-  'Sell-through': (edition) => edition.market === 'sell_through',
-  'Hi-Fi Stereo': (edition) => edition.hifi_stereo,
-  Screener: (edition) => edition.screener,
-} satisfies Record<string, Test>;
+  'Big box': ['big_box', true],
+  Clamshell: ['case_type', 'clamshell'],
+  Slipcase: ['case_type', 'slipcase'],
+  Rental: ['market', 'rental'],
+  'Sell-through': ['market', 'sell_through'],
+  'Hi-Fi Stereo': ['hifi_stereo', true],
+  Screener: ['screener', true],
+} satisfies Record<string, { [Name in EditionField]: [Name, EditionFields[Name]] }[EditionField]>;
 export type Format = keyof typeof FORMATS;
 
 /** The server's order. */
@@ -41,20 +40,21 @@ export function sortCopies(copies: Copy[], sort: Sort, reversed: boolean): Copy[
   const groups = groupsInOrder(
     copies.filter((copy) => !isUngraded(copy)),
     sort === 'title'
-      ? (copy) => keysOf(copy).title
+      ? (copy) => keysOf(copy).filedAs
       : (copy) => String(900 - Math.round((copy.overall_grade ?? 0) * 10)),
   );
   return (reversed ? groups.reverse() : groups).flat().concat(copies.filter(isUngraded));
 }
 
-/** Copies that have every chosen format and contain every word. */
-export function filterCopies(copies: Copy[], query: string, formats: Format[] = []): Copy[] {
-  let kept = copies;
-  for (const format of formats) {
-    kept = kept.filter((copy) => FORMATS[format](copy.edition ?? copy.edition_hint ?? {}));
+/** Copies that fit every field that is filtered. Two values of one field mean either. */
+export function filterCopies(copies: Copy[], formats: Format[]): Copy[] {
+  const wanted = new Map<EditionField, unknown[]>();
+  for (const [field, value] of formats.map((format) => FORMATS[format])) {
+    wanted.set(field, [...(wanted.get(field) ?? []), value]);
   }
-  for (const word of foldText(query).split(' ').filter(Boolean)) {
-    kept = kept.filter((copy) => keysOf(copy).text.includes(word));
+  let kept = copies;
+  for (const [field, values] of wanted) {
+    kept = kept.filter((copy) => values.includes((copy.edition ?? copy.edition_hint)?.[field]));
   }
   return kept;
 }

@@ -1,33 +1,107 @@
 import { barcodeKeys } from '../contract/barcode';
 import type { Copy } from '../contract/copy';
-import { articleFirst, foldText, withoutArticle } from '../contract/fold';
+import { COPY_FIELDS } from '../contract/copyFields';
+import { EDITION_FIELDS } from '../contract/editionFields';
+import type { FieldTable } from '../contract/fieldTable';
+import { foldText } from '../contract/fold';
+import { titleKeys } from '../contract/titleKeys';
+import { type SearchedTitle, searchedTitle } from '../contract/titleMatch';
+import { fieldText } from '../text/fieldText';
+import { gradeText, NOT_IDENTIFIED, STATUS_WORDS } from '../text/tapeText';
 
 export interface CopyKeys {
+  copy: Copy;
   /** Compares as plain text, because collation for each comparison is too slow on a phone. */
-  title: string;
-  /** Every searched field, folded and without spaces. */
-  text: string;
+  filedAs: string;
+  title: SearchedTitle;
+  /** The title's `letterSet`. */
+  letters: number;
+  /** The words of every other field, each with a space on both sides. */
+  details: string;
   barcodes: string[];
 }
 
+type Values = Partial<Record<string, unknown>>;
+
 const known = new WeakMap<Copy, CopyKeys>();
 const DIGITS = 10;
+// Folding keeps it, so that no phrase runs from one field into the next.
+const BETWEEN_FIELDS = ' \u0001 ';
+const UNIDENTIFIED = foldText(NOT_IDENTIFIED);
+const NEVER_SEARCHED = ['grade', 'price', 'date'];
+
+/** "VA5048" and "VA-5048" both become "va 5048". */
+export const splitAtDigits = (folded: string): string =>
+  folded.replace(/([a-z])(?=\d)|(\d)(?=[a-z])/g, '$1$2 ');
+
+/** One bit for each letter or digit of a text. Some share a bit, which only lets a few more through. */
+export function letterSet(folded: string): number {
+  let letters = 0;
+  for (let at = 0; at < folded.length; at++) letters |= 1 << folded.charCodeAt(at);
+  return letters;
+}
+
+/** The words in which a screen shows those values of a table that say something. */
+function wordsFor(table: FieldTable): (values: Values | null) => string[] {
+  const fields = Object.entries(table).filter(([, { kind }]) => !NEVER_SEARCHED.includes(kind));
+  return (values) => {
+    const words: string[] = [];
+    if (!values) return words;
+    fields.forEach((entry) => {
+      const value = values[entry[0]];
+      if (value && value !== entry[1].default) {
+        words.push(value === true ? entry[1].label : fieldText(entry[1], value as string));
+      }
+    });
+    return words;
+  };
+}
+const [editionWords, copyWords] = [wordsFor(EDITION_FIELDS), wordsFor(COPY_FIELDS)];
+
+function detailsOf(copy: Copy, barcodes: string[]): string {
+  const { movie, edition, edition_hint: hint } = copy;
+  const fields = [...editionWords(edition ?? hint), ...copyWords(copy)];
+  if (edition) fields.push(STATUS_WORDS[edition.status] ?? '', ...editionWords(hint));
+  const number = (edition ?? hint)?.catalog_number;
+  const joinedNumber = number ? foldText(number).replaceAll(' ', '') : '';
+  const folded = [
+    foldText(fields.join(BETWEEN_FIELDS)),
+    `${joinedNumber} ${splitAtDigits(joinedNumber)}`,
+    movie.release_year,
+    edition ? '' : UNIDENTIFIED,
+    gradeText(copy.overall_grade).toLowerCase().replace('.', ' '),
+    // As a box prints them: the middle ten, in two groups.
+    barcodes[0] && `${barcodes[0].slice(3, 8)} ${barcodes[0].slice(8, 13)}`,
+  ];
+  return ` ${folded.join(BETWEEN_FIELDS)} `;
+}
 
 /** Worked out once for each copy, as it is loaded, so that sorting and searching never have to. */
 export function keysOf(copy: Copy): CopyKeys {
   let keys = known.get(copy);
   if (!keys) {
-    const edition = copy.edition ?? copy.edition_hint;
-    const title = foldText(articleFirst(copy.movie.title));
-    const barcodes = edition?.barcode ? barcodeKeys(edition.barcode) : [];
-    const others = [edition?.distributor, edition?.catalog_number, copy.found_where, copy.notes];
-    const fields = [title, ...others.map((field) => (field ? foldText(field) : '')), ...barcodes];
+    const title = titleKeys(copy.movie.title);
+    const searched = searchedTitle(title);
+    const barcode = (copy.edition ?? copy.edition_hint)?.barcode;
+    const barcodes = barcode ? barcodeKeys(barcode) : [];
     keys = {
-      title: withoutArticle(title).replace(/\d+/g, (number) => number.padStart(DIGITS, '0')),
-      text: fields.join('|').replace(/ /g, ''),
+      copy,
+      filedAs: title.bare.join(' ').replace(/\d+/g, (number) => number.padStart(DIGITS, '0')),
+      title: searched,
+      letters: letterSet(searched.text),
+      details: detailsOf(copy, barcodes),
       barcodes,
     };
     known.set(copy, keys);
   }
+  return keys;
+}
+
+const listed = new WeakMap<Copy[], CopyKeys[]>();
+
+/** The same for a whole list, which is searched again at every keystroke. */
+export function keysOfAll(copies: Copy[]): CopyKeys[] {
+  const keys = listed.get(copies) ?? copies.map(keysOf);
+  listed.set(copies, keys);
   return keys;
 }

@@ -6,7 +6,7 @@ import type { Layout } from '../../../../src/utils/contract/imports';
 import { LIMITS } from '../../../../src/utils/contract/limits';
 import { price } from '../../../../src/utils/contract/price';
 import { type Column, COLUMNS } from '../../../../src/utils/contract/sheetColumns';
-import { readLink } from '../../movies/search/query';
+import { readLink } from '../../movies/search/links';
 import { isInTheFuture, readDates } from './dates';
 import { squeeze } from './headers';
 

@@ -4,9 +4,10 @@ import type {
   MovieSearch,
   movieSearchQuery,
 } from '../../../../src/utils/contract/movieSearch';
+import { readQuery } from '../../../../src/utils/contract/titleQuery';
 import { TmdbUnavailable } from '../../../tmdb/gate';
 import type { FilmPage } from '../../../tmdb/replies';
-import { readLink, readQuery } from './query';
+import { readLink } from './links';
 import { type Candidate, isStrong, rank } from './ranking';
 import {
   asCandidate,

@@ -1,9 +1,10 @@
 import { articleFirst } from '../../../../src/utils/contract/fold';
+import type { Reading } from '../../../../src/utils/contract/titleQuery';
 import type { SessionHash, ViewerDatabase } from '../../../db/viewer';
 import type { TmdbClient } from '../../../tmdb/client';
 import type { Film, FilmPage } from '../../../tmdb/replies';
-import type { Link, Reading } from './query';
-import { type Candidate, isStrong, MATCH, rank, type Ranked } from './ranking';
+import type { Link } from './links';
+import { type Candidate, isStrong, LOOSE, rank, type Ranked } from './ranking';
 
 /** Who is searching, and where. */
 export interface Searcher {
@@ -12,7 +13,7 @@ export interface Searcher {
   tmdb: TmdbClient;
 }
 
-const WEAKEST_SHOWN = MATCH.loose / 2;
+const WEAKEST_SHOWN = LOOSE / 2;
 
 async function candidates(json: Promise<string | null>): Promise<Candidate[]> {
   const found = JSON.parse((await json) as string) as Candidate[];

@@ -1,19 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useMovieSearch } from '../../../state/useMovieSearch';
+import type { Copy } from '../../../utils/contract/copy';
 import { rowKey } from '../../../utils/movieResults';
 import type { ScreenProps } from '../../../utils/routes';
 import { MovieResultList, ProviderNotice } from '../../tape/MovieResultList';
 import { Button } from '../../ui/Button';
 import { SearchField } from '../../ui/Field';
+import { Section } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { ShelfMatches } from './ShelfMatches';
 
 export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>): ReactElement {
   const { query = '', ...purpose } = params;
   const navigation = useNavigation();
   const [text, setText] = useState(query);
   const results = useMovieSearch(text);
+  // With a code to keep or a copy to change, the way on is through the film.
+  const openOwned = ({ id, movie }: Copy): void =>
+    (purpose.barcode ?? purpose.copyId)
+      ? navigation.navigate('Movie', { ...purpose, movieId: movie.id })
+      : navigation.navigate('EditCopy', { copyId: id });
   return (
     <Screen
       fixed
@@ -41,6 +49,12 @@ export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>):
     >
       <MovieResultList
         results={results}
+        header={
+          <>
+            <ShelfMatches query={text} onOpen={openOwned} />
+            <Section title="All films" />
+          </>
+        }
         onChoose={(movie) =>
           navigation.navigate('Movie', { ...purpose, movieId: movie.id ?? rowKey(movie) })
         }

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import type * as z from 'zod';
+import { splitYear } from '../../../utils/contract/titleQuery';
 import { titleForm } from '../../../utils/forms/titleForm';
+import { Chip } from '../../ui/choices';
 import { Field } from '../../ui/Field';
 
 type TitleForm = UseFormReturn<z.input<typeof titleForm>, unknown, z.output<typeof titleForm>>;
@@ -15,6 +17,13 @@ export function useTitleForm(title: string, year: number | null): TitleForm {
 }
 
 export function TitleFields({ form }: { form: TitleForm }): ReactElement {
+  const [title, year] = useWatch({ control: form.control, name: ['title', 'release_year'] });
+  // Only an offer, since the number may belong to the title.
+  const dated = year === '' ? splitYear(title.trim()) : null;
+  function moveYear(): void {
+    form.setValue('title', dated?.title ?? title, { shouldDirty: true });
+    form.setValue('release_year', `${dated?.year}`, { shouldDirty: true });
+  }
   return (
     <>
       <Field control={form.control} name="title" label="Title" autoCapitalize="words" />
@@ -24,6 +33,7 @@ export function TitleFields({ form }: { form: TitleForm }): ReactElement {
         label="Year"
         inputMode="numeric"
         hint="The year it was made, if you know it."
+        accessory={dated && <Chip label={`Use ${dated.year} as the year`} onPress={moveYear} />}
       />
     </>
   );

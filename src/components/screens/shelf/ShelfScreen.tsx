@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { preferred } from '../../../state/preferences';
 import { useArrangedShelf } from '../../../state/shelf/useArrangedShelf';
@@ -12,7 +12,7 @@ import { counted, joined } from '../../../utils/text/phrases';
 import { Button, IconButton } from '../../ui/Button';
 import { SearchField } from '../../ui/Field';
 import { Row } from '../../ui/layout';
-import { FailureNotice } from '../../ui/Notice';
+import { FailureNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Empty, Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
@@ -20,6 +20,7 @@ import { useOnReturn } from '../../ui/useOnReturn';
 import { ArrangeSheet, orderName } from './ArrangeSheet';
 import { PrivacyToggle } from './PrivacyToggle';
 import { TapeList } from './TapeList';
+import { useRevealAdded } from './useRevealAdded';
 import { AddButton, EmptyShelf } from './waysToAdd';
 
 export function ShelfScreen(): ReactElement {
@@ -30,7 +31,10 @@ export function ShelfScreen(): ReactElement {
   const online = useAppSelector((state) => state.session.online);
   const [query, setQuery] = useState('');
   const [isArranging, setArranging] = useState(false);
-  const shown = useArrangedShelf(query);
+  // The typed letter shows first, and the tapes follow.
+  const searched = useDeferredValue(query);
+  const { matches: shown, nearMisses, filteredOut } = useArrangedShelf(searched);
+  useRevealAdded(query, () => setQuery(''));
   useOnReturn(shelf.refetch);
 
   const total = shelf.currentData?.length;
@@ -46,7 +50,10 @@ export function ShelfScreen(): ReactElement {
   }
 
   const noMatch = (
-    <Empty title="No tapes match" text="Nothing on your shelf fits this search and filter.">
+    <Empty
+      title="No tapes match"
+      text={`Nothing on your shelf fits this ${[searched && 'search', formats.length > 0 && 'filter'].filter(Boolean).join(' and ')}.`}
+    >
       <Button label="Show all" onPress={showAll} />
       {query !== '' && (
         <Button label="Search all films" onPress={() => navigation.navigate('Search', { query })} />
@@ -72,9 +79,20 @@ export function ShelfScreen(): ReactElement {
             />
           </Row>
           <Text role="status" variant="osd" tone="muted" numberOfLines={1}>
-            {joined(count, orderName(preferences), ...formats)}
+            {joined(
+              count,
+              searched.trim() ? 'Best match first' : orderName(preferences),
+              ...formats,
+            )}
           </Text>
         </>
+      )}
+      {filteredOut > 0 && (
+        <Notice
+          kind="warning"
+          text={`Your filter hides ${counted(filteredOut, 'match', 'matches')}.`}
+          action={{ label: 'Show', onPress: () => dispatch(preferred({ formats: [] })) }}
+        />
       )}
       {(total !== undefined || shown.length > 0) && (
         <FailureNotice
@@ -100,8 +118,9 @@ export function ShelfScreen(): ReactElement {
         <>
           <TapeList
             copies={shown}
+            nearMisses={nearMisses}
             layout={layout}
-            arrangement={JSON.stringify([query, preferences])}
+            arrangement={JSON.stringify([searched, preferences])}
             refresh={shelf.refetch}
             empty={total === undefined ? <Pending result={shelf} /> : noMatch}
           />

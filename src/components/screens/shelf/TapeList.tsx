@@ -4,6 +4,7 @@ import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Preferences } from '../../../state/preferences';
 import type { Copy } from '../../../utils/contract/copy';
+import { NearMisses } from '../../tape/NearMisses';
 import { TapeCard, useTapeGrid } from '../../tape/TapeCard';
 import { TapeRow } from '../../tape/TapeRow';
 import { LIST_DEFAULTS, usePullToRefresh } from '../../ui/PagedList';
@@ -11,6 +12,7 @@ import { GUTTER } from '../../ui/theme';
 
 interface Props {
   copies: Copy[];
+  nearMisses: Copy[];
   layout: Preferences['layout'];
   /** When this changes, the list starts from the top. */
   arrangement: string;
@@ -18,7 +20,14 @@ interface Props {
   empty: ReactElement;
 }
 
-export function TapeList({ copies, layout, arrangement, refresh, empty }: Props): ReactElement {
+export function TapeList({
+  copies,
+  nearMisses,
+  layout,
+  arrangement,
+  refresh,
+  empty,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const { columns, width } = useTapeGrid('wide');
   const list = useRef<FlashListRef<Copy>>(null);
@@ -55,6 +64,7 @@ export function TapeList({ copies, layout, arrangement, refresh, empty }: Props)
       renderItem={renderItem}
       numColumns={layout === 'grid' ? columns : 1}
       ListEmptyComponent={empty}
+      ListFooterComponent={<NearMisses copies={nearMisses} onOpen={open} />}
       contentContainerStyle={styles.content}
     />
   );

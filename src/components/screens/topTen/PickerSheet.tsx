@@ -4,7 +4,9 @@ import { useShelf } from '../../../state/shelf/useShelf';
 import type { Copy } from '../../../utils/contract/copy';
 import { LIMITS } from '../../../utils/contract/limits';
 import { TOP_TEN_FULL } from '../../../utils/contract/topTen';
-import { filterCopies, sortCopies } from '../../../utils/shelf/arrange';
+import { sortCopies } from '../../../utils/shelf/arrange';
+import { searchShelf } from '../../../utils/shelf/search';
+import { NearMisses } from '../../tape/NearMisses';
 import { TapeRow } from '../../tape/TapeRow';
 import { Button } from '../../ui/Button';
 import { SearchField } from '../../ui/Field';
@@ -29,6 +31,7 @@ export function PickerSheet({ chosen, onChange, onClose }: Props): ReactElement 
     () => shelf.currentData && sortCopies(shelf.currentData, 'title', false),
     [shelf.currentData],
   );
+  const found = useMemo(() => sorted && searchShelf(sorted, query), [sorted, query]);
 
   function toggle({ id }: Copy): void {
     const next = chosen.includes(id) ? chosen.filter((each) => each !== id) : [...chosen, id];
@@ -53,7 +56,7 @@ export function PickerSheet({ chosen, onChange, onClose }: Props): ReactElement 
       <PagedList
         result={{
           ...shelf,
-          currentData: sorted && { pages: [{ items: filterCopies(sorted, query) }] },
+          currentData: found && { pages: [{ items: found.matches }] },
         }}
         keyOf={byId}
         row={(copy) => (
@@ -67,6 +70,7 @@ export function PickerSheet({ chosen, onChange, onClose }: Props): ReactElement 
             }
           />
         )}
+        footer={<NearMisses copies={found?.nearMisses ?? []} onOpen={toggle} />}
         empty={
           <Empty
             title="No tapes found"

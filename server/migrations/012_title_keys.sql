@@ -1,0 +1,2 @@
+-- Initials now fold into one word, and a script without spaces is found from any character.
+-- This migration's step builds private.title_keys again.
