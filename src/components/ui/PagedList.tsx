@@ -2,14 +2,12 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { itemsOf, type LoadablePages } from '../../utils/loadable';
-import { ListCell } from './ListCell';
 import { FailureNotice } from './Notice';
 import { Loading, Pending } from './states';
 import { GUTTER } from './theme';
 
 /** What every list here has in common. A new row at the top must show, not push the view down. */
 export const LIST_DEFAULTS = {
-  CellRendererComponent: ListCell,
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
   maintainVisibleContentPosition: { disabled: true },

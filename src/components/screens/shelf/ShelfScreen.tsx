@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { preferred } from '../../../state/preferences';
 import { useArrangedShelf } from '../../../state/shelf/useArrangedShelf';
 import { useShelf } from '../../../state/shelf/useShelf';
+import { useDebounced } from '../../../state/useDebounced';
 import { OFFLINE } from '../../../utils/failure';
 import { counted, joined } from '../../../utils/text/phrases';
 import { Button, IconButton } from '../../ui/Button';
@@ -31,8 +32,9 @@ export function ShelfScreen(): ReactElement {
   const online = useAppSelector((state) => state.session.online);
   const [query, setQuery] = useState('');
   const [isArranging, setArranging] = useState(false);
-  // The typed letter shows first, and the tapes follow.
-  const searched = useDeferredValue(query);
+  // The typed letter shows first, and the tapes follow. Not by useDeferredValue: FlashList changes its
+  // layouts as it renders, and throws if that render is interrupted.
+  const searched = useDebounced(query, 0);
   const { matches: shown, nearMisses, filteredOut } = useArrangedShelf(searched);
   useRevealAdded(query, () => setQuery(''));
   useOnReturn(shelf.refetch);
