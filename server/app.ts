@@ -8,6 +8,7 @@ import { healthRoutes } from './features/health/routes';
 import { importRoutes } from './features/imports/routes';
 import { contributionRoutes } from './features/moderation/contributionRoutes';
 import { moderationRoutes } from './features/moderation/routes';
+import { suggestionRoutes } from './features/moderation/suggestionRoutes';
 import { posterRoutes } from './features/movies/posterRoutes';
 import { movieRoutes } from './features/movies/routes';
 import { peopleRoutes } from './features/people/routes';
@@ -39,6 +40,7 @@ const FEATURES: Feature[] = [
   editionRoutes,
   shelfRoutes,
   contributionRoutes,
+  suggestionRoutes,
   moderationRoutes,
   topTenRoutes,
   peopleRoutes,

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { refreshMovies } from '../../server/jobs/refreshMovies';
 import { approvedEdition, signUp, signUpModerator, submitEdition } from '../support/collectors';
 import { serverForFile } from '../support/serverForFile';
 
@@ -185,4 +186,102 @@ test('an approval cannot be taken back while another collector owns the edition'
     status: 'pending',
     distributor: 'vestron',
   });
+});
+
+const decisionOf = async (id: string) =>
+  (await second.all('/moderation/decisions')).find((decision) => decision.id === id);
+
+test('an edit does not erase a rejection that its creator has not seen', async () => {
+  const { id, version } = await submitEdition(author);
+  await author.patch(`/editions/${id}`, { version, studio: 'First try' });
+  await author.patch(`/editions/${id}`, { version, studio: 'Retry' });
+  await moderator.post(`/moderation/editions/${id}/reject`, { version: 3, note: 'Read me' });
+  expect((await author.send('PATCH', `/editions/${id}`, { version })).status).toBe(409);
+  const seen = await author.get(`/editions/${id}`);
+  expect(seen).toMatchObject({ review_note: 'Read me', studio: 'Retry' });
+  expect((await author.patch(`/editions/${id}`, { version: seen.version })).status).toBe('pending');
+});
+
+test('a suggestion says when any part of its target has changed, and what twins it would make', async () => {
+  const { id } = await approvedEdition(server, author, { release_year: 1984 });
+  const twin = await approvedEdition(server, stranger, { barcode: '012345678905' });
+  const { body: waiting } = await suggest(id, { barcode: '012345678905' });
+  const review = () => moderator.get(`/moderation/suggestions/${waiting.id}`);
+  expect(await review()).toMatchObject({ target_changed: false, twins: [{ id: twin.id }] });
+  const change = await approveSuggestion(id, { release_year: 1990 });
+  expect(await review()).toMatchObject({
+    target_changed: true,
+    edition_then: { release_year: 1984 },
+  });
+  await takeBack(change);
+  expect((await review()).target_changed).toBe(false);
+});
+
+test('its author can amend a suggestion until it is decided, and a moderator must look again', async () => {
+  const { id: edition, movie_id } = await approvedEdition(server, author);
+  const { id, version } = (await suggest(edition, { big_box: true })).body;
+  const amend = (who, proposed_changes) =>
+    who.send('PUT', `/suggestions/${id}`, { proposed_changes, reason: 'A better reason.' });
+  expect(
+    await statuses(amend(stranger, { screener: true }), amend(author, { movie_id })),
+  ).toEqual([404, 400]);
+  const { body } = await amend(author, { screener: true });
+  expect([body.after, body.reason]).toEqual([{ screener: true }, 'A better reason.']);
+  expect(
+    (await moderator.send('POST', `/moderation/suggestions/${id}/approve`, { version })).status,
+  ).toBe(409);
+  await moderator.post(`/moderation/suggestions/${id}/approve`, { version: body.version });
+  expect((await amend(author, { big_box: true })).status).toBe(409);
+});
+
+test('a change whose values still stand can be taken back, whatever happened between', async () => {
+  const { id } = await approvedEdition(server, author);
+  const first = await approveSuggestion(id, { catalog_number: 'A' });
+  for (const catalog_number of ['B', 'A']) await approveSuggestion(id, { catalog_number });
+  expect(await takeBack(first)).toBe(204);
+  expect(await decisionOf(first.id)).toMatchObject({
+    author: { id: author.id },
+    taken_back_by: { id: second.id },
+  });
+});
+
+test('taking an approval back spares waiting suggestions, and returns its duplicates to the queue', async () => {
+  const [original, repeat] = [await submitEdition(author), await submitEdition(stranger)];
+  const { decision_id } = await moderator.post(`/moderation/editions/${original.id}/approve`, {
+    version: 1,
+  });
+  await moderator.post(`/moderation/editions/${repeat.id}/reject`, {
+    version: 1,
+    note: 'It is already in the catalog.',
+    duplicate_of: original.id,
+  });
+  const { body: waiting } = await suggest(original.id, { big_box: true });
+  expect((await decisionOf(decision_id)).take_back_obstacle).toContain('Decide that first');
+  expect(await takeBack({ id: decision_id })).toBe(409);
+
+  await moderator.post(`/moderation/suggestions/${waiting.id}/reject`, {
+    version: waiting.version,
+    note: 'No.',
+  });
+  expect((await decisionOf(decision_id)).take_back_obstacle).toBe(null);
+  expect(await takeBack({ id: decision_id })).toBe(204);
+  expect(await stranger.get(`/editions/${repeat.id}`)).toMatchObject({
+    status: 'pending',
+    review_note: null,
+    duplicate_of: null,
+  });
+});
+
+test('a rejected move keeps its film, so that History shows it and it can be taken back', async () => {
+  const { id: edition } = await approvedEdition(server, author);
+  const { id: movie_id } = await author.get('/movies/114');
+  const { id, version } = (await suggest(edition, { movie_id }, 'movie_link')).body;
+  const { decision_id } = await moderator.post(`/moderation/suggestions/${id}/reject`, {
+    version,
+    note: 'No.',
+  });
+  await server.operator.query(`update movies set cached_at = now() - interval '40 days'`);
+  await refreshMovies(server.operator, server.app.tmdb);
+  expect((await decisionOf(decision_id)).proposal.after.movie.title).toBe('1941');
+  expect(await takeBack({ id: decision_id })).toBe(204);
 });

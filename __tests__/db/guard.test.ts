@@ -69,7 +69,9 @@ test('another’s rows cannot be written, or pointed at when hidden', async () =
   await expect(
     as`insert into reviews (movie_id, rating) values (${pending.movie_id}, 1)`,
   ).rejects.toMatchObject(DENIED);
-  await expect(as`select edit_edition(${pending.id}, '{"big_box": true}')`).rejects.toMatchObject({
+  await expect(
+    as`select edit_edition(${pending.id}, '{"big_box": true}', null)`,
+  ).rejects.toMatchObject({
     code: 'VH403',
   });
   expect(await owner.get('/account/export.json')).toEqual(before);

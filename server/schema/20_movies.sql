@@ -17,15 +17,18 @@ select m.id, to_json(document) as document
 from movies m, lateral (select m.id, m.tmdb_id, m.title, m.release_year, m.poster_path) document;
 grant select on movie_documents to vhs_app;
 
--- Foreign keys ignore row rules, so whatever refers to a movie also checks this.
-create function can_see_movie(movie uuid) returns boolean language plpgsql stable as $$
+-- Foreign keys ignore row rules, so whatever refers to a movie also checks this. Seeing somebody's
+-- hand-added title is not enough: they can still rename it, or take it away.
+create function can_build_on(movie uuid) returns boolean
+language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
-  return exists (select from movies where id = movie);
+  return viewer_id() is not null
+    and exists (select from movies where id = movie and (is_public or created_by = viewer_id()));
 end $$;
-grant execute on function can_see_movie to vhs_app;
+grant execute on function can_build_on to vhs_app;
 
--- A title that was added by hand may be a home video. It shows only beside something else that
--- the viewer may see.
+-- A title that was added by hand may be a home video. It shows only beside something of its
+-- creator's that the viewer may see.
 create function can_see_use_of_movie(movie uuid) returns boolean language plpgsql stable as $$
 begin
   return exists (select from copies where movie_id = movie)
@@ -49,4 +52,5 @@ union all select movie_id from editions
 union all select movie_id from reviews
 union all select movie_id from import_rows
 union all select pending_movie_id from suggestions
+union all select m.id from suggestions join movies m on m.id = suggested_movie_id and m.is_public
 union all select former_movie_id from decisions;

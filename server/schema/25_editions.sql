@@ -27,7 +27,7 @@ grant execute on function can_see_submission, submitted_by_viewer, rejection_of 
 create policy approved_or_submitted_read on editions for select using (
   (status = 'approved' and (select viewer_id()) is not null) or can_see_submission(id)
 );
-create policy submit on editions for insert with check (can_see_movie(movie_id));
+create policy submit on editions for insert with check (can_build_on(movie_id));
 grant select, insert (id, movie_id, {{edition_fields}}) on editions to vhs_app;
 
 create function private.record_submission() returns trigger
@@ -56,7 +56,8 @@ begin
     update movies set approved_edition_count = approved_edition_count - 1 where id = old.movie_id;
   end if;
   if new.status = 'approved' then
-    update movies set approved_edition_count = approved_edition_count + 1 where id = new.movie_id;
+    update movies set approved_edition_count = approved_edition_count + 1, has_joined_catalog = true
+    where id = new.movie_id;
   end if;
   return null;
 end $$;

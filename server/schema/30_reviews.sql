@@ -2,7 +2,7 @@
 
 create policy signed_in_read on reviews for select using ((select viewer_id()) is not null);
 create policy own_insert on reviews for insert
-  with check (user_id = (select viewer_id()) and can_see_movie(movie_id));
+  with check (user_id = (select viewer_id()) and can_build_on(movie_id));
 create policy own_update on reviews for update using (user_id = (select viewer_id()));
 create policy own_delete on reviews for delete using (user_id = (select viewer_id()));
 grant select, insert (movie_id, rating, body), update (rating, body), delete on reviews to vhs_app;

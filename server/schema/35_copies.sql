@@ -3,7 +3,7 @@
 create function can_own(movie uuid, edition uuid) returns boolean language plpgsql stable as $$
 begin
   if edition is null then
-    return can_see_movie(movie);
+    return can_build_on(movie);
   end if;
   return exists (select from edition_documents where id = edition and usable);
 end $$;

@@ -1,7 +1,8 @@
 -- Writing movies: TMDB's films as they are cached, and titles added by hand.
 
 -- Moves what `whose` attached to one movie onto another, or what anybody did if `whose` is null.
--- A user who reviewed both keeps both reviews, and the old movie stays for that.
+-- Somebody who reviewed both gets one review with both texts. If those are too long for one, both
+-- reviews stay, and the old movie with them.
 create function private.move_to_movie(old_movie uuid, new_movie uuid, whose uuid) returns void
 language plpgsql as $$
 begin
@@ -11,11 +12,21 @@ begin
   );
   update copies set movie_id = new_movie
   where movie_id = old_movie and edition_id is null and owner_id = coalesce(whose, owner_id);
+  with joined as (
+    update reviews kept set body = nullif(concat_ws(E'\n\n', kept.body, nullif(other.body, kept.body)), '')
+    from reviews other
+    where kept.movie_id = new_movie and other.movie_id = old_movie and other.user_id = kept.user_id
+      and kept.user_id = coalesce(whose, kept.user_id)
+      and length(concat_ws(E'\n\n', kept.body, nullif(other.body, kept.body))) <= 5000
+    returning other.id
+  )
+  delete from reviews where id in (select id from joined);
   update reviews r set movie_id = new_movie
   where movie_id = old_movie and user_id = coalesce(whose, user_id)
     and not exists (select from reviews where movie_id = new_movie and user_id = r.user_id);
   update suggestions set proposed_changes = jsonb_build_object('movie_id', new_movie), version = version + 1
-  where pending_movie_id = old_movie and (whose is null or author_id = whose);
+  where suggested_movie_id = old_movie and (whose is null or author_id = whose);
+  update import_rows set movie_id = new_movie where movie_id = old_movie and owner_id = coalesce(whose, owner_id);
   delete from movies m
   where id = old_movie and not exists (select from private.movie_references where movie_id = m.id);
 end $$;
@@ -78,6 +89,13 @@ create function is_editable_title(movie uuid) returns boolean
 language sql stable security definer set search_path = public, pg_temp
 return exists (select from movies where id = movie and created_by = viewer_id() and not is_public);
 
+create function own_title_named(words text, made_in int) returns uuid
+language sql stable security definer set search_path = public, pg_temp as $$
+  select id from movies
+  where created_by = viewer_id() and title = words and release_year is not distinct from made_in
+  order by id limit 1
+$$;
+
 create function private.lock_editable_title(movie uuid) returns void language plpgsql as $$
 begin
   perform from movies where id = movie for no key update;
@@ -107,9 +125,24 @@ begin
     perform refuse(404, 'not_found', 'That movie was not found.');
   end if;
   perform private.move_to_movie(movie, film, viewer_id());
+  if exists (select from reviews where movie_id = movie) then
+    perform refuse(409, 'too_long', 'You have reviewed both, and the texts are too long to join. Shorten one first.');
+  end if;
+end $$;
+
+create function delete_title(movie uuid) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform private.lock_editable_title(movie);
+  if exists (select from private.movie_references where movie_id = movie) then
+    perform refuse(
+      409, 'in_use', 'This title still has a copy, an edition, a review, a suggestion or an import row of yours.'
+    );
+  end if;
+  delete from movies where id = movie;
 end $$;
 
 grant execute on function
   cache_tmdb_movie, forget_tmdb_details, add_titles, editable_titles, is_editable_title,
-  correct_title, match_title
+  own_title_named, correct_title, match_title, delete_title
 to vhs_app;

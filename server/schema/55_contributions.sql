@@ -26,6 +26,9 @@ return (
   where changes ? key
 );
 
+create function private.details_of(edition editions) returns jsonb language sql stable
+return (select to_jsonb(details) from (select {{edition_fields}} from (select (edition).*) e) details);
+
 create function private.without_unchanged(edition editions, changes jsonb) returns jsonb
 language sql stable
 return (
@@ -40,67 +43,132 @@ begin atomic
   where edition_id = edition;
 end;
 
--- The creator edits a pending edition, or corrects a rejected one, which sends it again.
-create function edit_edition(edition uuid, changes jsonb) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.lock_own_submission(edition uuid) returns editions language plpgsql as $$
+declare
+  target editions;
 begin
   if not submitted_by_viewer(edition) then
-    perform refuse(403, 'forbidden', 'Only its creator can edit an edition. Suggest a fix instead.');
+    perform refuse(403, 'forbidden', 'Only its creator can change an edition. Suggest a fix instead.');
   end if;
-  if (select status from editions where id = edition for update) = 'approved' then
+  select * into target from editions where id = edition for update;
+  if target.status = 'approved' then
     perform refuse(409, 'already_decided', 'This edition has been approved. Suggest a fix instead.');
   end if;
-  perform private.require_only(changes, private.edition_fields());
+  return target;
+end $$;
+
+-- The creator edits a pending edition, or corrects a rejected one, which sends it again. A new
+-- `movie_id` takes their copies along.
+create function edit_edition(edition uuid, changes jsonb, seen_version int) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  target editions := private.lock_own_submission(edition);
+begin
+  if target.status = 'rejected' and target.version <> seen_version then
+    perform refuse(409, 'changed', 'A moderator has just rejected this edition. Read their note, then send it again.');
+  end if;
+  perform private.require_only(changes, private.edition_fields() || '{movie_id}');
+  if changes ? 'movie_id' and not can_build_on((changes ->> 'movie_id')::uuid) then
+    perform refuse(404, 'not_found', 'That movie was not found.');
+  end if;
   perform private.apply_changes(edition, changes || '{"status": "pending"}');
   perform private.set_verdict(edition, null, null, null);
 end $$;
+
+-- Leaves the copies of an edition not identified, with its details for finding another.
+create function private.unidentify_copies(edition editions) returns void language plpgsql as $$
+declare
+  details jsonb := private.details_of(edition);
+begin
+  with freed as (
+    update copies set edition_id = null where edition_id = edition.id returning id, owner_id
+  )
+  insert into copy_details as kept (copy_id, owner_id, edition_hint) select id, owner_id, details from freed
+  on conflict (copy_id) do update set edition_hint = details || coalesce(kept.edition_hint, '{}');
+end $$;
+
+create function withdraw_edition(edition uuid) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform private.unidentify_copies(private.lock_own_submission(edition));
+  delete from editions where id = edition;
+end $$;
+
 create policy author_or_moderator_read on suggestions for select using (
   author_id = (select viewer_id()) or (select viewer_is_moderator())
 );
 create policy suggest on suggestions for insert with check (
   author_id = (select viewer_id())
-  and (target_type = 'edition' or can_see_movie((proposed_changes ->> 'movie_id')::uuid))
 );
 grant select, insert (id, target_type, target_id, proposed_changes, reason) on suggestions to vhs_app;
 
-create function private.check_suggestion() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+-- The suggestion as it is stored: with only what would change, and with how the edition is now.
+create function private.checked(item suggestions) returns suggestions language plpgsql as $$
 declare
   target editions;
 begin
-  if exists (select from suggestions where id = new.id) then
-    return null;
-  end if;
-  select * into target from editions where id = new.target_id and status = 'approved' for no key update;
+  select * into target from editions where id = item.target_id and status = 'approved' for no key update;
   if not found then
     perform refuse(404, 'not_found', 'That edition is not in the catalog.');
   end if;
   perform private.require_only(
-    new.proposed_changes,
-    case new.target_type when 'movie_link' then '{movie_id}' else private.edition_fields() end
+    item.proposed_changes,
+    case item.target_type when 'movie_link' then '{movie_id}' else private.edition_fields() end
   );
-  new.proposed_changes := private.without_unchanged(target, new.proposed_changes);
-  new.base_values := private.values_of(target, new.proposed_changes);
-  if new.proposed_changes = '{}' then
+  item.proposed_changes := private.without_unchanged(target, item.proposed_changes);
+  item.base_values := private.values_of(target, item.proposed_changes);
+  item.edition_then := private.details_of(target) || jsonb_build_object('movie_id', target.movie_id);
+  if item.proposed_changes = '{}' then
     perform refuse(400, 'invalid', 'Change at least one field.', 'proposed_changes');
-  end if;
-  -- A trial that is rolled back, so that an edition's own constraints are the rules.
-  if new.target_type = 'edition' then
+  elsif item.target_type = 'movie_link' then
+    if not can_build_on((item.proposed_changes ->> 'movie_id')::uuid) then
+      perform refuse(404, 'not_found', 'That movie was not found.');
+    end if;
+  else
+    -- A trial that is rolled back, so that an edition's own constraints are the rules.
     begin
-      perform private.apply_changes(new.target_id, new.proposed_changes);
+      perform private.apply_changes(item.target_id, item.proposed_changes);
       raise no_data_found;
     exception when no_data_found then null;
     end;
   end if;
-  return new;
+  return item;
+end $$;
+
+create function private.check_suggestion() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if exists (select from suggestions where id = new.id) then
+    return null;
+  end if;
+  return private.checked(new);
 end $$;
 create trigger check_suggestion before insert on suggestions for each row
 execute function private.check_suggestion();
 
--- Shows a movie by its document, where changes hold its id. Null for one that the viewer can't see.
+-- Its author changes a suggestion that is still waiting.
+create function amend_suggestion(suggestion uuid, changes jsonb, new_reason text) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  item suggestions;
+begin
+  perform from editions where id = (select target_id from suggestions where id = suggestion) for no key update;
+  select * into item from suggestions where id = suggestion and author_id = viewer_id() for update;
+  if not found then
+    perform refuse(404, 'not_found', 'That suggestion was not found.');
+  elsif item.status <> 'pending' then
+    perform refuse(409, 'already_decided', 'Your first version has already been decided. See My contributions.');
+  end if;
+  item.proposed_changes := changes;
+  item := private.checked(item);
+  update suggestions set (proposed_changes, base_values, edition_then, reason, version) =
+    (item.proposed_changes, item.base_values, item.edition_then, new_reason, version + 1)
+  where id = suggestion;
+end $$;
+
+-- Adds a movie's document where values hold its id. It is null if the viewer can't see that movie.
 create function with_movie_named(changes jsonb) returns jsonb language sql stable
-return case when changes ? 'movie_id' then jsonb_build_object(
-  'movie_id', changes -> 'movie_id',
+return case when changes ? 'movie_id' then changes || jsonb_build_object(
   'movie', (select document from movie_documents where id = (changes ->> 'movie_id')::uuid)
 ) else changes end;
 
@@ -110,6 +178,8 @@ select s.id, s.status, s.author_id, s.created_at, to_json(document) as document
 from suggestions s, lateral (
   select s.id, s.target_type, s.target_id, s.proposed_changes, s.reason, s.status, s.review_note,
     with_movie_named(s.base_values) as before, with_movie_named(s.proposed_changes) as after,
+    with_movie_named(s.edition_then) as edition_then,
+    (select not to_jsonb(e) @> s.edition_then from editions e where id = s.target_id) is true as target_changed,
     s.version + coalesce((select version from editions where id = s.target_id), 0) as version,
     iso(s.created_at) as created_at,
     (select document from user_documents where id = s.author_id) as author,
@@ -151,4 +221,6 @@ begin
 end $$;
 
 grant select on suggestion_documents to vhs_app;
-grant execute on function edit_edition, with_movie_named, edition_activity, company_names to vhs_app;
+grant execute on function
+  edit_edition, withdraw_edition, amend_suggestion, with_movie_named, edition_activity, company_names
+to vhs_app;

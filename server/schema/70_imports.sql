@@ -4,7 +4,7 @@ create policy own on imports using (owner_id = (select viewer_id()));
 grant select, insert (id, fingerprint, layout, row_count), update (status, layout, revision), delete
 on imports to vhs_app;
 create policy own on import_rows using (owner_id = (select viewer_id()))
-  with check (import_id in (select id from imports) and (movie_id is null or can_see_movie(movie_id)));
+  with check (import_id in (select id from imports) and (movie_id is null or can_build_on(movie_id)));
 grant select, delete, insert (import_id, line, cells),
   update (forced, state, reading, movie_id, edition_id)
 on import_rows to vhs_app;

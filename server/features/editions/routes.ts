@@ -9,8 +9,9 @@ import {
 import { idParams } from '../../../src/utils/contract/fields';
 import { pageOf } from '../../../src/utils/contract/paging';
 import type { Feature } from '../../http/feature';
-import { idTaken, notFound } from '../../http/refusal';
+import { idTaken } from '../../http/refusal';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
+import { withOwnTitle } from '../movies/titleToBuildOn';
 import { readEdition } from './readEdition';
 
 export const editionRoutes: Feature = async (app, { database }) => {
@@ -49,10 +50,9 @@ export const editionRoutes: Feature = async (app, { database }) => {
     },
     ({ session, body: { id = randomUUID(), ...fields } }) =>
       database.transaction(session, async (db) => {
-        if (!(await callFunction(db, 'can_see_movie', fields.movie_id))) throw notFound('movie');
         await db
           .insertInto('editions')
-          .values({ id, ...fields })
+          .values({ id, ...(await withOwnTitle(db, fields)) })
           .onConflict((conflict) => conflict.doNothing())
           .execute();
         if (!(await callFunction(db, 'submitted_by_viewer', id))) throw idTaken();

@@ -3,6 +3,7 @@ import type { Layout, LayoutChanges, RowChoice } from '../../../src/utils/contra
 import type { Transaction } from '../../db/viewer';
 import { fieldRefusal, orNotFound, Refusal } from '../../http/refusal';
 import { readEdition } from '../editions/readEdition';
+import { titleToBuildOn } from '../movies/titleToBuildOn';
 import type { Outcome } from './matchRow';
 import { readRow } from './sheet/readRow';
 import { storeRows } from './storeRows';
@@ -51,7 +52,11 @@ async function outcomeOf(db: Transaction, choice: RowChoice): Promise<Outcome> {
   if (choice.choice === 'leave_out') return { state: 'left_out', reason: 'You left it out.' };
   if (choice.choice !== 'movie') return { state: 'matched' };
   const edition = choice.edition_id ? await readEdition(db, choice.edition_id) : undefined;
-  return { state: 'matched', movie_id: edition?.movie_id ?? choice.movie_id, edition };
+  return {
+    state: 'matched',
+    movie_id: edition?.movie_id ?? (await titleToBuildOn(db, choice.movie_id)),
+    edition,
+  };
 }
 
 /** Any `movie_id` in the choice is a catalog uuid by now. */

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { editionDetail } from '../../../src/utils/contract/edition';
-import { idParams } from '../../../src/utils/contract/fields';
+import { idParams, noContent } from '../../../src/utils/contract/fields';
 import { LIMITS } from '../../../src/utils/contract/limits';
 import {
   companyPage,
@@ -14,17 +13,14 @@ import { pageQuery } from '../../../src/utils/contract/paging';
 import {
   type EditionActivity,
   editionActivity,
-  editionChanges,
-  newSuggestion,
-  suggestion,
-  suggestionPage,
+  editionEdit,
 } from '../../../src/utils/contract/suggestion';
 import type { Feature } from '../../http/feature';
-import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
-import { idTaken, notFound, Refusal } from '../../http/refusal';
+import { fetchPage } from '../../http/paging';
+import { Refusal } from '../../http/refusal';
 import { callFunction } from '../../http/sqlFunctions';
 import { readEdition, selectSubmissions, toSubmission } from '../editions/readEdition';
-import { readSuggestion } from './readSuggestion';
+import { withOwnTitle } from '../movies/titleToBuildOn';
 import { findTwins } from './twins';
 
 type Activity = EditionActivity['history'][number] & { is_pending: boolean };
@@ -71,16 +67,34 @@ export const contributionRoutes: Feature = async (app, { database }) => {
       schema: {
         summary: 'Edit your pending edition, or correct a rejected one and send it again',
         params,
-        body: editionChanges,
+        body: editionEdit,
         response: { 200: editionDetail },
       },
     },
-    ({ session, params: { id }, body }) =>
+    ({ session, params: { id }, body: { version = null, ...changes } }) =>
       database.transaction(session, async (db) => {
         await readEdition(db, id);
-        await callFunction(db, 'edit_edition', id, body);
+        await callFunction(db, 'edit_edition', id, await withOwnTitle(db, changes), version);
         return readEdition(db, id);
       }),
+  );
+
+  app.delete(
+    '/editions/:id',
+    {
+      schema: {
+        summary: 'Withdraw your pending or rejected edition. Its copies stay, not identified',
+        params,
+        response: { 204: noContent },
+      },
+    },
+    async ({ session, params: { id } }, reply) => {
+      await database.transaction(session, async (db) => {
+        await readEdition(db, id);
+        await callFunction(db, 'withdraw_edition', id);
+      });
+      return reply.code(204).send();
+    },
   );
 
   app.post(
@@ -128,30 +142,6 @@ export const contributionRoutes: Feature = async (app, { database }) => {
       }),
   );
 
-  app.post(
-    '/suggestions',
-    {
-      schema: {
-        summary: 'Suggest a correction',
-        body: newSuggestion,
-        response: { 200: suggestion },
-      },
-    },
-    ({ session, viewerId, body: { id = randomUUID(), ...fields } }) =>
-      database.transaction(session, async (db) => {
-        const movieId = fields.target_type === 'movie_link' && fields.proposed_changes.movie_id;
-        if (movieId && !(await callFunction(db, 'can_see_movie', movieId))) throw notFound('movie');
-        await db
-          .insertInto('suggestions')
-          .values({ id, ...fields })
-          .onConflict((conflict) => conflict.doNothing())
-          .execute();
-        const saved = await readSuggestion(db, id, idTaken);
-        if (saved.author?.id !== viewerId) throw idTaken();
-        return saved;
-      }),
-  );
-
   app.get(
     '/me/editions',
     {
@@ -166,25 +156,6 @@ export const contributionRoutes: Feature = async (app, { database }) => {
         const own = sql<boolean>`id = any (array(
           select edition_id from edition_submissions where created_by = ${viewerId}))`;
         return fetchPage(selectSubmissions(db).where(own), query, toSubmission);
-      }),
-  );
-
-  app.get(
-    '/me/suggestions',
-    {
-      schema: {
-        summary: 'The corrections that you suggested, newest first',
-        querystring: pageQuery,
-        response: { 200: suggestionPage },
-      },
-    },
-    ({ session, viewerId, query }) =>
-      database.transaction(session, (db) => {
-        const own = db
-          .selectFrom('suggestion_documents')
-          .select(PAGED_DOCUMENT)
-          .where('author_id', '=', viewerId);
-        return fetchPage(own, query, (row) => row.document);
       }),
   );
 };

@@ -1,8 +1,10 @@
+import { sql } from 'kysely';
 import { editionDetail } from '../../../src/utils/contract/edition';
 import { idParams, noContent } from '../../../src/utils/contract/fields';
 import {
   approval,
   type ContributorRecord,
+  decided,
   type DecisionInput,
   decisionPage,
   editionApproval,
@@ -22,12 +24,14 @@ import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
 import { readEdition, selectSubmissions, toSubmission } from '../editions/readEdition';
 import { readSuggestion } from './readSuggestion';
-import { findTwins } from './twins';
+import { twinsGained, twinsOf } from './twins';
 
 const ACTIONS = [
   { action: 'approve', verdict: 'approved', ofEdition: editionApproval, ofSuggestion: approval },
   { action: 'reject', verdict: 'rejected', ofEdition: editionRejection, ofSuggestion: rejection },
 ] as const;
+
+const MOST_REJECTIONS = 5;
 
 const recordOf = (db: Transaction, user: { id: string } | null): Promise<ContributorRecord> =>
   callFunction(db, 'contributor_record', user?.id ?? null);
@@ -75,13 +79,19 @@ export const moderationRoutes: Feature = async (app, { database }) => {
     ({ session, params: { id } }) =>
       database.transaction(session, async (db) => {
         const edition = await readEdition(db, id);
-        const twins = await findTwins(db, {
-          except: id,
-          distributor: edition.distributor,
-          barcode: edition.barcode ?? undefined,
-          catalog_number: edition.catalog_number ?? undefined,
-        });
-        return { ...edition, twins, record: await recordOf(db, edition.created_by) };
+        const earlier_rejections = await db
+          .selectFrom('decisions')
+          .select(['note', 'created_at'])
+          .where('edition_id', '=', id)
+          .where(
+            sql<boolean>`suggestion_id is null and verdict = 'rejected' and taken_back_at is null`,
+          )
+          .orderBy('edition_version', 'desc')
+          .limit(MOST_REJECTIONS)
+          .execute();
+        const twins = await twinsOf(db, edition);
+        const record = await recordOf(db, edition.created_by);
+        return { ...edition, twins, record, earlier_rejections };
       }),
   );
 
@@ -116,7 +126,8 @@ export const moderationRoutes: Feature = async (app, { database }) => {
     ({ session, params: { id } }) =>
       database.transaction(session, async (db) => {
         const found = await readSuggestion(db, id);
-        return { ...found, record: await recordOf(db, found.author) };
+        const twins = found.edition ? await twinsGained(db, found.edition, found.after) : [];
+        return { ...found, twins, record: await recordOf(db, found.author) };
       }),
   );
 
@@ -141,31 +152,38 @@ export const moderationRoutes: Feature = async (app, { database }) => {
 
     app.post(
       `/moderation/editions/:id/${action}`,
-      { schema: { summary, params, body: ofEdition, response: { 200: editionDetail } } },
+      {
+        schema: {
+          summary,
+          params,
+          body: ofEdition,
+          response: { 200: editionDetail.extend(decided.shape) },
+        },
+      },
       ({ session, params: { id }, body }) =>
         database.transaction(session, async (db) => {
           const { version, note = null, tidied = {}, duplicate_of = null }: DecisionInput = body;
-          await callFunction(
-            db,
-            'decide_edition',
-            id,
-            verdict,
-            version,
-            note,
-            tidied,
-            duplicate_of,
-          );
-          return readEdition(db, id);
+          const args = [id, verdict, version, note, tidied, duplicate_of] as const;
+          const decision_id = await callFunction(db, 'decide_edition', ...args);
+          return { ...(await readEdition(db, id)), decision_id };
         }),
     );
 
     app.post(
       `/moderation/suggestions/:id/${action}`,
-      { schema: { summary, params, body: ofSuggestion, response: { 200: suggestion } } },
+      {
+        schema: {
+          summary,
+          params,
+          body: ofSuggestion,
+          response: { 200: suggestion.extend(decided.shape) },
+        },
+      },
       ({ session, params: { id }, body: { version, note = null } }) =>
         database.transaction(session, async (db) => {
-          await callFunction(db, 'decide_suggestion', id, verdict, version, note);
-          return readSuggestion(db, id);
+          const args = [id, verdict, version, note] as const;
+          const decision_id = await callFunction(db, 'decide_suggestion', ...args);
+          return { ...(await readSuggestion(db, id)), decision_id };
         }),
     );
   }

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { barcodeSpellings } from '../../../src/utils/contract/barcode';
-import type { EditionWithMovie } from '../../../src/utils/contract/edition';
+import type { Edition, EditionWithMovie } from '../../../src/utils/contract/edition';
 import type { Twin, TwinQuery } from '../../../src/utils/contract/moderation';
+import type { SomeValues } from '../../../src/utils/contract/suggestion';
 import type { Transaction } from '../../db/viewer';
 
 const MOST_TWINS = 10;
@@ -29,4 +30,23 @@ export async function findTwins(db: Transaction, wanted: TwinQuery): Promise<Twi
     .limit(MOST_TWINS)
     .execute();
   return rows.map(({ edition, ...likeness }) => ({ ...edition, ...likeness }));
+}
+
+export function twinsOf(db: Transaction, edition: Edition): Promise<Twin[]> {
+  return findTwins(db, {
+    except: edition.id,
+    distributor: edition.distributor,
+    barcode: edition.barcode ?? undefined,
+    catalog_number: edition.catalog_number ?? undefined,
+  });
+}
+
+/** The twins that an edition does not have now, and would have with these changes. */
+export async function twinsGained(
+  db: Transaction,
+  edition: Edition,
+  changes: SomeValues,
+): Promise<Twin[]> {
+  const [now, then] = [await twinsOf(db, edition), await twinsOf(db, { ...edition, ...changes })];
+  return then.filter(({ id }) => !now.some((twin) => twin.id === id));
 }

@@ -22,6 +22,7 @@ export function readMovie(db: Transaction, id: string): Promise<MovieDetail> {
         'my_review',
       ),
       sql<boolean>`is_editable_title(m.id)`.as('editable'),
+      sql<boolean>`not can_build_on(m.id)`.as('anothers'),
     ])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(orNotFound('movie'));

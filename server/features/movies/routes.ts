@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { noContent } from '../../../src/utils/contract/fields';
 import { type Movie, movieParams } from '../../../src/utils/contract/movie';
 import {
   movieDetail,
@@ -18,6 +19,7 @@ import { callFunction } from '../../http/sqlFunctions';
 import { readMovie } from './readMovie';
 import { resolveMovieId } from './resolveMovie';
 import { searchMovies } from './search/searchMovies';
+import { addTitle } from './titleToBuildOn';
 
 export const movieRoutes: Feature = async (app, { database, tmdb }) => {
   const params = movieParams;
@@ -48,11 +50,7 @@ export const movieRoutes: Feature = async (app, { database, tmdb }) => {
     '/movies',
     { schema: { summary: 'Add a title by hand', body: newTitle, response } },
     ({ session, body: { id = randomUUID(), ...fields } }) =>
-      database.transaction(session, async (db) => {
-        const title = { id, ...fields, keys: storedKeys(fields.title) };
-        await callFunction(db, 'add_titles', JSON.stringify([title]));
-        return readMovie(db, id);
-      }),
+      database.transaction(session, async (db) => readMovie(db, await addTitle(db, id, fields))),
   );
 
   app.patch(
@@ -72,6 +70,22 @@ export const movieRoutes: Feature = async (app, { database, tmdb }) => {
         await callFunction(db, 'correct_title', id, title, release_year, storedKeys(title));
         return readMovie(db, id);
       });
+    },
+  );
+
+  app.delete(
+    '/movies/:id',
+    {
+      schema: {
+        summary: 'Delete a title that you added and no longer use',
+        params,
+        response: { 204: noContent },
+      },
+    },
+    async ({ session, params, log }, reply) => {
+      const id = await resolveMovieId({ database, session, tmdb }, params.id, log);
+      await database.call(session, 'delete_title', [id]);
+      return reply.code(204).send();
     },
   );
 

@@ -4,7 +4,15 @@ import { pageQuery } from '../../../src/utils/contract/paging';
 import { review, reviewInput, reviewPage } from '../../../src/utils/contract/review';
 import type { Feature } from '../../http/feature';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
+import { Refusal } from '../../http/refusal';
+import { callFunction } from '../../http/sqlFunctions';
 import { resolveMovieId } from '../movies/resolveMovie';
+
+const NOT_IN_CATALOG = new Refusal(
+  403,
+  'forbidden',
+  'This is another collector’s own title. It can be reviewed once it joins the catalog.',
+);
 
 export const reviewRoutes: Feature = async (app, { database, tmdb }) => {
   const params = movieParams;
@@ -44,6 +52,7 @@ export const reviewRoutes: Feature = async (app, { database, tmdb }) => {
     async ({ session, params, body: { rating, body = null }, log }) => {
       const movie_id = await resolveMovieId({ database, session, tmdb }, params.id, log);
       return database.transaction(session, async (db) => {
+        if (!(await callFunction(db, 'can_build_on', movie_id))) throw NOT_IN_CATALOG;
         const { id } = await db
           .insertInto('reviews')
           .values({ movie_id, rating, body })

@@ -5,6 +5,7 @@ import { PRIVATE_COPY_FIELDS, SHARED_COPY_FIELDS } from '../../../src/utils/cont
 import { pick } from '../../../src/utils/contract/fieldTable';
 import type { Transaction } from '../../db/viewer';
 import { idTaken, orNotFound, Refusal } from '../../http/refusal';
+import { titleToBuildOn } from '../movies/titleToBuildOn';
 
 type Changes = z.output<typeof copyChanges>;
 
@@ -25,12 +26,7 @@ async function findSubject(db: Transaction, changes: Changes): Promise<Subject |
       .executeTakeFirstOrThrow(orNotFound('edition'));
   }
   if (!changes.movie_id) return undefined;
-  const movie = await db
-    .selectFrom('movies')
-    .select('id')
-    .where('id', '=', changes.movie_id)
-    .executeTakeFirstOrThrow(orNotFound('movie'));
-  return { movie_id: movie.id, edition_id: null };
+  return { movie_id: await titleToBuildOn(db, changes.movie_id), edition_id: null };
 }
 
 async function saveDetails(db: Transaction, copyId: string, changes: Changes): Promise<void> {

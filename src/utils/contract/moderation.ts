@@ -50,10 +50,18 @@ const record = z.object({ approved: z.number(), rejected: z.number() });
 export type ContributorRecord = z.infer<typeof record>;
 
 /** `twins` come closest first. */
-export const editionReview = submittedEdition.extend({ twins: z.array(twin), record });
+export const editionReview = submittedEdition.extend({
+  twins: z.array(twin),
+  record,
+  /** Those that its creator has answered by sending it again, newest first. */
+  earlier_rejections: z
+    .array(z.object({ note: z.string().nullable(), created_at: timestamp }))
+    .optional(),
+});
 export type EditionReview = z.infer<typeof editionReview>;
 
-export const suggestionReview = suggestion.extend({ record });
+/** `twins` are those that the edition would gain. */
+export const suggestionReview = suggestion.extend({ record, twins: z.array(twin).optional() });
 export type SuggestionReview = z.infer<typeof suggestionReview>;
 
 export const queueCounts = z.object({ editions: z.number(), suggestions: z.number() });
@@ -66,11 +74,25 @@ export const decision = change
     note: z.string().nullable(),
     taken_back_at: timestamp.nullable(),
     moderator: userRef.nullable(),
+    author: userRef.nullable().optional(),
+    taken_back_by: userRef.nullable().optional(),
+    /** What a suggestion asked for, whatever became of it. */
+    proposal: change
+      .pick({ before: true, after: true })
+      .extend({ reason: z.string() })
+      .nullable()
+      .optional(),
+    /** Why the viewer cannot take it back. Null if they can. */
+    take_back_obstacle: z.string().nullable().optional(),
     edition: editionWithMovie,
   })
   .meta({ id: 'Decision' });
 export type Decision = z.infer<typeof decision>;
 export const decisionPage = pageOf(decision);
+
+/** Comes with the item that was decided, for taking that back. */
+export const decided = z.object({ decision_id: z.string().optional() });
+export type Decided = z.infer<typeof decided>;
 
 export const nextItem = z.object({ id: z.string().nullable() });
 export type NextItem = z.infer<typeof nextItem>;

@@ -45,6 +45,8 @@ export const movieDetail = movie
     my_review: review.nullable(),
     /** The viewer added this title by hand, and it is not public yet. */
     editable: z.boolean(),
+    /** Somebody else did. It cannot be reviewed, and what is added to it gets a title of its own. */
+    anothers: z.boolean().optional(),
   })
   .meta({ id: 'MovieDetail' });
 export type MovieDetail = z.infer<typeof movieDetail>;

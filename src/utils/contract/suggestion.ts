@@ -15,13 +15,24 @@ export const reason = text(max).refine(
 
 const common = z.object({ id: id.optional(), target_id: id, reason });
 const NOT_EDITABLE = 'That changes a field that cannot be changed here.';
-export const editionChanges = z.strictObject(editionInput.partial().shape, NOT_EDITABLE);
+const editionChanges = z.strictObject(editionInput.partial().shape, NOT_EDITABLE);
+const movieChange = z.strictObject({ movie_id: id }, NOT_EDITABLE);
+
+/** With `version`, a rejection that came since is not written over. */
+export const editionEdit = editionChanges.extend({ movie_id: id, version: z.int32() }).partial();
+export type EditionEdit = z.input<typeof editionEdit>;
+
+export const suggestionEdit = z.object({
+  proposed_changes: z.union([editionChanges, movieChange], NOT_EDITABLE),
+  reason,
+});
+export type SuggestionEdit = z.input<typeof suggestionEdit>;
 
 export const newSuggestion = z.discriminatedUnion('target_type', [
   common.extend({ target_type: z.literal('edition'), proposed_changes: editionChanges }),
   common.extend({
     target_type: z.literal('movie_link'),
-    proposed_changes: z.strictObject({ movie_id: id }, NOT_EDITABLE),
+    proposed_changes: movieChange,
   }),
 ]);
 export type NewSuggestion = z.input<typeof newSuggestion>;
@@ -50,7 +61,10 @@ export const suggestion = change
     review_note: z.string().nullable(),
     version: z.number(),
     author: userRef.nullable(),
-    /** The target as it is now. `before` is how it was when the suggestion was made. */
+    /** The whole target as it was when the suggestion was made, and whether any of it has changed. */
+    edition_then: someValues.optional(),
+    target_changed: z.boolean().optional(),
+    /** The target as it is now. */
     edition: editionWithMovie.nullable(),
   })
   .meta({ id: 'Suggestion' });
