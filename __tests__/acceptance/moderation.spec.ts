@@ -103,7 +103,7 @@ test('a rejected edition shows its note, and is corrected and sent again', async
   await see(page, 'Say why');
   await tap(page, 'Wrong year');
   await tap(page, 'Reject with this note');
-  await expect(page.getByTestId('toast')).toHaveText('Rejected');
+  await expect(page.getByTestId('toast')).toContainText('Rejected: Deathstalker');
 
   await open(creator, 'contributions');
   await see(page, 'Rejected: The year should be');
@@ -150,7 +150,7 @@ test('a duplicate is warned of, spotted, and its copies move in one tap', async 
   await see(page, 'an approved edition has the same catalog number');
   await tap(page, 'Duplicate of…');
   await tap(page, /Warner Home Video/);
-  await expect(page.getByTestId('toast')).toHaveText('Rejected');
+  await expect(page.getByTestId('toast')).toContainText('Rejected: Deathstalker');
   await open(second, `copies/${copy.id}`);
   await tap(page, 'Move my copies to the approved edition');
   await see(page, 'No. 11388');
@@ -190,9 +190,9 @@ test('a stale suggestion shows then, now and proposed, and an edition can move t
   await open(moderator, `moderation/suggestions/${id}`);
   await see(page, 'has changed since this was suggested');
   await expect(page.getByRole('table').first().getByRole('cell')).toHaveText([
-    'Then-1',
-    'Now-2',
-    'Proposed-3',
+    'Then: Then-1',
+    'Now: Now-2',
+    'Proposed: Proposed-3',
   ]);
   await tap(page, 'Approve');
   await see(page, 'The title is misspelt.');

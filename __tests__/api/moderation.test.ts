@@ -221,10 +221,10 @@ test('its author can amend a suggestion until it is decided, and a moderator mus
   const { id: edition, movie_id } = await approvedEdition(server, author);
   const { id, version } = (await suggest(edition, { big_box: true })).body;
   const amend = (who, proposed_changes) =>
-    who.send('PUT', `/suggestions/${id}`, { proposed_changes, reason: 'A better reason.' });
-  expect(
-    await statuses(amend(stranger, { screener: true }), amend(author, { movie_id })),
-  ).toEqual([404, 400]);
+    who.send('PATCH', `/suggestions/${id}`, { proposed_changes, reason: 'A better reason.' });
+  expect(await statuses(amend(stranger, { screener: true }), amend(author, { movie_id }))).toEqual([
+    404, 400,
+  ]);
   const { body } = await amend(author, { screener: true });
   expect([body.after, body.reason]).toEqual([{ screener: true }, 'A better reason.']);
   expect(

@@ -113,3 +113,12 @@ export const test = base.extend<
     { auto: true },
   ],
 });
+
+/** Two taps on one spot, whatever is there by the second. */
+export async function doubleTap(page: Page, name: string, apartMs: number) {
+  await button(page, name).click({ trial: true });
+  const { x, y, width, height } = (await button(page, name).boundingBox())!;
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.waitForTimeout(apartMs);
+  await page.mouse.click(x + width / 2 + 3, y + height / 2 - 3);
+}

@@ -146,7 +146,7 @@ end $$;
 create trigger check_suggestion before insert on suggestions for each row
 execute function private.check_suggestion();
 
--- Its author changes a suggestion that is still waiting.
+-- Its author changes a suggestion that is still waiting. Null leaves a part as it is.
 create function amend_suggestion(suggestion uuid, changes jsonb, new_reason text) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
@@ -159,10 +159,10 @@ begin
   elsif item.status <> 'pending' then
     perform refuse(409, 'already_decided', 'Your first version has already been decided. See My contributions.');
   end if;
-  item.proposed_changes := changes;
+  item.proposed_changes := coalesce(changes, item.proposed_changes);
   item := private.checked(item);
   update suggestions set (proposed_changes, base_values, edition_then, reason, version) =
-    (item.proposed_changes, item.base_values, item.edition_then, new_reason, version + 1)
+    (item.proposed_changes, item.base_values, item.edition_then, coalesce(new_reason, reason), version + 1)
   where id = suggestion;
 end $$;
 

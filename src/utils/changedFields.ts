@@ -4,7 +4,7 @@ export function changedFields<Values extends object>(
   after: Values,
 ): Partial<Values> {
   const changed = Object.entries(after).filter(
-    ([key, value]) => value !== before[key as keyof Values],
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(before[key as keyof Values]),
   );
   return Object.fromEntries(changed) as Partial<Values>;
 }

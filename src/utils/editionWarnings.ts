@@ -1,23 +1,49 @@
 import { hasValidCheckDigit } from './contract/barcode';
+import { EDITION_FIELD_NAMES, EDITION_FIELDS, type EditionFields } from './contract/editionFields';
+import type { Twin } from './contract/moderation';
 import type { Movie } from './contract/movie';
-import type { SomeValues } from './contract/suggestion';
+import { joined } from './text/phrases';
+import { editionName } from './text/tapeText';
 
 const FIRST_VHS_YEAR = 1976;
 
+export const BLANK_EDITION = 'Nothing is filled in, so this edition cannot be told from any other.';
+
+export const isBlankEdition = (values: Partial<EditionFields>): boolean =>
+  EDITION_FIELD_NAMES.every(
+    (name) => !values[name] || values[name] === EDITION_FIELDS[name].default,
+  );
+
+function yearWarnings(year: number, movie: Movie): (string | false)[] {
+  return [
+    year < FIRST_VHS_YEAR &&
+      `${year} is before VHS existed. It should be the tape’s year, not the film’s.`,
+    year > new Date().getFullYear() && `${year} is in the future.`,
+    year < (movie.release_year ?? 0) &&
+      `The tape’s year is before the film’s (${movie.release_year}).`,
+  ];
+}
+
 /** Things that are allowed but probably mistakes. Contributors and moderators see the same list. */
-export function editionWarnings(
-  { barcode, release_year: year }: SomeValues,
+export function valueWarnings(
+  { barcode, release_year: year }: Partial<EditionFields>,
   movie: Movie,
 ): string[] {
   return [
-    barcode &&
+    !!barcode &&
       !hasValidCheckDigit(barcode) &&
       'The barcode’s check digit is wrong. A digit may be mistyped.',
-    year &&
-      year < FIRST_VHS_YEAR &&
-      `${year} is before VHS existed. It should be the tape’s year, not the film’s.`,
-    year &&
-      year < (movie.release_year ?? 0) &&
-      `The tape’s year is before the film’s (${movie.release_year}).`,
-  ].filter((warning) => typeof warning === 'string' && warning !== '') as string[];
+    ...(year ? yearWarnings(year, movie) : []),
+  ].filter((warning) => warning !== false);
+}
+
+/** The same, for an edition that is complete. */
+export function editionWarnings(values: EditionFields, movie: Movie): string[] {
+  return isBlankEdition(values) ? [BLANK_EDITION] : valueWarnings(values, movie);
+}
+
+export function twinWarning(twin: Twin): string {
+  const shared = [twin.same_barcode && 'barcode', twin.same_catalog_number && 'catalog number'];
+  const which = twin.status === 'approved' ? 'an approved' : 'a pending';
+  return `Possible duplicate: ${which} edition has the same ${shared.filter(Boolean).join(' and ')}: ${joined(twin.movie.title, editionName(twin))}.`;
 }

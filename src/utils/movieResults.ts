@@ -1,5 +1,5 @@
 import type { FoundMovie, MovieSearch } from './contract/movieSearch';
-import type { LoadablePages } from './loadable';
+import { itemsOf, type LoadablePages } from './loadable';
 
 export interface MovieResults extends LoadablePages<FoundMovie> {
   /** Too little has been typed. */
@@ -9,3 +9,11 @@ export interface MovieResults extends LoadablePages<FoundMovie> {
 
 /** The same before and after a film is cached, and good as an id for `/movies/:id`. */
 export const rowKey = (movie: FoundMovie): string => `${movie.tmdb_id ?? movie.id}`;
+
+export function onlyRows(
+  results: MovieResults,
+  isWanted: (row: FoundMovie) => boolean,
+): MovieResults {
+  const items = itemsOf(results).filter(isWanted);
+  return { ...results, currentData: results.currentData && { pages: [{ items }] } };
+}

@@ -38,7 +38,7 @@ export const suggestionRoutes: Feature = async (app, { database }) => {
       }),
   );
 
-  app.put(
+  app.patch(
     '/suggestions/:id',
     {
       schema: {
@@ -48,9 +48,9 @@ export const suggestionRoutes: Feature = async (app, { database }) => {
         response: { 200: suggestion },
       },
     },
-    ({ session, params: { id }, body: { proposed_changes, reason } }) =>
+    ({ session, params: { id }, body: { proposed_changes, reason = null } }) =>
       database.transaction(session, async (db) => {
-        const changes = await withOwnTitle<object>(db, proposed_changes);
+        const changes = proposed_changes ? await withOwnTitle<object>(db, proposed_changes) : null;
         await callFunction(db, 'amend_suggestion', id, changes, reason);
         return readSuggestion(db, id);
       }),

@@ -9,6 +9,7 @@ import { OverlayHost } from '../ui/Overlays';
 import { PALETTES, useColors } from '../ui/theme';
 import { screenBoundary } from './boundaries';
 import { linkingFor } from './linking';
+import { onlyTopScreenCloses } from './onlyTopScreenCloses';
 import { SIGNED_IN, SIGNED_OUT } from './screens';
 import { Tabs } from './Tabs';
 
@@ -44,7 +45,11 @@ export function Root(): ReactElement | null {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <OverlayHost>
         <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
-          <Stack.Navigator screenLayout={screenBoundary} screenOptions={{ headerShown: false }}>
+          <Stack.Navigator
+            UNSTABLE_router={onlyTopScreenCloses}
+            screenLayout={screenBoundary}
+            screenOptions={{ headerShown: false }}
+          >
             {userId && <Stack.Screen name="Tabs" component={Tabs} />}
             {Object.entries(userId ? SIGNED_IN : SIGNED_OUT).map(([name, [, component]]) => (
               <Stack.Screen key={name} name={name} component={component as ComponentType<object>} />

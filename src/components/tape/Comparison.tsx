@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   EDITION_FIELD_NAMES,
   EDITION_FIELDS,
@@ -9,7 +9,7 @@ import type { SomeValues } from '../../utils/contract/suggestion';
 import { fieldText } from '../../utils/text/fieldText';
 import { titleWithYear } from '../../utils/text/tapeText';
 import { Text } from '../ui/Text';
-import { RADIUS, themedStyles } from '../ui/theme';
+import { RADIUS, themedStyles, WIDTHS } from '../ui/theme';
 
 export type ComparedField = EditionField | 'movie';
 export const ALL_FIELDS: ComparedField[] = ['movie', ...EDITION_FIELD_NAMES];
@@ -35,13 +35,23 @@ interface Props {
   columns: { title?: string; values: SomeValues }[];
 }
 
+// A column must hold a barcode, which is the longest word that cannot break.
+const NARROWEST_COLUMN = 120;
+
 /** An edition's values as a table: alone, or side by side. */
 export function Comparison({ fields, columns }: Props): ReactElement {
   const styles = useStyles();
   const [base, last] = columns.slice(-2);
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, WIDTHS.reading) / fontScale / NARROWEST_COLUMN;
+  // With too little room, each value gets a line of its own, under its field's name.
+  const isStacked = room < columns.length + 1;
+  const [row, name] = isStacked
+    ? [styles.stackedRow, styles.stackedName]
+    : [styles.row, styles.name];
   return (
     <View role="table" tabIndex={0} style={styles.table}>
-      {last && (
+      {last && !isStacked && (
         <View role="row" style={styles.row}>
           <Text role="columnheader" variant="caption" tone="muted" style={styles.name}>
             Field
@@ -54,8 +64,8 @@ export function Comparison({ fields, columns }: Props): ReactElement {
         </View>
       )}
       {fields.map((field) => (
-        <View key={field} role="row" style={styles.row}>
-          <Text role="rowheader" variant="caption" tone="muted" style={styles.name}>
+        <View key={field} role="row" style={row}>
+          <Text role="rowheader" variant="caption" tone="muted" style={name}>
             {labelOf(field)}
           </Text>
           {columns.map((column, index) => {
@@ -68,9 +78,9 @@ export function Comparison({ fields, columns }: Props): ReactElement {
                 aria-label={isMarked ? `${text}, differs` : undefined}
                 variant={isMarked ? 'label' : 'small'}
                 tone={isMarked ? 'accentText' : 'text'}
-                style={[styles.cell, isMarked && styles.marked]}
+                style={[isStacked ? styles.stackedCell : styles.cell, isMarked && styles.marked]}
               >
-                {text}
+                {isStacked && column.title ? `${column.title}: ${text}` : text}
               </Text>
             );
           })}
@@ -92,5 +102,8 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.hairline },
   name: { width: '27%', paddingLeft: 10, paddingVertical: 9 },
   cell: { flex: 1, minWidth: 0, paddingHorizontal: 8, paddingVertical: 7 },
+  stackedRow: { borderTopWidth: 1, borderColor: colors.hairline, paddingVertical: 6 },
+  stackedName: { paddingHorizontal: 10 },
+  stackedCell: { paddingHorizontal: 10, paddingVertical: 2 },
   marked: { backgroundColor: colors.accentWash },
 }));

@@ -54,13 +54,18 @@ export function Button({
   );
 }
 
-type IconProps = Pick<Props, 'label' | 'onPress' | 'disabled'> & { icon: LucideIcon; tone?: Tone };
+type IconProps = Pick<Props, 'label' | 'onPress' | 'disabled'> & {
+  icon: LucideIcon;
+  tone?: Tone;
+  repeats?: boolean;
+};
 
 export function IconButton({
   label,
   onPress,
   icon: Icon,
   tone = 'text',
+  repeats,
   disabled,
 }: IconProps): ReactElement {
   return (
@@ -68,6 +73,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
+      repeats={repeats}
       style={useStyles().icon}
     >
       <Icon size={22} color={useColors()[tone]} />

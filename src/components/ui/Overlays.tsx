@@ -13,6 +13,7 @@ import { announce } from '../../utils/device/announce';
 import { Button } from './Button';
 import { Row } from './layout';
 import { Sheet } from './Sheet';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { GUTTER, RADIUS, themedStyles } from './theme';
 
@@ -102,6 +103,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           </Row>
         </Sheet>
       )}
+      <TapShield />
     </OverlayContext>
   );
 }

@@ -51,7 +51,7 @@ export function Screen({
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
         <Row gap={0} style={[column, styles.header, place !== 'pushed' && styles.rootHeader]}>
           {place === 'pushed' && (
-            <IconButton label="Back" icon={ArrowLeft} onPress={() => navigation.goBack()} />
+            <IconButton repeats label="Back" icon={ArrowLeft} onPress={() => navigation.goBack()} />
           )}
           <Text
             role="heading"

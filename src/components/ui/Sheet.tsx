@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Row } from './layout';
+import { raiseShield, TapShield } from './TapShield';
 import { Text } from './Text';
 import { GUTTER, themedStyles, WIDTHS } from './theme';
 
@@ -29,7 +30,15 @@ export function Sheet({ title, onClose, fixed, footer, children }: Props): React
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => {
+            raiseShield(event);
+            onClose();
+          }}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.sheet, fixed && styles.fill, { paddingBottom: bottom }]}>
           <Row style={styles.header}>
             <Text role="heading" variant="title" style={styles.fill}>
@@ -47,6 +56,7 @@ export function Sheet({ title, onClose, fixed, footer, children }: Props): React
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

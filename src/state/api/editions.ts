@@ -5,7 +5,6 @@ import {
   editionWithMovie,
   type NewEdition,
 } from '../../utils/contract/edition';
-import type { EditionFields } from '../../utils/contract/editionFields';
 import {
   companyPage,
   type CompanyQuery,
@@ -19,9 +18,11 @@ import { type Page, pageOf } from '../../utils/contract/paging';
 import {
   type EditionActivity,
   editionActivity,
+  type EditionEdit,
   type NewSuggestion,
   type Suggestion,
   suggestion,
+  type SuggestionEdit,
   suggestionPage,
 } from '../../utils/contract/suggestion';
 import { viewed } from '../recent';
@@ -75,15 +76,29 @@ export const editionsApi = api.injectEndpoints({
       query: (body) => ({ method: 'POST', path: '/editions', body, reply }),
       invalidatesTags: catalog,
     }),
-    editEdition: build.mutation<EditionDetail, Partial<EditionFields> & { id: string }>({
+    editEdition: build.mutation<EditionDetail, EditionEdit & { id: string }>({
       query: ({ id, ...body }) => ({ method: 'PATCH', path: `/editions/${id}`, body, reply }),
       invalidatesTags: catalog,
+      onQueryStarted: onReply(refreshShelf),
+    }),
+    withdrawEdition: build.mutation<null, string>({
+      query: (id) => ({ method: 'DELETE', path: `/editions/${id}` }),
+      invalidatesTags: [...catalog, 'TopTen'],
       onQueryStarted: onReply(refreshShelf),
     }),
     moveCopies: build.mutation<EditionDetail, string>({
       query: (id) => ({ method: 'POST', path: `/editions/${id}/move-copies`, reply }),
       invalidatesTags: [...catalog, 'TopTen'],
       onQueryStarted: onReply(refreshShelf),
+    }),
+    amendSuggestion: build.mutation<Suggestion, SuggestionEdit & { id: string }>({
+      query: ({ id, ...body }) => ({
+        method: 'PATCH',
+        path: `/suggestions/${id}`,
+        body,
+        reply: suggestion,
+      }),
+      invalidatesTags: catalog,
     }),
     suggest: build.mutation<Suggestion, NewSuggestion>({
       query: (body) => ({ method: 'POST', path: '/suggestions', body, reply: suggestion }),

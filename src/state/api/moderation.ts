@@ -1,4 +1,6 @@
 import {
+  type Decided,
+  decided,
   type Decision,
   type DecisionInput,
   decisionPage,
@@ -15,14 +17,18 @@ import {
 } from '../../utils/contract/moderation';
 import type { Page } from '../../utils/contract/paging';
 import { type Suggestion, suggestionPage } from '../../utils/contract/suggestion';
-import { api, byCursor, type Cursor } from './api';
+import { refreshShelf } from '../shelf/refresh';
+import { api, byCursor, type Cursor, onReply } from './api';
 import { segment } from './request';
 
 export type Queue = 'editions' | 'suggestions';
 export type Verdict = DecisionInput & { action: 'approve' | 'reject' };
 
 const providesTags = ['Queue' as const];
-const invalidatesTags = ['Queue' as const, 'Catalog' as const];
+const changesCatalog = {
+  invalidatesTags: ['Queue' as const, 'Catalog' as const],
+  onQueryStarted: onReply(refreshShelf),
+};
 
 export const moderationApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -63,13 +69,14 @@ export const moderationApi = api.injectEndpoints({
         reply: nextItem,
       }),
     }),
-    decide: build.mutation<null, Verdict & { queue: Queue; id: string }>({
+    decide: build.mutation<Decided, Verdict & { queue: Queue; id: string }>({
       query: ({ queue, id, action, ...body }) => ({
         method: 'POST',
         path: `/moderation/${queue}/${id}/${action}`,
         body,
+        reply: decided,
       }),
-      invalidatesTags,
+      ...changesCatalog,
     }),
     decisions: build.infiniteQuery<Page<Decision>, void, Cursor>({
       infiniteQueryOptions: byCursor,
@@ -82,7 +89,7 @@ export const moderationApi = api.injectEndpoints({
     }),
     takeBack: build.mutation<null, string>({
       query: (id) => ({ method: 'POST', path: `/moderation/decisions/${id}/take-back` }),
-      invalidatesTags,
+      ...changesCatalog,
     }),
   }),
 });

@@ -75,6 +75,10 @@ export const moviesApi = api.injectEndpoints({
       query: ({ id, ...body }) => ({ method: 'PATCH', path: `/movies/${id}`, body, reply }),
       ...changesShelf,
     }),
+    deleteTitle: build.mutation<null, string>({
+      query: (id) => ({ method: 'DELETE', path: `/movies/${id}` }),
+      invalidatesTags: ['Catalog'],
+    }),
     matchTitle: build.mutation<MovieDetail, { id: string; tmdb_id: number }>({
       query: ({ id, ...body }) => ({ method: 'POST', path: `/movies/${id}/match`, body, reply }),
       ...changesShelf,

@@ -22,10 +22,12 @@ const movieChange = z.strictObject({ movie_id: id }, NOT_EDITABLE);
 export const editionEdit = editionChanges.extend({ movie_id: id, version: z.int32() }).partial();
 export type EditionEdit = z.input<typeof editionEdit>;
 
-export const suggestionEdit = z.object({
-  proposed_changes: z.union([editionChanges, movieChange], NOT_EDITABLE),
-  reason,
-});
+export const suggestionEdit = z
+  .object({
+    proposed_changes: z.union([editionChanges, movieChange], NOT_EDITABLE),
+    reason,
+  })
+  .partial();
 export type SuggestionEdit = z.input<typeof suggestionEdit>;
 
 export const newSuggestion = z.discriminatedUnion('target_type', [

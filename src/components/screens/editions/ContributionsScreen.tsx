@@ -12,6 +12,7 @@ import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/states';
 import { Text, type Tone } from '../../ui/Text';
+import { MoveCopiesButton } from './MoveCopiesButton';
 
 const OUTCOMES: Record<ReviewStatus, [string, Tone]> = {
   pending: ['Waiting for a moderator', 'accentText'],
@@ -45,6 +46,7 @@ function MyEditions(): ReactElement {
           title={edition.movie.title}
           detail={joined(editionName(edition), timeAgo(edition.created_at))}
           onPress={() => navigation.navigate('Edition', { editionId: edition.id })}
+          actions={edition.duplicate_of && <MoveCopiesButton edition={edition} />}
         >
           <Outcome {...edition} />
         </ListRow>

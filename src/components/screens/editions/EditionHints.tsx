@@ -7,7 +7,7 @@ import { barcode as validBarcode } from '../../../utils/contract/barcode';
 import type { Edition } from '../../../utils/contract/edition';
 import { foldText } from '../../../utils/contract/fold';
 import type { Movie } from '../../../utils/contract/movie';
-import { editionWarnings } from '../../../utils/editionWarnings';
+import { valueWarnings } from '../../../utils/editionWarnings';
 import { joined } from '../../../utils/text/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { Notice } from '../../ui/Notice';
@@ -43,7 +43,7 @@ export function EditionHints({ form, movie, except, siblings = [], onUse }: Prop
       foldText(other.distributor) === foldText(distributor) &&
       other.release_year === year,
   );
-  const [warning] = editionWarnings({ barcode, release_year: year }, movie);
+  const [warning] = valueWarnings({ barcode, release_year: year }, movie);
   const shared = twin?.same_barcode ? 'barcode' : 'distributor and catalog number';
   return (
     <>

@@ -23,6 +23,7 @@ import { Screen } from '../../ui/Screen';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { MoveCopiesButton } from './MoveCopiesButton';
 
 function Changes({
   title,
@@ -122,6 +123,7 @@ export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): Re
                 }
               />
             ) : null}
+            <MoveCopiesButton edition={edition} />
             <Comparison fields={EDITION_FIELD_NAMES} columns={[{ values: edition }]} />
             <ListRow
               title="About this film"

@@ -7,8 +7,10 @@ import { useCreation } from '../../../state/useCreation';
 import type { Edition } from '../../../utils/contract/edition';
 import type { EditionFields as Values } from '../../../utils/contract/editionFields';
 import type { MovieDetail } from '../../../utils/contract/movieSearch';
+import { BLANK_EDITION, isBlankEdition } from '../../../utils/editionWarnings';
 import type { SearchPurpose, ScreenProps } from '../../../utils/routes';
 import { MovieHeading } from '../../tape/MovieHeading';
+import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { ScreenFor } from '../../ui/ScreenFor';
 import { SubmitButton } from '../../ui/SubmitButton';
@@ -19,6 +21,12 @@ import { EditionFields, useEditionForm } from './EditionFields';
 import { EditionHints } from './EditionHints';
 
 const TITLE = 'New Edition';
+const BLANK_QUESTION = {
+  title: 'Submit a blank edition?',
+  text: `${BLANK_EDITION} If the box says nothing, go back and choose “Edition not identified”.`,
+  action: 'Submit it',
+  cancel: 'Keep editing',
+};
 
 function NewEditionForm({
   movie,
@@ -31,6 +39,7 @@ function NewEditionForm({
     (state) => state.shelf.copies.find(({ id }) => id === purpose.copyId)?.edition_hint,
   );
   const form = useEditionForm({ barcode: purpose.barcode, ...kept });
+  const { confirm } = useOverlays();
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const chooseEdition = useChooseEdition({ copyId: purpose.copyId });
   const [addEdition] = editionsApi.useAddEditionMutation();
@@ -44,7 +53,10 @@ function NewEditionForm({
     allowLeaving();
     return chooseEdition(edition.movie_id, edition.id, 'replace');
   }
-  const submit = useSubmit(form, async (values) => finish(await create(values)));
+  const submit = useSubmit(form, async (values) => {
+    if (isBlankEdition(values) && !(await confirm(BLANK_QUESTION))) return;
+    await finish(await create(values));
+  });
   const adopt = useAction(finish);
   return (
     <Screen

@@ -3,7 +3,8 @@ import { v4 as uuid } from 'uuid';
 import { moviesApi } from '../../../state/api/movies';
 import { useMovieSearch } from '../../../state/useMovieSearch';
 import type { Movie } from '../../../utils/contract/movie';
-import { rowKey } from '../../../utils/movieResults';
+import { splitYear } from '../../../utils/contract/titleQuery';
+import { onlyRows, rowKey } from '../../../utils/movieResults';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { MoviePicker } from '../../tape/MoviePicker';
 import { Button } from '../../ui/Button';
@@ -11,14 +12,14 @@ import { FailureNotice } from '../../ui/Notice';
 import { useAction } from '../../ui/useAction';
 
 interface Props {
-  start: Movie;
+  current: Movie;
   onChosen: (movie: Movie) => void;
   onClose: () => void;
 }
 
 /** Finds the movie that an edition belongs to. A misspelt title is put right by adding the right one. */
-export function OtherMovieSheet({ start, onChosen, onClose }: Props): ReactElement {
-  const [text, setText] = useState(start.title);
+export function OtherMovieSheet({ current, onChosen, onClose }: Props): ReactElement {
+  const [text, setText] = useState(current.title);
   const [openMovie] = moviesApi.useLazyMovieQuery();
   const [addTitle] = moviesApi.useAddTitleMutation();
   const choose = useAction(async (fetching: () => { unwrap: () => Promise<Movie> }) => {
@@ -26,19 +27,24 @@ export function OtherMovieSheet({ start, onChosen, onClose }: Props): ReactEleme
     onClose();
   }, true);
 
-  const [, title = text.trim(), year] = /^(.+?)\s*\((\d{4})\)$/.exec(text.trim()) ?? [];
-  const release_year = year ? Number(year) : start.release_year;
+  const results = useMovieSearch(text);
+  const { title, year: release_year } = splitYear(text.trim()) ?? {
+    title: text.trim(),
+    year: null,
+  };
+  const isCurrent =
+    title === current.title && (release_year ?? current.release_year) === current.release_year;
   return (
     <MoviePicker
       title="Which movie is it?"
       text={text}
       onType={setText}
-      results={useMovieSearch(text)}
+      results={onlyRows(results, (row) => row.id !== current.id)}
       onChoose={(row) => choose.run(() => openMovie(rowKey(row)))}
       onClose={onClose}
     >
       <FailureNotice error={choose.failure} />
-      {title !== '' && (
+      {title !== '' && !isCurrent && (
         <Button
           kind="quiet"
           label={`Add “${titleWithYear({ title, release_year })}” by hand`}

@@ -1,23 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { v5 as derivedId, v4 as uuid } from 'uuid';
 import * as z from 'zod';
 import { editionsApi } from '../../../state/api/editions';
 import { useEdition } from '../../../state/catalogHooks';
+import { useCreation } from '../../../state/useCreation';
 import { changedFields } from '../../../utils/changedFields';
 import type { EditionDetail } from '../../../utils/contract/edition';
 import type { Movie } from '../../../utils/contract/movie';
-import { type NewSuggestion, reason } from '../../../utils/contract/suggestion';
+import {
+  type NewSuggestion,
+  reason,
+  type SuggestionEdit,
+} from '../../../utils/contract/suggestion';
 import { refusal } from '../../../utils/failure';
 import type { ScreenProps } from '../../../utils/routes';
-import { editionName, titleWithYear } from '../../../utils/text/tapeText';
+import { editionName } from '../../../utils/text/tapeText';
 import { MovieHeading } from '../../tape/MovieHeading';
-import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { Section } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { ScreenFor } from '../../ui/ScreenFor';
@@ -26,42 +28,44 @@ import { Text } from '../../ui/Text';
 import { useSubmit } from '../../ui/useAction';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { EditionFields, useEditionForm } from './EditionFields';
-import { OtherMovieSheet } from './OtherMovieSheet';
+import { EditionHints } from './EditionHints';
+import { MovieChoice } from './MovieChoice';
 
 const TITLE = 'Suggest fix';
 const reasonForm = z.object({ reason });
+
+/** Sends one suggestion, however often it is tried and whatever is edited in between. */
+function useSuggestion(
+  target_type: NewSuggestion['target_type'],
+  target_id: string,
+): (content: SuggestionEdit) => Promise<unknown> {
+  const [suggest] = editionsApi.useSuggestMutation();
+  const [amend] = editionsApi.useAmendSuggestionMutation();
+  return useCreation<SuggestionEdit, unknown>(
+    (content) => suggest({ ...content, target_type, target_id } as NewSuggestion),
+    amend,
+  );
+}
 
 function SuggestFixForm({ edition }: { edition: EditionDetail }): ReactElement {
   const navigation = useNavigation();
   const { toast } = useOverlays();
   const fields = useEditionForm(edition);
   const why = useForm({ resolver: zodResolver(reasonForm), defaultValues: { reason: '' } });
-  const [movie, setMovie] = useState<Movie>(edition.movie);
-  const [isChoosing, setChoosing] = useState(false);
-  const isMoved = movie.id !== edition.movie_id;
+  const [movie, setMovie] = useState<Movie | null>(null);
   const allowLeaving = useLeaveGuard(
-    [fields.formState.isDirty, why.formState.isDirty, isMoved].some(Boolean),
+    [fields.formState.isDirty, why.formState.isDirty, movie].some(Boolean),
   );
-  const [suggest] = editionsApi.useSuggestMutation();
-
-  // The id follows from the content: a retry adds nothing, and an edit after a failure is not lost.
-  const formId = useRef(uuid()).current;
-  const send = (suggestion: NewSuggestion): Promise<unknown> =>
-    suggest({ ...suggestion, id: derivedId(JSON.stringify(suggestion), formId) }).unwrap();
+  const suggestChanges = useSuggestion('edition', edition.id);
+  const suggestMove = useSuggestion('movie_link', edition.id);
 
   const submit = useSubmit(fields, (values) =>
     why.handleSubmit(async ({ reason }) => {
-      const common = { target_id: edition.id, reason };
       const changes = changedFields(edition, values);
       const hasChanges = Object.keys(changes).length > 0;
-      if (!hasChanges && !isMoved) throw refusal('Change at least one field.');
-      if (hasChanges) await send({ ...common, target_type: 'edition', proposed_changes: changes });
-      if (isMoved)
-        await send({
-          ...common,
-          target_type: 'movie_link',
-          proposed_changes: { movie_id: movie.id },
-        });
+      if (!hasChanges && !movie) throw refusal('Change at least one field.');
+      if (hasChanges) await suggestChanges({ proposed_changes: changes, reason });
+      if (movie) await suggestMove({ proposed_changes: { movie_id: movie.id }, reason });
       toast('Thank you. A moderator will look at it.');
       allowLeaving();
       navigation.goBack();
@@ -69,21 +73,21 @@ function SuggestFixForm({ edition }: { edition: EditionDetail }): ReactElement {
   );
 
   return (
-    <Screen title={TITLE} footer={<SubmitButton label="Submit suggestion" action={submit} />}>
+    <Screen
+      title={TITLE}
+      footer={
+        <>
+          <EditionHints form={fields} movie={movie ?? edition.movie} except={edition.id} />
+          <SubmitButton label="Submit suggestion" action={submit} />
+        </>
+      }
+    >
       <MovieHeading movie={edition.movie}>
         <Text variant="small" tone="muted">
           {editionName(edition)}
         </Text>
       </MovieHeading>
-      {isMoved ? (
-        <Notice
-          kind="warning"
-          text={`Move this edition to ${titleWithYear(movie)}`}
-          action={{ label: 'Undo', onPress: () => setMovie(edition.movie) }}
-        />
-      ) : (
-        <Button label="It belongs to another movie" onPress={() => setChoosing(true)} />
-      )}
+      <MovieChoice current={edition.movie} chosen={movie} onChange={setMovie} />
       <Section title="Change what is wrong" />
       <EditionFields form={fields} />
       <Field
@@ -93,13 +97,6 @@ function SuggestFixForm({ edition }: { edition: EditionDetail }): ReactElement {
         multiline
         hint="10 to 500 characters. Say where you saw it, such as on the spine."
       />
-      {isChoosing && (
-        <OtherMovieSheet
-          start={edition.movie}
-          onChosen={setMovie}
-          onClose={() => setChoosing(false)}
-        />
-      )}
     </Screen>
   );
 }

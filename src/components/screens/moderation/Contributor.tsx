@@ -6,7 +6,7 @@ import { Text } from '../../ui/Text';
 
 export const OWN_ITEM = 'You submitted this, so another moderator is needed.';
 
-export const nameOf = (user: UserRef | null): string => user?.username ?? 'A former member';
+export const nameOf = (user?: UserRef | null): string => user?.username ?? 'A former member';
 
 interface Props {
   user: UserRef | null;

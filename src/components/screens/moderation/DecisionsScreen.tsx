@@ -1,64 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { moderationApi } from '../../../state/api/moderation';
-import { timeAgo } from '../../../utils/dates';
-import { joined } from '../../../utils/text/phrases';
-import { editionName } from '../../../utils/text/tapeText';
-import { ChangeLines } from '../../tape/ChangeLines';
-import { Chip } from '../../ui/choices';
-import { ListRow } from '../../ui/ListRow';
+import type { Decision } from '../../../utils/contract/moderation';
 import { useOverlays } from '../../ui/Overlays';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/states';
-import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
-import { nameOf } from './Contributor';
+import { DecisionRow } from './DecisionRow';
 
 export function DecisionsScreen(): ReactElement {
-  const navigation = useNavigation();
   const { confirm, toast } = useOverlays();
   const [sendTakeBack] = moderationApi.useTakeBackMutation();
-  const takeBack = useAction(async (id: string) => {
-    const text = 'What it changed is undone, and the item returns to the queue.';
+  const takeBack = useAction(async ({ id, suggestion_id, verdict }: Decision) => {
+    const also =
+      !suggestion_id && verdict === 'approved'
+        ? ', with any that were rejected as its duplicates'
+        : '';
+    const text = `What it changed is undone, and the item returns to the queue${also}.`;
     if (!(await confirm({ title: 'Take this decision back?', text, action: 'Take back' }))) return;
     await sendTakeBack(id).unwrap();
     toast('It is back in the queue');
   });
   return (
-    <Screen fixed title="Decisions">
+    <Screen fixed title="History">
       <PagedList
         result={moderationApi.useDecisionsInfiniteQuery()}
         keyOf={byId}
         empty={
           <Empty title="No decisions yet" text="Every approval and rejection is recorded here." />
         }
-        row={({ edition, verdict, ...decision }) => (
-          <ListRow
-            title={edition.movie.title}
-            detail={editionName(edition)}
-            onPress={() => navigation.navigate('Edition', { editionId: edition.id })}
-            actions={
-              decision.taken_back_at ? (
-                <Text variant="label" tone="muted">
-                  Taken back
-                </Text>
-              ) : (
-                <Chip label="Take back" onPress={() => takeBack.run(decision.id)} />
-              )
-            }
-          >
-            <Text variant="label" tone={verdict === 'approved' ? 'good' : 'danger'}>
-              {joined(
-                `${decision.suggestion_id ? 'Suggestion' : 'Edition'} ${verdict}`,
-                decision.note,
-              )}
-            </Text>
-            <ChangeLines {...decision} />
-            <Text variant="caption" tone="muted">
-              {joined(nameOf(decision.moderator), timeAgo(decision.created_at))}
-            </Text>
-          </ListRow>
+        row={(decision) => (
+          <DecisionRow decision={decision} onTakeBack={() => takeBack.run(decision)} />
         )}
       />
     </Screen>

@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { moderationApi } from '../../../state/api/moderation';
 import type { Edition } from '../../../utils/contract/edition';
-import type { EditionReview, Twin } from '../../../utils/contract/moderation';
-import { editionWarnings } from '../../../utils/editionWarnings';
+import type { EditionReview } from '../../../utils/contract/moderation';
+import { timeAgo } from '../../../utils/dates';
+import { editionWarnings, twinWarning } from '../../../utils/editionWarnings';
 import type { ScreenProps } from '../../../utils/routes';
+import { joined } from '../../../utils/text/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { ALL_FIELDS, Comparison } from '../../tape/Comparison';
 import { MovieHeading } from '../../tape/MovieHeading';
@@ -28,13 +30,6 @@ const REASONS = {
   'Not a VHS release': 'The catalog lists only released VHS tapes.',
 };
 
-function likeness({ status, same_barcode, same_catalog_number }: Twin): string {
-  const shared = [same_barcode && 'barcode', same_catalog_number && 'catalog number'].filter(
-    Boolean,
-  );
-  return `Possible duplicate: ${status === 'approved' ? 'an approved' : 'a pending'} edition has the same ${shared.join(' and ')}.`;
-}
-
 function EditionUnderReview({
   edition,
   reload,
@@ -42,12 +37,21 @@ function EditionUnderReview({
   edition: EditionReview;
   reload: () => unknown;
 }): ReactElement {
-  const decide = useDecision('editions', edition, reload);
+  const decide = useDecision(
+    'editions',
+    { ...edition, name: joined(edition.movie.title, editionName(edition)) },
+    reload,
+  );
   const [sheet, setSheet] = useState<'tidy' | 'duplicate'>();
   const close = (): void => setSheet(undefined);
   const [twin] = edition.twins;
+  const rejections = edition.status === 'pending' ? (edition.earlier_rejections ?? []) : [];
   const warnings = [
-    ...(twin ? [likeness(twin)] : []),
+    ...rejections.map(
+      ({ created_at, note }) =>
+        `Rejected ${timeAgo(created_at)}, and sent again. The note was: ${note}`,
+    ),
+    ...(twin ? [twinWarning(twin)] : []),
     ...editionWarnings(edition, edition.movie),
     ...(edition.movie.tmdb_id === null
       ? ['This title was added by hand. Check that it is a real release.']

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { moderationApi } from '../../../state/api/moderation';
 import type { EditionWithMovie } from '../../../utils/contract/edition';
 import type { SuggestionReview } from '../../../utils/contract/moderation';
-import { editionWarnings } from '../../../utils/editionWarnings';
+import { editionWarnings, twinWarning } from '../../../utils/editionWarnings';
 import type { ScreenProps } from '../../../utils/routes';
 import { ALL_FIELDS, Comparison, differs, fieldsOf } from '../../tape/Comparison';
 import { MovieHeading } from '../../tape/MovieHeading';
@@ -29,13 +29,18 @@ interface Props {
 }
 
 function SuggestionUnderReview({ suggestion, edition, reload }: Props): ReactElement {
-  const decide = useDecision('suggestions', suggestion, reload);
-  const { before, after, status, author } = suggestion;
+  const decide = useDecision(
+    'suggestions',
+    { ...suggestion, name: `the suggestion for ${edition.movie.title}` },
+    reload,
+  );
+  const { after, status, author, edition_then: then = suggestion.before, twins = [] } = suggestion;
   const proposed = { ...edition, ...after };
   const changed = fieldsOf(after);
   const stale =
-    status === 'pending' ? changed.filter((field) => differs(before, edition, field)) : [];
+    status === 'pending' ? fieldsOf(then).filter((field) => differs(then, edition, field)) : [];
   const warnings = [
+    ...twins.slice(0, 1).map(twinWarning),
     ...editionWarnings(proposed, after.movie ?? edition.movie),
     ...(after.movie?.tmdb_id === null ? ['The new title was added by hand.'] : []),
   ];
@@ -56,9 +61,9 @@ function SuggestionUnderReview({ suggestion, edition, reload }: Props): ReactEle
           <Comparison
             fields={stale}
             columns={[
-              { title: 'Then', values: before },
+              { title: 'Then', values: then },
               { title: 'Now', values: edition },
-              { title: 'Proposed', values: after },
+              { title: 'Proposed', values: proposed },
             ]}
           />
         </>

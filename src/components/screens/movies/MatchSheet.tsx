@@ -3,7 +3,7 @@ import { moviesApi } from '../../../state/api/movies';
 import { useMovieSearch } from '../../../state/useMovieSearch';
 import type { Movie } from '../../../utils/contract/movie';
 import type { FoundMovie } from '../../../utils/contract/movieSearch';
-import { itemsOf } from '../../../utils/loadable';
+import { onlyRows } from '../../../utils/movieResults';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { MoviePicker } from '../../tape/MoviePicker';
 import { Notice } from '../../ui/Notice';
@@ -30,14 +30,12 @@ export function MatchSheet({ movie, onMatched, onClose }: Props): ReactElement {
     onMatched(matched.id);
   }, true);
 
-  const items = itemsOf(results).filter((row) => row.tmdb_id !== null);
-  const fromTmdb = { ...results, currentData: results.currentData && { pages: [{ items }] } };
   return (
     <MoviePicker
       title={`Match ${movie.title}`}
       text={text}
       onType={setText}
-      results={fromTmdb}
+      results={onlyRows(results, (row) => row.tmdb_id !== null)}
       onChoose={setFilm}
       onClose={onClose}
     >
@@ -45,7 +43,7 @@ export function MatchSheet({ movie, onMatched, onClose }: Props): ReactElement {
         <>
           <Notice
             kind="warning"
-            text={`Your copies, editions and review will move to ${titleWithYear(film)}.`}
+            text={`Your copies, editions and review will move to ${titleWithYear(film)}. If you have reviewed that too, it keeps its rating and gains this text.`}
           />
           <SubmitButton label="Match" action={match} />
         </>

@@ -94,8 +94,14 @@ function MovieBody({
           action={{ label: 'Edit', onPress: () => navigation.navigate('EditTitle', { movieId }) }}
         />
       )}
+      {movie.anothers && (
+        <Notice text="Another collector added this title by hand. If you add a copy, you get a title of your own with the same words." />
+      )}
       <Editions movie={movie} purpose={purpose} />
-      <Section title="Reviews" action={<Button kind="quiet" label="Rate/Review" onPress={rate} />}>
+      <Section
+        title="Reviews"
+        action={!movie.anothers && <Button kind="quiet" label="Rate/Review" onPress={rate} />}
+      >
         {own && <ReviewRow review={own} title="Your review" onPress={rate} />}
       </Section>
     </>

@@ -120,12 +120,14 @@ export function RankedRow({
       </GestureDetector>
       <View>
         <IconButton
+          repeats
           label={`Move ${title} up`}
           icon={ChevronUp}
           disabled={index === 0}
           onPress={() => onMove(id, -1)}
         />
         <IconButton
+          repeats
           label={`Move ${title} down`}
           icon={ChevronDown}
           disabled={isLast}

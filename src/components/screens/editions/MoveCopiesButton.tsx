@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { editionsApi } from '../../../state/api/editions';
+import { useAppSelector } from '../../../state/hooks';
+import type { Edition } from '../../../utils/contract/edition';
+import { editionName } from '../../../utils/text/tapeText';
+import { Chip } from '../../ui/choices';
+import { useOverlays } from '../../ui/Overlays';
+import { useAction } from '../../ui/useAction';
+
+/** Shows only for an edition that was rejected as a duplicate, and still has copies. */
+export function MoveCopiesButton({ edition }: { edition: Edition }): ReactElement | null {
+  const { toast } = useOverlays();
+  const hasCopies = useAppSelector(
+    ({ shelf }) =>
+      edition.duplicate_of !== null && shelf.copies.some((copy) => copy.edition?.id === edition.id),
+  );
+  const [moveCopies] = editionsApi.useMoveCopiesMutation();
+  const move = useAction(async () =>
+    toast(`Moved to ${editionName(await moveCopies(edition.id).unwrap())}`),
+  );
+  return hasCopies ? <Chip label="Move my copies" onPress={move.run} /> : null;
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Decision } from '../../../utils/contract/moderation';
+import { timeAgo } from '../../../utils/dates';
+import { joined } from '../../../utils/text/phrases';
+import { editionName } from '../../../utils/text/tapeText';
+import { ChangeLines } from '../../tape/ChangeLines';
+import { Chip } from '../../ui/choices';
+import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import { nameOf } from './Contributor';
+
+interface Props {
+  decision: Decision;
+  onTakeBack: () => void;
+}
+
+export function DecisionRow({ decision, onTakeBack }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { edition, verdict, proposal, taken_back_at, take_back_obstacle: obstacle } = decision;
+  const people = [
+    `Sent by ${nameOf(decision.author)}`,
+    `${verdict} by ${nameOf(decision.moderator)}, ${timeAgo(decision.created_at)}`,
+  ];
+  return (
+    <ListRow
+      title={edition.movie.title}
+      detail={editionName(edition)}
+      onPress={() => navigation.navigate('Edition', { editionId: edition.id })}
+      actions={!taken_back_at && !obstacle && <Chip label="Take back" onPress={onTakeBack} />}
+    >
+      <Text variant="label" tone={verdict === 'approved' ? 'good' : 'danger'}>
+        {joined(`${decision.suggestion_id ? 'Suggestion' : 'Edition'} ${verdict}`, decision.note)}
+      </Text>
+      <ChangeLines {...(verdict === 'rejected' && proposal ? proposal : decision)} />
+      {proposal && <Text variant="small">“{proposal.reason}”</Text>}
+      <Text variant="caption" tone="muted">
+        {joined(...people)}
+      </Text>
+      {taken_back_at && (
+        <Text variant="label" tone="accentText">
+          Taken back by {nameOf(decision.taken_back_by)}, {timeAgo(taken_back_at)}
+        </Text>
+      )}
+      {obstacle && !taken_back_at && (
+        <Text variant="caption" tone="muted">
+          It can’t be taken back. {obstacle}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
