@@ -41,7 +41,7 @@ const forbidImports = (regex, message) => ({
 });
 
 // Each file is checked with the types of the first of these projects that includes it.
-const TYPE_CHECKED = ['App.tsx', 'src/**', 'web/**'];
+const TYPE_CHECKED = ['App.tsx', 'src/**', 'web/**', 'server/**'];
 const PROJECTS = ['tsconfig.json', 'tsconfig.node.json'];
 
 export default defineConfig(

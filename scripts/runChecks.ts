@@ -18,6 +18,7 @@ const checks: Check[] = [
   check('check:phone'),
   check('test:screens'),
   check('test:faults', '--short'),
+  check('test:upgrade'),
   ...(TEST_DATABASE_URL
     ? [{ ...check('test:node'), name: 'test:node on PostgreSQL', env: process.env }]
     : []),

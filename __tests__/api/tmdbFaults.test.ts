@@ -1,13 +1,18 @@
-import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { refreshMovies } from '../../server/jobs/refreshMovies';
 import { apiClient, approvedEdition, signUp } from '../support/collectors';
-import { serverForFile } from '../support/serverForFile';
 import { startTestServer } from '../support/server';
-import { API_KEY, FAULTS } from '../support/tmdbStandIn';
+import { API_KEY, FAULTS, startTmdbStandIn } from '../support/tmdbStandIn';
 
-const { server, tmdb } = await serverForFile();
-const collector = await signUp(server);
-await collector.get('/movies/111');
+// Each test changes films, in the catalog and at the stand-in, so each has its own of both.
+let server, tmdb, collector;
+beforeEach(async () => {
+  tmdb = await startTmdbStandIn();
+  server = await startTestServer(tmdb.settings);
+  collector = await signUp(server);
+  await collector.get('/movies/111');
+  return () => (tmdb.close(), server.close());
+});
 
 /** Another process, so that its provider client has no memory of other tests. */
 async function freshClient(settings = {}) {
@@ -26,23 +31,22 @@ const age = (days: number, ids: number[]) =>
     [days, ids],
   );
 
-afterEach(() => {
-  tmdb.fault = null;
-  vi.useRealTimers();
-});
+afterEach(() => void vi.useRealTimers());
 
-test.each(Object.keys(FAULTS))(
-  'with %s from TMDB, search gives the catalog and the flag',
-  async (fault) => {
+test('whatever goes wrong at TMDB, search gives the catalog and the flag', async () => {
+  for (const [name, fault] of Object.entries(FAULTS)) {
     const { search } = await freshClient();
-    tmdb.fault = FAULTS[fault];
-    expect(await search()).toMatchObject({
+    tmdb.fault = null;
+    expect((await search('halloween')).provider).toBe('ok');
+    tmdb.fault = fault;
+    expect(await search(), name).toMatchObject({
       catalog_only: true,
       provider: 'unreachable',
       items: [{ title: 'Alien' }],
     });
-  },
-);
+    expect(tmdb.calls, name).toHaveLength(2);
+  }
+});
 
 test('other requests are answered while TMDB hangs', async () => {
   const { search, get } = await freshClient();
@@ -99,19 +103,24 @@ test('a burst is spread under the rate limit, and what would wait too long is no
   const calls = await Promise.allSettled(
     Array.from({ length: 100 }, (_, index) => provider.search(`q${index}`, 1)),
   );
-  expect(calls.filter(({ status }) => status === 'rejected').length).toBeGreaterThanOrEqual(40);
-  expect(tmdb.calls.length).toBeLessThanOrEqual(60);
+  expect(calls.filter(({ status }) => status === 'fulfilled')).toHaveLength(60);
+  expect(tmdb.calls).toHaveLength(60);
 });
 
 test('a stale movie opens as it was, and is refreshed behind the reply', async () => {
   const { get } = await freshClient();
   await age(8, [111]);
+  tmdb.fault = FAULTS.hang;
+  expect((await get('/movies/111')).overview).toContain('stand-in');
+  await vi.waitUntil(() => tmdb.calls.length);
+
+  tmdb.fault = null;
   tmdb.films.find(({ id }) => id === 111)!.overview = 'Newer';
-  expect((await get('/movies/111')).overview).not.toBe('Newer');
-  await vi.waitUntil(async () => (await get('/movies/111')).overview === 'Newer', 10_000);
+  const later = await freshClient();
+  await vi.waitUntil(async () => (await later.get('/movies/111')).overview === 'Newer', 10_000);
 });
 
-test('case 7: the job keeps a film that is gone, merges one that moved, and drops what is unused', async () => {
+test('the job keeps a film that is gone, merges one that moved, and drops what is unused', async () => {
   const [gone, moved] = [await collector.get('/movies/101'), await collector.get('/movies/108')];
   const edition = await approvedEdition(server, collector, { movie_id: gone.id });
   await collector.post('/copies', { edition_id: edition.id });
@@ -141,6 +150,7 @@ test('case 7: the job keeps a film that is gone, merges one that moved, and drop
 });
 
 test('through a long outage, TMDB’s details are still dropped at six months', async () => {
+  await collector.post('/copies', { movie_id: (await collector.get('/movies/107')).id });
   await age(181, [107]);
   tmdb.fault = FAULTS[503];
   await refreshMovies(server.operator, (await freshClient()).provider);

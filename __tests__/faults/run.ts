@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import {
   existsSync,
+  mkdirSync,
   mkdtempSync,
   readdirSync,
   readFileSync,
@@ -18,6 +19,7 @@ import { programs, startCluster } from '../../scripts/postgresCluster';
 import { apiClient, signUp } from '../support/collectors';
 import { runCommand } from '../support/serverProcess';
 import { createWriter, crowd } from './load';
+import './syncing';
 
 const isShort = process.argv.includes('--short');
 const [ROUNDS, CROWD, SECONDS] = isShort ? [3, 20, 2] : [50, 100, 60];
@@ -141,6 +143,35 @@ test('a second server is turned away, commands reach the first, and shutdown fin
   const moved = { DATA_DIR: join(scratch, 'moved') };
   assert.equal((await run(['restore', file], moved).ended).status, 0);
   assert.equal((await run(['moderator', 'list'], moved).ended).output.trim(), username);
+});
+
+test('on a full disk, a first start and a later one both name the cause', async () => {
+  const DISK_FULL_MARKER = join(scratch, 'full');
+  writeFileSync(DISK_FULL_MARKER, '');
+  for (const folder of [join(scratch, 'first start'), DATA_DIR]) {
+    const { status, output } = await serve({ DISK_FULL_MARKER, DATA_DIR: folder }, FAULTY_DISK)
+      .ended;
+    assert.equal(status, 1);
+    assert.match(output, /free space/);
+    assert.doesNotMatch(output, /^\s+at /m);
+  }
+});
+
+test('a command with a mistyped DATA_DIR says so, and touches nothing', async () => {
+  const [existing, missing] = [join(scratch, 'photos'), join(scratch, 'nowhere')];
+  mkdirSync(existing, { mode: 0o755 });
+  for (const args of [
+    ['backup', join(scratch, 'never')],
+    ['moderator', 'list'],
+  ]) {
+    for (const folder of [existing, missing]) {
+      assert.match((await run(args, { DATA_DIR: folder }).ended).output, /no data here/);
+    }
+  }
+  assert.deepEqual(
+    [readdirSync(existing), statSync(existing).mode & 0o777, existsSync(missing)],
+    [[], 0o755, false],
+  );
 });
 
 test('a folder from another PostgreSQL major is refused untouched, and bad settings are named', async () => {

@@ -13,6 +13,7 @@ export function runCommand(
   args: string[],
   settings: Record<string, string>,
   nodeArgs: string[] = [],
+  program = 'dist/main.js',
 ) {
   const env = {
     ...process.env,
@@ -23,7 +24,7 @@ export function runCommand(
     RATE_LIMIT_PER_MINUTE: '0',
     ...settings,
   };
-  const child = spawn(process.execPath, [...nodeArgs, 'dist/main.js', ...args], { env });
+  const child = spawn(process.execPath, [...nodeArgs, program, ...args], { env });
   let output = '';
   const ended = once(child, 'close').then(([status]) => ({ status, output }));
   const ready = new Promise<string>((resolve, reject) => {

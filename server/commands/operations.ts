@@ -1,10 +1,10 @@
 import type { Socket } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { Config } from '../config';
-import { upgrade } from '../db/backup/automatic';
 import { backUp } from '../db/backup/backUp';
 import { restore } from '../db/backup/restore';
-import { appliedMigrations } from '../db/migrate';
+import { appliedMigrations, schemaState } from '../db/migrate';
+import { hasDatabase } from '../db/embedded/dataFolder';
 import { openDatabase } from '../db/open';
 import type { Operator } from '../db/operator';
 import { newResetCode } from '../features/accounts/tokens';
@@ -20,17 +20,23 @@ type Answer = { output: string } | { problem: string };
 const noSuchUser = (username: string): OperatorError =>
   new OperatorError(`There is no user named ${username}.`);
 
-export async function perform(
-  operation: Operation,
-  operator: Operator,
-  config: Config,
-): Promise<string> {
-  if (!('file' in operation)) await upgrade(operator, config);
+const NO_DATA = 'There is no data here, and nothing was changed. Check DATA_DIR or DATABASE_URL.';
+
+/** Only `serve` and `restore` migrate. A backup is good whichever release wrote the database. */
+async function requireUsable({ name }: Operation, { query }: Operator): Promise<void> {
+  if (name === 'restore') return;
+  if ((await appliedMigrations(query)).length === 0) throw new OperatorError(NO_DATA);
+  if (name !== 'backup' && (await schemaState(query)) === 'behind') {
+    throw new OperatorError(
+      'This database is from an older release, and nothing was changed. Take a backup, then run "vhs-tracker serve" to upgrade it.',
+    );
+  }
+}
+
+export async function perform(operation: Operation, operator: Operator): Promise<string> {
+  await requireUsable(operation, operator);
   switch (operation.name) {
     case 'backup':
-      if ((await appliedMigrations(operator.query)).length === 0) {
-        throw new OperatorError('This database is empty. Check DATA_DIR or DATABASE_URL.');
-      }
       await backUp(operator, operation.file);
       return `Backed up to ${operation.file}`;
     case 'restore':
@@ -65,18 +71,17 @@ export async function perform(
 }
 
 /** Performs an operation that another process sent over the data folder's socket. */
-export function answer(socket: Socket, operator: Operator, config: Config): void {
+export function answer(socket: Socket, operator: Operator): void {
+  async function answerTo(request: string): Promise<Answer> {
+    try {
+      return { output: await perform(JSON.parse(request) as Operation, operator) };
+    } catch (error) {
+      return { problem: (error as Error).message };
+    }
+  }
   let request = '';
   socket.setEncoding('utf8').on('data', (chunk: string) => (request += chunk));
-  socket.on('end', async () => {
-    let reply: Answer;
-    try {
-      reply = { output: await perform(JSON.parse(request) as Operation, operator, config) };
-    } catch (error) {
-      reply = { problem: (error as Error).message };
-    }
-    socket.end(JSON.stringify(reply));
-  });
+  socket.on('end', () => void answerTo(request).then((reply) => socket.end(JSON.stringify(reply))));
 }
 
 async function askHolder(socket: Socket, operation: Operation): Promise<string> {
@@ -89,10 +94,13 @@ async function askHolder(socket: Socket, operation: Operation): Promise<string> 
 
 /** Performs it here, or through the server that has the embedded database open. */
 export async function runOperation(operation: Operation, config: Config): Promise<string> {
+  if (!config.databaseUrl && operation.name !== 'restore' && !hasDatabase(config.dataDir)) {
+    throw new OperatorError(`${config.dataDir}: ${NO_DATA}`);
+  }
   const opened = await openDatabase(config);
   if ('holder' in opened) return askHolder(opened.holder, operation);
   try {
-    return await perform(operation, opened.operator, config);
+    return await perform(operation, opened.operator);
   } finally {
     await opened.close();
   }

@@ -15,7 +15,7 @@ export async function serveFrom(
 ): Promise<void> {
   try {
     await upgrade(operator, config);
-    lock?.accept((socket) => answer(socket, operator, config));
+    lock?.accept((socket) => answer(socket, operator));
     const app = await buildApp({ config, database });
     const stopped = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
     const address = await app.listen({ host: config.host, port: config.port }).catch((error) => {

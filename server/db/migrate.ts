@@ -2,7 +2,7 @@ import { OperatorError } from '../operatorError';
 import { RESTRICTED_ROLE } from './engine';
 import type { Query } from './operator';
 import { checksumOf, type Migration, type Release, thisRelease } from './release';
-import { applyCode, compareCode, removeCode } from './schemaCode';
+import { applyCode, compareCode, isOurs, removeCode } from './schemaCode';
 
 const MIGRATION_LOCK = 1976;
 
@@ -27,10 +27,6 @@ const fromNewerRelease = (what: string): OperatorError =>
     `${what} is from a newer release, and nothing was changed. Install that release or a later one.`,
   );
 
-export function knownMigrations({ migrations }: Release = thisRelease()): string[] {
-  return migrations.map(({ name }) => name);
-}
-
 /** Format 1 kept no checksums. Its migrations get theirs at the next upgrade. */
 async function readApplied(query: Query): Promise<{ name: string; checksum: string | null }[]> {
   const [table] = await query(`select to_regclass('migrations') as name`);
@@ -44,9 +40,9 @@ export async function appliedMigrations(query: Query): Promise<string[]> {
   return (await readApplied(query)).map(({ name }) => name);
 }
 
-export function requireKnown(migrations: string[], what: string): void {
-  const known = knownMigrations();
-  if (migrations.some((name) => !known.includes(name))) throw fromNewerRelease(what);
+export function requireKnown(names: string[], what: string, { migrations }: Release): void {
+  const known = migrations.map(({ name }) => name);
+  if (names.some((name) => !known.includes(name))) throw fromNewerRelease(what);
 }
 
 /** Whether `migrate` has work to do. It refuses a database that this release must not touch. */
@@ -101,10 +97,22 @@ export async function migrate(query: Query, release: Release = thisRelease()): P
   await applyCode(query, release);
 }
 
-/** Leaves the tables of these migrations with no code, so that rows load without triggers. */
-export async function buildTables(query: Query, wanted: string[]): Promise<void> {
-  const release = thisRelease();
-  await lockedState(query, release);
+/**
+ * Replaces all tables with empty ones as these migrations made them. They have no code, so rows load
+ * without triggers.
+ */
+export async function rebuildTables(
+  query: Query,
+  wanted: string[],
+  release: Release,
+): Promise<void> {
+  if ((await lockedState(query, release)) !== 'empty') {
+    await removeCode(query);
+    const tables = await query<{ name: string }>(
+      `select oid::regclass as name from pg_class it where relkind = 'r' and ${isOurs('rel')}`,
+    );
+    await query(`drop table ${tables.map(({ name }) => name).join(', ')}; drop schema private`);
+  }
   await applyMigrations(
     query,
     release.migrations.filter(({ name }) => wanted.includes(name)),

@@ -2,9 +2,9 @@ import { RESTRICTED_ROLE } from './engine';
 import type { Query } from './operator';
 import { checksumOf, type Release } from './release';
 
-const OUR_SCHEMAS = `('public', 'private')`;
-const isOurs = (prefix: string): string => `
-  ${prefix}namespace::regnamespace::text in ${OUR_SCHEMAS} and pg_has_role(${prefix}owner, 'usage')
+/** A test on a row of pg_class or pg_proc that is named `it`. The prefix is that of its columns. */
+export const isOurs = (prefix: 'rel' | 'pro'): string => `
+  ${prefix}namespace::regnamespace::text in ('public', 'private') and pg_has_role(${prefix}owner, 'usage')
   and not exists (select from pg_depend where objid = it.oid and deptype = 'e')`;
 
 // Never with `cascade`, which would take column defaults and stored columns along. Each pass drops

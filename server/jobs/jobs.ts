@@ -1,5 +1,5 @@
 import type { Config } from '../config';
-import { takeAutomaticBackup } from '../db/backup/automatic';
+import { takeDailyBackup } from '../db/backup/automatic';
 import type { Operator } from '../db/operator';
 import type { TmdbClient } from '../tmdb/client';
 import { refreshMovies } from './refreshMovies';
@@ -15,8 +15,8 @@ export function jobsFor(config: Config, operator: Operator, tmdb: TmdbClient): J
       { name: 'vacuum', every: '1 hour', run: sql('vacuum analyze') },
     );
     if (config.backupsToKeep > 0) {
-      const run = (): Promise<void> => takeAutomaticBackup(operator, config, 'daily');
-      jobs.push({ name: 'backup', every: '1 day', run });
+      const run = (): Promise<void> => takeDailyBackup(operator, config);
+      jobs.push({ name: 'backup', every: '1 day', retryAfter: '30 seconds', run });
     }
   }
   const refresh: Job['run'] = (stopping) => refreshMovies(operator, tmdb, stopping);

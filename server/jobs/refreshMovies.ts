@@ -2,7 +2,7 @@ import type { Operator } from '../db/operator';
 import type { CallSql } from '../db/viewer';
 import { refreshMovie } from '../features/movies/movieCache';
 import type { TmdbClient } from '../tmdb/client';
-import { TmdbUnavailable } from '../tmdb/gate';
+import { TmdbUnavailable } from '../tmdb/throttle';
 import type { Film } from '../tmdb/replies';
 
 const GRACE = '30 days';
@@ -44,7 +44,7 @@ export async function refreshMovies(
     });
   }
   await operator.query(
-    `update movies set poster_path = null, overview = '', other_titles = '{}'
+    `select forget_tmdb_details(tmdb_id, false) from movies
      where ${olderThan} and (poster_path is not null or overview <> '' or other_titles <> '{}')`,
     [KEEP_AT_MOST],
   );

@@ -58,10 +58,11 @@ begin
   return cached;
 end $$;
 
--- Keeps only what collectors need to know their tapes by.
-create function forget_tmdb_details(film_id int) returns void
+-- Keeps only what collectors need to know their tapes by. A film that is not gone stays due.
+create function forget_tmdb_details(film_id int, is_gone boolean) returns void
 language sql security definer set search_path = public, pg_temp as $$
-  update movies set poster_path = null, overview = '', other_titles = '{}', cached_at = now()
+  update movies set poster_path = null, overview = '', other_titles = '{}',
+    cached_at = case when is_gone then now() else cached_at end
   where tmdb_id = film_id
 $$;
 

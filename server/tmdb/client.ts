@@ -2,7 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 import type { Config } from '../config';
-import { Gate, TmdbUnavailable } from './gate';
+import { CallThrottle, TmdbUnavailable } from './throttle';
 import { type Film, type FilmPage, filmReply, findReply, searchReply } from './replies';
 
 /** Every call but `checkCredential` throws TmdbUnavailable when there is no good answer in time. */
@@ -24,12 +24,12 @@ export function createTmdbClient(
   { token, baseUrl }: Config['tmdb'],
   log: FastifyBaseLogger,
 ): TmdbClient {
-  const gate = new Gate();
+  const throttle = new CallThrottle();
 
   async function request(path: string, schema: z.ZodType): Promise<unknown> {
     if (!token) throw new TmdbUnavailable('not configured');
     const signal = AbortSignal.timeout(DEADLINE_MS);
-    await gate.enter();
+    await throttle.waitForTurn();
 
     const url = new URL(baseUrl + path);
     const headers: Record<string, string> = { accept: 'application/json' };
@@ -40,16 +40,16 @@ export function createTmdbClient(
     try {
       const response = await fetch(url, { headers, signal, redirect: 'error' });
       status = response.status;
-      if (status === 429) gate.rateLimited(response.headers.get('retry-after'));
+      if (status === 429) throttle.rateLimited(response.headers.get('retry-after'));
       // Parsed whatever the status: a 404 in HTML is a proxy's, and must not mark a film as gone.
       const body: unknown = await response.json();
       if (status !== 404 && !response.ok) throw new Error();
       const value = status === 404 ? null : schema.parse(body);
-      gate.succeeded();
+      throttle.succeeded();
       return value;
     } catch {
       // The error itself is dropped, since it may quote the address, with its key and search term.
-      gate.failed();
+      throttle.failed();
       const reason =
         status === 401 ? REFUSED : `TMDB gave no usable answer (HTTP ${status || 'none'}).`;
       log.warn(reason);

@@ -1,4 +1,5 @@
 import type { Query } from '../operator';
+import { isOurs } from '../schemaCode';
 
 /**
  * A backup is gzipped lines: a header, then for each batch of rows the table's name, a tab and a
@@ -21,23 +22,17 @@ export interface Table {
   columns: string;
 }
 
-/** Every table that holds data, after those that it refers to. */
+/** Every table that holds data. */
 export async function tablesToCopy(query: Query): Promise<Table[]> {
   // Transaction ids and generated columns are made afresh by the database that restores.
   return query<Table>(`
-    with recursive depths (id, depth) as (
-      select oid, 0 from pg_class
-      where relkind = 'r' and relnamespace::regnamespace::text in ('public', 'private')
-        and relname not in ('migrations', 'schema_code', 'instance', 'job_runs')
-      union
-      select conrelid, depth + 1 from depths
-      join pg_constraint on contype = 'f' and confrelid = id and conrelid <> id
-    )
     select format('%s.%I', relnamespace::regnamespace, relname) as name, (
       select string_agg(quote_ident(attname), ', ' order by attnum) from pg_attribute
-      where attrelid = id and attnum > 0 and not attisdropped and attgenerated = ''
+      where attrelid = it.oid and attnum > 0 and not attisdropped and attgenerated = ''
         and atttypid <> 'xid8'::regtype
     ) as columns
-    from depths join pg_class on oid = id
-    group by id, relnamespace, relname order by max(depth), relname`);
+    from pg_class it
+    where relkind = 'r' and ${isOurs('rel')}
+      and relname not in ('migrations', 'schema_code', 'instance', 'job_runs')
+    order by name`);
 }

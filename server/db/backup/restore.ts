@@ -2,9 +2,11 @@ import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { OperatorError } from '../../operatorError';
-import { appliedMigrations, buildTables, migrate, requireKnown } from '../migrate';
+import { migrate, rebuildTables, requireKnown } from '../migrate';
 import type { Operator, Query } from '../operator';
-import { FORMAT, type Header, LAST_LINE, type Table, tablesToCopy } from './format';
+import { type Release, thisRelease } from '../release';
+import { isOurs } from '../schemaCode';
+import { FORMAT, type Header, LAST_LINE, tablesToCopy } from './format';
 
 const damaged = (): OperatorError =>
   new OperatorError('That file is cut off, damaged or not a backup. Nothing was changed.');
@@ -25,51 +27,75 @@ async function* linesOf(file: string): AsyncGenerator<string, undefined> {
   }
 }
 
-function readHeader(line: string | undefined): Header {
-  if (!line?.startsWith(`{"name":"${FORMAT.name}"`)) throw damaged();
-  const header = JSON.parse(line) as Header;
-  requireKnown(header.version > FORMAT.version ? ['?'] : header.migrations, 'That backup');
+/** Reads the file to its end, where gzip's checksum is, before any of it is believed. */
+async function verifiedHeader(file: string, release: Release): Promise<Header> {
+  let [first, last]: (string | undefined)[] = [];
+  for await (last of linesOf(file)) first ??= last;
+  if (!first?.startsWith(`{"name":"${FORMAT.name}"`) || last !== LAST_LINE) throw damaged();
+  const header = JSON.parse(first) as Header;
+  requireKnown(header.version > FORMAT.version ? ['?'] : header.migrations, 'That backup', release);
   return header;
 }
 
-async function requireEmpty(query: Query, header: Header): Promise<Table[]> {
-  const useAnother = 'Restore into a new DATA_DIR or an empty database. Nothing was changed.';
-  await buildTables(query, header.migrations);
-  const tables = await tablesToCopy(query);
-  await query(`lock table ${tables.map((table) => table.name).join(', ')}`);
-  for (const { name } of tables) {
-    const rows = await query(`select from ${name} limit 1`);
-    if (rows.length > 0) throw new OperatorError(`This database has data. ${useAnother}`);
+async function requireEmpty(query: Query): Promise<void> {
+  for (const { name } of await tablesToCopy(query)) {
+    await query(`lock table ${name}`);
+    if ((await query(`select from ${name} limit 1`)).length === 0) continue;
+    throw new OperatorError(
+      'This database has data. Restore into a new DATA_DIR or an empty database. Nothing was changed.',
+    );
   }
-  if ((await appliedMigrations(query)).length > header.migrations.length) {
-    throw new OperatorError(`This database was set up by a later release. ${useAnother}`);
-  }
-  return tables;
 }
 
-/** Rebuilds the schema that the backup was taken from, loads it, and migrates on: all or nothing. */
-export async function restore(operator: Operator, file: string): Promise<void> {
+/** Rows can then come in any order, whichever tables refer to each other or to themselves. */
+async function withoutForeignKeys(query: Query, load: () => Promise<void>): Promise<void> {
+  const keys = await query<Record<'relation' | 'name' | 'definition', string>>(`
+    select conrelid::regclass as relation, quote_ident(conname) as name,
+      pg_get_constraintdef(key.oid) as definition
+    from pg_constraint key join pg_class it on it.oid = conrelid where contype = 'f' and ${isOurs('rel')}`);
+  for (const { relation, name } of keys)
+    await query(`alter table ${relation} drop constraint ${name}`);
+  await load();
+  await query('set constraints all immediate');
+  for (const { relation, name, definition } of keys) {
+    await query(`alter table ${relation} add constraint ${name} ${definition}`);
+  }
+}
+
+async function loadRows(query: Query, file: string): Promise<void> {
+  const tables = await tablesToCopy(query);
   const lines = linesOf(file);
-  const header = readHeader((await lines.next()).value);
+  await lines.next();
+  for await (const line of lines) {
+    if (line === LAST_LINE) continue;
+    const table = tables.find(({ name }) => line.startsWith(`${name}\t`));
+    if (!table) throw damaged();
+    const { name, columns } = table;
+    // Not jsonb, which holds 256 MB at most.
+    await query(
+      `insert into ${name} (${columns}) select ${columns} from json_populate_recordset(null::${name}, $1)`,
+      [line.slice(name.length + 1)],
+    );
+  }
+  await query(`analyze ${tables.map((table) => table.name).join(', ')}`);
+}
 
+/** Rebuilds the tables that the backup was taken from, loads it, and migrates on: all or nothing. */
+export async function restore(
+  operator: Operator,
+  file: string,
+  release: Release = thisRelease(),
+): Promise<void> {
+  const header = await verifiedHeader(file, release);
   await operator.transaction(async (query) => {
-    const tables = await requireEmpty(query, header);
-    let isWhole = false;
-    for await (const line of lines) {
-      isWhole = line === LAST_LINE;
-      if (isWhole) continue;
-      const table = tables.find(({ name }) => line.startsWith(`${name}\t`));
-      if (!table) throw damaged();
-      const { name, columns } = table;
-      await query(
-        `insert into ${name} (${columns}) select ${columns} from jsonb_populate_recordset(null::${name}, $1)`,
-        [line.slice(name.length + 1)],
-      );
-    }
-    if (!isWhole) throw damaged();
-
-    await query('set constraints all immediate');
-    await migrate(query);
-    await query(`analyze ${tables.map((table) => table.name).join(', ')}`);
+    await requireEmpty(query);
+    await rebuildTables(query, header.migrations, release);
+    await withoutForeignKeys(query, () => loadRows(query, file)).catch(
+      (error: Error & { code?: string }) => {
+        // A value or a rule that the database refused.
+        throw /^2[23]/.test(error.code ?? '') ? damaged() : error;
+      },
+    );
+    await migrate(query, release);
   });
 }

@@ -1,6 +1,6 @@
 import type { Edition, EditionWithMovie } from '../../../src/utils/contract/edition';
 import type { RowOption, RowState } from '../../../src/utils/contract/imports';
-import { TmdbUnavailable } from '../../tmdb/gate';
+import { TmdbUnavailable } from '../../tmdb/throttle';
 import type { Film } from '../../tmdb/replies';
 import { cacheFilm } from '../movies/movieCache';
 import { type Candidate, isStrong, rank } from '../movies/search/ranking';

@@ -27,5 +27,5 @@ export async function refreshMovie(
     film = successor && (await tmdb.film(successor.tmdb_id));
   }
   if (film) await cacheFilm(call, film, tmdb_id);
-  else await call('forget_tmdb_details', [tmdb_id]);
+  else await call('forget_tmdb_details', [tmdb_id, true]);
 }

@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { CallSql } from '../../db/viewer';
 import { notFound, Refusal } from '../../http/refusal';
-import { TmdbUnavailable } from '../../tmdb/gate';
+import { TmdbUnavailable } from '../../tmdb/throttle';
 import { cacheFilm, refreshMovie } from './movieCache';
 import type { Searcher } from './search/sources';
 

@@ -5,7 +5,7 @@ import type {
   movieSearchQuery,
 } from '../../../../src/utils/contract/movieSearch';
 import { readQuery } from '../../../../src/utils/contract/titleQuery';
-import { TmdbUnavailable } from '../../../tmdb/gate';
+import { TmdbUnavailable } from '../../../tmdb/throttle';
 import type { FilmPage } from '../../../tmdb/replies';
 import { readLink } from './links';
 import { type Candidate, isStrong, rank } from './ranking';

@@ -10,13 +10,13 @@ const PAUSE_MS = 10_000;
 const LONGEST_PAUSE_MS = 3_600_000;
 
 /** Decides whether a call may go out now: under the rate limit, and not to a failing provider. */
-export class Gate {
+export class CallThrottle {
   private readonly starts: number[] = [];
   private failures = 0;
   private refusedUntil = 0;
   private restingUntil = 0;
 
-  async enter(): Promise<void> {
+  async waitForTurn(): Promise<void> {
     const now = Date.now();
     const oldest = this.starts.at(-CALLS_PER_SECOND) ?? 0;
     const start = Math.max(now, oldest + 1000);

@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { applyChanges } from '../../src/utils/shelf/applyChanges';
+import { apiClient } from '../support/collectors';
+import { whenMatched } from '../support/importing';
+
+/** Later releases add fields. Nothing else may differ. */
+function contains(now, then): boolean {
+  if (typeof then !== 'object' || then === null || now == null) return now === then;
+  if (Array.isArray(then) && now.length !== then.length) return false;
+  return Object.entries(then).every(([name, value]) => contains(now[name], value));
+}
+
+export function assertEveryRowKept(then, now, { borrowed }) {
+  for (const [table, rows] of Object.entries<object[]>(then)) {
+    // Search keys are made from the titles.
+    if (table === 'private.title_keys') continue;
+    for (const { movie_id, ...row } of rows) {
+      // What was built on another's title has a title of its own, as `assertStillWorks` checks.
+      const kept = movie_id && movie_id !== borrowed.id ? { movie_id, ...row } : row;
+      assert(
+        now[table].some((each) => contains(each, kept)),
+        `${table} lost ${JSON.stringify(kept)}`,
+      );
+    }
+  }
+}
+
+export async function assertStillWorks(url: string, fixture) {
+  for (const { token, path, body } of fixture.replies) {
+    const reply = await apiClient(url, token).get(path);
+    assert(
+      contains(reply, body),
+      `${path}\nwas ${JSON.stringify(body)}\nnow ${JSON.stringify(reply)}`,
+    );
+  }
+  const [owner, lender, borrower, anybody] = ['owner', 'lender', 'borrower', ''].map((name) =>
+    apiClient(url, fixture[name]?.token),
+  );
+
+  const shelf = await owner.all('/shelf?limit=1');
+  const changes = await owner.get(`/shelf/changes?since=${fixture.synced.sync_token}`);
+  if (!changes.reset)
+    assert(
+      contains(shelf, applyChanges(fixture.synced.items, changes.changed, changes.deleted_ids)),
+    );
+  for (const [q, title] of [
+    ['トトロ', 'となりのトトロ'],
+    ['et and friends', 'E.T. and Friends'],
+    ['fall break', 'The Mutilator'],
+  ]) {
+    const { items } = await owner.get(`/movies/search?source=catalog&q=${encodeURIComponent(q)}`);
+    assert.equal(items[0].title, title);
+  }
+
+  await lender.patch(`/movies/${fixture.borrowed.id}`, { title: 'Wedding 1991' });
+  const movies = (await borrower.all('/shelf')).map(({ movie }) => movie);
+  assert(contains(movies, [{ title: 'Buns of Steel' }, movies[0]]));
+  assert.equal((await borrower.get(`/movies/${movies[0].id}`)).my_review.body, 'Not mine.');
+  assert.equal((await owner.get(`/movies/${fixture.editions.moved.movie_id}`)).editable, false);
+  const suggestions = await apiClient(url, fixture.friend.token).all('/me/suggestions');
+  const waiting = suggestions.find(({ after }) => after.catalog_number);
+  assert(contains(waiting, { target_changed: true, edition_then: { release_year: null } }));
+
+  await whenMatched(owner, fixture.unfinished.id);
+  assert.equal((await owner.post(`/imports/${fixture.unfinished.id}/commit`)).copy_count, 2);
+  assert(JSON.stringify(await owner.all('/shelf')).includes('028485150959'));
+  assert(contains(await owner.delete(`/imports/${fixture.finished.id}`), { removed: 3, kept: 0 }));
+
+  const { email, password } = fixture.owner;
+  await anybody.post('/auth/login', { email, password });
+  await anybody.post('/auth/reset', {
+    email: fixture.friend.email,
+    code: fixture.resetCode,
+    password,
+  });
+}
