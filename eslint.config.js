@@ -80,6 +80,11 @@ export default defineConfig(
     },
   },
   {
+    // A Fastify plugin says that it is ready by being async, whether or not it waits for anything.
+    files: ['server/**'],
+    rules: { '@typescript-eslint/require-await': 'off' },
+  },
+  {
     files: ['App.tsx', 'src/**', 'server/**'],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',

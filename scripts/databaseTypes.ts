@@ -54,7 +54,7 @@ function typeOf(sqlType: string, place?: string): string {
 
 function columnLine({ relation, name, type, is_nullable, has_default, choices }: Column): string {
   const value = choices?.match(/'\w+'/g)?.join(' | ') ?? typeOf(type, `${relation}.${name}`);
-  const stored = is_nullable ? `${value} | null` : value;
+  const stored = is_nullable && !type.startsWith('json') ? `${value} | null` : value;
   return `${name}: ${has_default ? `Generated<${stored}>` : stored};`;
 }
 

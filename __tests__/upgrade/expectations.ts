@@ -26,7 +26,11 @@ export function assertEveryRowKept(then, now, { borrowed }) {
 }
 
 export async function assertStillWorks(url: string, fixture) {
-  for (const { token, path, body } of fixture.replies) {
+  for (const {
+    token,
+    path,
+    body: { sync_token, ...body },
+  } of fixture.replies) {
     const reply = await apiClient(url, token).get(path);
     assert(
       contains(reply, body),

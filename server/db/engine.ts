@@ -20,7 +20,7 @@ export interface Engine {
   restricted: WithConnection;
   /** Lends a connection as the owner of the tables. */
   unrestricted: WithConnection;
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 // Every query has an index. A scan that was planned while a table was small would be kept in the

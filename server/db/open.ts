@@ -14,7 +14,7 @@ export interface OpenDatabase {
   operator: Operator;
   /** Only the embedded engine has one. */
   lock?: FolderLock;
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 export function waysInto(engine: Engine, lock?: FolderLock): OpenDatabase {

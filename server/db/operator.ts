@@ -8,7 +8,7 @@ export type Query = <Row = Record<string, unknown>>(
 /** The unrestricted way in, for migrations, backups, jobs and commands. No route imports it. */
 export interface Operator {
   query: Query;
-  transaction<Result>(work: (query: Query) => Promise<Result>, mode?: string): Promise<Result>;
+  transaction: <Result>(work: (query: Query) => Promise<Result>, mode?: string) => Promise<Result>;
 }
 
 const queriesOn =

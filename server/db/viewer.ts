@@ -21,10 +21,10 @@ export interface ViewerDatabase {
    * Commits when `work` returns and rolls back when it throws. Throws if nested in another. After a
    * deadlock `work` runs again, so it must touch nothing but the database.
    */
-  transaction<Result>(
+  transaction: <Result>(
     session: SessionHash,
     work: (db: Transaction) => Promise<Result>,
-  ): Promise<Result>;
+  ) => Promise<Result>;
 
   /** Takes a single prepared round trip. */
   call: CallSql<[session: SessionHash]>;

@@ -7,7 +7,7 @@ export interface Job {
   every: string;
   /** The wait after a run that failed or was cut short. It doubles each time, up to `every`. */
   retryAfter?: string;
-  run(stopping: AbortSignal): Promise<unknown>;
+  run: (stopping: AbortSignal) => Promise<unknown>;
 }
 
 const TICK_MS = 60_000;

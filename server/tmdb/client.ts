@@ -8,12 +8,12 @@ import { type Film, type FilmPage, filmReply, findReply, searchReply } from './r
 /** Every call but `checkCredential` throws TmdbUnavailable when there is no good answer in time. */
 export interface TmdbClient {
   isConfigured: boolean;
-  search(query: string, page: number, year?: number): Promise<FilmPage>;
+  search: (query: string, page: number, year?: number) => Promise<FilmPage>;
   /** Null when TMDB has no such film. */
-  film(tmdbId: number): Promise<Film | null>;
-  findByImdbId(imdbId: string): Promise<Film | null>;
+  film: (tmdbId: number) => Promise<Film | null>;
+  findByImdbId: (imdbId: string) => Promise<Film | null>;
   /** A line for the operator. */
-  checkCredential(): Promise<string>;
+  checkCredential: () => Promise<string>;
 }
 
 const DEADLINE_MS = 2000;
@@ -73,7 +73,7 @@ export function createTmdbClient(
     async search(query, page, year) {
       const parameters = new URLSearchParams({ query, page: `${page}`, include_adult: 'false' });
       if (year) parameters.set('year', `${year}`);
-      const found = await get(`/search/movie?${parameters}`, searchReply);
+      const found = await get(`/search/movie?${parameters.toString()}`, searchReply);
       if (!found) throw new TmdbUnavailable('no search at this address');
       return found;
     },

@@ -7,7 +7,7 @@ interface OpenFile {
 }
 interface EmscriptenModule {
   NODEFS: {
-    tryFSOperation(operation: () => void): void;
+    tryFSOperation: (operation: () => void) => void;
     stream_ops: { fsync?: (file: OpenFile) => number };
   };
 }

@@ -7,8 +7,8 @@ import { join } from 'node:path';
 
 export interface FolderLock {
   /** Hands over each connection from another process, including those that are already waiting. */
-  accept(handler: (socket: Socket) => void): void;
-  release(): Promise<void>;
+  accept: (handler: (socket: Socket) => void) => void;
+  release: () => Promise<void>;
 }
 
 /** A socket's path may have only about 100 bytes, so sockets are reached through a short link. */
