@@ -60,7 +60,7 @@ function columnLine({ relation, name, type, is_nullable, has_default, choices }:
 
 function functionLine({ name, args, result }: SqlFunction): string {
   const parameters = (args ?? []).map((arg) => `${arg.name}: ${typeOf(arg.type)} | null`);
-  return `${name}(...args: [${parameters.join(', ')}]): ${typeOf(result, name)};`;
+  return `${name}: (...args: [${parameters.join(', ')}]) => ${typeOf(result, name)};`;
 }
 
 /** The source of the types for all that a request may reach in a migrated database. */

@@ -107,7 +107,6 @@ export async function writeFixture(url: string, command: Command) {
       '/me',
       '/shelf',
       '/me/editions',
-      '/me/titles',
       '/imports',
       `/imports/${unfinished.id}`,
       '/movies/101',
