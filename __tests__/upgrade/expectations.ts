@@ -7,7 +7,9 @@ import { whenMatched } from '../support/importing';
 function contains(now, then): boolean {
   if (typeof then !== 'object' || then === null || now == null) return now === then;
   if (Array.isArray(then) && now.length !== then.length) return false;
-  return Object.entries(then).every(([name, value]) => contains(now[name], value));
+  // A title that 0.1.0 hid again after its last edition moved is back in the catalog.
+  const fields = Object.entries(then).filter(([name, value]) => name !== 'movie' || value);
+  return fields.every(([name, value]) => contains(now[name], value));
 }
 
 export function assertEveryRowKept(then, now, { borrowed }) {
