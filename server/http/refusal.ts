@@ -33,3 +33,8 @@ export function orNotFound(thing: string): () => Refusal {
 export function idTaken(): Refusal {
   return new Refusal(409, 'id_taken', 'That id is already in use.');
 }
+
+/** The write would replace something other than what its sender saw. */
+export function changedSinceSeen(thing: string): Refusal {
+  return new Refusal(409, 'changed', `${thing} has changed since you opened it.`);
+}

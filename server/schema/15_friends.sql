@@ -28,9 +28,16 @@ select id as owner_id,
   shelf_public or id = (select viewer_id()) or id in (select viewer_friend_ids()) as visible
 from users;
 
+-- Not a row lock, because the pair may have no row yet.
+create function private.lock_pair(other uuid) returns void language sql
+return pg_advisory_xact_lock(hashtextextended(
+  'friends ' || least(viewer_id(), other)::text || greatest(viewer_id(), other)::text, 0
+));
+
 -- Asks, or accepts if the other has asked. After a refusal it is a new request.
 create function request_friendship(other uuid) returns void
 language sql security definer set search_path = public, pg_temp as $$
+  select private.lock_pair(other);
   insert into friendships as earlier (requester_id, addressee_id) values (viewer_id(), other)
   on conflict (least(requester_id, addressee_id), greatest(requester_id, addressee_id)) do update
   set requester_id = excluded.requester_id, addressee_id = excluded.addressee_id, created_at = now(),
@@ -41,6 +48,7 @@ $$;
 -- Declines the other's request, or else cancels the viewer's own or unfriends.
 create function end_friendship(other uuid) returns void
 language sql security definer set search_path = public, pg_temp as $$
+  select private.lock_pair(other);
   update friendships set status = 'declined'
   where requester_id = other and addressee_id = viewer_id() and status = 'pending';
   delete from friendships
@@ -48,7 +56,41 @@ language sql security definer set search_path = public, pg_temp as $$
     and (requester_id, addressee_id) in ((viewer_id(), other), (other, viewer_id()));
 $$;
 
+-- Refuses unless the pair is as the viewer saw it, or already as they want it. It then stays so until
+-- the transaction ends.
+create function require_friendship(other uuid, seen text, wanted text) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  standing text;
+begin
+  perform private.lock_pair(other);
+  standing := coalesce((select state from viewer_friendships where user_id = other), 'none');
+  if standing not in (seen, wanted) then
+    perform refuse(409, 'changed', case standing
+      when 'friends' then 'You two have just become friends, so nothing was changed.'
+      when 'incoming' then 'They have sent you a new request, so nothing was changed.'
+      when 'outgoing' then 'You have sent them a new request, so nothing was changed.'
+      else 'That request is no longer open.'
+    end);
+  end if;
+end $$;
+
 grant select on viewer_friendships, shelves to vhs_app;
-grant execute on function viewer_friend_ids, request_friendship, end_friendship to vhs_app;
-create policy own on follows using (follower_id = (select viewer_id()));
+grant execute on function viewer_friend_ids, request_friendship, end_friendship, require_friendship
+to vhs_app;
+
+create policy parties_read on follows for select using (
+  follower_id = (select viewer_id()) or followee_id = (select viewer_id())
+);
+create policy own_insert on follows for insert with check (follower_id = (select viewer_id()));
+create policy own_delete on follows for delete using (follower_id = (select viewer_id()));
+
+-- Each follow, from the viewer's side.
+create view viewer_follows with (security_invoker) as
+select followee_id as user_id, created_at, 'following' as state
+from follows where follower_id = (select viewer_id())
+union all
+select follower_id, created_at, 'followers' from follows where followee_id = (select viewer_id());
+
 grant select, insert (followee_id), delete on follows to vhs_app;
+grant select on viewer_follows to vhs_app;

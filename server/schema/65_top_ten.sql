@@ -33,10 +33,14 @@ end $$;
 create trigger close_gaps after delete on top_ten_entries referencing old table as removed
 for each statement execute function private.close_gaps();
 
-create function save_top_ten(copy_ids uuid[]) returns void
+-- `seen` is the list that the edit started from, or null. A copy deleted since is no change to it.
+create function save_top_ten(copy_ids uuid[], seen uuid[]) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  stored uuid[];
 begin
   perform private.lock_top_ten();
+  stored := array(select copy_id from top_ten_entries where user_id = viewer_id() order by position);
   if cardinality(copy_ids) > 10 then
     perform refuse(400, 'top_ten_full', 'Your Top 10 is full: the limit is 10.', 'copy_ids');
   elsif cardinality(copy_ids) <> (select count(distinct id) from unnest(copy_ids) id) then
@@ -50,8 +54,13 @@ begin
     select count(*) from copies where id = any (copy_ids) and owner_id = viewer_id()
   ) then
     perform refuse(404, 'copy_missing', 'One of those copies is no longer on your shelf.');
-  elsif copy_ids = array(select copy_id from top_ten_entries where user_id = viewer_id() order by position) then
+  elsif copy_ids = stored then
     return;
+  elsif seen is not null and stored <> array(
+    select id from unnest(seen) with ordinality as listed (id, position) join copies using (id)
+    where owner_id = viewer_id() order by position
+  ) then
+    perform refuse(409, 'changed', 'Your Top 10 has changed since you opened it.');
   end if;
 
   insert into top_ten_entries

@@ -10,6 +10,8 @@ language sql stable security definer set search_path = public, pg_temp as $$
         where status = 'accepted' and (requester_id = u.id or addressee_id = u.id)
       ) as friend_count,
       (select count(*) from follows where followee_id = u.id) as follower_count,
+      case when u.id = viewer_id() then (select count(*) from follows where follower_id = u.id) end
+        as following_count,
       coalesce((select state from viewer_friendships where user_id = u.id), 'none') as friendship,
       exists (select from follows where follower_id = viewer_id() and followee_id = u.id) as following
     from users u join shelves s on s.owner_id = u.id
@@ -17,6 +19,7 @@ language sql stable security definer set search_path = public, pg_temp as $$
   ) profile
 $$;
 grant execute on function profile_document to vhs_app;
+
 create policy signed_in_read on vcrs for select using ((select viewer_id()) is not null);
 create policy own_write on vcrs using (owner_id = (select viewer_id()));
 grant select, insert (id, brand, model, hifi, notes), update (brand, model, hifi, notes), delete

@@ -52,9 +52,11 @@ end $$;
 create trigger track after insert or delete on reviews for each row
 execute function private.track_review();
 
+-- The event shows the list as it is now, so a collector has one, which moves to the top.
 create function private.announce_top_ten(actor uuid) returns void language sql
 begin atomic
-  insert into feed_events (actor_id, type, subject_id) values (actor, 'top10_changed', actor);
+  insert into feed_events (actor_id, type, subject_id) values (actor, 'top10_changed', actor)
+  on conflict (actor_id) where type = 'top10_changed' do update set created_at = excluded.created_at;
 end;
 
 create function private.retract_empty_top_ten() returns trigger

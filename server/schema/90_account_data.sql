@@ -24,7 +24,9 @@ return json_build_object(
     select json_build_object('user', document, 'state', state)
     from viewer_friendships join user_documents on id = user_id
   ),
-  'following', array(select document from follows join user_documents on id = followee_id)
+  'following', array(
+    select document from viewer_follows join user_documents on id = user_id where state = 'following'
+  )
 );
 grant execute on function account_document to vhs_app;
 

@@ -1,12 +1,17 @@
+import type { UserRef } from '../../../src/utils/contract/account';
 import { idParams } from '../../../src/utils/contract/fields';
 import { LIMITS } from '../../../src/utils/contract/limits';
+import type { Page, PageQuery } from '../../../src/utils/contract/paging';
 import {
+  followsQuery,
+  friendRequest,
   friendsQuery,
   otherUser,
   otherUserParams,
   peopleQuery,
   type Profile,
   profile,
+  seenFriendship,
   userPage,
 } from '../../../src/utils/contract/people';
 import type { SessionHash, Transaction } from '../../db/viewer';
@@ -30,6 +35,20 @@ export const peopleRoutes: Feature = async (app, { database }) => {
     });
   const response = { 200: profile };
 
+  const linkedPeople = (
+    session: SessionHash,
+    links: 'viewer_friendships' | 'viewer_follows',
+    query: PageQuery & { state: string },
+  ): Promise<Page<UserRef>> =>
+    database.transaction(session, (db) => {
+      const people = db
+        .selectFrom(db.dynamic.table(links).as('link'))
+        .innerJoin('user_documents as u', 'u.id', 'link.user_id')
+        .select(['u.id', 'link.created_at', 'u.document'])
+        .where('state', '=', query.state);
+      return fetchPage(people, query, (row) => row.document);
+    });
+
   app.get(
     '/users',
     {
@@ -41,6 +60,7 @@ export const peopleRoutes: Feature = async (app, { database }) => {
     },
     async ({ session, query: { q, cursor = '' } }) => {
       const prefix = q.replace(/^@/, '').toLowerCase();
+      if (!prefix) return { items: [], next_cursor: null };
       const size = LIMITS.page.default;
       // A range, because LIKE loses its index under a row rule. `~` sorts after any name's letters.
       const rows = await database.transaction(session, (db) =>
@@ -74,29 +94,48 @@ export const peopleRoutes: Feature = async (app, { database }) => {
         response: { 200: userPage },
       },
     },
-    ({ session, query }) =>
-      database.transaction(session, (db) => {
-        const people = db
-          .selectFrom('viewer_friendships as f')
-          .innerJoin('user_documents as u', 'u.id', 'f.user_id')
-          .select(['u.id', 'f.created_at', 'u.document'])
-          .where('state', '=', query.state);
-        return fetchPage(people, query, (row) => row.document);
-      }),
+    ({ session, query }) => linkedPeople(session, 'viewer_friendships', query),
   );
 
   app.post(
     '/friends',
-    { schema: { summary: 'Ask to be friends, or accept', body: otherUser, response } },
-    ({ session, body: { user_id } }) =>
-      profileAfter(session, user_id, (db) => callFunction(db, 'request_friendship', user_id)),
+    { schema: { summary: 'Ask to be friends, or accept', body: friendRequest, response } },
+    ({ session, body: { user_id, seen } }) =>
+      profileAfter(session, user_id, async (db) => {
+        // Whoever asks wants the friendship, however it stands by now. Accepting needs a request.
+        if (seen && seen !== 'none')
+          await callFunction(db, 'require_friendship', user_id, seen, 'friends');
+        await callFunction(db, 'request_friendship', user_id);
+      }),
   );
 
   app.delete(
     '/friends/:userId',
-    { schema: { summary: 'Cancel, decline or unfriend', params: otherUserParams, response } },
-    ({ session, params: { userId } }) =>
-      profileAfter(session, userId, (db) => callFunction(db, 'end_friendship', userId)),
+    {
+      schema: {
+        summary: 'Cancel, decline or unfriend',
+        params: otherUserParams,
+        querystring: seenFriendship,
+        response,
+      },
+    },
+    ({ session, params: { userId }, query: { seen } }) =>
+      profileAfter(session, userId, async (db) => {
+        if (seen) await callFunction(db, 'require_friendship', userId, seen, 'none');
+        await callFunction(db, 'end_friendship', userId);
+      }),
+  );
+
+  app.get(
+    '/follows',
+    {
+      schema: {
+        summary: 'Whom you follow, or who follows you',
+        querystring: followsQuery,
+        response: { 200: userPage },
+      },
+    },
+    ({ session, query }) => linkedPeople(session, 'viewer_follows', query),
   );
 
   app.post(

@@ -1,10 +1,16 @@
+import { type Expression, sql, type SqlBool } from 'kysely';
 import { noContent } from '../../../src/utils/contract/fields';
 import { movieParams } from '../../../src/utils/contract/movie';
 import { pageQuery } from '../../../src/utils/contract/paging';
-import { review, reviewInput, reviewPage } from '../../../src/utils/contract/review';
+import {
+  review,
+  type ReviewInput,
+  reviewPage,
+  reviewSave,
+} from '../../../src/utils/contract/review';
 import type { Feature } from '../../http/feature';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
-import { Refusal } from '../../http/refusal';
+import { changedSinceSeen, Refusal } from '../../http/refusal';
 import { callFunction } from '../../http/sqlFunctions';
 import { resolveMovieId } from '../movies/resolveMovie';
 
@@ -13,6 +19,11 @@ const NOT_IN_CATALOG = new Refusal(
   'forbidden',
   'This is another collector’s own title. It can be reviewed once it joins the catalog.',
 );
+
+function isOneOf(reviews: ReviewInput[]): Expression<SqlBool> {
+  const rows = reviews.map(({ rating, body }) => sql`(${rating}, ${body ?? ''})`);
+  return sql`(reviews.rating, coalesce(reviews.body, '')) in (${sql.join(rows)})`;
+}
 
 export const reviewRoutes: Feature = async (app, { database, tmdb }) => {
   const params = movieParams;
@@ -45,20 +56,24 @@ export const reviewRoutes: Feature = async (app, { database, tmdb }) => {
       schema: {
         summary: 'Rate and review a movie',
         params,
-        body: reviewInput,
+        body: reviewSave,
         response: { 200: review },
       },
     },
-    async ({ session, params, body: { rating, body = null }, log }) => {
+    async ({ session, params, body: { rating, body = null, seen }, log }) => {
       const movie_id = await resolveMovieId({ database, session, tmdb }, params.id, log);
       return database.transaction(session, async (db) => {
         if (!(await callFunction(db, 'can_build_on', movie_id))) throw NOT_IN_CATALOG;
+        const replaceable = [{ rating, body }, ...(seen ? [seen] : [])];
         const { id } = await db
           .insertInto('reviews')
           .values({ movie_id, rating, body })
-          .onConflict((key) => key.columns(['user_id', 'movie_id']).doUpdateSet({ rating, body }))
+          .onConflict((key) => {
+            const replace = key.columns(['user_id', 'movie_id']).doUpdateSet({ rating, body });
+            return seen === undefined ? replace : replace.where(isOneOf(replaceable));
+          })
           .returning('id')
-          .executeTakeFirstOrThrow();
+          .executeTakeFirstOrThrow(() => changedSinceSeen('Your review'));
         const saved = db.selectFrom('review_documents').select('document').where('id', '=', id);
         return (await saved.executeTakeFirstOrThrow()).document;
       });

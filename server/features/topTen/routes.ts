@@ -25,7 +25,7 @@ export const topTenRoutes: Feature = async (app, { database }) => {
     { schema: { summary: 'Replace your Top 10, best first', body: topTenInput, response } },
     ({ session, viewerId, body }) =>
       database.transaction(session, async (db) => {
-        await callFunction(db, 'save_top_ten', body.copy_ids);
+        await callFunction(db, 'save_top_ten', body.copy_ids, body.seen ?? null);
         return callFunction(db, 'top_ten_of', viewerId);
       }),
   );

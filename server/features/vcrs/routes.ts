@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { idParams, noContent } from '../../../src/utils/contract/fields';
 import { pageQuery } from '../../../src/utils/contract/paging';
-import { newVcr, type Vcr, vcr, vcrChanges, vcrPage } from '../../../src/utils/contract/vcr';
+import {
+  newVcr,
+  type Vcr,
+  vcr,
+  vcrChanges,
+  type VcrFields,
+  vcrPage,
+} from '../../../src/utils/contract/vcr';
 import type { Transaction } from '../../db/viewer';
 import type { Feature } from '../../http/feature';
 import { fetchPage } from '../../http/paging';
-import { idTaken, orNotFound, Refusal } from '../../http/refusal';
+import { changedSinceSeen, idTaken, orNotFound, Refusal } from '../../http/refusal';
 
 const COLUMNS = ['id', 'brand', 'model', 'hifi', 'notes'] as const;
 
@@ -74,12 +81,23 @@ export const vcrRoutes: Feature = async (app, { database }) => {
         response: { 200: vcr },
       },
     },
-    ({ session, viewerId, params, body }) =>
+    ({ session, viewerId, params, body: { seen = {}, ...changes } }) =>
       database.transaction(session, async (db) => {
-        if (Object.keys(body).length > 0) {
-          await db.updateTable('vcrs').set(body).where('id', '=', params.id).execute();
+        const names = Object.keys(changes) as (keyof VcrFields)[];
+        if (names.length > 0) {
+          let update = db.updateTable('vcrs').set(changes).where('id', '=', params.id);
+          for (const name of names.filter((each) => each in seen)) {
+            update = update.where(({ eb, or }) =>
+              or(
+                [seen, changes].map((side) => eb(name, 'is not distinct from', side[name] ?? null)),
+              ),
+            );
+          }
+          await update.execute();
         }
-        return readOwnVcr(db, viewerId, params.id);
+        const saved = await readOwnVcr(db, viewerId, params.id);
+        if (names.some((name) => saved[name] !== changes[name])) throw changedSinceSeen('That VCR');
+        return saved;
       }),
   );
 

@@ -17,6 +17,8 @@ export const profile = userRef
     copy_count: z.number().nullable(),
     friend_count: z.number(),
     follower_count: z.number(),
+    /** Null on anybody else's profile. */
+    following_count: z.number().nullable(),
     friendship,
     following: z.boolean(),
   })
@@ -33,6 +35,18 @@ export const peopleQuery = z.object({
 
 export const otherUser = z.object({ user_id: id });
 export const otherUserParams = z.object({ userId: id });
+
+export const seenFriendship = z.object({
+  seen: friendship
+    .optional()
+    .describe('How the friendship stood on screen. 409 if it has changed.'),
+});
+export const friendRequest = otherUser.extend(seenFriendship.shape);
+
+export const followState = z.enum(['following', 'followers']);
+export type FollowState = z.infer<typeof followState>;
+
+export const followsQuery = pageQuery.extend({ state: followState.default('following') });
 
 export const friendsQuery = pageQuery.extend({
   state: friendship.exclude(['none']).default('friends'),

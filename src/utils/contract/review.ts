@@ -10,6 +10,13 @@ export const reviewInput = z.object({
 });
 export type ReviewInput = z.infer<typeof reviewInput>;
 
+export const reviewSave = reviewInput.extend({
+  seen: reviewInput
+    .nullish()
+    .describe('The review that the edit started from, or null for none. 409 if it has changed.'),
+});
+export type ReviewSave = z.infer<typeof reviewSave>;
+
 export const review = z
   .object({
     id: z.string(),

@@ -6,7 +6,13 @@ import { pageOf } from './paging';
 
 export const TOP_TEN_FULL = `Your Top 10 is full: the limit is ${LIMITS.topTen}.`;
 
-export const topTenInput = z.object({ copy_ids: z.array(id).max(LIMITS.topTen, TOP_TEN_FULL) });
+const copyIds = z.array(id).max(LIMITS.topTen, TOP_TEN_FULL);
+
+export const topTenInput = z.object({
+  copy_ids: copyIds,
+  seen: copyIds.optional().describe('The list that the edit started from. 409 if it has changed.'),
+});
+export type TopTenInput = z.infer<typeof topTenInput>;
 
 export const topTen = pageOf(z.object({ position: z.number(), copy }));
 export type TopTen = z.infer<typeof topTen>;

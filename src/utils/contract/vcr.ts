@@ -11,9 +11,16 @@ export const vcrFields = z.object({
 });
 export type VcrFields = z.infer<typeof vcrFields>;
 
-export const vcrChanges = vcrFields.partial();
+const someFields = vcrFields.partial();
 
-export const newVcr = vcrChanges.extend({ id: id.optional(), brand: vcrFields.shape.brand });
+export const vcrChanges = someFields.extend({
+  seen: someFields
+    .optional()
+    .describe('The values that the edit started from. 409 if one that is sent has changed.'),
+});
+export type VcrChanges = z.infer<typeof vcrChanges>;
+
+export const newVcr = someFields.extend({ id: id.optional(), brand: vcrFields.shape.brand });
 
 export const vcr = vcrFields.extend({ id: z.string() }).meta({ id: 'Vcr' });
 export type Vcr = z.infer<typeof vcr>;
