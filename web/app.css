@@ -53,7 +53,8 @@ body {
   visibility: hidden;
 }
 
-/* A covered tab stays in the page, and must not take the keyboard's focus. */
+/* A covered tab and an ended session's screens stay in the page, and must not take the focus. */
+[data-testid='locked'],
 [aria-hidden='true'] [data-testid='screen'] {
   visibility: hidden;
 }

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { perform } from '../../server/commands/operations';
-import { button, field, fill, see, signIn, tap, test } from '../support/browser';
+import { button, field, fill, see, signIn, signOut, tap, test } from '../support/browser';
 import { PASSWORD, signUp } from '../support/collectors';
 
 test('acceptance check 1: a new account has an empty shelf', async ({ page, server }) => {
@@ -79,7 +79,7 @@ test('settings rename, change the password, list VCRs and delete the account', a
   await tap(page, 'Change password');
   await fill(page, { 'Current password': PASSWORD, 'New password': 'another password' });
   await tap(page, 'Change password');
-  await tap(page, 'Sign out');
+  await signOut(page);
   await signIn(page, { email: collector.email, password: 'another password' });
 
   await page.getByRole('tab', { name: 'Profile' }).click();

@@ -1,5 +1,17 @@
 import { expect } from '@playwright/test';
-import { button, choose, field, fill, openAs, see, signIn, tap, tapes, test } from '../support/browser';
+import {
+  button,
+  choose,
+  field,
+  fill,
+  openAs,
+  see,
+  signIn,
+  signOut,
+  tap,
+  tapes,
+  test,
+} from '../support/browser';
 import { addCopies, signUp } from '../support/collectors';
 import { startTestServer } from '../support/server';
 import { stored } from './deviceStorage';
@@ -83,7 +95,7 @@ test('a slow reply for somebody who signed out leaves nothing behind', async ({
   );
   await page.goto(`${server.url}/app/settings`);
   const deliver = await fetched.promise;
-  await tap(page, 'Sign out');
+  await signOut(page);
   await signIn(page, second);
   await deliver();
   await expect.poll(() => stored(page)).toContain('Tremors');

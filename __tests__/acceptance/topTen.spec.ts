@@ -149,3 +149,12 @@ test('the order outlives an undo, a failed save and a deletion elsewhere', async
   await tap(page, 'Retry');
   await expect(page.getByTestId('ranked')).toHaveText([/Tape B/, /Tape A/, /Tape D/]);
 });
+
+test('Undo is offered only while it can put the tape back', async ({ page, server, open }) => {
+  await open((await collectorWith(server, 'ABC')).collector, 'top-10');
+  await tap(page, 'Remove Tape B');
+  await expect(button(page, 'Undo')).toBeVisible();
+  await tap(page, 'Save');
+  await see(page, '3 tapes');
+  expect(await button(page, 'Undo').count()).toBe(0);
+});

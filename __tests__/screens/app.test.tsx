@@ -112,3 +112,19 @@ test('a screen reader reorders the Top 10', async () => {
     PATIENT,
   );
 });
+
+test('what was typed outlives an ended session', async () => {
+  const collector = await signUp(server);
+  await addCopies(collector, ['Krull']);
+  await render(<App />);
+  await signIn(collector);
+  await tap(/Krull/);
+  await type('Notes', 'Half a thought');
+  const password = 'another password';
+  await collector.post('/account/password', { current_password: collector.password, password });
+  await tap('Save');
+  await see('Your session has ended');
+  expect(screen.queryByLabelText('Notes')).toBeNull();
+  await signIn({ ...collector, password });
+  expect(await screen.findByDisplayValue('Half a thought', {}, PATIENT)).toBeOnTheScreen();
+});

@@ -32,6 +32,11 @@ export async function signIn(page: Page, { email, password }: { email: string; p
   await expect(page.getByRole('heading', { name: 'Shelf' })).toBeVisible();
 }
 
+export async function signOut(page: Page) {
+  await tap(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+}
+
 /** Leaves a session on the device as a past sign-in would have, then opens a screen. */
 export async function openAs(
   page: Page,

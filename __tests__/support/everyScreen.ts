@@ -56,6 +56,7 @@ export async function everyScreen(server: TestServer) {
     vcr: ['vcr', 'Brand'],
     people: ['people', 'Who are you looking for'],
     friends: ['friends', 'No requests'],
+    connections: ['connections?tab=following', 'sample_'],
     settings: ['settings', 'Sign out'],
     password: ['settings/password', 'Current password'],
     'delete-account': ['settings/delete-account', 'Export your data'],

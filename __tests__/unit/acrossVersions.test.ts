@@ -16,6 +16,7 @@ import.meta.glob('../../src/state/api/*.ts', { eager: true });
 function replies() {
   const found = { shelfPage, shelfChanges };
   const inspect = (name) => (definition) => {
+    if (!definition.query) return;
     const { reply } = definition.query(Object.assign('id', { queryArg: 'id', title: 'title' }));
     if (typeof reply === 'object') found[name] = reply;
   };

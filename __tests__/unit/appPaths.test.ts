@@ -36,6 +36,8 @@ function callsOfTheApp(): string[] {
       const property = node.properties.find((each) => each.name?.getText() === name);
       return property && textsOf(property.initializer ?? property.name, checker);
     };
+    // A patch of the cache has a path too.
+    if (valuesOf('op')) return;
     for (const path of valuesOf('path') ?? [])
       for (const method of valuesOf('method') ?? ['GET']) calls.push(`${method} ${path}`);
   }

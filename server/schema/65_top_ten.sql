@@ -34,7 +34,7 @@ create trigger close_gaps after delete on top_ten_entries referencing old table 
 for each statement execute function private.close_gaps();
 
 -- `seen` is the list that the edit started from, or null. A copy deleted since is no change to it.
-create function save_top_ten(copy_ids uuid[], seen uuid[]) returns void
+create function save_top_ten(copy_ids uuid[], seen uuid[] default null) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   stored uuid[];

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { EditionDetail } from '../utils/contract/edition';
 import type { MovieDetail } from '../utils/contract/movieSearch';
-import { asFailure } from '../utils/failure';
+import { isDenied } from '../utils/failure';
 import type { Loadable } from '../utils/loadable';
 import { editionsApi } from './api/editions';
 import { moviesApi } from './api/movies';
@@ -9,8 +9,10 @@ import { useAppSelector } from './hooks';
 
 /** The device's copy stands in while the server is slow or away, but not once it has said no. */
 function orKept<Data>(result: Loadable<Data>, kept: Data | undefined): Loadable<Data> {
-  const isRefused = asFailure(result.error).kind === 'refused';
-  return { ...result, currentData: isRefused ? undefined : (result.currentData ?? kept) };
+  return {
+    ...result,
+    currentData: isDenied(result.error) ? undefined : (result.currentData ?? kept),
+  };
 }
 
 export function useMovie(id: string | undefined): Loadable<MovieDetail> {

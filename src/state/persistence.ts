@@ -3,6 +3,7 @@ import { me } from '../utils/contract/account';
 import { readToken, writeToken } from '../utils/device/keychain';
 import { readStored, storage } from '../utils/device/storage';
 import { handleDeviceError } from '../utils/failure';
+import { ownProfile, ownProfileSeen } from './ownProfile';
 import { preferences, preferred } from './preferences';
 import { recent, viewed } from './recent';
 import { rememberAccount, restored } from './session';
@@ -44,12 +45,14 @@ export class Persistence {
     const current = token && stored?.user ? { token, user: stored.user } : null;
     const prefix = current && prefixFor(current.user.id);
     if (prefix) {
-      const [chosen, opened] = await Promise.all([
+      const [chosen, opened, own] = await Promise.all([
         readStored(`${prefix}preferences`, preferences),
         readStored(`${prefix}recent`, recent),
+        readStored(`${prefix}ownProfile`, ownProfile),
       ]);
       dispatch(preferred(chosen ?? {}));
       dispatch(viewed(opened ?? {}));
+      dispatch(ownProfileSeen(own ?? {}));
       this.shelfCache = new ShelfCache(prefix);
     }
     dispatch(restored({ server: stored?.server ?? this.store.getState().session.server, current }));
@@ -89,12 +92,14 @@ export class Persistence {
   private async saveAccount(state: RootState): Promise<void> {
     const user = state.session.current?.user;
     if (!user) return;
-    for (const name of ['preferences', 'recent'] as const) {
-      if (state[name] === this.saved[name]) continue;
+    // An ended session erased the storage, though not the store.
+    const saved = this.saved.session.current ? this.saved : undefined;
+    for (const name of ['preferences', 'recent', 'ownProfile'] as const) {
+      if (state[name] === saved?.[name]) continue;
       await storage.setItem(prefixFor(user.id) + name, JSON.stringify(state[name]));
     }
     const { copies, syncToken, isOutdated } = state.shelf;
-    if (syncToken && state.shelf !== this.saved.shelf)
+    if (syncToken && state.shelf !== saved?.shelf)
       await this.shelfCache?.save({ copies, syncToken, isOutdated });
   }
 }

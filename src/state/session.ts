@@ -1,4 +1,4 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Me, Session } from '../utils/contract/account';
 import { DEFAULT_SERVER } from '../utils/device/network';
 
@@ -10,6 +10,10 @@ export interface SessionState {
   serverLevel: number | null;
   online: boolean;
   current: Session | null;
+  /** Whose session the server has ended. Their screens and data wait for them, in memory only. */
+  ended: Me | null;
+  /** From the deletion of an account until the next sign-in. */
+  wasDeleted: boolean;
 }
 
 const initialState: SessionState = {
@@ -18,10 +22,11 @@ const initialState: SessionState = {
   serverLevel: null,
   online: true,
   current: null,
+  ended: null,
+  wasDeleted: false,
 };
 
-/** Empties the whole store but for the device's own facts. */
-export const signedOut = createAction('session/signedOut');
+const NOBODY = { current: null, ended: null, wasDeleted: false };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -31,13 +36,19 @@ export const sessionSlice = createSlice({
       Object.assign(state, payload, { restored: true });
     },
     signedIn(state, { payload }: PayloadAction<Session>) {
-      state.current = payload;
+      Object.assign(state, NOBODY, { current: payload });
+    },
+    signedOut: (state) => ({ ...state, ...NOBODY }),
+    accountDeleted: (state) => ({ ...state, ...NOBODY, wasDeleted: true }),
+    sessionEnded(state) {
+      if (state.current) Object.assign(state, NOBODY, { ended: state.current.user });
     },
     userChanged(state, { payload }: PayloadAction<Me>) {
       if (state.current?.user.id === payload.id) state.current.user = payload;
     },
     serverChanged(state, { payload }: PayloadAction<string>) {
-      if (!state.current) state.server = payload;
+      if (!state.current && payload !== state.server)
+        Object.assign(state, NOBODY, { server: payload });
     },
     serverAnswered(state, { payload }: PayloadAction<number>) {
       state.serverLevel = payload;
@@ -46,22 +57,31 @@ export const sessionSlice = createSlice({
       state.online = payload;
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(signedOut, (state) => {
-      state.current = null;
-    }),
 });
 
-export const { restored, signedIn, userChanged, serverChanged, serverAnswered, networkReported } =
-  sessionSlice.actions;
+export const {
+  restored,
+  signedIn,
+  signedOut,
+  accountDeleted,
+  sessionEnded,
+  userChanged,
+  serverChanged,
+  serverAnswered,
+  networkReported,
+} = sessionSlice.actions;
 
 interface WithSession {
   session: SessionState;
 }
 
-export const accountId = ({ session }: WithSession): string | undefined => session.current?.user.id;
+/** Whose data the store holds. */
+export const accountOf = ({ session }: WithSession): Me | undefined =>
+  session.current?.user ?? session.ended ?? undefined;
 
-/** For slow work. What it returns tells whether the account that is signed in now still is. */
+export const accountId = (state: WithSession): string | undefined => accountOf(state)?.id;
+
+/** For slow work. What it returns tells whether the store still belongs to the same account. */
 export function rememberAccount(store: { getState: () => WithSession }): () => boolean {
   const id = accountId(store.getState());
   return () => accountId(store.getState()) === id;

@@ -23,16 +23,20 @@ export function startStore(store: AppStore): () => void {
     );
   }
 
-  let userId: string | undefined;
+  let last = store.getState();
   const stopListening = store.subscribe(() => {
     // With no room on the device the app still works online.
     persistence.save().catch(handleDeviceError);
 
-    const previous = userId;
-    userId = accountId(store.getState());
-    if (userId === previous) return;
-    if (previous) store.dispatch(api.util.resetApiState());
-    refresh();
+    const [before, now] = [last, store.getState()];
+    last = now;
+    const previous = accountId(before);
+    if (previous && previous !== accountId(now)) store.dispatch(api.util.resetApiState());
+    else if (before.session.ended && now.session.current) {
+      // The screens that waited fetch again, as they do when the signal returns.
+      store.dispatch(api.internalActions.onOnline());
+    }
+    if (before.session.current?.user.id !== now.session.current?.user.id) refresh();
   });
 
   const stopWatching = setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) =>

@@ -5,11 +5,13 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { api } from './api/api';
+import { dropDenied } from './api/dropDenied';
 import { reportEndpointBugs } from './api/reportEndpointBugs';
 import { haulSlice } from './haul';
+import { ownProfileSlice } from './ownProfile';
 import { preferencesSlice } from './preferences';
 import { recentSlice } from './recent';
-import { sessionSlice, signedOut } from './session';
+import { accountId, sessionSlice } from './session';
 import { shelfReducer } from './shelf/slice';
 import { SerialQueue } from './serialQueue';
 
@@ -19,11 +21,16 @@ const slices = combineReducers({
   preferences: preferencesSlice.reducer,
   recent: recentSlice.reducer,
   haul: haulSlice.reducer,
+  ownProfile: ownProfileSlice.reducer,
   api: api.reducer,
 });
 
-const reducer: typeof slices = (state, action) =>
-  slices(signedOut.match(action) ? { session: state?.session } : state, action);
+/** When an account leaves, the whole store is emptied but for the device's own facts. */
+const reducer: typeof slices = (state, action) => {
+  const next = slices(state, action);
+  const before = state?.session && accountId({ session: state.session });
+  return before && before !== accountId(next) ? slices({ session: state.session }, action) : next;
+};
 
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the type is made from this
 export function createStore() {
@@ -37,7 +44,7 @@ export function createStore() {
         thunk: { extraArgument: shelfQueue },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, reportEndpointBugs),
+      }).concat(api.middleware, dropDenied, reportEndpointBugs),
   });
 }
 

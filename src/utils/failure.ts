@@ -69,6 +69,20 @@ export function refusalCode(error: unknown): string | null {
   return failure.kind === 'refused' ? failure.code : null;
 }
 
+/** The code of a refusal for want of a live session. */
+export const SESSION_ENDED = 'signed_out';
+
+/** The server says that the thing is gone, or is not for this viewer. */
+export function isDenied(error: unknown): boolean {
+  const failure = asFailure(error);
+  return failure.kind === 'refused' && [403, 404].includes(failure.status);
+}
+
+/** A write that failed in this way may have been saved after all. */
+export function isInDoubt(error: unknown): boolean {
+  return ['unreachable', 'fault'].includes(asFailure(error).kind);
+}
+
 /** For input that the app itself turns down. */
 export function refusal(message: string): FailureError {
   return new FailureError({ kind: 'refused', status: 400, code: 'invalid', message });

@@ -1,4 +1,5 @@
 import type { RouteProp } from '@react-navigation/native';
+import type { FollowState } from './contract/people';
 
 /** What a collector is in the middle of while they look for a film and its edition. */
 export interface SearchPurpose {
@@ -7,6 +8,8 @@ export interface SearchPurpose {
   /** An owned copy whose edition or film is being changed, in place of adding one. */
   copyId?: string;
 }
+
+export type Connection = 'friends' | FollowState;
 
 export type TabParams = {
   Shelf: undefined;
@@ -50,6 +53,7 @@ export type ScreenParams = {
   Vcr: { vcrId?: string } | undefined;
   People: undefined;
   FriendRequests: undefined;
+  Connections: { tab?: Connection } | undefined;
 
   Settings: undefined;
   ChangePassword: undefined;

@@ -1,62 +1,48 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactElement, useMemo } from 'react';
-import { StatusBar } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../state/hooks';
 import { accountId } from '../../state/session';
 import { PosterServer } from '../tape/Poster';
-import { OverlayHost } from '../ui/Overlays';
+import { IsOnline } from '../ui/surroundings';
 import { PALETTES, useColors } from '../ui/theme';
-import { screenBoundary } from './boundaries';
-import { linkingFor } from './linking';
-import { onlyTopScreenCloses } from './onlyTopScreenCloses';
-import { SIGNED_IN, SIGNED_OUT } from './screens';
-import { Tabs } from './Tabs';
+import { Lock } from './Lock';
+import { Navigator } from './Navigator';
 
-const Stack = createNativeStackNavigator();
-const documentTitle = {
-  formatter: (options?: { title?: string }) => `${options?.title ?? 'Shelf'} · VHS Tracker`,
-};
+const AT_SHELF = { routes: [{ name: 'Tabs' }] };
 
-/** The session decides which screens exist. Another account starts from nothing. */
+/**
+ * The session decides which screens exist. When it ends, they wait under Sign in for the same
+ * account. Another account starts from nothing.
+ */
 export function Root(): ReactElement | null {
   const restored = useAppSelector((state) => state.session.restored);
   const server = useAppSelector((state) => state.session.server);
+  const online = useAppSelector((state) => state.session.online);
+  const isSignedIn = useAppSelector((state) => state.session.current !== null);
   const userId = useAppSelector(accountId);
-  const linking = useMemo(() => linkingFor(userId !== undefined), [userId]);
-  const colors = useColors();
+  // The browser's address may still be that of an earlier account's screen.
+  const firstUserId = useRef(userId);
+  firstUserId.current ??= userId;
+  const hasSwitched = useRef(false);
+  hasSwitched.current ||= userId !== firstUserId.current;
+  const isDark = useColors() === PALETTES.dark;
   if (!restored) return null;
 
-  const isDark = colors === PALETTES.dark;
-  const base = isDark ? DarkTheme : DefaultTheme;
-  const theme = {
-    ...base,
-    colors: {
-      ...base.colors,
-      background: colors.ground,
-      card: colors.ground,
-      border: colors.hairline,
-      text: colors.text,
-      primary: colors.accentText,
-    },
-  };
   return (
-    <PosterServer key={userId} value={server}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <OverlayHost>
-        <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
-          <Stack.Navigator
-            UNSTABLE_router={onlyTopScreenCloses}
-            screenLayout={screenBoundary}
-            screenOptions={{ headerShown: false }}
-          >
-            {userId && <Stack.Screen name="Tabs" component={Tabs} />}
-            {Object.entries(userId ? SIGNED_IN : SIGNED_OUT).map(([name, [, component]]) => (
-              <Stack.Screen key={name} name={name} component={component as ComponentType<object>} />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
-      </OverlayHost>
+    <PosterServer value={server}>
+      <IsOnline value={online}>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        {userId && (
+          <Lock key={userId} isOn={!isSignedIn}>
+            <Navigator isSignedIn initialState={hasSwitched.current ? AT_SHELF : undefined} />
+          </Lock>
+        )}
+        {!isSignedIn && (
+          <View style={StyleSheet.absoluteFill}>
+            <Navigator key={userId} isSignedIn={false} isUnlinked={userId !== undefined} />
+          </View>
+        )}
+      </IsOnline>
     </PosterServer>
   );
 }

@@ -22,6 +22,7 @@ import { MovieScreen } from '../screens/movies/MovieScreen';
 import { MyTitlesScreen } from '../screens/movies/MyTitlesScreen';
 import { ReviewScreen } from '../screens/movies/ReviewScreen';
 import { SearchScreen } from '../screens/movies/SearchScreen';
+import { ConnectionsScreen } from '../screens/people/ConnectionsScreen';
 import { FriendRequestsScreen } from '../screens/people/FriendRequestsScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -69,6 +70,7 @@ export const SIGNED_IN: Screens = {
   Vcr: ['vcr', VcrScreen],
   People: ['people', PeopleScreen],
   FriendRequests: ['friends', FriendRequestsScreen],
+  Connections: ['connections', ConnectionsScreen],
   Settings: ['settings', SettingsScreen],
   ChangePassword: ['settings/password', ChangePasswordScreen],
   DeleteAccount: ['settings/delete-account', DeleteAccountScreen],

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Copy } from '../../utils/contract/copy';
-import { editionSummary } from '../../utils/text/tapeText';
+import { detailsSummary, editionSummary, NOT_IDENTIFIED } from '../../utils/text/tapeText';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { FONTS, GUTTER, WIDTHS } from '../ui/theme';
@@ -25,16 +25,25 @@ interface Props {
 }
 
 export const TapeCard = memo(function TapeCard({ copy, width, onOpen }: Props): ReactElement {
+  const { edition, edition_hint } = copy;
+  const summary = edition ? editionSummary(edition) : detailsSummary(edition_hint ?? {});
   return (
     <Tappable testID="tape" onPress={() => onOpen(copy)} style={[styles.card, { width }]}>
       <Poster movie={copy.movie} width={width} />
       <Text variant="small" numberOfLines={1} style={styles.title}>
         {copy.movie.title}
       </Text>
-      <Text variant="caption" tone="muted" numberOfLines={1}>
-        {editionSummary(copy.edition)}
-      </Text>
-      <EditionStatus edition={copy.edition} />
+      {summary ? (
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {summary}
+        </Text>
+      ) : null}
+      {!edition && (
+        <Text variant="caption" tone="muted">
+          {NOT_IDENTIFIED}
+        </Text>
+      )}
+      <EditionStatus edition={edition} />
       <GradeBadge onPoster={width} grade={copy.overall_grade} />
     </Tappable>
   );

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import type { Copy } from '../../utils/contract/copy';
-import { editionSummary } from '../../utils/text/tapeText';
+import { copySummary } from '../../utils/text/tapeText';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { EditionStatus } from './EditionRow';
@@ -17,7 +17,7 @@ export const TapeRow = memo(function TapeRow({ copy, onOpen, mark }: Props): Rea
   return (
     <ListRow
       title={copy.movie.title}
-      detail={editionSummary(copy.edition)}
+      detail={copySummary(copy)}
       leading={<Poster movie={copy.movie} width={32} />}
       trailing={<GradeBadge grade={copy.overall_grade} />}
       onPress={() => onOpen(copy)}

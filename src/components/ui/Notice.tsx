@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
-import { asFailure } from '../../utils/failure';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { asFailure, refusalCode, SESSION_ENDED } from '../../utils/failure';
 import { Button } from './Button';
 import { Row, Stack } from './layout';
+import { IsOnline } from './surroundings';
 import { Text } from './Text';
 import { RADIUS, themedStyles } from './theme';
 
@@ -36,6 +37,13 @@ export function Warnings({ lines }: { lines: string[] }): ReactElement | null {
   );
 }
 
+/** What to say in place of a failure whose cause has passed. */
+function overText(error: unknown, isOnline: boolean): string | null {
+  // Sign in covers this screen for as long as there is no session.
+  if (refusalCode(error) === SESSION_ENDED) return 'You’re signed in again. Try once more.';
+  return isOnline && asFailure(error).kind === 'offline' ? 'You’re back online. Try again.' : null;
+}
+
 /** Shows nothing when there is no error. */
 export function FailureNotice({
   error,
@@ -44,13 +52,16 @@ export function FailureNotice({
   error: unknown;
   retry?: () => unknown;
 }): ReactElement | null {
+  const isOnline = use(IsOnline);
   if (!error) return null;
   const { kind, message } = asFailure(error);
+  const over = overText(error, isOnline);
+  const canRetry = retry && (kind !== 'refused' || over);
   return (
     <Notice
-      text={message}
-      kind={kind === 'offline' ? 'info' : 'problem'}
-      action={retry && kind !== 'refused' ? { label: 'Retry', onPress: retry } : undefined}
+      text={over ?? message}
+      kind={kind === 'offline' || over ? 'info' : 'problem'}
+      action={canRetry ? { label: 'Retry', onPress: retry } : undefined}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import type { Loadable } from '../../utils/loadable';
 import { Screen } from './Screen';
 import { Pending } from './states';
@@ -16,11 +16,14 @@ interface Props<Data> {
  */
 export function ScreenFor<Data>({ title, result, children }: Props<Data>): ReactElement {
   const first = useRef<Data>(undefined);
-  if (!result.isFetching) first.current ??= result.currentData;
+  // A query shows what it has cached for one render before it starts to fetch again.
+  const [cachedRequest] = useState(result.isFetching ? undefined : result.requestId);
+  const isFetching = result.isFetching || (!!cachedRequest && result.requestId === cachedRequest);
+  if (!isFetching) first.current ??= result.currentData;
   if (first.current !== undefined) return children(first.current);
   return (
     <Screen title={title}>
-      <Pending result={result} />
+      <Pending result={{ ...result, isFetching }} />
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Row } from './layout';
+import { IsLocked } from './surroundings';
 import { raiseShield, TapShield } from './TapShield';
 import { Text } from './Text';
 import { GUTTER, themedStyles, WIDTHS } from './theme';
@@ -23,6 +24,7 @@ export function Sheet({ title, onClose, fixed, footer, children }: Props): React
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal
+      visible={!use(IsLocked)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,6 +1,12 @@
 import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { asFailure, type Failure, handleError } from '../../utils/failure';
+import {
+  asFailure,
+  type Failure,
+  handleError,
+  refusalCode,
+  SESSION_ENDED,
+} from '../../utils/failure';
 import { useOverlays } from './Overlays';
 
 export interface Action<Args extends unknown[] = []> {
@@ -33,7 +39,10 @@ export function useAction<Args extends unknown[]>(
     } catch (error) {
       failure = handleError(error);
     }
-    if (failure && (!isShown || failure.kind === 'offline')) toast(failure.message);
+    // Sign in says that a session has ended.
+    const isSaid =
+      refusalCode(failure) === SESSION_ENDED || (isShown && failure?.kind !== 'offline');
+    if (failure && !isSaid) toast(failure.message);
     running.current = false;
     setState({ busy: false, failure });
   }

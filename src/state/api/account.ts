@@ -11,7 +11,7 @@ import {
   type SignUpInput,
 } from '../../utils/contract/account';
 import { handleError } from '../../utils/failure';
-import { signedIn, signedOut, userChanged } from '../session';
+import { accountDeleted, signedIn, signedOut, userChanged } from '../session';
 import type { Thunk } from '../store';
 import { api, onReply } from './api';
 import { type Call, request } from './request';
@@ -40,7 +40,7 @@ export const accountApi = api.injectEndpoints({
     }),
     deleteAccount: build.mutation<null, AccountDeletion>({
       query: (body) => ({ method: 'DELETE', path: '/account', body, isLarge: true }),
-      onQueryStarted: onReply(() => signedOut()),
+      onQueryStarted: onReply(() => accountDeleted()),
     }),
   }),
 });

@@ -70,14 +70,15 @@ export const importsApi = api.injectEndpoints({
       invalidatesTags,
       onQueryStarted,
     }),
-    undoImport: build.mutation<UndoResult, string>({
+    undoImport: build.mutation<UndoResult | null, string>({
       query: (id) => ({
         method: 'DELETE',
         path: `/imports/${id}`,
-        reply: undoResult,
+        reply: undoResult.nullable(),
         isLarge: true,
       }),
-      invalidatesTags,
+      // After a lost reply, the import stays on screen with a way to try again.
+      invalidatesTags: (_, error) => (error ? [] : invalidatesTags),
       onQueryStarted,
     }),
     download: build.mutation<Blob, '/shelf/export.csv' | '/account/export.json'>({

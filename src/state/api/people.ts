@@ -2,15 +2,24 @@ import type { UserRef } from '../../utils/contract/account';
 import type { Copy } from '../../utils/contract/copy';
 import { type FeedEvent, feedPage } from '../../utils/contract/feed';
 import type { Page } from '../../utils/contract/paging';
-import { type Friendship, type Profile, profile, userPage } from '../../utils/contract/people';
+import {
+  type FollowState,
+  type Friendship,
+  type Profile,
+  profile,
+  userPage,
+} from '../../utils/contract/people';
 import { copyPage } from '../../utils/contract/shelf';
-import { api, byCursor, type Cursor } from './api';
+import { keepIfOwn } from '../ownProfile';
+import { api, byCursor, type Cursor, onReply } from './api';
 import { segment } from './request';
 
 export interface Link {
   kind: 'friends' | 'follows';
   userId: string;
   wanted: boolean;
+  /** How the friendship stood on screen. */
+  seen?: Friendship;
 }
 
 const list = { infiniteQueryOptions: byCursor, providesTags: ['People' as const] };
@@ -20,6 +29,7 @@ export const peopleApi = api.injectEndpoints({
     profile: build.query<Profile, string>({
       query: (id) => ({ path: `/users/${segment(id)}`, reply: profile }),
       providesTags: ['People'],
+      onQueryStarted: onReply((seen: Profile) => keepIfOwn(seen.id, { profile: seen })),
     }),
     shelfOf: build.infiniteQuery<Page<Copy>, string, Cursor>({
       ...list,
@@ -45,15 +55,23 @@ export const peopleApi = api.injectEndpoints({
         reply: userPage,
       }),
     }),
+    follows: build.infiniteQuery<Page<UserRef>, FollowState, Cursor>({
+      ...list,
+      query: ({ queryArg: state, pageParam: cursor }) => ({
+        path: '/follows',
+        query: { state, cursor },
+        reply: userPage,
+      }),
+    }),
     feed: build.infiniteQuery<Page<FeedEvent>, void, Cursor>({
       ...list,
       query: ({ pageParam: cursor }) => ({ path: '/feed', query: { cursor }, reply: feedPage }),
     }),
     link: build.mutation<null, Link>({
-      query: ({ kind, userId, wanted }) =>
+      query: ({ kind, userId, wanted, seen }) =>
         wanted
-          ? { method: 'POST', path: `/${kind}`, body: { user_id: userId } }
-          : { method: 'DELETE', path: `/${kind}/${userId}` },
+          ? { method: 'POST', path: `/${kind}`, body: { user_id: userId, seen } }
+          : { method: 'DELETE', path: `/${kind}/${userId}`, query: { seen } },
       invalidatesTags: ['People'],
     }),
   }),

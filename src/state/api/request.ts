@@ -1,9 +1,15 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type * as z from 'zod';
 import { API_LEVEL_HEADER } from '../../utils/contract/apiLevel';
-import { FailureError, OFFLINE, UNREACHABLE } from '../../utils/failure';
+import {
+  FailureError,
+  OFFLINE,
+  refusalCode,
+  SESSION_ENDED,
+  UNREACHABLE,
+} from '../../utils/failure';
 import { parseJson } from '../../utils/json';
-import { rememberAccount, serverAnswered, type SessionState, signedOut } from '../session';
+import { rememberAccount, serverAnswered, sessionEnded, type SessionState } from '../session';
 import type { ShelfState } from '../shelf/slice';
 import { type Answer, readReply, requireSuccess, serverLevelOf } from './readReply';
 
@@ -67,6 +73,11 @@ async function send({ server, current }: SessionState, call: Call): Promise<Answ
   }
 }
 
+/** What is gone already, after a lost reply or on another device, counts as deleted. */
+function isDoneIfGone({ method, reply }: Call): boolean {
+  return method === 'DELETE' && reply !== 'file' && (!reply || reply.safeParse(null).success);
+}
+
 /** Makes one call, or throws a FailureError. It never retries, and never queues. */
 export async function request<Reply>(store: Store, call: Call<Reply>): Promise<Reply> {
   const { session } = store.getState();
@@ -77,14 +88,17 @@ export async function request<Reply>(store: Store, call: Call<Reply>): Promise<R
   if (!isSameAccount()) throw new FailureError(UNREACHABLE);
 
   const level = serverLevelOf(answer);
-  if (level !== null) {
-    const { current, serverLevel } = store.getState().session;
-    if (level !== serverLevel) store.dispatch(serverAnswered(level));
-    if (answer.status === 401 && current && current.token === session.current?.token)
-      store.dispatch(signedOut());
-  }
+  if (level !== null && level !== store.getState().session.serverLevel)
+    store.dispatch(serverAnswered(level));
 
-  requireSuccess(answer);
+  try {
+    requireSuccess(answer);
+  } catch (error) {
+    const isSameSession = store.getState().session.current?.token === session.current?.token;
+    if (refusalCode(error) === SESSION_ENDED && isSameSession) store.dispatch(sessionEnded());
+    if (refusalCode(error) === 'not_found' && isDoneIfGone(call)) return null as Reply;
+    throw error;
+  }
   if (call.reply === 'file') return answer.body as Reply;
   return call.reply ? readReply(call.reply, answer, call.body) : (null as Reply);
 }

@@ -1,5 +1,5 @@
 import type { Page } from '../../utils/contract/paging';
-import { type Review, type ReviewInput, reviewPage } from '../../utils/contract/review';
+import { type Review, reviewPage, type ReviewSave } from '../../utils/contract/review';
 import { api, byCursor, type Cursor } from './api';
 
 export const reviewsApi = api.injectEndpoints({
@@ -13,7 +13,7 @@ export const reviewsApi = api.injectEndpoints({
       }),
       providesTags: ['Reviews'],
     }),
-    saveReview: build.mutation<null, ReviewInput & { movieId: string }>({
+    saveReview: build.mutation<null, ReviewSave & { movieId: string }>({
       query: ({ movieId, ...body }) => ({ method: 'PUT', path: `/movies/${movieId}/review`, body }),
       invalidatesTags: ['Reviews'],
     }),

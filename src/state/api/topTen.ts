@@ -1,5 +1,6 @@
-import { type TopTen, topTen } from '../../utils/contract/topTen';
-import { api } from './api';
+import { type TopTen, topTen, type TopTenInput } from '../../utils/contract/topTen';
+import { keepIfOwn } from '../ownProfile';
+import { api, onReply } from './api';
 import { segment } from './request';
 
 export const topTenApi = api.injectEndpoints({
@@ -7,9 +8,12 @@ export const topTenApi = api.injectEndpoints({
     topTen: build.query<TopTen, string>({
       query: (userId) => ({ path: `/users/${segment(userId)}/top10`, reply: topTen }),
       providesTags: ['TopTen'],
+      onQueryStarted: onReply(({ items }: TopTen, userId: string) =>
+        keepIfOwn(userId, { topTenIds: items.map(({ copy }) => copy.id) }),
+      ),
     }),
-    saveTopTen: build.mutation<null, string[]>({
-      query: (copy_ids) => ({ method: 'PUT', path: '/top10', body: { copy_ids } }),
+    saveTopTen: build.mutation<null, TopTenInput>({
+      query: (body) => ({ method: 'PUT', path: '/top10', body }),
       invalidatesTags: ['TopTen'],
     }),
   }),

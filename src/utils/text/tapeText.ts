@@ -35,18 +35,27 @@ export const editionName = (edition: Edition): string =>
   joined(edition.release_year, edition.distributor || edition.studio, edition.variant_label) ||
   'Unnamed edition';
 
-export function editionSummary(edition: Edition | null): string {
-  if (!edition) return NOT_IDENTIFIED;
-  const company = (edition.distributor || edition.studio).replace(
+/** One short line, which is empty when nothing is known. */
+export function detailsSummary(details: Partial<EditionFields>): string {
+  const company = (details.distributor || details.studio)?.replace(
     / (home )?(video|entertainment)$/i,
     '',
   );
-  const trait = edition.variant_label ?? editionTraits(edition)[0];
-  return joined(edition.release_year, company, trait) || 'Unnamed edition';
+  return joined(details.release_year, company, details.variant_label ?? editionTraits(details)[0]);
 }
 
-export function describeCopy({ movie, edition, overall_grade }: Copy): string {
+export function editionSummary(edition: Edition | null): string {
+  return edition ? detailsSummary(edition) || 'Unnamed edition' : NOT_IDENTIFIED;
+}
+
+/** A copy's edition, or the details that it came with while it has none. */
+export function copySummary({ edition, edition_hint }: Copy): string {
+  return joined(!edition && detailsSummary(edition_hint ?? {}), editionSummary(edition));
+}
+
+export function describeCopy(copy: Copy): string {
+  const { movie, edition, overall_grade } = copy;
   const status = edition && STATUS_WORDS[edition.status];
   const grade = overall_grade === null ? 'Ungraded' : `grade ${gradeText(overall_grade)}`;
-  return [movie.title, editionSummary(edition), status, grade].filter(Boolean).join(', ');
+  return [movie.title, copySummary(copy), status, grade].filter(Boolean).join(', ');
 }

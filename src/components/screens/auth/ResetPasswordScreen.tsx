@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { accountApi } from '../../../state/api/account';
+import { useResetPassword } from '../../../state/accountHooks';
 import { resetInput } from '../../../utils/contract/account';
 import { Field } from '../../ui/Field';
 import { Screen } from '../../ui/Screen';
@@ -11,12 +11,11 @@ import { useSubmit } from '../../ui/useAction';
 import { AccountFields } from './AccountFields';
 
 export function ResetPasswordScreen(): ReactElement {
-  const [reset] = accountApi.useResetPasswordMutation();
   const form = useForm({
     resolver: zodResolver(resetInput),
     defaultValues: { code: '', email: '', password: '' },
   });
-  const submit = useSubmit(form, (values) => reset(values).unwrap());
+  const submit = useSubmit(form, useResetPassword());
   return (
     <Screen
       title="Reset your password"

@@ -3,13 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { accountApi } from '../../../state/api/account';
+import { useAppSelector } from '../../../state/hooks';
 import { signInInput } from '../../../utils/contract/account';
 import { CAN_CHANGE_SERVER } from '../../../utils/device/network';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/states';
 import { SubmitButton } from '../../ui/SubmitButton';
+import { Text } from '../../ui/Text';
 import { useSubmit } from '../../ui/useAction';
 import { AccountFields } from './AccountFields';
 import { ServerChoice } from './ServerChoice';
@@ -17,9 +20,11 @@ import { ServerChoice } from './ServerChoice';
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const [signIn] = accountApi.useSignInMutation();
+  const ended = useAppSelector(({ session }) => session.ended);
+  const wasDeleted = useAppSelector(({ session }) => session.wasDeleted);
   const form = useForm({
     resolver: zodResolver(signInInput),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: ended?.email ?? '', password: '' },
   });
   const submit = useSubmit(form, (values) => signIn(values).unwrap());
   return (
@@ -32,11 +37,21 @@ export function SignInScreen(): ReactElement {
         </SubmitButton>
       }
     >
-      <Empty
-        picture={<SleeveFan />}
-        title="VHS Collection Tracker"
-        text={'Every tape you own, down to the edition.\nNo ads, no tracking.'}
-      />
+      {wasDeleted && <Notice text="Your account has been deleted." />}
+      {ended ? (
+        <Notice kind="warning" text="Your session has ended">
+          <Text variant="small">
+            That happens when the password is changed, the account is deleted, or the app is not
+            used for 90 days. Sign in as {ended.username} to carry on with what you had typed.
+          </Text>
+        </Notice>
+      ) : (
+        <Empty
+          picture={<SleeveFan />}
+          title="VHS Collection Tracker"
+          text={'Every tape you own, down to the edition.\nNo ads, no tracking.'}
+        />
+      )}
       <AccountFields control={form.control} onDone={submit.run} />
       <Button
         kind="quiet"

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { accountApi } from '../../../state/api/account';
+import { useSignUp } from '../../../state/accountHooks';
 import { signUpInput } from '../../../utils/contract/account';
 import { Field, VERBATIM } from '../../ui/Field';
 import { Screen } from '../../ui/Screen';
@@ -11,12 +11,11 @@ import { useSubmit } from '../../ui/useAction';
 import { AccountFields } from './AccountFields';
 
 export function SignUpScreen(): ReactElement {
-  const [signUp] = accountApi.useSignUpMutation();
   const form = useForm({
     resolver: zodResolver(signUpInput),
     defaultValues: { username: '', email: '', password: '' },
   });
-  const submit = useSubmit(form, (values) => signUp(values).unwrap());
+  const submit = useSubmit(form, useSignUp());
   return (
     <Screen title="Sign up" footer={<SubmitButton label="Sign up" action={submit} />}>
       <Field

@@ -16,23 +16,31 @@ interface Story {
   did: string;
   detail?: string;
   movie?: Movie;
+  /** Stands beside the text, where a long title cannot cut it off. */
+  score?: ReactElement;
 }
 
 function storyOf(event: FeedEvent): Story {
   switch (event.type) {
     case 'copy_added': {
-      const { movie, edition } = event.copy;
+      const { movie, edition, overall_grade } = event.copy;
       return {
         did: `added ${movie.title}`,
         detail: edition ? editionSummary(edition) : undefined,
         movie,
+        score: overall_grade ? <GradeBadge grade={overall_grade} /> : undefined,
       };
     }
     case 'review_posted':
       return {
-        did: `rated ${event.movie.title} ${event.review.rating}/10`,
+        did: `rated ${event.movie.title}`,
         detail: event.review.body ?? undefined,
         movie: event.movie,
+        score: (
+          <Text variant="osd" tone="accentText">
+            {event.review.rating}/10
+          </Text>
+        ),
       };
     case 'top10_changed':
       return {
@@ -47,7 +55,7 @@ function storyOf(event: FeedEvent): Story {
 
 export function EventRow({ event }: { event: FeedEvent }): ReactElement {
   const navigation = useNavigation();
-  const { did, detail, movie } = storyOf(event);
+  const { did, detail, movie, score } = storyOf(event);
   const { id: userId, username } = event.actor;
   const copy = event.type === 'copy_added' ? event.copy : null;
 
@@ -62,7 +70,7 @@ export function EventRow({ event }: { event: FeedEvent }): ReactElement {
       title={`${username} ${did}`}
       detail={detail}
       leading={<Poster movie={movie ?? { title: did, poster_path: null }} width={48} />}
-      trailing={copy?.overall_grade ? <GradeBadge grade={copy.overall_grade} /> : undefined}
+      trailing={score}
       onPress={open}
       actions={
         <Tappable

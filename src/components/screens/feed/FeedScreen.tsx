@@ -19,8 +19,8 @@ export function FeedScreen(): ReactElement {
   const requests = peopleApi.useFriendsInfiniteQuery('incoming');
   const waiting = itemsOf(requests).length;
   const refresh = (): Promise<unknown> => Promise.all([feed.refetch(), requests.refetch()]);
-  // Somebody who has read on is left in their place.
-  useOnReturn(() => (feed.data?.pages.length ?? 0) < 2 && refresh());
+  // Every page that was read is fetched again, so the list keeps its length and its place.
+  useOnReturn(refresh);
   return (
     <Screen
       fixed
@@ -44,7 +44,7 @@ export function FeedScreen(): ReactElement {
           waiting > 0 && (
             <Notice
               kind="warning"
-              text={`${counted(waiting, 'friend request')} waiting`}
+              text={`${requests.hasNextPage ? 'Over ' : ''}${counted(waiting, 'friend request')} waiting`}
               action={{ label: 'Open', onPress: () => navigation.navigate('FriendRequests') }}
             />
           )

@@ -1,8 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { importsApi } from '../../../state/api/imports';
+import type { UndoResult } from '../../../utils/contract/imports';
 import type { ScreenProps } from '../../../utils/routes';
-import { counted } from '../../../utils/text/phrases';
+import { counted, numeral } from '../../../utils/text/phrases';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';
@@ -12,6 +13,9 @@ import { useAction } from '../../ui/useAction';
 import { Preview } from './Preview';
 
 const POLL_MS = 400;
+
+const undoneText = ({ removed, kept }: UndoResult): string =>
+  `Removed ${counted(removed, 'tape')}${kept > 0 ? `, and kept ${numeral(kept)}` : ''}`;
 
 export function ImportPreviewScreen({
   route: { params },
@@ -42,8 +46,8 @@ export function ImportPreviewScreen({
           action: 'Discard',
         };
     if (!(await confirm(question))) return;
-    const { removed, kept } = await undoImport(params.importId).unwrap();
-    if (isDone) toast(`Removed ${counted(removed, 'tape')}${kept > 0 ? `, and kept ${kept}` : ''}`);
+    const undone = await undoImport(params.importId).unwrap();
+    if (isDone) toast(undone ? undoneText(undone) : 'The import is undone');
     navigation.goBack();
   });
 
@@ -55,7 +59,7 @@ export function ImportPreviewScreen({
         {({ copy_count, row_count, counts }) =>
           copy_count === null ? (
             <Empty
-              title={`Matching: ${row_count - counts.unread} of ${counted(row_count, 'row')}`}
+              title={`Matching: ${numeral(row_count - counts.unread)} of ${counted(row_count, 'row')}`}
               text="You can leave, and come back to it later."
             />
           ) : (

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type ImportPreview, importsApi } from '../../../state/api/imports';
 import type { ImportRow } from '../../../utils/contract/imports';
-import { counted, joined } from '../../../utils/text/phrases';
+import { counted, joined, numeral } from '../../../utils/text/phrases';
 import { editionSummary, titleWithYear } from '../../../utils/text/tapeText';
 import { UPDATE_APP } from '../../../utils/versions/updateAdvice';
 import { Button } from '../../ui/Button';
@@ -84,7 +84,7 @@ export function Preview({
             {groups.map((name) => (
               <Chip
                 key={name}
-                label={`${GROUPS[name]} (${counts[name]})`}
+                label={`${GROUPS[name]} (${numeral(counts[name])})`}
                 checked={name === group}
                 onPress={() => setChosen(name)}
               />

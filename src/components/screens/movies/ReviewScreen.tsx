@@ -2,11 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { moviesApi } from '../../../state/api/movies';
 import { reviewsApi } from '../../../state/api/reviews';
 import { useMovie } from '../../../state/catalogHooks';
 import type { MovieDetail } from '../../../utils/contract/movieSearch';
-import { reviewInput } from '../../../utils/contract/review';
+import { type Review, type ReviewInput, reviewInput } from '../../../utils/contract/review';
 import type { ScreenProps } from '../../../utils/routes';
+import { joined } from '../../../utils/text/phrases';
 import { GradeInput } from '../../tape/GradeInput';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Button } from '../../ui/Button';
@@ -18,6 +20,7 @@ import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { useAction, useSubmit } from '../../ui/useAction';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
+import { useReplace } from '../../ui/useReplace';
 
 const TITLE = 'Rate and review';
 
@@ -32,9 +35,23 @@ function ReviewForm({ movie }: { movie: MovieDetail }): ReactElement {
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const [saveReview] = reviewsApi.useSaveReviewMutation();
   const [deleteReview] = reviewsApi.useDeleteReviewMutation();
+  const [readMovie] = moviesApi.useLazyMovieQuery();
+  const replace = useReplace<Review | null, ReviewInput>({
+    start: own,
+    write: (values, seen) =>
+      saveReview({
+        movieId,
+        ...values,
+        seen: seen && { rating: seen.rating, body: seen.body },
+      }).unwrap(),
+    read: async () => (await readMovie(movieId).unwrap()).my_review,
+    holds: (saved, { rating, body }) => saved?.rating === rating && saved.body === body,
+    name: 'Your review',
+    describe: (saved) => (saved ? joined(`${saved.rating}/10`, saved.body) : 'No review'),
+  });
 
   const save = useSubmit(form, async (values) => {
-    await saveReview({ movieId, ...values }).unwrap();
+    if (!(await replace(values))) return;
     allowLeaving();
     navigation.goBack();
   });

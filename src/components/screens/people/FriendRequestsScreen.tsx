@@ -9,14 +9,13 @@ import { Empty } from '../../ui/states';
 import { useAction } from '../../ui/useAction';
 import { PersonRow } from './PersonRow';
 
-const TABS = { incoming: 'Incoming', outgoing: 'Outgoing', friends: 'Friends' };
+const TABS = { incoming: 'Incoming', outgoing: 'Outgoing' };
 type Tab = keyof typeof TABS;
 
 /** Each button, and whether it says yes to the friendship. */
 const ANSWERS: Record<Tab, Record<string, boolean>> = {
   incoming: { Decline: false, Accept: true },
   outgoing: { Cancel: false },
-  friends: {},
 };
 
 export function FriendRequestsScreen(): ReactElement {
@@ -24,7 +23,7 @@ export function FriendRequestsScreen(): ReactElement {
   const [tab, setTab] = useState<Tab>('incoming');
   const [link] = peopleApi.useLinkMutation();
   const answer = useAction((userId: string, wanted: boolean) =>
-    link({ kind: 'friends', userId, wanted }).unwrap(),
+    link({ kind: 'friends', userId, wanted, seen: tab }).unwrap(),
   );
   return (
     <Screen
@@ -45,7 +44,7 @@ export function FriendRequestsScreen(): ReactElement {
         )}
         empty={
           <Empty
-            title={tab === 'friends' ? 'No friends yet' : 'No requests'}
+            title="No requests"
             text="Friends can see each other’s shelves, even private ones."
           >
             <Button label="Find collectors" onPress={() => navigation.navigate('People')} />

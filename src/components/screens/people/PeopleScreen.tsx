@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
 import { peopleApi } from '../../../state/api/people';
 import { useDebounced } from '../../../state/useDebounced';
+import { LIMITS } from '../../../utils/contract/limits';
 import { SearchField } from '../../ui/Field';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
@@ -10,7 +11,7 @@ import { PersonRow } from './PersonRow';
 
 export function PeopleScreen(): ReactElement {
   const [text, setText] = useState('');
-  const query = useDebounced(text.trim());
+  const query = useDebounced(text.trim().replace(/^@\s*/, '').slice(0, LIMITS.searchQuery.max));
   const result = peopleApi.usePeopleInfiniteQuery(query || skipToken);
   return (
     <Screen

@@ -1,78 +1,86 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { type Link, peopleApi } from '../../../state/api/people';
 import { useMe } from '../../../state/hooks';
-import type { Friendship, Profile } from '../../../utils/contract/people';
+import type { ShownProfile } from '../../../state/profileHooks';
+import type { Connection } from '../../../utils/routes';
+import { numeral } from '../../../utils/text/phrases';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
-import { useOverlays } from '../../ui/Overlays';
+import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
-import { useAction } from '../../ui/useAction';
+import { TARGET } from '../../ui/theme';
+import { LinkButtons } from './LinkButtons';
 
-const FRIEND_ACTIONS: Record<Friendship, { label: string; wanted: boolean }> = {
-  none: { label: 'Add friend', wanted: true },
-  outgoing: { label: 'Cancel request', wanted: false },
-  incoming: { label: 'Accept', wanted: true },
-  friends: { label: 'Unfriend', wanted: false },
-};
+interface CountProps {
+  value: number | null;
+  one: string;
+  many: string;
+  /** The list that it opens. */
+  tab?: Connection | false;
+}
 
-function Count({ value, label }: { value: number | null; label: string }): ReactElement | null {
+function Count({ value, one, many, tab }: CountProps): ReactElement | null {
+  const navigation = useNavigation();
   if (value === null) return null;
-  return (
-    <Stack accessible gap={0}>
-      <Text variant="number">{value}</Text>
-      <Text variant="caption" tone="muted">
+  const [number, label] = [numeral(value), value === 1 ? one : many];
+  const content = (
+    <>
+      <Text variant="number">{number}</Text>
+      <Text variant="caption" tone={tab ? 'accentText' : 'muted'}>
         {label}
       </Text>
+    </>
+  );
+  return tab ? (
+    <Tappable
+      aria-label={`${number} ${label}`}
+      style={{ minWidth: TARGET, minHeight: TARGET }}
+      onPress={() => navigation.navigate('Connections', { tab })}
+    >
+      {content}
+    </Tappable>
+  ) : (
+    <Stack accessible gap={0}>
+      {content}
     </Stack>
   );
 }
 
-function LinkButtons({ profile }: { profile: Profile }): ReactElement {
-  const { confirm } = useOverlays();
-  const [sendLink] = peopleApi.useLinkMutation();
-  const link = useAction(async (kind: Link['kind'], wanted: boolean) => {
-    const question = {
-      title: `Unfriend ${profile.username}?`,
-      text: 'Neither of you will see the other’s private shelf.',
-      action: 'Unfriend',
-    };
-    if (kind === 'friends' && profile.friendship === 'friends' && !(await confirm(question)))
-      return;
-    await sendLink({ kind, wanted, userId: profile.id }).unwrap();
-  });
-  const { label, wanted } = FRIEND_ACTIONS[profile.friendship];
-  return (
-    <Row>
-      <Button
-        fill
-        kind={profile.following ? 'secondary' : 'primary'}
-        label={profile.following ? 'Unfollow' : 'Follow'}
-        onPress={() => link.run('follows', !profile.following)}
-      />
-      <Button fill label={label} onPress={() => link.run('friends', wanted)} />
-    </Row>
-  );
-}
-
-export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
+export function ProfileHeader({ profile }: { profile: ShownProfile }): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
+  const isOwn = profile.id === me.id;
   return (
     <>
       <Row gap={16}>
         <Avatar username={profile.username} size={76} />
         <Stack fill gap={4}>
           <Text variant="title">{profile.username}</Text>
-          <Row wrap gap={24}>
-            <Count value={profile.copy_count} label="Copies" />
-            <Count value={profile.friend_count} label="Friends" />
-            <Count value={profile.follower_count} label="Followers" />
+          <Row wrap gap={16}>
+            <Count value={profile.copy_count} one="Copy" many="Copies" />
+            <Count
+              value={profile.friend_count}
+              one="Friend"
+              many="Friends"
+              tab={isOwn && 'friends'}
+            />
+            <Count
+              value={profile.follower_count}
+              one="Follower"
+              many="Followers"
+              tab={isOwn && 'followers'}
+            />
+            <Count
+              value={profile.following_count}
+              one="Following"
+              many="Following"
+              tab="following"
+            />
           </Row>
         </Stack>
       </Row>
-      {profile.id === me.id ? (
+      {isOwn ? (
         <Row>
           <Button
             fill

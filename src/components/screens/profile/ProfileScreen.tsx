@@ -1,20 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { api } from '../../../state/api/api';
-import { peopleApi } from '../../../state/api/people';
-import { topTenApi } from '../../../state/api/topTen';
-import { vcrsApi } from '../../../state/api/vcrs';
 import { useAppDispatch, useMe } from '../../../state/hooks';
+import {
+  type ShownProfile,
+  useProfile,
+  useShelfOf,
+  useTopTenOf,
+  useVcrsOf,
+} from '../../../state/profileHooks';
+import { refreshShelf } from '../../../state/shelf/refresh';
 import type { Copy } from '../../../utils/contract/copy';
-import type { Profile } from '../../../utils/contract/people';
-import { itemsOf } from '../../../utils/loadable';
+import { itemsOf, type Loadable } from '../../../utils/loadable';
 import type { ScreenProps } from '../../../utils/routes';
 import { TapeCard, useTapeGrid } from '../../tape/TapeCard';
 import { Button, IconButton } from '../../ui/Button';
 import { Section } from '../../ui/layout';
+import { FailureNotice } from '../../ui/Notice';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Empty, Loaded, Pending } from '../../ui/states';
@@ -24,21 +28,35 @@ import { ProfileHeader } from './ProfileHeader';
 import { TopTenDisplay } from './TopTenDisplay';
 import { VcrRow } from './VcrRow';
 
-const NO_PAGES = { pages: [] };
+/** One part of a profile. When the whole profile has failed, its one notice speaks for all parts. */
+function Part<Data>({
+  result,
+  hasFailed,
+  children,
+}: {
+  result: Loadable<Data>;
+  hasFailed: boolean;
+  children: (data: Data) => ReactNode;
+}): ReactNode {
+  if (!hasFailed) return <Loaded result={result}>{children}</Loaded>;
+  if (result.currentData !== undefined) return children(result.currentData);
+  return <Text tone="muted">This needs a connection.</Text>;
+}
 
 function ProfileBody({
   profile,
+  error,
   refetch,
 }: {
-  profile: Profile;
+  profile: ShownProfile;
+  error: unknown;
   refetch: () => unknown;
 }): ReactElement {
   const navigation = useNavigation();
   const isOwn = profile.id === useMe().id;
-  const shelfOwner = profile.shelf_visible ? profile.id : skipToken;
-  const shelf = peopleApi.useShelfOfInfiniteQuery(shelfOwner);
-  const topTen = topTenApi.useTopTenQuery(shelfOwner);
-  const vcrs = vcrsApi.useVcrsInfiniteQuery(profile.id);
+  const shelf = useShelfOf(profile);
+  const topTen = useTopTenOf(profile);
+  const vcrs = useVcrsOf(profile.id);
   const { columns, width } = useTapeGrid('reading');
 
   function open({ id, edition, movie }: Copy): void {
@@ -53,13 +71,14 @@ function ProfileBody({
 
   const header = (
     <>
+      <FailureNotice error={error} retry={refetch} />
       <ProfileHeader profile={profile} />
       {profile.shelf_visible && (
         <Section title="Top 10" action={edit('Edit Top 10', 'TopTen')}>
-          <Loaded result={topTen}>
-            {({ items }) =>
-              items.length > 0 ? (
-                <TopTenDisplay copies={items.map((entry) => entry.copy)} onOpen={open} />
+          <Part result={topTen} hasFailed={!!error}>
+            {(copies) =>
+              copies.length > 0 ? (
+                <TopTenDisplay copies={copies} onOpen={open} />
               ) : (
                 <Text tone="muted">
                   {isOwn
@@ -68,11 +87,11 @@ function ProfileBody({
                 </Text>
               )
             }
-          </Loaded>
+          </Part>
         </Section>
       )}
       <Section title="VCRs" action={edit('Edit VCRs', 'Vcrs')}>
-        <Loaded result={vcrs}>
+        <Part result={vcrs} hasFailed={!!error}>
           {() =>
             itemsOf(vcrs).length > 0 ? (
               itemsOf(vcrs).map((vcr) => <VcrRow key={vcr.id} vcr={vcr} />)
@@ -80,8 +99,10 @@ function ProfileBody({
               <Text tone="muted">No VCRs listed.</Text>
             )
           }
-        </Loaded>
-        {vcrs.hasNextPage && <Button kind="quiet" label="More VCRs" onPress={vcrs.fetchNextPage} />}
+        </Part>
+        {vcrs.hasNextPage && (
+          <Button kind="quiet" label="More VCRs" onPress={() => vcrs.fetchNextPage?.()} />
+        )}
       </Section>
       <Section title="Shelf">
         <View />
@@ -90,11 +111,7 @@ function ProfileBody({
   );
   return (
     <PagedList
-      result={
-        profile.shelf_visible
-          ? { ...shelf, refetch }
-          : { currentData: NO_PAGES, isFetching: false, refetch }
-      }
+      result={{ ...shelf, refetch, error: error && shelf.currentData ? undefined : shelf.error }}
       keyOf={byId}
       columns={columns}
       header={header}
@@ -112,11 +129,15 @@ function ProfileBody({
 
 function useProfileContent(userId: string): ReactElement {
   const dispatch = useAppDispatch();
-  const result = peopleApi.useProfileQuery(userId);
-  const refetch = (): unknown => dispatch(api.util.invalidateTags(['People', 'TopTen', 'Vcrs']));
+  const result = useProfile(userId);
+  const isOwn = userId === useMe().id;
+  function refetch(): void {
+    dispatch(api.util.invalidateTags(['People', 'TopTen', 'Vcrs']));
+    if (isOwn) void dispatch(refreshShelf());
+  }
   useOnReturn(refetch);
   return result.currentData ? (
-    <ProfileBody profile={result.currentData} refetch={refetch} />
+    <ProfileBody profile={result.currentData} error={result.error} refetch={refetch} />
   ) : (
     <Pending result={result} />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Copy } from '../../../utils/contract/copy';
-import { editionSummary } from '../../../utils/text/tapeText';
+import { copySummary } from '../../../utils/text/tapeText';
 import { GradeBadge } from '../../tape/GradeBadge';
 import { Poster } from '../../tape/Poster';
 import { Row, Stack } from '../../ui/layout';
@@ -36,7 +36,7 @@ export function TopTenDisplay({ copies: [first, ...rest], onOpen }: Props): Reac
               {first.movie.title}
             </Text>
             <Text variant="small" tone="muted">
-              {editionSummary(first.edition)}
+              {copySummary(first)}
             </Text>
             <GradeBadge grade={first.overall_grade} />
           </Stack>

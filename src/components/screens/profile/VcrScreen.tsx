@@ -5,9 +5,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { vcrsApi } from '../../../state/api/vcrs';
 import { useMe } from '../../../state/hooks';
 import { useCreation } from '../../../state/useCreation';
+import { changedFields } from '../../../utils/changedFields';
 import { type Vcr, type VcrFields, vcrFields } from '../../../utils/contract/vcr';
-import { itemsOf } from '../../../utils/loadable';
 import type { ScreenProps } from '../../../utils/routes';
+import { joined } from '../../../utils/text/phrases';
 import { Button } from '../../ui/Button';
 import { Toggle } from '../../ui/choices';
 import { Field, VERBATIM } from '../../ui/Field';
@@ -16,12 +17,34 @@ import { Screen } from '../../ui/Screen';
 import { ScreenFor } from '../../ui/ScreenFor';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { useAction, useSubmit } from '../../ui/useAction';
+import { useEditedFields } from '../../ui/useEditedFields';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
+import { useReplace } from '../../ui/useReplace';
+
+const BLANK: Vcr = { id: '', brand: '', model: '', hifi: false, notes: null };
+
+/** Saves what was edited. It answers false if the collector chose to keep another device's change. */
+function useChangeVcr(start: Vcr): (values: VcrFields) => Promise<boolean> {
+  const { id } = start;
+  const userId = useMe().id;
+  const [changeVcr] = vcrsApi.useChangeVcrMutation();
+  const [readVcr] = vcrsApi.useLazyVcrQuery();
+  const editedOf = useEditedFields(start);
+  const replace = useReplace<VcrFields, Partial<VcrFields>>({
+    start,
+    write: (edited, seen) => changeVcr({ ...edited, id, seen }).unwrap(),
+    read: () => readVcr({ userId, id }).unwrap(),
+    holds: (saved, edited) => Object.keys(changedFields(saved, edited)).length === 0,
+    name: 'This VCR',
+    describe: ({ brand, model, hifi, notes }) => joined(brand, model, hifi && 'Hi-Fi', notes),
+  });
+  return (values) => replace(editedOf(values));
+}
 
 function VcrForm({ vcr }: { vcr?: Vcr }): ReactElement {
   const navigation = useNavigation();
   const { confirm } = useOverlays();
-  const { brand = '', model = '', hifi = false, notes } = vcr ?? {};
+  const { brand, model, hifi, notes } = vcr ?? BLANK;
   const form = useForm({
     resolver: zodResolver(vcrFields),
     defaultValues: { brand, model, hifi, notes: notes ?? '' },
@@ -31,9 +54,11 @@ function VcrForm({ vcr }: { vcr?: Vcr }): ReactElement {
   const [changeVcr] = vcrsApi.useChangeVcrMutation();
   const [deleteVcr] = vcrsApi.useDeleteVcrMutation();
   const create = useCreation<VcrFields, unknown>(addVcr, changeVcr);
+  const change = useChangeVcr(vcr ?? BLANK);
 
   const save = useSubmit(form, async (values) => {
-    await (vcr ? changeVcr({ ...values, id: vcr.id }).unwrap() : create(values));
+    if (!vcr) await create(values);
+    else if (!(await change(values))) return;
     allowLeaving();
     navigation.goBack();
   });
@@ -78,12 +103,14 @@ function VcrForm({ vcr }: { vcr?: Vcr }): ReactElement {
   );
 }
 
-export function VcrScreen({ route: { params } }: ScreenProps<'Vcr'>): ReactElement {
-  const vcrs = vcrsApi.useVcrsInfiniteQuery(useMe().id, { refetchOnMountOrArgChange: false });
-  if (!params?.vcrId) return <VcrForm />;
+function SavedVcrScreen({ id }: { id: string }): ReactElement {
   return (
-    <ScreenFor title="Edit VCR" result={vcrs}>
-      {() => <VcrForm vcr={itemsOf(vcrs).find(({ id }) => id === params.vcrId)} />}
+    <ScreenFor title="Edit VCR" result={vcrsApi.useVcrQuery({ userId: useMe().id, id })}>
+      {(vcr) => <VcrForm vcr={vcr} />}
     </ScreenFor>
   );
+}
+
+export function VcrScreen({ route: { params } }: ScreenProps<'Vcr'>): ReactElement {
+  return params?.vcrId ? <SavedVcrScreen key={params.vcrId} id={params.vcrId} /> : <VcrForm />;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { vcrsApi } from '../../../state/api/vcrs';
 import { useMe } from '../../../state/hooks';
+import { useVcrsOf } from '../../../state/profileHooks';
 import { Button } from '../../ui/Button';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
@@ -19,7 +19,7 @@ export function VcrsScreen(): ReactElement {
       }
     >
       <PagedList
-        result={vcrsApi.useVcrsInfiniteQuery(useMe().id)}
+        result={useVcrsOf(useMe().id)}
         keyOf={byId}
         row={(vcr) => (
           <VcrRow vcr={vcr} onPress={() => navigation.navigate('Vcr', { vcrId: vcr.id })} />

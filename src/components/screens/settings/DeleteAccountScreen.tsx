@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { accountApi } from '../../../state/api/account';
+import { useDeleteAccount } from '../../../state/accountHooks';
 import { accountDeletion } from '../../../utils/contract/account';
 import { Button } from '../../ui/Button';
 import { Field, VERBATIM } from '../../ui/Field';
@@ -11,20 +11,21 @@ import { Screen } from '../../ui/Screen';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { useSubmit } from '../../ui/useAction';
+import { useSettleLostTry } from './useSettleLostTry';
+
+const QUESTION = {
+  title: 'Delete your account?',
+  text: 'This cannot be undone.',
+  action: 'Delete for good',
+};
 
 export function DeleteAccountScreen(): ReactElement {
   const navigation = useNavigation();
   const { confirm } = useOverlays();
-  const [deleteAccount] = accountApi.useDeleteAccountMutation();
+  const { send, lostTry } = useDeleteAccount(() => confirm(QUESTION));
   const form = useForm({ resolver: zodResolver(accountDeletion), defaultValues: { password: '' } });
-  const remove = useSubmit(form, async (values) => {
-    const question = {
-      title: 'Delete your account?',
-      text: 'This cannot be undone.',
-      action: 'Delete for good',
-    };
-    if (await confirm(question)) await deleteAccount(values).unwrap();
-  });
+  const remove = useSubmit(form, send);
+  useSettleLostTry(remove, lostTry);
   return (
     <Screen
       title="Delete account"

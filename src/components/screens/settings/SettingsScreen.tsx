@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { accountApi, signOut } from '../../../state/api/account';
-import { useAppDispatch, useMe } from '../../../state/hooks';
+import { accountApi } from '../../../state/api/account';
+import { useMe } from '../../../state/hooks';
 import { signUpInput } from '../../../utils/contract/account';
 import { Button } from '../../ui/Button';
 import { Toggle } from '../../ui/choices';
@@ -14,12 +14,12 @@ import { FailureNotice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { useAction, useSubmit } from '../../ui/useAction';
+import { SignOutButton } from './SignOutButton';
 
 const usernameForm = signUpInput.pick({ username: true });
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const { toast } = useOverlays();
   const me = useMe();
   const [changeMe] = accountApi.useChangeMeMutation();
@@ -62,7 +62,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
         <ListRow title="About" onPress={() => navigation.navigate('About')} />
       </Stack>
-      <Button label="Sign out" onPress={() => dispatch(signOut())} />
+      <SignOutButton />
       <Button
         kind="danger"
         label="Delete account"

@@ -9,7 +9,7 @@ import { useArrangedShelf } from '../../../state/shelf/useArrangedShelf';
 import { useShelf } from '../../../state/shelf/useShelf';
 import { useDebounced } from '../../../state/useDebounced';
 import { OFFLINE } from '../../../utils/failure';
-import { counted, joined } from '../../../utils/text/phrases';
+import { counted, joined, numeral } from '../../../utils/text/phrases';
 import { Button, IconButton } from '../../ui/Button';
 import { SearchField } from '../../ui/Field';
 import { Row } from '../../ui/layout';
@@ -44,7 +44,7 @@ export function ShelfScreen(): ReactElement {
   const count =
     total === undefined
       ? 'Loading'
-      : `${shown.length < total ? `${shown.length} of ` : ''}${counted(total, 'tape')}`;
+      : `${shown.length < total ? `${numeral(shown.length)} of ` : ''}${counted(total, 'tape')}`;
 
   function showAll(): void {
     setQuery('');

@@ -13,7 +13,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { Copy } from '../../../utils/contract/copy';
 import { joined } from '../../../utils/text/phrases';
-import { describeCopy, editionSummary, gradeText } from '../../../utils/text/tapeText';
+import { copySummary, describeCopy, gradeText } from '../../../utils/text/tapeText';
 import { Poster } from '../../tape/Poster';
 import { IconButton } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
@@ -113,7 +113,7 @@ export function RankedRow({
               {title}
             </Text>
             <Text variant="caption" tone="muted" numberOfLines={1}>
-              {joined(gradeText(copy.overall_grade), editionSummary(copy.edition))}
+              {joined(gradeText(copy.overall_grade), copySummary(copy))}
             </Text>
           </Stack>
         </View>

@@ -6,6 +6,7 @@ import { useShelf } from '../../../state/shelf/useShelf';
 import type { Copy } from '../../../utils/contract/copy';
 import { LIMITS } from '../../../utils/contract/limits';
 import { TOP_TEN_FULL } from '../../../utils/contract/topTen';
+import { announce } from '../../../utils/device/announce';
 import { refusalCode } from '../../../utils/failure';
 import { moved } from '../../../utils/reorder';
 import type { ScreenProps } from '../../../utils/routes';
@@ -13,7 +14,6 @@ import { counted } from '../../../utils/text/phrases';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { ScreenFor } from '../../ui/ScreenFor';
 import { Empty } from '../../ui/states';
@@ -22,33 +22,41 @@ import { useAction } from '../../ui/useAction';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { PickerSheet } from './PickerSheet';
 import { RankedList } from './RankedList';
+import { idsOf, useSaveTopTen } from './useSaveTopTen';
 
 const TITLE = 'Top 10';
+
+interface Removal {
+  copy: Copy;
+  index: number;
+}
 
 const withAdded = (ids: string[], id: string | undefined): string[] =>
   id && !ids.includes(id) && ids.length < LIMITS.topTen ? [...ids, id] : ids;
 
 function Editor({ saved, addCopyId }: { saved: Copy[]; addCopyId?: string }): ReactElement {
   const navigation = useNavigation();
-  const { toast } = useOverlays();
   const shelf = useShelf();
-  const [saveTopTen] = topTenApi.useSaveTopTenMutation();
-  const savedIds = saved.map((copy) => copy.id);
+  const saveTopTen = useSaveTopTen(saved);
+  const savedIds = idsOf(saved);
   const [chosen, setChosen] = useState(withAdded(savedIds, addCopyId));
   const [isPicking, setPicking] = useState(false);
+  const [removed, setRemoved] = useState<Removal | null>(null);
 
-  const known = useMemo(
-    () => new Map((shelf.currentData ?? saved).map((copy) => [copy.id, copy])),
-    [shelf.currentData, saved],
-  );
+  const known = useMemo(() => {
+    // A shelf that could not be refreshed may only be behind, so it shows nothing to be deleted.
+    const isCurrent = shelf.currentData && !shelf.error;
+    const existing = [...(isCurrent ? [] : saved), ...(shelf.currentData ?? [])];
+    return new Map(existing.map((copy) => [copy.id, copy]));
+  }, [shelf.currentData, shelf.error, saved]);
   const copies = chosen.flatMap((id) => known.get(id) ?? []);
-  const ids = copies.map((copy) => copy.id);
+  const ids = idsOf(copies);
   const goneCount = shelf.currentData ? chosen.length - ids.length : 0;
   const allowLeaving = useLeaveGuard(chosen.join() !== savedIds.join());
 
   const save = useAction(async () => {
     try {
-      await saveTopTen(shelf.currentData ? ids : chosen).unwrap();
+      if (!(await saveTopTen(shelf.currentData ? ids : chosen))) return;
     } catch (error) {
       // The refreshed shelf shows which copy it was, and the rest keep their order.
       if (refusalCode(error) === 'copy_missing') await shelf.refetch();
@@ -58,15 +66,16 @@ function Editor({ saved, addCopyId }: { saved: Copy[]; addCopyId?: string }): Re
     navigation.goBack();
   }, true);
 
-  function remove({ id, movie }: Copy): void {
-    const index = ids.indexOf(id);
-    setChosen(ids.filter((each) => each !== id));
-    const putBack = (now: string[]): string[] => {
-      const next = withAdded(now, id);
-      return next === now ? now : moved(next, now.length, index);
-    };
-    toast(`Removed ${movie.title}`, { label: 'Undo', onPress: () => setChosen(putBack) });
+  function remove(copy: Copy): void {
+    setChosen(ids.filter((id) => id !== copy.id));
+    setRemoved({ copy, index: ids.indexOf(copy.id) });
+    announce(`Removed ${copy.movie.title}`);
   }
+  function putBack({ copy, index }: Removal): void {
+    setChosen(moved([...ids, copy.id], ids.length, Math.min(index, ids.length)));
+    setRemoved(null);
+  }
+  const canUndo = removed && !save.busy && withAdded(ids, removed.copy.id) !== ids;
 
   const didNotFit =
     addCopyId &&
@@ -80,6 +89,12 @@ function Editor({ saved, addCopyId }: { saved: Copy[]; addCopyId?: string }): Re
       title={TITLE}
       footer={
         <>
+          {canUndo && (
+            <Notice
+              text={`Removed ${removed.copy.movie.title}`}
+              action={{ label: 'Undo', onPress: () => putBack(removed) }}
+            />
+          )}
           {didNotFit &&
             (ids.length < LIMITS.topTen ? (
               <Notice text="There is room for that tape now." action={addIt} />
