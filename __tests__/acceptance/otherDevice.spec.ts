@@ -132,7 +132,7 @@ test('a deleted collector’s profile leaves the screen', async ({ page, server,
   await addCopies(other, ['Krull']);
   await open(me, `users/${other.id}`);
   await tapes(page).click();
-  await see(page, 'Rate/Review');
+  await see(page, 'No ratings yet');
   await other.delete('/account', { password: other.password });
   await tap(page, 'Back');
   await see(page, 'That collector was not found.');

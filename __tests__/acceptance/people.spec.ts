@@ -57,7 +57,7 @@ test('the grid shows what is known of a copy with no edition', async ({ page, se
     edition_hint: { distributor: 'Vestron Video', release_year: 1985 },
   });
   await open(me);
-  await expect(tapes(page)).toHaveAccessibleName(/1985 · Vestron Edition not identified/);
+  await expect(tapes(page)).toHaveAccessibleName(/1985 · Vestron Not identified/);
 });
 
 test.describe('with the service worker', () => {

@@ -67,7 +67,8 @@ test('a VCR refuses a change only to a field that has changed', async () => {
   const [me, other] = await pair();
   const seen = await me.post('/vcrs', { brand: 'JVC' });
   const patch = (body, who = me) => who.send('PATCH', `/vcrs/${seen.id}`, { ...body, seen });
-  for (const _ of [1, 2]) expect((await patch({ notes: 'New belts' })).status).toBe(200);
+  for (let tries = 0; tries < 2; tries++)
+    expect((await patch({ notes: 'New belts' })).status).toBe(200);
   expect((await patch({ notes: null, hifi: true })).status).toBe(409);
   expect((await patch({ model: 'X' }, other)).status).toBe(403);
   expect((await patch({ model: 'HR' })).body).toMatchObject({

@@ -40,7 +40,7 @@ export const TapeCard = memo(function TapeCard({ copy, width, onOpen }: Props): 
       ) : null}
       {!edition && (
         <Text variant="caption" tone="muted">
-          {NOT_IDENTIFIED}
+          {summary ? 'Not identified' : NOT_IDENTIFIED}
         </Text>
       )}
       <EditionStatus edition={edition} />
