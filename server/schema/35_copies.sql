@@ -37,6 +37,16 @@ grant select,
   update (edition_hint, {{private_copy_fields}})
 on copy_details to vhs_app;
 
+-- Where a hint names a barcode, it is the copy's own.
+create function private.align_hint() returns trigger language plpgsql as $$
+begin
+  new.edition_hint := new.edition_hint || jsonb_build_object('barcode', new.barcode);
+  return new;
+end $$;
+create trigger align_hint before insert or update on copy_details for each row
+when (new.edition_hint ? 'barcode' and new.edition_hint ->> 'barcode' is distinct from new.barcode)
+execute function private.align_hint();
+
 -- Writing a copy's details edits the copy, unless this transaction has just added or edited it.
 create function private.touch_copies() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

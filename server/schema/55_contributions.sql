@@ -83,8 +83,10 @@ begin
   with freed as (
     update copies set edition_id = null where edition_id = edition.id returning id, owner_id
   )
-  insert into copy_details as kept (copy_id, owner_id, edition_hint) select id, owner_id, details from freed
-  on conflict (copy_id) do update set edition_hint = details || coalesce(kept.edition_hint, '{}');
+  insert into copy_details as kept (copy_id, owner_id, edition_hint, barcode)
+  select id, owner_id, details, edition.barcode from freed
+  on conflict (copy_id) do update set edition_hint = details || coalesce(kept.edition_hint, '{}'),
+    barcode = coalesce(kept.barcode, excluded.barcode);
 end $$;
 
 create function withdraw_edition(edition uuid) returns void

@@ -55,7 +55,12 @@ begin
       limit 1
     ) e on true
     cross join jsonb_populate_record(null::copies, {{copy_defaults}} || (r.reading -> 'copy')) c
-    cross join jsonb_populate_record(null::copy_details, {{copy_defaults}} || (r.reading -> 'copy')) d
+    cross join jsonb_populate_record(
+      null::copy_details,
+      -- A row that 0.1.0 read has its barcode only in the hint.
+      {{copy_defaults}} || jsonb_build_object('barcode', r.reading #> '{copy,edition_hint,barcode}')
+        || (r.reading -> 'copy')
+    ) d
     cross join generate_series(1, (r.reading ->> 'copies')::int)
     where r.import_id = import and r.state = 'matched'
   ), added as (

@@ -29,8 +29,16 @@ async function findSubject(db: Transaction, changes: Changes): Promise<Subject |
   return { movie_id: await titleToBuildOn(db, changes.movie_id), edition_id: null };
 }
 
-async function saveDetails(db: Transaction, copyId: string, changes: Changes): Promise<void> {
-  const details = pick(changes, [...PRIVATE_COPY_FIELDS, 'edition_hint']);
+async function saveDetails(
+  db: Transaction,
+  copyId: string,
+  changes: Changes,
+  isIdentified = false,
+): Promise<void> {
+  const { barcode = changes.edition_hint?.barcode } = changes;
+  const details = pick({ ...changes, barcode }, [...PRIVATE_COPY_FIELDS, 'edition_hint']);
+  // A real edition takes the place of the details that were kept for finding one.
+  if (isIdentified) details.edition_hint = null;
   if (!hasValues(details)) return;
   await db
     .insertInto('copy_details')
@@ -98,8 +106,7 @@ export async function changeCopy(
   if (hasValues(columns))
     await db.updateTable('copies').set(columns).where('id', '=', id).execute();
 
-  // A real edition takes the place of the details that were kept for finding one.
-  await saveDetails(db, id, changes.edition_id ? { ...changes, edition_hint: null } : changes);
+  await saveDetails(db, id, changes, Boolean(changes.edition_id));
   return readOwnCopy(db, owner, id);
 }
 

@@ -1,3 +1,4 @@
+import { EDITION_FIELDS } from './editionFields';
 import { dateKind, gradeKind, priceKind, textKind } from './fieldKinds';
 import { type Field, namesOf, type ValuesOf } from './fieldTable';
 import { LIMITS } from './limits';
@@ -70,6 +71,12 @@ export const COPY_FIELDS = {
     ...textKind(LIMITS.notes),
     label: 'Notes',
     aliases: 'note, comments, comment, remarks, description',
+    seenBy: 'owner',
+  },
+  // One column of a spreadsheet stands for both.
+  barcode: {
+    ...EDITION_FIELDS.barcode,
+    hint: 'The one on this box, whatever its edition says.',
     seenBy: 'owner',
   },
 } satisfies Record<string, CopyField>;

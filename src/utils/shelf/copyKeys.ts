@@ -18,6 +18,7 @@ export interface CopyKeys {
   letters: number;
   /** The words of every other field, each with a space on both sides. */
   details: string;
+  /** The keys of its own barcode and of its edition's. */
   barcodes: string[];
 }
 
@@ -29,6 +30,10 @@ const DIGITS = 10;
 const BETWEEN_FIELDS = ' \u0001 ';
 const UNIDENTIFIED = foldText(NOT_IDENTIFIED);
 const NEVER_SEARCHED = ['grade', 'price', 'date'];
+
+/** The code on its box. A server or a cache from 0.1.0 has it only in the hint. */
+export const ownBarcode = (copy: Copy): string | null =>
+  copy.barcode ?? copy.edition_hint?.barcode ?? null;
 
 /** "VA5048" and "VA-5048" both become "va 5048". */
 export const splitAtDigits = (folded: string): string =>
@@ -58,7 +63,7 @@ function wordsFor(table: FieldTable): (values: Values | null) => string[] {
 }
 const [editionWords, copyWords] = [wordsFor(EDITION_FIELDS), wordsFor(COPY_FIELDS)];
 
-function detailsOf(copy: Copy, barcodes: string[]): string {
+function detailsOf(copy: Copy, codes: string[][]): string {
   const { movie, edition, edition_hint: hint } = copy;
   const fields = [...editionWords(edition ?? hint), ...copyWords(copy)];
   if (edition) fields.push(STATUS_WORDS[edition.status] ?? '', ...editionWords(hint));
@@ -71,7 +76,7 @@ function detailsOf(copy: Copy, barcodes: string[]): string {
     edition ? '' : UNIDENTIFIED,
     gradeText(copy.overall_grade).toLowerCase().replace('.', ' '),
     // As a box prints them: the middle ten, in two groups.
-    barcodes[0] && `${barcodes[0].slice(3, 8)} ${barcodes[0].slice(8, 13)}`,
+    ...codes.map(([key]) => key && `${key.slice(3, 8)} ${key.slice(8, 13)}`),
   ];
   return ` ${folded.join(BETWEEN_FIELDS)} `;
 }
@@ -82,15 +87,16 @@ export function keysOf(copy: Copy): CopyKeys {
   if (!keys) {
     const title = titleKeys(copy.movie.title);
     const searched = searchedTitle(title);
-    const barcode = (copy.edition ?? copy.edition_hint)?.barcode;
-    const barcodes = barcode ? barcodeKeys(barcode) : [];
+    const codes = [ownBarcode(copy), copy.edition?.barcode].map((code) =>
+      code ? barcodeKeys(code) : [],
+    );
     keys = {
       copy,
       filedAs: title.bare.join(' ').replace(/\d+/g, (number) => number.padStart(DIGITS, '0')),
       title: searched,
       letters: letterSet(searched.text),
-      details: detailsOf(copy, barcodes),
-      barcodes,
+      details: detailsOf(copy, codes),
+      barcodes: codes.flat(),
     };
     known.set(copy, keys);
   }

@@ -24,6 +24,7 @@ function cellsOf(copy: Copy): string[] {
     ...(copy.edition ?? copy.edition_hint),
     ...copy,
     ...{ title, year, tmdb_id, edition_id: copy.edition?.id },
+    barcode: copy.barcode ?? copy.edition?.barcode,
   };
   return EXPORTED.map((column) => {
     const value = values[column] ?? '';

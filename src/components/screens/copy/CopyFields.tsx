@@ -64,6 +64,7 @@ export function CopyFields({ form }: { form: CopyForm }): ReactElement {
       <DateField form={form} />
       <TableField {...common} name="price_paid" />
       <TableField {...common} name="notes" />
+      <TableField {...common} name="barcode" />
     </>
   );
 }

@@ -1,0 +1,77 @@
+import { expect, test } from 'vitest';
+import {
+  addCopies,
+  approvedEdition,
+  newBarcode,
+  signUp,
+  submitEdition,
+} from '../support/collectors';
+import { previewOf } from '../support/importing';
+import { serverForFile } from '../support/serverForFile';
+
+const { server } = await serverForFile();
+const [first, second] = [newBarcode(), newBarcode()];
+const both = (barcode) => ({ barcode, edition_hint: { barcode } });
+
+test('a copy’s barcode and its hint’s stay equal, whichever is written', async () => {
+  const owner = await signUp(server);
+  const [copy] = await addCopies(owner, ['Krull'], { edition_hint: { barcode: first } });
+  const change = (fields) => owner.patch(`/copies/${copy.id}`, fields);
+  expect(copy).toMatchObject(both(first));
+  expect(await change({ barcode: second })).toMatchObject(both(second));
+  expect(await change({ barcode: null })).toMatchObject(both(null));
+  expect(await change({ edition_hint: { barcode: first } })).toMatchObject(both(first));
+  expect(await change({ edition_hint: { barcode: null } })).toMatchObject(both(null));
+  expect(await change({ ...both(first), barcode: second })).toMatchObject(both(second));
+  const { barcode, edition_hint } = await change({ edition_hint: { studio: 'RCA' } });
+  expect([barcode, edition_hint]).toEqual([second, { studio: 'RCA' }]);
+});
+
+test('identifying a copy keeps its barcode, which nobody else sees', async () => {
+  const [owner, other] = [await signUp(server), await signUp(server)];
+  const { id: edition_id } = await approvedEdition(server, owner, { barcode: second });
+  const [{ id }] = await addCopies(owner, ['Krull'], { edition_hint: { barcode: first } });
+  expect(await owner.patch(`/copies/${id}`, { edition_id })).toMatchObject({
+    barcode: first,
+    edition_hint: null,
+  });
+  expect(JSON.stringify(await other.all(`/users/${owner.id}/shelf`))).not.toContain(first);
+});
+
+test('a withdrawn edition leaves its barcode only to copies that have none', async () => {
+  const owner = await signUp(server);
+  const { id: edition_id } = await submitEdition(owner, { barcode: first });
+  const added = [];
+  for (const fields of [{}, { notes: 'Mine' }, { barcode: second }])
+    added.push(await owner.post('/copies', { edition_id, ...fields }));
+  await owner.delete(`/editions/${edition_id}`);
+  const shelf = await owner.all('/shelf');
+  expect(added.map(({ id }) => shelf.find((copy) => copy.id === id))).toMatchObject(
+    [first, first, second].map(both),
+  );
+});
+
+test('an export has the copy’s barcode, or else its edition’s', async () => {
+  const owner = await signUp(server);
+  const [own, printed] = [newBarcode(), newBarcode()];
+  const { id: edition_id } = await approvedEdition(server, owner, { barcode: printed });
+  await owner.post('/copies', { edition_id, barcode: own });
+  await owner.post('/copies', { edition_id });
+  const csv = await owner.get('/shelf/export.csv');
+  expect(csv.match(/(?<=')\d{12}/g).sort()).toEqual([own, printed].sort());
+});
+
+test.each(['this release', '0.1.0'])('rows read by %s give copies their barcodes', async (by) => {
+  const owner = await signUp(server);
+  const [known, unknown] = [newBarcode(), newBarcode()];
+  const edition = await approvedEdition(server, owner, { barcode: known });
+  const file = `Title,UPC\nDeathstalker,${known}\nJazzercise,${unknown}`;
+  const { id } = await previewOf(server.url, owner, file);
+  if (by === '0.1.0')
+    await server.operator.query(`update import_rows set reading = reading #- '{copy,barcode}'`);
+  await owner.post(`/imports/${id}/commit`);
+  expect(await owner.all('/shelf')).toMatchObject([
+    { barcode: known, edition: { id: edition.id } },
+    both(unknown),
+  ]);
+});
