@@ -17,6 +17,8 @@ test.each([
   '2848515048',
   '28485150485',
   '02848515048',
+  '028485150485 01995',
+  '02848515048501',
 ])('%s finds the edition, and warns of a duplicate', async (barcode) => {
   for (const path of ['/editions', '/editions/similar']) {
     expect((await other.get(`${path}?barcode=${barcode}`)).items).toMatchObject([

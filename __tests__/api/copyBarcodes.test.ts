@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { checkDigit } from '../../src/utils/contract/barcode';
 import {
   addCopies,
   approvedEdition,
@@ -73,5 +74,31 @@ test.each(['this release', '0.1.0'])('rows read by %s give copies their barcodes
   expect(await owner.all('/shelf')).toMatchObject([
     { barcode: known, edition: { id: edition.id } },
     both(unknown),
+  ]);
+});
+
+test('fourteen digits are tried as one code before they are tried with an add-on', async () => {
+  const owner = await signUp(server);
+  const upc = newBarcode();
+  const whole = `${upc}1${checkDigit(`${upc}1`)}`;
+  for (const barcode of [upc, whole]) {
+    await approvedEdition(server, owner, { barcode });
+    expect((await owner.get(`/editions?barcode=${whole}`)).items).toMatchObject([{ barcode }]);
+  }
+});
+
+test('a sheet may have an add-on, or an ISBN-10 beside its barcode', async () => {
+  const owner = await signUp(server);
+  const barcode = newBarcode();
+  const { id: editionId } = await approvedEdition(server, owner, { barcode: '9780306406157' });
+  const file = `Title,UPC,ISBN
+    Yoga,${barcode} 01995,
+    Tai Chi,9780804429573,080442957X
+    Deathstalker,,0-306-40615-2`;
+  await owner.post(`/imports/${(await previewOf(server.url, owner, file)).id}/commit`);
+  expect(await owner.all('/shelf')).toMatchObject([
+    { barcode },
+    { barcode: '9780804429573', notes: null },
+    { edition: { id: editionId } },
   ]);
 });

@@ -199,7 +199,7 @@ test('export, then import, changes nothing, and no cell runs as a formula', asyn
   await fc.assert(
     fc.asyncProperty(fc.array(copy, { minLength: 12, maxLength: 12 }), async (copies) => {
       const owner = await signUp(server);
-      await owner.post('/copies', { edition_id: edition.id });
+      await owner.post('/copies', { edition_id: edition.id, barcode: '086112005539' });
       for (const { title, ...fields } of copies)
         await owner.post('/copies', {
           ...fields,

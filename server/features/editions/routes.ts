@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { barcodeSpellings } from '../../../src/utils/contract/barcode';
+import { keysInTurn, spellingsOf } from '../../../src/utils/contract/barcode';
 import {
   barcodeQuery,
   editionDetail,
@@ -7,7 +7,7 @@ import {
   newEdition,
 } from '../../../src/utils/contract/edition';
 import { idParams } from '../../../src/utils/contract/fields';
-import { pageOf } from '../../../src/utils/contract/paging';
+import { type Page, pageOf } from '../../../src/utils/contract/paging';
 import type { Feature } from '../../http/feature';
 import { idTaken } from '../../http/refusal';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
@@ -26,10 +26,12 @@ export const editionRoutes: Feature = async (app, { database }) => {
       },
     },
     async ({ session, query }, reply) => {
-      return sendJson(
-        reply,
-        await database.call(session, 'editions_by_barcode', [barcodeSpellings(query.barcode)]),
-      );
+      let page: string | null = null;
+      for (const keys of keysInTurn(query.barcode)) {
+        if (page && (JSON.parse(page) as Page<unknown>).items.length > 0) break;
+        page = await database.call(session, 'editions_by_barcode', [spellingsOf(keys)]);
+      }
+      return sendJson(reply, page);
     },
   );
 

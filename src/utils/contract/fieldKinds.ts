@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { barcode, stripBarcode } from './barcode';
+import { barcode, readTypedBarcode } from './barcode';
 import { calendarDate, oneToTen, optionalText, text, year } from './fields';
 import { price } from './price';
 
@@ -79,6 +79,6 @@ export const barcodeKind: Kind<'barcode', string | null> = {
   input: z
     .string('Send the barcode as text, so that it keeps its zeros.')
     .nullable()
-    .transform((typed) => stripBarcode(typed ?? '') || null)
+    .transform((typed) => (readTypedBarcode(typed ?? '') ? typed : null))
     .pipe(barcode.nullable()),
 };

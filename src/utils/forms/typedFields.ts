@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { readTypedBarcode } from '../contract/barcode';
 import { type FieldTable, type KindName, mapTable, type ValuesOf } from '../contract/fieldTable';
 import { readTypedDate } from '../dates';
 
@@ -19,6 +20,7 @@ export const readTypedYear = (text: string): number | null =>
 
 const READERS: Partial<Record<KindName, (text: string) => unknown>> = {
   year: readTypedYear,
+  barcode: readTypedBarcode,
   date: (text) => readTypedDate(text.trim()) || null,
 };
 

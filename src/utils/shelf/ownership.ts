@@ -1,12 +1,14 @@
-import { barcodeKeys } from '../contract/barcode';
+import { keysInTurn } from '../contract/barcode';
 import type { Copy } from '../contract/copy';
 import { counted } from '../text/phrases';
 import { gradeText } from '../text/tapeText';
 import { keysOf } from './copyKeys';
 
 export function copiesWithBarcode(copies: Copy[], barcode: string): Copy[] {
-  const wanted = barcodeKeys(barcode);
-  return copies.filter((copy) => keysOf(copy).barcodes.some((key) => wanted.includes(key)));
+  const found = keysInTurn(barcode).map((wanted) =>
+    copies.filter((copy) => keysOf(copy).barcodes.some((key) => wanted.includes(key))),
+  );
+  return found.find((some) => some.length > 0) ?? [];
 }
 
 export function ownedLine(copies: Copy[], what: string): string[] {

@@ -18,8 +18,12 @@ function missingFrom(table: FieldTable, sent: unknown, saved: unknown): string[]
  */
 export function unsavedFields(sent: unknown, saved: unknown): string[] {
   if (!isObject(sent) || !isObject(saved)) return [];
+  // A copy on a 0.1.0 server has no barcode of its own, but answers to this one.
+  const details = saved.edition ?? saved.edition_hint;
+  const { barcode } = sent;
+  const kept = isObject(details) && details.barcode === barcode ? { ...saved, barcode } : saved;
   return [
-    ...missingFrom({ ...COPY_FIELDS, ...EDITION_FIELDS }, sent, saved),
+    ...missingFrom({ ...COPY_FIELDS, ...EDITION_FIELDS }, sent, kept),
     ...missingFrom(EDITION_FIELDS, sent.edition_hint, saved.edition_hint),
   ];
 }

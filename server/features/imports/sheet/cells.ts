@@ -1,5 +1,9 @@
 import * as z from 'zod';
-import { barcode, hasValidCheckDigit, stripBarcode } from '../../../../src/utils/contract/barcode';
+import {
+  barcode,
+  hasValidCheckDigit,
+  readTypedBarcode,
+} from '../../../../src/utils/contract/barcode';
 import { id, oneToTen, year } from '../../../../src/utils/contract/fields';
 import { type KindName, namesOf } from '../../../../src/utils/contract/fieldTable';
 import type { Layout } from '../../../../src/utils/contract/imports';
@@ -43,7 +47,7 @@ const readBarcode: Reader = (cell, column, layout) => {
   if (/^\d[.,]?\d*e\+?\d+$/i.test(cell)) {
     return 'The spreadsheet rounded this barcode, and its digits are lost. Format the column as text.';
   }
-  const digits = stripBarcode(cell.replace(/^'|[.,]0{1,2}$/g, ''));
+  const digits = readTypedBarcode(cell.replace(/^'|[.,]0{1,2}$/g, ''));
   // A column of numbers drops a leading zero. The check digit shows when that is what happened.
   const lostZero =
     !cell.startsWith("'") && digits.length === 11 && hasValidCheckDigit(`0${digits}`);

@@ -1,4 +1,4 @@
-import { barcodeKey } from '../../../../src/utils/contract/barcode';
+import { isSameBarcode } from '../../../../src/utils/contract/barcode';
 import type { Copy } from '../../../../src/utils/contract/copy';
 import { COPY_FIELDS } from '../../../../src/utils/contract/copyFields';
 import { EDITION_FIELD_NAMES } from '../../../../src/utils/contract/editionFields';
@@ -39,7 +39,7 @@ function doubtAbout(column: Column, cell: string): string | null {
 }
 
 const isSame = (a: unknown, b: unknown, column: string): boolean =>
-  column === 'barcode' ? barcodeKey(a as string) === barcodeKey(b as string) : a === b;
+  column === 'barcode' ? isSameBarcode(a as string, b as string) : a === b;
 
 /** No cell is lost: one that has no column, or cannot be read, goes into the private notes. */
 export function readRow(cells: string[], layout: Layout): SheetRow {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { hasValidCheckDigit, stripBarcode } from '../../../utils/contract/barcode';
+import { hasValidCheckDigit, readTypedBarcode } from '../../../utils/contract/barcode';
 import { barcodeQuery } from '../../../utils/contract/edition';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
@@ -15,11 +15,11 @@ export function TypeCodeSheet({
   onClose: () => void;
 }): ReactElement {
   const form = useForm({ resolver: zodResolver(barcodeQuery), defaultValues: { barcode: '' } });
-  const digits = stripBarcode(form.watch('barcode'));
+  const digits = readTypedBarcode(form.watch('barcode'));
   const looksWrong = digits.length >= 12 && !hasValidCheckDigit(digits);
-  const lookUp = form.handleSubmit(({ barcode }) => {
+  const lookUp = form.handleSubmit(() => {
     onClose();
-    onCode(barcode);
+    onCode(readTypedBarcode(form.getValues('barcode')));
   });
   return (
     <Sheet title="Type the code" onClose={onClose}>
@@ -32,7 +32,7 @@ export function TypeCodeSheet({
         hint={
           looksWrong
             ? 'The check digit is wrong, so a digit may be mistyped.'
-            : 'The digits under the bars. The middle ten are enough.'
+            : 'The digits under the bars. The middle ten are enough, or an ISBN without its X.'
         }
         onSubmitEditing={() => lookUp()}
       />
