@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import { readTypedBarcode, barcode } from '../../../utils/contract/barcode';
 import { COPY_FIELDS, type CopyFields as Values } from '../../../utils/contract/copyFields';
 import { calendarDate } from '../../../utils/contract/fields';
 import { GRADE_FIELDS, type Grades, overallGrade } from '../../../utils/contract/grade';
@@ -8,11 +10,12 @@ import { readTypedDate, spellDate, today } from '../../../utils/dates';
 import { asTyped, formSchema, type Typed } from '../../../utils/forms/typedFields';
 import { GradeBadge } from '../../tape/GradeBadge';
 import { TableField } from '../../tape/TableField';
+import { IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
 import { Row, Section, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
-type CopyForm = UseFormReturn<Typed<typeof COPY_FIELDS>, unknown, Values>;
+export type CopyForm = UseFormReturn<Typed<typeof COPY_FIELDS>, unknown, Values>;
 
 const resolver = zodResolver(formSchema(COPY_FIELDS));
 
@@ -50,6 +53,25 @@ function DateField({ form }: { form: CopyForm }): ReactElement {
   );
 }
 
+/** What the Barcode field holds, if that is a barcode. */
+export function useTypedBarcode({ control }: CopyForm): string | undefined {
+  return barcode.safeParse(readTypedBarcode(useWatch({ control, name: 'barcode' }))).data;
+}
+
+function BarcodeField({ form }: { form: CopyForm }): ReactElement {
+  const isBlank = useWatch({ control: form.control, name: 'barcode' }) === '';
+  const clear = (): void =>
+    form.setValue('barcode', '', { shouldDirty: true, shouldValidate: true });
+  return (
+    <TableField
+      control={form.control}
+      table={COPY_FIELDS}
+      name="barcode"
+      accessory={!isBlank && <IconButton label="Clear the barcode" icon={X} onPress={clear} />}
+    />
+  );
+}
+
 export function CopyFields({ form }: { form: CopyForm }): ReactElement {
   const common = { control: form.control, table: COPY_FIELDS };
   return (
@@ -64,7 +86,7 @@ export function CopyFields({ form }: { form: CopyForm }): ReactElement {
       <DateField form={form} />
       <TableField {...common} name="price_paid" />
       <TableField {...common} name="notes" />
-      <TableField {...common} name="barcode" />
+      <BarcodeField form={form} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../../state/hooks';
 import { useShelf } from '../../../state/shelf/useShelf';
 import type { Copy } from '../../../utils/contract/copy';
 import type { ScreenProps } from '../../../utils/routes';
+import { ownBarcode } from '../../../utils/shelf/copyKeys';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
@@ -15,7 +16,8 @@ import { SubmitButton } from '../../ui/SubmitButton';
 import { useAction, useSubmit } from '../../ui/useAction';
 import { useEditedFields } from '../../ui/useEditedFields';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
-import { CopyFields, OverallGrade, useCopyForm } from './CopyFields';
+import { BarcodeOffer } from './BarcodeOffer';
+import { CopyFields, OverallGrade, useCopyForm, useTypedBarcode } from './CopyFields';
 import { CopyHeading } from './CopyHeading';
 import { RejectionNotice } from './RejectionNotice';
 
@@ -24,8 +26,9 @@ const TITLE = 'Edit Copy';
 function EditCopyForm({ copy }: { copy: Copy }): ReactElement {
   const navigation = useNavigation();
   const { confirm } = useOverlays();
-  const [original] = useState(copy);
+  const [original] = useState({ ...copy, barcode: ownBarcode(copy) });
   const form = useCopyForm(original);
+  const barcode = useTypedBarcode(form);
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const [changeCopy] = copiesApi.useChangeCopyMutation();
   const [deleteCopy] = copiesApi.useDeleteCopyMutation();
@@ -63,6 +66,7 @@ function EditCopyForm({ copy }: { copy: Copy }): ReactElement {
       )}
       {!edition && <Button label="Identify the edition" onPress={chooseEdition} />}
       <CopyFields form={form} />
+      {edition && barcode ? <BarcodeOffer edition={edition} barcode={barcode} /> : null}
       <Stack gap={0}>
         <ListRow
           title="Add to Top 10"

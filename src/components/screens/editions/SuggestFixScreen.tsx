@@ -3,17 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { editionsApi } from '../../../state/api/editions';
 import { useEdition } from '../../../state/catalogHooks';
-import { useCreation } from '../../../state/useCreation';
+import { useSuggestion } from '../../../state/useSuggestion';
 import { changedFields } from '../../../utils/changedFields';
 import type { EditionDetail } from '../../../utils/contract/edition';
 import type { Movie } from '../../../utils/contract/movie';
-import {
-  type NewSuggestion,
-  reason,
-  type SuggestionEdit,
-} from '../../../utils/contract/suggestion';
+import { reason } from '../../../utils/contract/suggestion';
 import { refusal } from '../../../utils/failure';
 import type { ScreenProps } from '../../../utils/routes';
 import { editionName } from '../../../utils/text/tapeText';
@@ -33,19 +28,6 @@ import { MovieChoice } from './MovieChoice';
 
 const TITLE = 'Suggest fix';
 const reasonForm = z.object({ reason });
-
-/** Sends one suggestion, however often it is tried and whatever is edited in between. */
-function useSuggestion(
-  target_type: NewSuggestion['target_type'],
-  target_id: string,
-): (content: SuggestionEdit) => Promise<unknown> {
-  const [suggest] = editionsApi.useSuggestMutation();
-  const [amend] = editionsApi.useAmendSuggestionMutation();
-  return useCreation<SuggestionEdit, unknown>(
-    (content) => suggest({ ...content, target_type, target_id } as NewSuggestion),
-    amend,
-  );
-}
 
 function SuggestFixForm({ edition }: { edition: EditionDetail }): ReactElement {
   const navigation = useNavigation();
