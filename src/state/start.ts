@@ -23,6 +23,16 @@ export function startStore(store: AppStore): () => void {
     );
   }
 
+  let fetchAgain = (): void => undefined;
+  const stopWatching = setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) => {
+    fetchAgain = () => dispatch(onOnline());
+    return watchNetwork((online) => {
+      dispatch(networkReported(online));
+      dispatch(online ? onOnline() : onOffline());
+      if (online) refresh();
+    });
+  });
+
   let last = store.getState();
   const stopListening = store.subscribe(() => {
     // With no room on the device the app still works online.
@@ -32,20 +42,10 @@ export function startStore(store: AppStore): () => void {
     last = now;
     const previous = accountId(before);
     if (previous && previous !== accountId(now)) store.dispatch(api.util.resetApiState());
-    else if (before.session.ended && now.session.current) {
-      // The screens that waited fetch again, as they do when the signal returns.
-      store.dispatch(api.internalActions.onOnline());
-    }
+    // The screens that waited fetch again, as they do when the signal returns.
+    else if (before.session.ended && now.session.current) fetchAgain();
     if (before.session.current?.user.id !== now.session.current?.user.id) refresh();
   });
-
-  const stopWatching = setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) =>
-    watchNetwork((online) => {
-      dispatch(networkReported(online));
-      dispatch(online ? onOnline() : onOffline());
-      if (online) refresh();
-    }),
-  );
 
   return () => {
     stopListening();
