@@ -52,7 +52,7 @@ test('acceptance check 8: a followed collector’s new copy tops the feed', asyn
   ];
   expect((await newer.boundingBox())!.y).toBeLessThan((await older.boundingBox())!.y);
   await newer.click();
-  await see(page, 'Rate/Review');
+  await see(page, 'Another collector added this title');
 });
 
 test('acceptance check 12: a rating of 9 shows with its review, and moves the average', async ({

@@ -50,7 +50,7 @@ export async function everyScreen(server: TestServer) {
     queue: ['moderation', 'Chopping Mall'],
     'review-edition': [`moderation/editions/${twin}`, 'Possible duplicate'],
     'review-suggestion': [`moderation/suggestions/${suggestion.id}`, 'Proposed'],
-    decisions: ['moderation/decisions', 'Take back'],
+    decisions: ['moderation/decisions', 'another moderator is needed'],
     'top-ten': ['top-10', 'Repo Man'],
     vcrs: ['vcrs', 'HR-100'],
     vcr: ['vcr', 'Brand'],

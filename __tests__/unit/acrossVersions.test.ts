@@ -70,6 +70,8 @@ test('any unknown choice in any reply has a stand-in, apart from those that say 
   }
   expect(tried).toBeGreaterThan(400);
   expect([...losses].sort()).toEqual([
+    'amendSuggestion.status: reply',
+    'amendSuggestion.target_type: reply',
     'decisions.verdict: row',
     'feed.type: row',
     'mySuggestions.status: row',

@@ -87,8 +87,8 @@ export const vcrRoutes: Feature = async (app, { database }) => {
         if (names.length > 0) {
           let update = db.updateTable('vcrs').set(changes).where('id', '=', params.id);
           for (const name of names.filter((each) => each in seen)) {
-            update = update.where(({ eb, or }) =>
-              or(
+            update = update.where((eb) =>
+              eb.or(
                 [seen, changes].map((side) => eb(name, 'is not distinct from', side[name] ?? null)),
               ),
             );

@@ -102,7 +102,8 @@ export class TitleMatcher {
 
   match({ whole, text }: SearchedTitle): number {
     if (!this.anywhere.test(text)) {
-      const hasEach = this.words.length > 1 && this.words.every(({ pattern }) => pattern.test(text));
+      const hasEach =
+        this.words.length > 1 && this.words.every(({ pattern }) => pattern.test(text));
       return hasEach ? MATCH.words : 0;
     }
     if (!this.atStart.test(text)) return MATCH.later;
@@ -122,7 +123,9 @@ export class TitleMatcher {
       }
     }
     if (isOtherNumber) return NEAR.otherNumber;
-    const hasEach = this.words.every(({ word, pattern }) => pattern.test(text) || hasSlipOf(word, text));
+    const hasEach = this.words.every(
+      ({ word, pattern }) => pattern.test(text) || hasSlipOf(word, text),
+    );
     return hasEach && this.words.length > 0 ? NEAR.wordSlips : 0;
   }
 }

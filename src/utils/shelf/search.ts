@@ -142,10 +142,14 @@ export function searchShelf(copies: Copy[], typed: string): Found {
   const scanned = code ? copiesWithBarcode(copies, code) : [];
   const matches = scanned.length > 0 ? scanned : joinGroups([...found.values()]);
   const [best = 0] = found.keys();
-  const titles = joinGroups([...found].map(([score, group]) => (score > IN_DETAILS.phrase ? group : [])));
+  const titles = joinGroups(
+    [...found].map(([score, group]) => (score > IN_DETAILS.phrase ? group : [])),
+  );
   if (best >= MATCH.same || titles.length >= ENOUGH_TITLES) return { matches, nearMisses: [] };
 
   const matched = new Set(matches);
-  const near = bestFirst(candidatesFor(copies, query, true), (keys) => (matched.has(keys.copy) ? 0 : title.nearMiss(keys)));
+  const near = bestFirst(candidatesFor(copies, query, true), (keys) =>
+    matched.has(keys.copy) ? 0 : title.nearMiss(keys),
+  );
   return { matches, nearMisses: joinGroups([...near.values()]).slice(0, MOST_NEAR_MISSES) };
 }

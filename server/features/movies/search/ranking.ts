@@ -54,7 +54,10 @@ function yearFit(asked: number | null, released: number | null): number {
   return released === null || released < asked ? -6 : -7;
 }
 
-function rate<Item extends Candidate>(movie: Item, readings: [RateTitle, number | null][]): Ranked<Item> {
+function rate<Item extends Candidate>(
+  movie: Item,
+  readings: [RateTitle, number | null][],
+): Ranked<Item> {
   const titles = [movie.title, ...movie.other_titles].map((each) => searchedTitle(titleKeys(each)));
   let best = { movie, match: 0, score: -Infinity };
   for (const [rateTitle, year] of readings) {
