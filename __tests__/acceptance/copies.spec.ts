@@ -101,3 +101,32 @@ test('the shelf searches, sorts and filters, and remembers how', async ({ page, 
   await see(page, '2 of 3 tapes · Z to A · Big box');
   await expect(button(page, 'Show as grid')).toBeVisible();
 });
+
+test('Change edition is part of the form: it can be undone, discarded or saved', async ({
+  page,
+  server,
+  open,
+}) => {
+  const collector = await signUp(server);
+  const first = await approvedEdition(server, collector);
+  const second = await approvedEdition(server, collector, {
+    movie_id: first.movie_id,
+    distributor: 'Thorn EMI',
+  });
+  await collector.post('/copies', { edition_id: first.id });
+  await open(collector);
+  for (const [taps, { id }] of [
+    [['Undo', 'Back'], first],
+    [['Back', 'Discard'], first],
+    [['Save'], second],
+  ]) {
+    await tapes(page).click();
+    await tap(page, 'Change edition');
+    await button(page, 'Use this').last().click();
+    await see(page, 'Save to change it from');
+    await see(page, 'Thorn EMI');
+    for (const name of taps) await tap(page, name);
+    await expect(tapes(page)).toBeVisible();
+    expect(await collector.all('/shelf')).toMatchObject([{ edition: { id } }]);
+  }
+});

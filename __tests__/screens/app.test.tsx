@@ -71,6 +71,18 @@ test('a tape is scanned with one tick, graded, and is still there after a restar
   ).toBeOnTheScreen();
 });
 
+test('a Bluetooth scanner works with no tap, and raises no keyboard', async () => {
+  const collector = await signUp(server);
+  const { barcode } = await submitEdition(collector, { barcode: newBarcode() });
+  await render(<App />);
+  await signIn(collector);
+  await tap('Scan');
+  const keys = await screen.findByTestId('hand scanner', { includeHiddenElements: true });
+  expect(keys.props).toMatchObject({ autoFocus: true, showSoftInputOnFocus: false });
+  await act(async () => keys.props.onSubmitEditing({ nativeEvent: { text: barcode } }));
+  await see('Add Copy');
+});
+
 test('a denied camera leads to the phone’s settings', async () => {
   phone.permission = 'denied';
   await render(<App />);

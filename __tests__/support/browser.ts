@@ -127,3 +127,9 @@ export async function doubleTap(page: Page, name: string, apartMs: number) {
   await page.waitForTimeout(apartMs);
   await page.mouse.click(x + width / 2 + 3, y + height / 2 - 3);
 }
+
+/** Types a code as a USB scanner does, once Scan is there to hear it. */
+export async function handScan(page: Page, code: string) {
+  await expect(page.getByRole('heading', { name: 'Scan', exact: true })).toBeVisible();
+  await page.keyboard.type(`${code}\n`);
+}

@@ -6,11 +6,12 @@ import { handleDeviceError } from '../utils/failure';
 import { ownProfile, ownProfileSeen } from './ownProfile';
 import { preferences, preferred } from './preferences';
 import { recent, viewed } from './recent';
+import { recentScans, scansReplaced } from './recentScans';
+import { SerialQueue } from './serialQueue';
 import { rememberAccount, restored } from './session';
 import { ShelfCache } from './shelf/shelfCache';
 import { shelfLoaded } from './shelf/slice';
 import type { AppStore, RootState } from './store';
-import { SerialQueue } from './serialQueue';
 
 const DEVICE_KEY = 'device';
 const device = z.object({ server: z.string(), user: me.nullable() });
@@ -45,14 +46,16 @@ export class Persistence {
     const current = token && stored?.user ? { token, user: stored.user } : null;
     const prefix = current && prefixFor(current.user.id);
     if (prefix) {
-      const [chosen, opened, own] = await Promise.all([
+      const [chosen, opened, own, scans] = await Promise.all([
         readStored(`${prefix}preferences`, preferences),
         readStored(`${prefix}recent`, recent),
         readStored(`${prefix}ownProfile`, ownProfile),
+        readStored(`${prefix}recentScans`, recentScans),
       ]);
       dispatch(preferred(chosen ?? {}));
       dispatch(viewed(opened ?? {}));
       dispatch(ownProfileSeen(own ?? {}));
+      dispatch(scansReplaced(scans ?? []));
       this.shelfCache = new ShelfCache(prefix);
     }
     dispatch(restored({ server: stored?.server ?? this.store.getState().session.server, current }));
@@ -94,7 +97,7 @@ export class Persistence {
     if (!user) return;
     // An ended session erased the storage, though not the store.
     const saved = this.saved.session.current ? this.saved : undefined;
-    for (const name of ['preferences', 'recent', 'ownProfile'] as const) {
+    for (const name of ['preferences', 'recent', 'ownProfile', 'recentScans'] as const) {
       if (state[name] === saved?.[name]) continue;
       await storage.setItem(prefixFor(user.id) + name, JSON.stringify(state[name]));
     }

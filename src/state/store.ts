@@ -11,15 +11,17 @@ import { haulSlice } from './haul';
 import { ownProfileSlice } from './ownProfile';
 import { preferencesSlice } from './preferences';
 import { recentSlice } from './recent';
+import { recentScansSlice } from './recentScans';
+import { SerialQueue } from './serialQueue';
 import { accountId, sessionSlice } from './session';
 import { shelfReducer } from './shelf/slice';
-import { SerialQueue } from './serialQueue';
 
 const slices = combineReducers({
   session: sessionSlice.reducer,
   shelf: shelfReducer,
   preferences: preferencesSlice.reducer,
   recent: recentSlice.reducer,
+  recentScans: recentScansSlice.reducer,
   haul: haulSlice.reducer,
   ownProfile: ownProfileSlice.reducer,
   api: api.reducer,

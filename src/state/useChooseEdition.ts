@@ -1,18 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { SearchPurpose } from '../utils/routes';
-import { copiesApi } from './api/copies';
+import { pick } from '../utils/contract/fieldTable';
+import type { Choice, SearchPurpose } from '../utils/routes';
 
-type Choose = (movieId: string, editionId?: string, how?: 'push' | 'replace') => Promise<void>;
+type Choose = (choice: Choice, how?: 'push' | 'replace') => void;
 
-/** Ends a search for an edition: it goes on the copy that is being changed, or on a new one. */
+/** Ends a search for an edition, on the form of the copy that is being changed or of a new one. */
 export function useChooseEdition({ copyId, barcode }: SearchPurpose): Choose {
   const navigation = useNavigation();
-  const [changeCopy] = copiesApi.useChangeCopyMutation();
-  return async (movieId, editionId, how = 'push') => {
-    if (!copyId) {
-      return navigation.dispatch(StackActions[how]('AddCopy', { movieId, editionId, barcode }));
-    }
-    await changeCopy({ id: copyId, movie_id: movieId, edition_id: editionId ?? null }).unwrap();
-    navigation.dispatch(StackActions.popTo('EditCopy', { copyId }));
-  };
+  return (choice, how = 'push') =>
+    navigation.dispatch(
+      copyId
+        ? StackActions.popTo('EditCopy', { ...pick(choice, ['movieId', 'editionId']), copyId })
+        : StackActions[how]('AddCopy', { barcode, ...choice }),
+    );
 }

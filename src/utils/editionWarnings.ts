@@ -1,5 +1,6 @@
 import { hasValidCheckDigit } from './contract/barcode';
-import { EDITION_FIELD_NAMES, EDITION_FIELDS, type EditionFields } from './contract/editionFields';
+import { filledFields } from './contract/editionDetails';
+import type { EditionFields } from './contract/editionFields';
 import type { Twin } from './contract/moderation';
 import type { Movie } from './contract/movie';
 import { joined } from './text/phrases';
@@ -10,9 +11,7 @@ const FIRST_VHS_YEAR = 1976;
 export const BLANK_EDITION = 'Nothing is filled in, so this edition cannot be told from any other.';
 
 export const isBlankEdition = (values: Partial<EditionFields>): boolean =>
-  EDITION_FIELD_NAMES.every(
-    (name) => !values[name] || values[name] === EDITION_FIELDS[name].default,
-  );
+  filledFields(values).length === 0;
 
 function yearWarnings(year: number, movie: Movie): (string | false)[] {
   return [

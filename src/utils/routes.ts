@@ -3,10 +3,17 @@ import type { FollowState } from './contract/people';
 
 /** What a collector is in the middle of while they look for a film and its edition. */
 export interface SearchPurpose {
-  /** A scanned code that matched nothing, kept for the new edition. */
+  /** The scanned code of the tape in their hand, kept for its copy and for a new edition. */
   barcode?: string;
   /** An owned copy whose edition or film is being changed, in place of adding one. */
   copyId?: string;
+}
+
+/** A film and its edition. With no `editionId` it is not identified. `barcode` is on its box. */
+export interface Choice {
+  movieId: string;
+  editionId?: string;
+  barcode?: string;
 }
 
 export type Connection = 'friends' | FollowState;
@@ -24,7 +31,8 @@ export type ScreenParams = {
   ResetPassword: undefined;
   Tabs: { screen: keyof TabParams } | undefined;
 
-  Scan: undefined;
+  /** `barcode` is a scanned code that has not found its tape yet. */
+  Scan: Pick<SearchPurpose, 'barcode'> | undefined;
   Search: (SearchPurpose & { query?: string }) | undefined;
   /** `movieId` is a catalog uuid or a TMDB id. */
   Movie: SearchPurpose & { movieId: string };
@@ -33,9 +41,9 @@ export type ScreenParams = {
   EditTitle: { movieId: string };
   Review: { movieId: string };
 
-  /** With no `editionId` the copy is not identified. `barcode` is the code that led here, if any. */
-  AddCopy: { movieId: string; editionId?: string; barcode?: string };
-  EditCopy: { copyId: string };
+  AddCopy: Choice;
+  /** A choice is one that the form has yet to save. */
+  EditCopy: Partial<Choice> & { copyId: string };
 
   Edition: SearchPurpose & { editionId: string };
   NewEdition: SearchPurpose & { movieId: string };

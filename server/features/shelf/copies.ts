@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type * as z from 'zod';
 import type { Copy, copyChanges, newCopy } from '../../../src/utils/contract/copy';
 import { PRIVATE_COPY_FIELDS, SHARED_COPY_FIELDS } from '../../../src/utils/contract/copyFields';
+import { detailsBeyond } from '../../../src/utils/contract/editionDetails';
 import { pick } from '../../../src/utils/contract/fieldTable';
 import type { Transaction } from '../../db/viewer';
 import { idTaken, orNotFound, Refusal } from '../../http/refusal';
@@ -29,16 +30,9 @@ async function findSubject(db: Transaction, changes: Changes): Promise<Subject |
   return { movie_id: await titleToBuildOn(db, changes.movie_id), edition_id: null };
 }
 
-async function saveDetails(
-  db: Transaction,
-  copyId: string,
-  changes: Changes,
-  isIdentified = false,
-): Promise<void> {
+async function saveDetails(db: Transaction, copyId: string, changes: Changes): Promise<void> {
   const { barcode = changes.edition_hint?.barcode } = changes;
   const details = pick({ ...changes, barcode }, [...PRIVATE_COPY_FIELDS, 'edition_hint']);
-  // A real edition takes the place of the details that were kept for finding one.
-  if (isIdentified) details.edition_hint = null;
   if (!hasValues(details)) return;
   await db
     .insertInto('copy_details')
@@ -106,7 +100,12 @@ export async function changeCopy(
   if (hasValues(columns))
     await db.updateTable('copies').set(columns).where('id', '=', id).execute();
 
-  await saveDetails(db, id, changes, Boolean(changes.edition_id));
+  await saveDetails(db, id, changes);
+  const saved = await readOwnCopy(db, owner, id);
+  if (!changes.edition_id || !saved.edition || !saved.edition_hint) return saved;
+
+  const edition_hint = detailsBeyond(saved.edition_hint, saved.edition);
+  await saveDetails(db, id, { edition_hint });
   return readOwnCopy(db, owner, id);
 }
 

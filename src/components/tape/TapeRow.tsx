@@ -9,7 +9,7 @@ import { Poster } from './Poster';
 
 interface Props {
   copy: Copy;
-  onOpen: (copy: Copy) => void;
+  onOpen?: (copy: Copy) => void;
   mark?: string;
 }
 
@@ -20,7 +20,7 @@ export const TapeRow = memo(function TapeRow({ copy, onOpen, mark }: Props): Rea
       detail={copySummary(copy)}
       leading={<Poster movie={copy.movie} width={32} />}
       trailing={<GradeBadge grade={copy.overall_grade} />}
-      onPress={() => onOpen(copy)}
+      onPress={onOpen && (() => onOpen(copy))}
     >
       <EditionStatus edition={copy.edition} />
       {mark ? (

@@ -38,6 +38,7 @@ export const editionsApi = api.injectEndpoints({
   endpoints: (build) => ({
     editionsByBarcode: build.query<Page<EditionWithMovie>, string>({
       query: (barcode) => ({ path: '/editions', query: { barcode }, reply: editionPage }),
+      providesTags: catalog,
     }),
     edition: build.query<EditionDetail, string>({
       query: (id) => ({ path: `/editions/${segment(id)}`, reply }),

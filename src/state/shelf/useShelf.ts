@@ -10,3 +10,7 @@ export function useShelf(): Loadable<Copy[]> {
   const error = useAppSelector(({ shelf }) => shelf.failure);
   return { currentData, error, isFetching: false, refetch: () => dispatch(refreshShelf()) };
 }
+
+/** What to say in place of "not on your shelf", while only a part of it is here. */
+export const uncheckedText = ({ error }: Loadable<Copy[]>): string =>
+  error ? 'Your shelf could not be checked' : 'Checking your shelf…';

@@ -9,7 +9,7 @@ import { movie } from './movie';
 export const copyChanges = z
   .object({
     ...columnOf(COPY_FIELDS, 'input'),
-    /** The details that a copy with no edition came with. A `barcode` in it is the copy's own. */
+    /** Edition details that no edition of the copy holds. A `barcode` in it is the copy's own. */
     edition_hint: editionInput.partial().nullable(),
     edition_id: id.nullable(),
     movie_id: id,

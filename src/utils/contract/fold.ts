@@ -35,6 +35,9 @@ export function foldText(text: string): string {
   return letters.replace(MARKS, ' ').trim();
 }
 
+/** The same, with no spaces either. */
+export const squeeze = (text: string): string => foldText(text).replaceAll(' ', '');
+
 /** "Thing, The" becomes "The Thing". */
 export function articleFirst(title: string): string {
   return title.replace(/^(.+),\s*(the|an?)\s*$/i, '$2 $1');

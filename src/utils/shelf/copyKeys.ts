@@ -3,7 +3,7 @@ import type { Copy } from '../contract/copy';
 import { COPY_FIELDS } from '../contract/copyFields';
 import { EDITION_FIELDS } from '../contract/editionFields';
 import type { FieldTable } from '../contract/fieldTable';
-import { foldText } from '../contract/fold';
+import { foldText, squeeze } from '../contract/fold';
 import { titleKeys } from '../contract/titleKeys';
 import { type SearchedTitle, searchedTitle } from '../contract/titleMatch';
 import { fieldText } from '../text/fieldText';
@@ -68,7 +68,7 @@ function detailsOf(copy: Copy, codes: string[][]): string {
   const fields = [...editionWords(edition ?? hint), ...copyWords(copy)];
   if (edition) fields.push(STATUS_WORDS[edition.status] ?? '', ...editionWords(hint));
   const number = (edition ?? hint)?.catalog_number;
-  const joinedNumber = number ? foldText(number).replaceAll(' ', '') : '';
+  const joinedNumber = number ? squeeze(number) : '';
   const folded = [
     foldText(fields.join(BETWEEN_FIELDS)),
     `${joinedNumber} ${splitAtDigits(joinedNumber)}`,

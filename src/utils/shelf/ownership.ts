@@ -1,13 +1,25 @@
-import { keysInTurn } from '../contract/barcode';
+import { isSameBarcode, keysInTurn } from '../contract/barcode';
 import type { Copy } from '../contract/copy';
+import { groupedBy } from '../contract/groups';
+import type { Movie } from '../contract/movie';
+import { titleKeys } from '../contract/titleKeys';
 import { counted } from '../text/phrases';
 import { gradeText } from '../text/tapeText';
-import { keysOf } from './copyKeys';
+import { keysOf, ownBarcode } from './copyKeys';
+
+const indexes = new WeakMap<Copy[], Map<string, Copy[]>>();
+
+function byBarcodeKey(copies: Copy[]): Map<string, Copy[]> {
+  const index = indexes.get(copies) ?? groupedBy(copies, (copy) => keysOf(copy).barcodes);
+  indexes.set(copies, index);
+  return index;
+}
 
 export function copiesWithBarcode(copies: Copy[], barcode: string): Copy[] {
-  const found = keysInTurn(barcode).map((wanted) =>
-    copies.filter((copy) => keysOf(copy).barcodes.some((key) => wanted.includes(key))),
-  );
+  const index = byBarcodeKey(copies);
+  const found = keysInTurn(barcode).map((wanted) => [
+    ...new Set(wanted.flatMap((key) => index.get(key) ?? [])),
+  ]);
   return found.find((some) => some.length > 0) ?? [];
 }
 
@@ -17,11 +29,23 @@ export function ownedLine(copies: Copy[], what: string): string[] {
   return [`You own ${counted(copies.length, 'copy', 'copies')} of ${what}: ${grades.join(', ')}`];
 }
 
+/** A title that was added by hand stands for the film of that name, unless its year says otherwise. */
+export function copiesOfFilm(copies: Copy[], film: Movie): Copy[] {
+  const { whole } = titleKeys(film.title);
+  return copies.filter((copy) => {
+    const { id, tmdb_id, release_year } = copy.movie;
+    const mayStandFor =
+      tmdb_id === null && (release_year ?? film.release_year) === film.release_year;
+    return (
+      id === film.id || (mayStandFor && keysOf(copy).title.whole.some((key) => whole.includes(key)))
+    );
+  });
+}
+
 /** What the collector has of these films, apart from the copies already accounted for. */
-export function otherCopyLines(copies: Copy[], movieIds: string[], apartFrom: Copy[]): string[] {
-  const others = copies.filter(
-    (copy) => movieIds.includes(copy.movie.id) && !apartFrom.includes(copy),
-  );
+export function otherCopyLines(copies: Copy[], films: Movie[], apartFrom: Copy[]): string[] {
+  const ofFilms = new Set(films.flatMap((film) => copiesOfFilm(copies, film)));
+  const others = [...ofFilms].filter((copy) => !apartFrom.includes(copy));
   return [
     ...ownedLine(
       others.filter((copy) => copy.edition),
@@ -32,4 +56,14 @@ export function otherCopyLines(copies: Copy[], movieIds: string[], apartFrom: Co
       'this film, edition not identified',
     ),
   ];
+}
+
+/** The unidentified copies that a tape of this film, with this code on its box, could be. */
+export function copiesItCouldBe(copies: Copy[], film: Movie, code: string | undefined): Copy[] {
+  const ofFilm = new Set(copiesOfFilm(copies, film));
+  return copies.filter((copy) => {
+    if (copy.edition) return false;
+    const own = ownBarcode(copy);
+    return own && code ? isSameBarcode(own, code) : ofFilm.has(copy);
+  });
 }

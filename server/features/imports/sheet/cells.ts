@@ -6,13 +6,13 @@ import {
 } from '../../../../src/utils/contract/barcode';
 import { id, oneToTen, year } from '../../../../src/utils/contract/fields';
 import { type KindName, namesOf } from '../../../../src/utils/contract/fieldTable';
+import { squeeze } from '../../../../src/utils/contract/fold';
 import type { Layout } from '../../../../src/utils/contract/imports';
 import { LIMITS } from '../../../../src/utils/contract/limits';
 import { price } from '../../../../src/utils/contract/price';
 import { type Column, COLUMNS } from '../../../../src/utils/contract/sheetColumns';
 import { readLink } from '../../movies/search/links';
 import { isInTheFuture, readDates } from './dates';
-import { squeeze } from './headers';
 
 /** The values that a cell gives, or why it gives none. */
 export type CellReading = Partial<Record<Column, unknown>> | string;

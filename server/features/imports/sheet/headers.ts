@@ -1,12 +1,10 @@
-import { foldText } from '../../../../src/utils/contract/fold';
+import { squeeze } from '../../../../src/utils/contract/fold';
 import {
   type Column,
   COLUMN_NAMES,
   COLUMNS,
   headerOf,
 } from '../../../../src/utils/contract/sheetColumns';
-
-export const squeeze = (text: string): string => foldText(text).replaceAll(' ', '');
 
 const BY_HEADER = new Map(
   COLUMN_NAMES.flatMap((column) =>

@@ -1,65 +1,57 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
-import { editionsApi } from '../../../state/api/editions';
-import { useMovie } from '../../../state/catalogHooks';
 import { haulChanged } from '../../../state/haul';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { useCreation } from '../../../state/useCreation';
+import { useLastKnown } from '../../../state/useLastKnown';
+import { type Subject, useSubject } from '../../../state/useSubject';
 import type { CopyChanges } from '../../../utils/contract/copy';
 import type { ScreenProps } from '../../../utils/routes';
-import { otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
-import { FailureNotice, Warnings } from '../../ui/Notice';
+import { FailureNotice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
-import { Empty, Pending } from '../../ui/states';
+import { Pending } from '../../ui/states';
 import { useSubmit } from '../../ui/useAction';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
+import { AlreadyOwned } from './AlreadyOwned';
 import { CopyFields, OverallGrade, useCopyForm } from './CopyFields';
-import { CopyHeading, type Subject } from './CopyHeading';
+import { CopyHeading } from './CopyHeading';
 
 const TITLE = 'Add Copy';
-
-function AlreadyOwned({ movie, edition }: Subject): ReactElement {
-  // As it was when the form opened, so that it does not change while a save is closing the screen.
-  const now = useAppSelector((state) => state.shelf);
-  const [before, setBefore] = useState(now);
-  if (!before.syncToken && now.syncToken) setBefore(now);
-  const same = before.copies.filter((copy) => edition && copy.edition?.id === edition.id);
-  const lines = [
-    ...ownedLine(same, 'this edition'),
-    ...otherCopyLines(before.copies, [movie.id], same),
-  ];
-  return <Warnings lines={lines} />;
-}
 
 function AddCopyForm({ barcode, ...subject }: Subject & { barcode?: string }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { toast } = useOverlays();
   const haul = useAppSelector((state) => state.haul);
-  const form = useCopyForm(haul ?? {});
+  const form = useCopyForm({ ...haul, barcode });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const [addCopy] = copiesApi.useAddCopyMutation();
   const [changeCopy] = copiesApi.useChangeCopyMutation();
   const create = useCreation<CopyChanges, unknown>(addCopy, changeCopy);
   const [scansNext, setScansNext] = useState(false);
-  const { movie, edition, edition_hint } = subject;
+  const { movie, edition } = subject;
+
+  function leave(thenScan: boolean): void {
+    allowLeaving();
+    // Scan gets no parameters, so a code that it kept for this tape does not go on to the next.
+    navigation.dispatch(
+      thenScan ? StackActions.popTo('Scan') : StackActions.popTo('Tabs', { screen: 'Shelf' }),
+    );
+  }
+  const cameFromScan = navigation.getState()?.routes.some(({ name }) => name === 'Scan') ?? false;
 
   const save = useSubmit(form, async (values, thenScan: boolean) => {
     setScansNext(thenScan);
-    await create({ ...values, movie_id: movie.id, edition_id: edition?.id, edition_hint });
-    allowLeaving();
+    await create({ ...values, movie_id: movie.id, edition_id: edition?.id });
     toast(`${movie.title} is on your shelf`);
     dispatch(
       haulChanged(thenScan ? { found_where: values.found_where, found_on: values.found_on } : null),
     );
-    navigation.dispatch(
-      thenScan ? StackActions.popTo('Scan') : StackActions.popTo('Tabs', { screen: 'Shelf' }),
-    );
+    leave(thenScan);
   });
 
   const button = (label: string, thenScan: boolean): ReactElement => (
@@ -93,30 +85,20 @@ function AddCopyForm({ barcode, ...subject }: Subject & { barcode?: string }): R
       }
     >
       <CopyHeading {...subject} />
-      <AlreadyOwned {...subject} />
+      <AlreadyOwned {...subject} form={form} onIdentified={() => leave(cameFromScan)} />
       <CopyFields form={form} />
     </Screen>
   );
 }
 
 export function AddCopyScreen({ route: { params } }: ScreenProps<'AddCopy'>): ReactElement {
-  const { movieId, editionId, barcode } = params;
-  // A scan has already fetched all that the form needs, so it opens with no further wait.
-  const scan = editionsApi.endpoints.editionsByBarcode.useQueryState(barcode ?? skipToken);
-  const [scanned] = useState(scan.currentData?.items.find(({ id }) => id === editionId));
-  const result = useMovie(scanned ? undefined : movieId);
-
-  const movie = scanned?.movie ?? result.currentData;
-  const edition =
-    scanned ?? result.currentData?.editions.find(({ id }) => id === editionId) ?? null;
-  if (movie && (edition || !editionId)) {
-    const hint = !edition && barcode ? { barcode } : null;
-    return <AddCopyForm movie={movie} edition={edition} edition_hint={hint} barcode={barcode} />;
-  }
-  const isMissing = movie && !result.isFetching && !result.error;
+  // What the device has will do, so the form does not wait for a fresh reply.
+  const { currentData, ...result } = useSubject(params);
+  const subject = useLastKnown(currentData);
+  if (subject) return <AddCopyForm {...subject} barcode={params.barcode} />;
   return (
     <Screen title={TITLE}>
-      {isMissing ? <Empty title="That edition was not found" /> : <Pending result={result} />}
+      <Pending result={result} />
     </Screen>
   );
 }

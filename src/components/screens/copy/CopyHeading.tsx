@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { Subject } from '../../../state/useSubject';
 import type { Copy } from '../../../utils/contract/copy';
 import { joined } from '../../../utils/text/phrases';
 import { editionName, editionTraits, NOT_IDENTIFIED } from '../../../utils/text/tapeText';
@@ -6,9 +7,9 @@ import { EditionNumbers, EditionStatus } from '../../tape/EditionRow';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Text } from '../../ui/Text';
 
-export type Subject = Pick<Copy, 'movie' | 'edition' | 'edition_hint'>;
+type Props = Subject & Partial<Pick<Copy, 'edition_hint'>>;
 
-export function CopyHeading({ movie, edition, edition_hint: hint }: Subject): ReactElement {
+export function CopyHeading({ movie, edition, edition_hint: hint }: Props): ReactElement {
   const details = edition ?? hint ?? {};
   const traits = joined(
     !edition && joined(hint?.release_year, hint?.distributor),

@@ -1,14 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
 import { useAppSelector } from '../../../state/hooks';
 import { useShelf } from '../../../state/shelf/useShelf';
+import { useLastKnown } from '../../../state/useLastKnown';
+import { useSubject } from '../../../state/useSubject';
 import type { Copy } from '../../../utils/contract/copy';
-import type { ScreenProps } from '../../../utils/routes';
+import type { Choice, ScreenProps } from '../../../utils/routes';
 import { ownBarcode } from '../../../utils/shelf/copyKeys';
+import { joined } from '../../../utils/text/phrases';
+import { editionSummary, titleWithYear } from '../../../utils/text/tapeText';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { Empty, Loaded } from '../../ui/states';
@@ -19,24 +24,30 @@ import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { BarcodeOffer } from './BarcodeOffer';
 import { CopyFields, OverallGrade, useCopyForm, useTypedBarcode } from './CopyFields';
 import { CopyHeading } from './CopyHeading';
+import { OwnDetails } from './OwnDetails';
 import { RejectionNotice } from './RejectionNotice';
 
 const TITLE = 'Edit Copy';
 
-function EditCopyForm({ copy }: { copy: Copy }): ReactElement {
+function EditCopyForm({ copy, choice }: { copy: Copy; choice: Partial<Choice> }): ReactElement {
   const navigation = useNavigation();
   const { confirm } = useOverlays();
   const [original] = useState({ ...copy, barcode: ownBarcode(copy) });
   const form = useCopyForm(original);
   const barcode = useTypedBarcode(form);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const { movieId, editionId = null } = choice;
+  const isMoved =
+    !!movieId && (movieId !== copy.movie.id || editionId !== (copy.edition?.id ?? null));
+  const chosen = useSubject(isMoved ? choice : {}).currentData;
+  const allowLeaving = useLeaveGuard(form.formState.isDirty || isMoved);
   const [changeCopy] = copiesApi.useChangeCopyMutation();
   const [deleteCopy] = copiesApi.useDeleteCopyMutation();
-  const { id: copyId, movie, edition } = copy;
+  const { id: copyId, movie, edition } = { ...copy, ...chosen };
 
   const editedOf = useEditedFields(original);
   const save = useSubmit(form, async (values) => {
-    await changeCopy({ id: copyId, ...editedOf(values) }).unwrap();
+    const subject = isMoved && { movie_id: movieId, edition_id: editionId };
+    await changeCopy({ id: copyId, ...editedOf(values), ...subject }).unwrap();
     allowLeaving();
     navigation.goBack();
   });
@@ -60,13 +71,25 @@ function EditCopyForm({ copy }: { copy: Copy }): ReactElement {
         </>
       }
     >
-      <CopyHeading {...copy} />
+      <CopyHeading {...copy} {...chosen} />
+      {isMoved ? (
+        <Notice
+          kind="warning"
+          text={`Save to change it from ${joined(titleWithYear(copy.movie), editionSummary(copy.edition))}.`}
+          action={{
+            label: 'Undo',
+            onPress: () => navigation.dispatch(CommonActions.replaceParams({ copyId })),
+          }}
+        />
+      ) : (
+        <OwnDetails copy={copy} />
+      )}
       {edition?.status === 'rejected' && (
         <RejectionNotice edition={edition} chooseAnother={chooseEdition} />
       )}
       {!edition && <Button label="Identify the edition" onPress={chooseEdition} />}
       <CopyFields form={form} />
-      {edition && barcode ? <BarcodeOffer edition={edition} barcode={barcode} /> : null}
+      {edition && barcode && !isMoved ? <BarcodeOffer edition={edition} barcode={barcode} /> : null}
       <Stack gap={0}>
         <ListRow
           title="Add to Top 10"
@@ -95,13 +118,11 @@ function EditCopyForm({ copy }: { copy: Copy }): ReactElement {
 
 export function EditCopyScreen({ route: { params } }: ScreenProps<'EditCopy'>): ReactElement {
   const shelf = useShelf();
-  const found = useAppSelector((state) =>
-    state.shelf.copies.find(({ id }) => id === params.copyId),
+  const { copyId, ...choice } = params;
+  const copy = useLastKnown(
+    useAppSelector((state) => state.shelf.copies.find(({ id }) => id === copyId)),
   );
-  // The form outlives its copy, so that what was typed is not taken away by a refresh.
-  const last = useRef(found);
-  if (found) last.current = found;
-  if (last.current) return <EditCopyForm key={params.copyId} copy={last.current} />;
+  if (copy) return <EditCopyForm key={copyId} copy={copy} choice={choice} />;
   return (
     <Screen title={TITLE}>
       <Loaded result={shelf}>

@@ -8,12 +8,13 @@ import type { EditionDetail } from '../../../utils/contract/edition';
 import { EDITION_FIELD_NAMES } from '../../../utils/contract/editionFields';
 import type { EditionActivity } from '../../../utils/contract/suggestion';
 import { timeAgo } from '../../../utils/dates';
-import type { SearchPurpose, ScreenProps } from '../../../utils/routes';
+import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
 import { counted } from '../../../utils/text/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { Comparison } from '../../tape/Comparison';
 import { EditionStatus } from '../../tape/EditionRow';
+import { KeptBarcode } from '../../tape/KeptBarcode';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Button } from '../../ui/Button';
 import { Card, Row, Section } from '../../ui/layout';
@@ -22,7 +23,6 @@ import { FailureNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { useAction } from '../../ui/useAction';
 import { MoveCopiesButton } from './MoveCopiesButton';
 
 function Changes({
@@ -56,7 +56,7 @@ function Actions({
   purpose: SearchPurpose;
 }): ReactElement | null {
   const navigation = useNavigation();
-  const choose = useAction(useChooseEdition(purpose));
+  const choose = useChooseEdition(purpose);
   const { id: editionId, status } = edition;
   const isOwn = edition.created_by?.id === useMe().id;
   if (status !== 'approved' && !isOwn) return null;
@@ -80,8 +80,7 @@ function Actions({
           fill
           kind="primary"
           label={purpose.copyId ? 'Use this' : 'Add copy'}
-          busy={choose.busy}
-          onPress={() => choose.run(edition.movie_id, editionId)}
+          onPress={() => choose({ movieId: edition.movie_id, editionId })}
         />
       )}
     </Row>
@@ -97,6 +96,7 @@ export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): Re
   return (
     <Screen
       title="Edition"
+      toolbar={purpose.barcode && <KeptBarcode {...purpose} />}
       footer={result.currentData && <Actions edition={result.currentData} purpose={purpose} />}
     >
       <Loaded result={result}>

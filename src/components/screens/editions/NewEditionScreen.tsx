@@ -4,18 +4,20 @@ import { useMovie } from '../../../state/catalogHooks';
 import { useAppSelector } from '../../../state/hooks';
 import { useChooseEdition } from '../../../state/useChooseEdition';
 import { useCreation } from '../../../state/useCreation';
+import { barcode, readTypedBarcode } from '../../../utils/contract/barcode';
 import type { Edition } from '../../../utils/contract/edition';
 import type { EditionFields as Values } from '../../../utils/contract/editionFields';
 import type { MovieDetail } from '../../../utils/contract/movieSearch';
 import { BLANK_EDITION, isBlankEdition } from '../../../utils/editionWarnings';
-import type { SearchPurpose, ScreenProps } from '../../../utils/routes';
+import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
+import { ownBarcode } from '../../../utils/shelf/copyKeys';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { ScreenFor } from '../../ui/ScreenFor';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
-import { useAction, useSubmit } from '../../ui/useAction';
+import { useSubmit } from '../../ui/useAction';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { EditionFields, useEditionForm } from './EditionFields';
 import { EditionHints } from './EditionHints';
@@ -35,13 +37,16 @@ function NewEditionForm({
   movie: MovieDetail;
   purpose: SearchPurpose;
 }): ReactElement {
-  const kept = useAppSelector(
-    (state) => state.shelf.copies.find(({ id }) => id === purpose.copyId)?.edition_hint,
+  const copy = useAppSelector((state) =>
+    state.shelf.copies.find(({ id }) => id === purpose.copyId),
   );
-  const form = useEditionForm({ barcode: purpose.barcode, ...kept });
+  const form = useEditionForm({
+    ...copy?.edition_hint,
+    barcode: copy ? ownBarcode(copy) : purpose.barcode,
+  });
   const { confirm } = useOverlays();
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  const chooseEdition = useChooseEdition({ copyId: purpose.copyId });
+  const chooseEdition = useChooseEdition(purpose);
   const [addEdition] = editionsApi.useAddEditionMutation();
   const [editEdition] = editionsApi.useEditEditionMutation();
   const create = useCreation<Values, Edition>(
@@ -49,21 +54,22 @@ function NewEditionForm({
     editEdition,
   );
 
-  function finish(edition: Edition): Promise<void> {
+  function finish({ id: editionId, movie_id: movieId }: Edition): void {
     allowLeaving();
-    return chooseEdition(edition.movie_id, edition.id, 'replace');
+    // The field has the last word on what is on the box: a scanned code may have been cleared there.
+    const onBox = barcode.safeParse(readTypedBarcode(form.getValues('barcode'))).data;
+    chooseEdition({ movieId, editionId, barcode: onBox }, 'replace');
   }
   const submit = useSubmit(form, async (values) => {
     if (isBlankEdition(values) && !(await confirm(BLANK_QUESTION))) return;
-    await finish(await create(values));
+    finish(await create(values));
   });
-  const adopt = useAction(finish);
   return (
     <Screen
       title={TITLE}
       footer={
         <>
-          <EditionHints form={form} movie={movie} siblings={movie.editions} onUse={adopt.run} />
+          <EditionHints form={form} movie={movie} siblings={movie.editions} onUse={finish} />
           <SubmitButton label="Submit edition" action={submit} />
         </>
       }

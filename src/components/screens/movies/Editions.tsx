@@ -10,7 +10,6 @@ import { Chip } from '../../ui/choices';
 import { Section, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
-import { useAction } from '../../ui/useAction';
 
 export function Editions({
   movie,
@@ -20,7 +19,7 @@ export function Editions({
   purpose: SearchPurpose;
 }): ReactElement {
   const navigation = useNavigation();
-  const choose = useAction(useChooseEdition(purpose));
+  const choose = useChooseEdition(purpose);
   const [isFixing, setFixing] = useState(false);
   const approved = movie.editions.filter(({ status }) => status === 'approved');
   const verb = purpose.copyId ? 'Use this' : 'Add copy';
@@ -51,7 +50,10 @@ export function Editions({
             onPress={() => navigation.navigate('Edition', { ...purpose, editionId: edition.id })}
             actions={
               edition.status !== 'rejected' && (
-                <Chip label={verb} onPress={() => choose.run(movie.id, edition.id)} />
+                <Chip
+                  label={verb}
+                  onPress={() => choose({ movieId: movie.id, editionId: edition.id })}
+                />
               )
             }
           />
@@ -59,7 +61,7 @@ export function Editions({
         <ListRow
           title={NOT_IDENTIFIED}
           detail="Shelve it now, and work out the edition later."
-          onPress={() => choose.run(movie.id)}
+          onPress={() => choose({ movieId: movie.id })}
         />
       </Stack>
       <Button

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { reviewsApi } from '../../../state/api/reviews';
 import { useMovie } from '../../../state/catalogHooks';
 import { useAppSelector } from '../../../state/hooks';
 import type { MovieDetail } from '../../../utils/contract/movieSearch';
 import type { Review } from '../../../utils/contract/review';
 import { timeAgo } from '../../../utils/dates';
-import type { SearchPurpose, ScreenProps } from '../../../utils/routes';
+import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
+import { copiesOfFilm } from '../../../utils/shelf/ownership';
 import { counted } from '../../../utils/text/phrases';
+import { KeptBarcode } from '../../tape/KeptBarcode';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
@@ -57,9 +59,8 @@ function MovieBody({
 }): ReactElement {
   const navigation = useNavigation();
   const reviews = reviewsApi.useReviewsInfiniteQuery(movie.id);
-  const owned = useAppSelector(
-    (state) => state.shelf.copies.filter((copy) => copy.movie.id === movie.id).length,
-  );
+  const copies = useAppSelector((state) => state.shelf.copies);
+  const owned = useMemo(() => copiesOfFilm(copies, movie).length, [copies, movie]);
   const { id: movieId, my_review: own, average_rating: average } = movie;
   const rate = (): void => navigation.navigate('Review', { movieId });
 
@@ -130,7 +131,11 @@ export function MovieScreen({ route: { params } }: ScreenProps<'Movie'>): ReactE
   const result = useMovie(movieId);
   const movie = result.currentData;
   return (
-    <Screen fixed title={purpose.copyId ? 'Choose the edition' : 'Movie'}>
+    <Screen
+      fixed
+      title={purpose.copyId ? 'Choose the edition' : 'Movie'}
+      toolbar={purpose.barcode && <KeptBarcode {...purpose} />}
+    >
       {movie ? (
         <MovieBody
           movie={movie}

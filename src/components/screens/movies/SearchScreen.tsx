@@ -4,12 +4,12 @@ import { useMovieSearch } from '../../../state/useMovieSearch';
 import type { Copy } from '../../../utils/contract/copy';
 import { rowKey } from '../../../utils/movieResults';
 import type { ScreenProps } from '../../../utils/routes';
+import { KeptBarcode } from '../../tape/KeptBarcode';
 import { MovieResultList, ProviderNotice } from '../../tape/MovieResultList';
 import { Button } from '../../ui/Button';
 import { SearchField } from '../../ui/Field';
 import { Section } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { ShelfMatches } from './ShelfMatches';
 
 export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>): ReactElement {
@@ -29,11 +29,7 @@ export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>):
       toolbar={
         <>
           <SearchField autoFocus label="Search by title" value={text} onChange={setText} />
-          {purpose.barcode ? (
-            <Text variant="osd" tone="muted">
-              Keeping barcode {purpose.barcode}
-            </Text>
-          ) : null}
+          <KeptBarcode {...purpose} />
         </>
       }
       footer={

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useAppSelector } from '../../../state/hooks';
-import { useShelf } from '../../../state/shelf/useShelf';
+import { uncheckedText, useShelf } from '../../../state/shelf/useShelf';
 import type { Copy } from '../../../utils/contract/copy';
 import { searchShelf } from '../../../utils/shelf/search';
 import { counted } from '../../../utils/text/phrases';
@@ -21,17 +21,16 @@ interface Props {
 /** "Do I own this?", answered from the device while the catalog is still being asked. */
 export function ShelfMatches({ query, onOpen }: Props): ReactElement {
   const copies = useAppSelector((state) => state.shelf.copies);
-  const { currentData: whole, error } = useShelf();
+  const shelf = useShelf();
   const { matches, nearMisses } = useMemo(() => searchShelf(copies, query), [copies, query]);
   const [opened, setOpened] = useState({ query, count: AT_FIRST });
   const count = opened.query === query ? opened.count : AT_FIRST;
 
   if (matches.length === 0) {
-    const unsure = error ? 'Your shelf could not be checked' : 'Checking your shelf…';
     return (
       <Stack gap={0}>
         <Text role="status" variant="label" tone="muted">
-          {whole ? 'Nothing on your shelf matches' : unsure}
+          {shelf.currentData ? 'Nothing on your shelf matches' : uncheckedText(shelf)}
         </Text>
         <NearMisses copies={nearMisses.slice(0, AT_FIRST)} onOpen={onOpen} />
       </Stack>

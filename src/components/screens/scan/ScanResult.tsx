@@ -1,60 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useShelf } from '../../../state/shelf/useShelf';
-import type { EditionWithMovie } from '../../../utils/contract/edition';
-import { copiesWithBarcode, otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';
+import { uncheckedText, useShelf } from '../../../state/shelf/useShelf';
+import type { Choice } from '../../../utils/routes';
+import { otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { EditionRow } from '../../tape/EditionRow';
+import { TapeRow } from '../../tape/TapeRow';
+import { Button, IconButton } from '../../ui/Button';
+import { Row, Stack } from '../../ui/layout';
 import { FailureNotice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import type { Scan } from './useScanner';
 
+const MOST_LISTED = 3;
+
 /** "Do I own this?", answered from the device, so it needs no signal. */
-function Ownership({ scan: { code, editions = [] } }: { scan: Scan }): ReactElement {
-  const { currentData: copies, error } = useShelf();
-  if (!copies) {
+function Ownership({ scan, onChoose }: Pick<Props, 'scan' | 'onChoose'>): ReactElement {
+  const { code, editions = [], owned } = scan;
+  const navigation = useNavigation();
+  const shelf = useShelf();
+  const copies = shelf.currentData;
+  if (!copies && owned.length === 0) {
     return (
       <Text variant="title" tone="muted">
-        {error ? 'Your shelf could not be checked' : 'Checking your shelf…'}
+        {uncheckedText(shelf)}
       </Text>
     );
   }
-  const owned = copiesWithBarcode(copies, code);
-  const [line] = ownedLine(owned, 'this edition');
-  const titles = [...new Set(owned.map((copy) => titleWithYear(copy.movie)))];
-  const others = otherCopyLines(
-    copies,
-    editions.map((edition) => edition.movie_id),
+  const [line] = ownedLine(
     owned,
+    owned.every((copy) => copy.edition) ? 'this edition' : 'this tape',
   );
+  const films = [...editions, ...owned].map(({ movie }) => movie);
+  const unlisted = owned.filter((copy) => !editions.some(({ id }) => id === copy.edition?.id));
+  const [same] = unlisted;
   return (
     <>
       <Text role="status" variant="title" tone={line ? 'good' : 'text'}>
         {line ?? 'Not on your shelf by this barcode'}
       </Text>
-      {[...titles, ...others].map((text) => (
+      {otherCopyLines(copies ?? [], films, owned).map((text) => (
         <Text key={text}>{text}</Text>
       ))}
+      {unlisted.slice(0, MOST_LISTED).map((copy) => (
+        <TapeRow
+          key={copy.id}
+          copy={copy}
+          onOpen={({ id }) => navigation.navigate('EditCopy', { copyId: id })}
+        />
+      ))}
+      {same && (
+        <Button
+          label="Add another copy"
+          onPress={() =>
+            onChoose({ movieId: same.movie.id, editionId: same.edition?.id, barcode: code })
+          }
+        />
+      )}
     </>
   );
 }
 
 interface Props {
   scan: Scan;
-  onChoose: (edition: EditionWithMovie, code: string) => void;
+  onChoose: (choice: Choice) => void;
+  onDismiss: () => void;
   retry: () => void;
 }
 
-export function ScanResult({ scan, onChoose, retry }: Props): ReactElement {
-  const { code, editions, error } = scan;
+export function ScanResult({ scan, onChoose, onDismiss, retry }: Props): ReactElement {
+  const { code, owned, editions, error } = scan;
   return (
     <>
-      <Text variant="osd" tone="muted">
-        {code}
-      </Text>
-      <Ownership scan={scan} />
+      <Row>
+        <Stack fill>
+          <Text variant="osd" tone="muted">
+            {code}
+          </Text>
+        </Stack>
+        <IconButton label="Drop the barcode" icon={X} tone="muted" onPress={onDismiss} />
+      </Row>
+      <Ownership scan={scan} onChoose={onChoose} />
       <FailureNotice error={error} retry={retry} />
       {!editions && !error && <Text tone="muted">Looking in the catalog…</Text>}
-      {editions?.length === 0 && (
+      {editions?.length === 0 && owned.length === 0 && (
         <Text tone="muted">
           No edition in the catalog has this barcode. Search by title, and it is kept for a new
           edition.
@@ -68,7 +98,9 @@ export function ScanResult({ scan, onChoose, retry }: Props): ReactElement {
           key={edition.id}
           edition={edition}
           film={titleWithYear(edition.movie)}
-          onPress={() => onChoose(edition, code)}
+          onPress={() =>
+            onChoose({ movieId: edition.movie_id, editionId: edition.id, barcode: code })
+          }
         />
       ))}
     </>

@@ -1,20 +1,28 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, use, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { haulChanged } from '../../../state/haul';
-import { useAppDispatch } from '../../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { refreshShelf } from '../../../state/shelf/refresh';
+import { barcode, readTypedBarcode } from '../../../utils/contract/barcode';
 import { openCameraSettings } from '../../../utils/device/cameraSettings';
+import type { ScreenProps } from '../../../utils/routes';
 import { Button, IconButton } from '../../ui/Button';
 import { BarcodeCamera } from '../../ui/camera/BarcodeCamera';
 import type { CameraStatus } from '../../ui/camera/cameraProps';
+import { HandScanner } from '../../ui/camera/HandScanner';
 import { Row } from '../../ui/layout';
+import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/states';
+import { IsLocked } from '../../ui/surroundings';
 import { Text } from '../../ui/Text';
 import { GUTTER, PRINT } from '../../ui/theme';
+import { RecentScansSheet } from './RecentScansSheet';
 import { ScanResult } from './ScanResult';
 import { TypeCodeSheet } from './TypeCodeSheet';
 import { useScanner } from './useScanner';
@@ -30,42 +38,62 @@ const PROBLEMS: Partial<Record<CameraStatus, { title: string; text: string }>> =
   },
 };
 
-export function ScanScreen(): ReactElement {
+export function ScanScreen({ route: { params } }: ScreenProps<'Scan'>): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const scanner = useScanner();
+  const { toast } = useOverlays();
+  const scanner = useScanner(params?.barcode);
+  const hasScans = useAppSelector((state) => state.recentScans.length > 0);
   const [status, setStatus] = useState<CameraStatus>('starting');
   const [torch, setTorch] = useState(false);
-  const [isTyping, setTyping] = useState(false);
+  const [sheet, setSheet] = useState<'typing' | 'recent'>();
   const [directions, setDirections] = useState<string | null>(null);
 
   // Leaving the camera ends the haul.
   useEffect(() => () => void dispatch(haulChanged(null)), [dispatch]);
 
+  // Another device may have added the tape that is about to be scanned.
+  useEffect(() => void dispatch(refreshShelf()), [dispatch]);
+
+  function lookUpLine(typed: string): void {
+    const { data: code, error } = barcode.safeParse(readTypedBarcode(typed));
+    if (error) toast(`“${typed}” is not a barcode.`);
+    else scanner.lookUp(code);
+  }
+
   const { scan } = scanner;
+  const isListening = isFocused && !sheet && !use(IsLocked);
+  const sheetProps = { onCode: scanner.lookUp, onClose: () => setSheet(undefined) };
   const problem = PROBLEMS[status];
-  const search = (): void => navigation.navigate('Search', { barcode: scan?.code });
+  // A code that is on the shelf has found its tape.
+  const kept = scan?.owned.length === 0 ? params?.barcode : undefined;
+  const search = (): void => navigation.navigate('Search', { barcode: kept });
   return (
     <Screen
       fixed
       title="Scan"
       actions={
-        status === 'ready with torch' && (
-          <IconButton
-            label={torch ? 'Turn the torch off' : 'Turn the torch on'}
-            icon={Flashlight}
-            tone={torch ? 'accentText' : 'text'}
-            onPress={() => setTorch(!torch)}
-          />
-        )
+        <>
+          {hasScans && (
+            <IconButton label="Recent scans" icon={Clock} onPress={() => setSheet('recent')} />
+          )}
+          {status === 'ready with torch' && (
+            <IconButton
+              label={torch ? 'Turn the torch off' : 'Turn the torch on'}
+              icon={Flashlight}
+              tone={torch ? 'accentText' : 'text'}
+              onPress={() => setTorch(!torch)}
+            />
+          )}
+        </>
       }
       footer={
         <Row>
-          <Button fill label="Type the code" icon={Keyboard} onPress={() => setTyping(true)} />
+          <Button fill label="Type the code" icon={Keyboard} onPress={() => setSheet('typing')} />
           <Button
             fill
-            kind={scan?.editions?.length === 0 ? 'primary' : 'secondary'}
+            kind={kept && scan?.editions?.length === 0 ? 'primary' : 'secondary'}
             label="Search by title"
             icon={Search}
             onPress={search}
@@ -75,7 +103,7 @@ export function ScanScreen(): ReactElement {
     >
       <View style={[styles.view, problem && styles.hidden]}>
         <BarcodeCamera
-          active={isFocused && !isTyping}
+          active={isListening}
           torch={torch}
           onRead={scanner.onRead}
           onStatus={setStatus}
@@ -101,12 +129,15 @@ export function ScanScreen(): ReactElement {
         <ScrollView style={styles.result} contentContainerStyle={styles.resultContent}>
           <ScanResult
             scan={scan}
-            onChoose={scanner.addCopyOf}
+            onChoose={scanner.addCopy}
+            onDismiss={scanner.dismiss}
             retry={() => scanner.lookUp(scan.code)}
           />
         </ScrollView>
       )}
-      {isTyping && <TypeCodeSheet onCode={scanner.lookUp} onClose={() => setTyping(false)} />}
+      {isListening && <HandScanner onLine={lookUpLine} />}
+      {sheet === 'typing' && <TypeCodeSheet {...sheetProps} />}
+      {sheet === 'recent' && <RecentScansSheet {...sheetProps} />}
     </Screen>
   );
 }
@@ -133,5 +164,5 @@ const styles = StyleSheet.create({
   },
   prompt: { paddingHorizontal: 8, color: PRINT.paper, backgroundColor: PRINT.ink },
   result: { flexGrow: 0, maxHeight: '65%' },
-  resultContent: { padding: GUTTER, gap: 10 },
+  resultContent: { padding: GUTTER, paddingTop: 4, gap: 10 },
 });

@@ -1,13 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useRef, useState } from 'react';
 import { editionsApi } from '../../../state/api/editions';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { codeScanned } from '../../../state/recentScans';
+import type { Copy } from '../../../utils/contract/copy';
 import type { EditionWithMovie } from '../../../utils/contract/edition';
 import { tick } from '../../../utils/device/haptics';
+import type { Choice } from '../../../utils/routes';
 import { createConfirmer } from '../../../utils/scan/confirmer';
+import { copiesWithBarcode } from '../../../utils/shelf/ownership';
 import { useOnReturn } from '../../ui/useOnReturn';
 
 export interface Scan {
   code: string;
+  /** The copies on the device that have it. */
+  owned: Copy[];
   /** Missing until the server has answered. */
   editions?: EditionWithMovie[];
   error?: unknown;
@@ -17,36 +25,51 @@ interface Scanner {
   scan: Scan | null;
   onRead: (value: string) => void;
   lookUp: (code: string) => void;
-  addCopyOf: (edition: EditionWithMovie, code: string) => void;
+  dismiss: () => void;
+  addCopy: (choice: Choice) => void;
 }
 
-/** From the camera's reads to Add Copy. */
-export function useScanner(): Scanner {
+/** From the camera's reads to Add Copy. `start` is a code that was still kept when the page loaded. */
+export function useScanner(start: string | undefined): Scanner {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const [code, setCode] = useState(start);
+  const latest = useRef({});
+  const found = editionsApi.useEditionsByBarcodeQuery(code ?? skipToken, {
+    refetchOnMountOrArgChange: false,
+  });
   const [findEditions] = editionsApi.useLazyEditionsByBarcodeQuery();
   const [confirmer] = useState(createConfirmer);
-  const [scan, setScan] = useState<Scan | null>(null);
-  const latest = useRef<Scan | null>(null);
   useOnReturn(() => confirmer.resume(Date.now()));
 
-  const addCopyOf = useCallback(
-    ({ id, movie_id }: EditionWithMovie, barcode: string) =>
-      navigation.navigate('AddCopy', { movieId: movie_id, editionId: id, barcode }),
+  const keep = useCallback(
+    (barcode: string | undefined) => navigation.dispatch(CommonActions.setParams({ barcode })),
     [navigation],
+  );
+
+  const addCopy = useCallback(
+    (choice: Choice) => {
+      // The code has found its tape. Whatever is searched for next is another.
+      keep(undefined);
+      navigation.navigate('AddCopy', choice);
+    },
+    [keep, navigation],
   );
 
   const lookUp = useCallback(
     async (code: string) => {
-      const started = (latest.current = { code });
-      setScan(started);
-      const { data, error } = await findEditions(code);
-      if (latest.current !== started) return;
-      const editions = error ? undefined : data?.items;
-      setScan({ code, editions, error });
-      const [only, another] = editions ?? [];
-      if (only && !another && navigation.isFocused()) addCopyOf(only, code);
+      const started = (latest.current = {});
+      const finding = findEditions(code);
+      setCode(code);
+      keep(code);
+      dispatch(codeScanned({ code, at: new Date().toISOString() }));
+      const { data, error } = await finding;
+      const [only, another] = data?.items ?? [];
+      const isStillWanted = latest.current === started && navigation.isFocused();
+      if (only && !another && !error && isStillWanted)
+        addCopy({ movieId: only.movie_id, editionId: only.id, barcode: code });
     },
-    [findEditions, navigation, addCopyOf],
+    [findEditions, keep, dispatch, navigation, addCopy],
   );
 
   const onRead = useCallback(
@@ -59,5 +82,22 @@ export function useScanner(): Scanner {
     [confirmer, lookUp, navigation],
   );
 
-  return { scan, onRead, lookUp: (code) => void lookUp(code), addCopyOf };
+  function dismiss(): void {
+    latest.current = {};
+    setCode(undefined);
+    keep(undefined);
+  }
+
+  const { currentData, error, isFetching } = found;
+  const editions = error || isFetching ? undefined : currentData?.items;
+  const copies = useAppSelector((state) => state.shelf.copies);
+  const scan = code
+    ? {
+        code,
+        owned: copiesWithBarcode(copies, code),
+        editions,
+        error: isFetching ? undefined : error,
+      }
+    : null;
+  return { scan, onRead, lookUp: (code) => void lookUp(code), dismiss, addCopy };
 }

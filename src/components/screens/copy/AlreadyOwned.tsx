@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { copiesApi } from '../../../state/api/copies';
+import { useAppSelector } from '../../../state/hooks';
+import type { Subject } from '../../../state/useSubject';
+import type { Copy } from '../../../utils/contract/copy';
+import { ownBarcode } from '../../../utils/shelf/copyKeys';
+import { copiesItCouldBe, otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';
+import { joined } from '../../../utils/text/phrases';
+import { TapeRow } from '../../tape/TapeRow';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/layout';
+import { Warnings } from '../../ui/Notice';
+import { useOverlays } from '../../ui/Overlays';
+import { useAction } from '../../ui/useAction';
+import { type CopyForm, useTypedBarcode } from './CopyFields';
+
+const MOST_OFFERED = 5;
+const DISCARD = {
+  title: 'Leave what you entered here?',
+  text: 'That copy keeps its own grades and notes.',
+  action: 'Identify it',
+  cancel: 'Keep editing',
+};
+
+interface Props extends Subject {
+  form: CopyForm;
+  onIdentified: () => void;
+}
+
+/** What the shelf has of this film, and a way to say that the tape in hand is one of those. */
+export function AlreadyOwned({ movie, edition, form, onIdentified }: Props): ReactElement {
+  // As it was when the form opened, so that it does not change while a save is closing the screen.
+  const now = useAppSelector((state) => state.shelf);
+  const [before, setBefore] = useState(now);
+  if (before !== now && before.edits === now.edits && !form.formState.isSubmitted) setBefore(now);
+
+  const { confirm, toast } = useOverlays();
+  const [changeCopy] = copiesApi.useChangeCopyMutation();
+  const code = useTypedBarcode(form);
+  const identify = useAction(async ({ id }: Copy) => {
+    if (form.formState.isDirty && !(await confirm(DISCARD))) return;
+    await changeCopy({ id, movie_id: movie.id, edition_id: edition?.id, barcode: code }).unwrap();
+    toast(edition ? `Your ${movie.title} is identified` : `Your ${movie.title} has its barcode`);
+    onIdentified();
+  });
+
+  const same = before.copies.filter((copy) => edition && copy.edition?.id === edition.id);
+  const lines = [
+    ...ownedLine(same, 'this edition'),
+    ...otherCopyLines(before.copies, [movie], same),
+  ];
+  const wouldLearn = (copy: Copy): boolean =>
+    edition !== null || copy.movie.id !== movie.id || (!!code && !ownBarcode(copy));
+  const offered = copiesItCouldBe(before.copies, movie, code).filter(wouldLearn);
+  return (
+    <>
+      <Warnings lines={lines} />
+      {offered.slice(0, MOST_OFFERED).map((copy) => (
+        <Card key={copy.id}>
+          <TapeRow
+            copy={copy}
+            mark={joined(copy.found_where, copy.found_on, copy.notes?.slice(0, 60))}
+          />
+          <Button
+            label="This is that copy"
+            busy={identify.busy}
+            onPress={() => identify.run(copy)}
+          />
+        </Card>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+/** Files each item under every one of its keys, in the order given. */
+export function groupedBy<Item, Key>(
+  items: Iterable<Item>,
+  keysOf: (item: Item) => Key[],
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    for (const key of keysOf(item)) if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
