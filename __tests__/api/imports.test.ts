@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { approvedEdition, type Collector, signUp, submitEdition } from '../support/collectors';
+import { importAll, previewOf, upload, whenMatched } from '../support/importing';
 import { SEEDED, serverForFile } from '../support/serverForFile';
-import { previewOf, upload, whenMatched } from '../support/importing';
 import { FAULTS } from '../support/tmdbStandIn';
 
 const { server, tmdb } = await serverForFile();
@@ -18,10 +18,7 @@ const edition = await approvedEdition(server, contributor, {
 const sample = (name: string) => readFileSync(`__tests__/fixtures/imports/${name}.csv`);
 
 async function importFile(file: string | Buffer, collector?: Collector) {
-  collector ??= await signUp(server);
-  const preview = await previewOf(server.url, collector, file);
-  await collector.post(`/imports/${preview.id}/commit`);
-  return { collector, preview, shelf: await collector.all('/shelf') };
+  return importAll(server.url, collector ?? (await signUp(server)), file);
 }
 
 test('plain.csv gives five copies', async () => {

@@ -31,7 +31,7 @@ describe.each([
   [
     'copies',
     pick(COPY_FIELDS, SHARED_COPY_FIELDS),
-    'id owner_id movie_id edition_id overall_grade import_id created_at updated_at changed_xid',
+    'id owner_id movie_id edition_id overall_grade import_id imported_at created_at updated_at changed_xid',
   ],
   ['copy_details', pick(COPY_FIELDS, PRIVATE_COPY_FIELDS), 'copy_id owner_id edition_hint'],
 ])('%s agrees with its field table', (table, fields: Record<string, Field>, bookkeeping) => {

@@ -8,7 +8,7 @@ import { PNG } from 'pngjs';
 export const READ_TOKEN = 'eyJstand.in.token';
 export const API_KEY = '0123456789abcdef0123456789abcdef';
 
-const film = (id: number, title: string, year: number, more = {}) => ({
+export const film = (id: number, title: string, year: number, more = {}) => ({
   id,
   title,
   original_title: title,
@@ -75,12 +75,19 @@ const PARAMETERS = [
   'append_to_response',
   'external_source',
 ];
-const words = (text: string) =>
-  text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[^a-z0-9 ]/g, '')
-    .split(' ');
+const split = new Map<string, string[]>();
+function words(text: string) {
+  if (!split.has(text))
+    split.set(
+      text,
+      text
+        .normalize('NFD')
+        .toLowerCase()
+        .replace(/[^a-z0-9 ]/g, '')
+        .split(' '),
+    );
+  return split.get(text)!;
+}
 
 function recordedFilms(folder: string) {
   return readdirSync(folder).flatMap((name) => {

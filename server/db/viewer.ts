@@ -29,3 +29,9 @@ export interface ViewerDatabase {
   /** Takes a single prepared round trip. */
   call: CallSql<[session: SessionHash]>;
 }
+
+/** For work that takes several transactions on behalf of one viewer. */
+export interface Caller {
+  database: ViewerDatabase;
+  session: SessionHash;
+}

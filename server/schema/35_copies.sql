@@ -8,9 +8,23 @@ begin
   return exists (select from edition_documents where id = edition and usable);
 end $$;
 grant execute on function can_own to vhs_app;
+
+-- When each commit that is under way began, by its import's id.
+create function commits_under_way() returns jsonb
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return (select jsonb_object_agg(id, staging_since) from imports where staging_since is not null);
+end $$;
+
+-- False for a copy of a commit that has not finished.
+create function is_shelved(import uuid, imported_at timestamptz, under_way jsonb) returns boolean
+language sql stable
+return import is null or (imported_at >= (under_way ->> import::text)::timestamptz) is not true;
+grant execute on function commits_under_way, is_shelved to vhs_app;
+
 create policy visible_shelf_read on copies for select using (
-  owner_id = (select viewer_id())
-  or (select visible from shelves s where s.owner_id = copies.owner_id)
+  (owner_id = (select viewer_id()) or (select visible from shelves s where s.owner_id = copies.owner_id))
+  and is_shelved(import_id, imported_at, (select commits_under_way()))
 );
 create policy own_insert on copies for insert
   with check (owner_id = (select viewer_id()) and can_own(movie_id, edition_id));
@@ -60,6 +74,36 @@ create trigger touch_on_insert after insert on copy_details referencing new tabl
 for each statement execute function private.touch_copies();
 create trigger touch_on_update after update on copy_details referencing new table as written
 for each statement execute function private.touch_copies();
+
+-- Takes the changes to each of the viewer's copies, by its id. Returns the changes that undo them.
+create function private.change_copies(changes jsonb) returns jsonb language plpgsql as $$
+declare
+  ids uuid[] := array(
+    select id from copies
+    where id = any (array(select jsonb_object_keys(changes)::uuid)) and owner_id = viewer_id()
+    order by id for no key update
+  );
+  before jsonb;
+begin
+  insert into copy_details (copy_id) select unnest(ids) on conflict do nothing;
+  select jsonb_object_agg(id, (
+    select jsonb_object_agg(key, stored -> key) from jsonb_object_keys(changes -> id::text) key
+  )) into before
+  from (
+    select id, to_jsonb(c) || (select to_jsonb(d) from copy_details d where copy_id = id) as stored
+    from copies c where id = any (ids) offset 0
+  ) copy;
+
+  update copies c set (movie_id, edition_id, {{shared_copy_fields}}) = (
+    select movie_id, edition_id, {{shared_copy_fields}} from jsonb_populate_record(c, changes -> c.id::text)
+  ), updated_at = greatest(now(), updated_at)
+  where id = any (ids);
+  update copy_details d set (edition_hint, {{private_copy_fields}}) = (
+    select edition_hint, {{private_copy_fields}} from jsonb_populate_record(d, changes -> d.copy_id::text)
+  )
+  where copy_id = any (ids);
+  return coalesce(before, '{}');
+end $$;
 
 -- Subqueries in place of joins: a hidden edition must not drop its copy, and the plan stays a few
 -- index lookups for each row that is really sent.

@@ -66,15 +66,17 @@ language sql security definer set search_path = public, pg_temp as $$
   where tmdb_id = film_id
 $$;
 
--- Takes [{id, title, release_year, keys}]. An id that exists is passed over, so a retry is safe.
+-- An id that exists is passed over, so a retry is safe.
 create function add_titles(titles jsonb) returns void
 language sql security definer set search_path = public, pg_temp as $$
   with given as (
-    select * from jsonb_to_recordset(titles) as t (id uuid, title text, release_year int, keys jsonb)
+    select * from jsonb_to_recordset(titles)
+      as t (id uuid, title text, release_year int, imdb_id text, claimed_tmdb_id int, keys jsonb)
     where viewer_id() is not null
   ), added as (
-    insert into movies (id, title, release_year, created_by)
-    select id, title, release_year, viewer_id() from given on conflict do nothing returning id
+    insert into movies (id, title, release_year, imdb_id, claimed_tmdb_id, created_by)
+    select id, title, release_year, imdb_id, claimed_tmdb_id, viewer_id() from given
+    on conflict do nothing returning id
   )
   insert into private.title_keys
   select id, key, value::boolean from added join given using (id), jsonb_each(keys)
@@ -84,6 +86,18 @@ $$;
 create function editable_titles() returns table (id uuid, created_at timestamptz)
 language sql stable security definer set search_path = public, pg_temp as $$
   select id, cached_at from movies where created_by = viewer_id() and not is_public
+$$;
+
+-- The same, with all that helps to find their films, by the names of a sheet's columns.
+create function titles_to_match(most int) returns json
+language sql stable security definer set search_path = public, pg_temp as $$
+  select coalesce(json_agg(listed), '[]') from (
+    select id, title, release_year as year, imdb_id, claimed_tmdb_id as tmdb_id, (
+      select min((edition_hint ->> 'release_year')::int) from copies c join copy_details on copy_id = c.id
+      where c.movie_id = m.id
+    ) as release_year
+    from movies m where created_by = viewer_id() and not is_public order by title limit most
+  ) listed
 $$;
 
 create function is_editable_title(movie uuid) returns boolean
@@ -144,6 +158,6 @@ begin
 end $$;
 
 grant execute on function
-  cache_tmdb_movie, forget_tmdb_details, add_titles, editable_titles, is_editable_title,
+  cache_tmdb_movie, forget_tmdb_details, add_titles, editable_titles, titles_to_match, is_editable_title,
   own_title_named, correct_title, match_title, delete_title
 to vhs_app;

@@ -4,7 +4,10 @@ create function profile_document(person uuid) returns json
 language sql stable security definer set search_path = public, pg_temp as $$
   select to_json(profile) from (
     select u.id, u.username, u.shelf_public, s.visible as shelf_visible,
-      case when s.visible then (select count(*) from copies where owner_id = u.id) end as copy_count,
+      case when s.visible then (
+        select count(*) from copies
+        where owner_id = u.id and is_shelved(import_id, imported_at, (select commits_under_way()))
+      ) end as copy_count,
       (
         select count(*) from friendships
         where status = 'accepted' and (requester_id = u.id or addressee_id = u.id)

@@ -11,16 +11,22 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   insert into feed_events (actor_id, type, subject_id)
   select owner_id, 'copy_added', id from added where import_id is null;
-
-  insert into feed_events as earlier (actor_id, type, subject_id, copy_count)
-  select owner_id, 'copies_imported', import_id, count(*) from added
-  where import_id is not null group by owner_id, import_id
-  on conflict (actor_id, subject_id) where type = 'copies_imported'
-  do update set copy_count = earlier.copy_count + excluded.copy_count;
   return null;
 end $$;
 create trigger announce after insert on copies referencing new table as added
 for each statement execute function private.announce_copies();
+
+create function private.announce_import() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  insert into feed_events as earlier (actor_id, type, subject_id, copy_count)
+  values (new.owner_id, 'copies_imported', new.id, new.copy_count - coalesce(old.copy_count, 0))
+  on conflict (actor_id, subject_id) where type = 'copies_imported'
+  do update set copy_count = earlier.copy_count + excluded.copy_count;
+  return null;
+end $$;
+create trigger announce after update on imports for each row
+when (new.copy_count > coalesce(old.copy_count, 0)) execute function private.announce_import();
 
 create function private.retract_copies() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

@@ -5,18 +5,29 @@ import type { Config } from '../config';
 import { CallThrottle, TmdbUnavailable } from './throttle';
 import { type Film, type FilmPage, filmReply, findReply, searchReply } from './replies';
 
-/** Every call but `checkCredential` throws TmdbUnavailable when there is no good answer in time. */
-export interface TmdbClient {
+/** Every call throws TmdbUnavailable when there is no good answer in time. */
+export interface FilmSource {
   isConfigured: boolean;
   search: (query: string, page: number, year?: number) => Promise<FilmPage>;
   /** Null when TMDB has no such film. */
   film: (tmdbId: number) => Promise<Film | null>;
   findByImdbId: (imdbId: string) => Promise<Film | null>;
+}
+
+export interface TmdbClient extends FilmSource {
+  /** For a long job, whose calls queue behind people's. It starts afresh after an outage. */
+  forJob: () => FilmSource;
   /** A line for the operator. */
   checkCredential: () => Promise<string>;
 }
 
-const DEADLINE_MS = 2000;
+interface Asking {
+  schema: z.ZodType;
+  isQueued?: boolean;
+}
+
+const DEADLINE_MS = { direct: 2000, queued: 5000 };
+const MOST_QUEUED_TRIES = 3;
 const API_KEY = /^[0-9a-f]{32}$/i;
 const REFUSED = 'TMDB refused TMDB_TOKEN. Search uses the catalog only until it is corrected.';
 
@@ -26,10 +37,11 @@ export function createTmdbClient(
 ): TmdbClient {
   const throttle = new CallThrottle();
 
-  async function request(path: string, schema: z.ZodType): Promise<unknown> {
+  async function request(path: string, { schema, isQueued }: Asking, tries = 1): Promise<unknown> {
     if (!token) throw new TmdbUnavailable('not configured');
-    const signal = AbortSignal.timeout(DEADLINE_MS);
-    await throttle.waitForTurn();
+    if (isQueued) await throttle.waitInQueue();
+    const signal = AbortSignal.timeout(DEADLINE_MS[isQueued ? 'queued' : 'direct']);
+    if (!isQueued) await throttle.waitForTurn();
 
     const url = new URL(baseUrl + path);
     const headers: Record<string, string> = { accept: 'application/json' };
@@ -45,9 +57,11 @@ export function createTmdbClient(
       const body: unknown = await response.json();
       if (status !== 404 && !response.ok) throw new Error();
       const value = status === 404 ? null : schema.parse(body);
-      throttle.succeeded();
+      throttle.forgetFailures();
       return value;
     } catch {
+      if (status === 429 && isQueued && tries < MOST_QUEUED_TRIES)
+        return request(path, { schema, isQueued }, tries + 1);
       // The error itself is dropped, since it may quote the address, with its key and search term.
       throttle.failed();
       const reason =
@@ -58,38 +72,49 @@ export function createTmdbClient(
   }
 
   // The cache also shares a call that is in flight.
-  const cache = new LRUCache<string, { value: unknown }, z.ZodType>({
+  const cache = new LRUCache<string, { value: unknown }, Asking>({
     max: 2000,
     ttl: 10 * 60_000,
     ignoreFetchAbort: true,
     fetchMethod: async (path, _, { context }) => ({ value: await request(path, context) }),
   });
-  const get = async <Value>(path: string, schema: z.ZodType<Value>): Promise<Value | null> =>
-    (await cache.forceFetch(path, { context: schema })).value as Value | null;
+
+  function filmSource(isQueued: boolean): FilmSource {
+    const get = async <Value>(path: string, schema: z.ZodType<Value>): Promise<Value | null> =>
+      (await cache.forceFetch(path, { context: { schema, isQueued } })).value as Value | null;
+    return {
+      isConfigured: token !== null,
+
+      async search(query, page, year) {
+        const parameters = new URLSearchParams({ query, page: `${page}`, include_adult: 'false' });
+        if (year) parameters.set('year', `${year}`);
+        const found = await get(`/search/movie?${parameters.toString()}`, searchReply);
+        if (!found) throw new TmdbUnavailable('no search at this address');
+        return found;
+      },
+
+      film: (tmdbId) =>
+        get(`/movie/${z.int().parse(tmdbId)}?append_to_response=alternative_titles`, filmReply),
+
+      async findByImdbId(imdbId) {
+        const path = `/find/${encodeURIComponent(imdbId)}?external_source=imdb_id`;
+        return (await get(path, findReply))?.[0] ?? null;
+      },
+    };
+  }
 
   return {
-    isConfigured: token !== null,
+    ...filmSource(false),
 
-    async search(query, page, year) {
-      const parameters = new URLSearchParams({ query, page: `${page}`, include_adult: 'false' });
-      if (year) parameters.set('year', `${year}`);
-      const found = await get(`/search/movie?${parameters.toString()}`, searchReply);
-      if (!found) throw new TmdbUnavailable('no search at this address');
-      return found;
-    },
-
-    film: (tmdbId) =>
-      get(`/movie/${z.int().parse(tmdbId)}?append_to_response=alternative_titles`, filmReply),
-
-    async findByImdbId(imdbId) {
-      const path = `/find/${encodeURIComponent(imdbId)}?external_source=imdb_id`;
-      return (await get(path, findReply))?.[0] ?? null;
+    forJob() {
+      throttle.forgetFailures();
+      return filmSource(true);
     },
 
     async checkCredential() {
       if (!token)
         return 'No TMDB_TOKEN is set: search covers the catalog and titles added by hand.';
-      return request('/authentication', z.unknown()).then(
+      return request('/authentication', { schema: z.unknown() }).then(
         () => 'TMDB is connected.',
         (error: Error) => error.message,
       );

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { year } from '../../src/utils/contract/fields';
 import { LIMITS } from '../../src/utils/contract/limits';
 import { POSTER_FILE } from '../../src/utils/contract/movieSearch';
+import { storable } from '../storableText';
 
 export interface Film {
   tmdb_id: number;
@@ -20,12 +21,9 @@ export interface FilmPage {
 
 const MAX_OTHER_TITLES = 40;
 
-// The trip through bytes replaces any half of a surrogate pair, which could not be stored.
-const storable = (max: number): z.ZodString =>
-  z
-    .string()
-    .overwrite((text) => Buffer.from(text.slice(0, max)).toString().replaceAll('\0', '').trim());
-const title = storable(LIMITS.title).min(1);
+const cutTo = (max: number): z.ZodString =>
+  z.string().overwrite((text) => storable(text.slice(0, max)).trim());
+const title = cutTo(LIMITS.title).min(1);
 
 /** Rows are parsed one by one, so that a bad one does not lose the rest. */
 const goodRows = <Row>(row: z.ZodType<Row>): z.ZodType<Row[]> =>
@@ -44,7 +42,7 @@ export const filmReply: z.ZodType<Film> = z
       .catch(null),
     release_date: z.string().catch(''),
     poster_path: z.string().catch(''),
-    overview: storable(LIMITS.notes).catch(''),
+    overview: cutTo(LIMITS.notes).catch(''),
     alternative_titles: z.object({ titles: goodRows(z.object({ title })) }).catch({ titles: [] }),
   })
   .transform((row) => {

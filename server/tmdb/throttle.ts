@@ -5,6 +5,9 @@ export class TmdbUnavailable extends Error {}
 // TMDB allows about 40 a second.
 const CALLS_PER_SECOND = 30;
 const LONGEST_WAIT_MS = 1000;
+// The rest of each second is kept free for people who are waiting at a screen.
+const QUEUED_CALLS_PER_SECOND = 22;
+const LONGEST_QUEUED_PAUSE_MS = 20_000;
 const FAILURES_BEFORE_PAUSE = 3;
 const PAUSE_MS = 10_000;
 const LONGEST_PAUSE_MS = 3_600_000;
@@ -15,6 +18,7 @@ export class CallThrottle {
   private failures = 0;
   private refusedUntil = 0;
   private restingUntil = 0;
+  private queue: Promise<unknown> = Promise.resolve();
 
   async waitForTurn(): Promise<void> {
     const now = Date.now();
@@ -29,7 +33,21 @@ export class CallThrottle {
     if (start > now) await setTimeout(start - now);
   }
 
-  succeeded(): void {
+  /** For work that nobody is waiting for. It takes as long as it must, and sits out a short refusal. */
+  waitInQueue(): Promise<void> {
+    const turn = this.queue.then(async () => {
+      for (;;) {
+        const freeAt = (this.starts.at(-QUEUED_CALLS_PER_SECOND) ?? 0) + 1000;
+        const wait = Math.max(freeAt, this.refusedUntil) - Date.now();
+        if (wait <= 0 || wait > LONGEST_QUEUED_PAUSE_MS) return this.waitForTurn();
+        await setTimeout(wait);
+      }
+    });
+    this.queue = turn.catch(() => undefined);
+    return turn;
+  }
+
+  forgetFailures(): void {
     this.failures = 0;
     this.restingUntil = 0;
   }

@@ -1,12 +1,11 @@
 import { hasValidCheckDigit } from './contract/barcode';
 import { filledFields } from './contract/editionDetails';
 import type { EditionFields } from './contract/editionFields';
+import { VHS_ERA } from './contract/limits';
 import type { Twin } from './contract/moderation';
 import type { Movie } from './contract/movie';
-import { joined } from './text/phrases';
+import { joined } from './contract/phrases';
 import { editionName } from './text/tapeText';
-
-const FIRST_VHS_YEAR = 1976;
 
 export const BLANK_EDITION = 'Nothing is filled in, so this edition cannot be told from any other.';
 
@@ -15,7 +14,7 @@ export const isBlankEdition = (values: Partial<EditionFields>): boolean =>
 
 function yearWarnings(year: number, movie: Movie): (string | false)[] {
   return [
-    year < FIRST_VHS_YEAR &&
+    year < VHS_ERA.from &&
       `${year} is before VHS existed. It should be the tape’s year, not the film’s.`,
     year > new Date().getFullYear() && `${year} is in the future.`,
     year < (movie.release_year ?? 0) &&

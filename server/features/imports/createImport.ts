@@ -1,22 +1,21 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { Layout } from '../../../src/utils/contract/imports';
+import type { ImportSummary, Layout } from '../../../src/utils/contract/imports';
 import { COLUMNS } from '../../../src/utils/contract/sheetColumns';
-import type { SessionHash, ViewerDatabase } from '../../db/viewer';
+import type { Caller } from '../../db/viewer';
 import { dateOrderOf } from './sheet/dates';
 import { columnFor } from './sheet/headers';
-import { readSheet } from './sheet/readSheet';
+import type { Sheet } from './sheet/readSheet';
 
 const BATCH_ROWS = 2000;
 const MOST_OPEN_IMPORTS = 5;
 
-/** Stores a file's rows, a batch at a time. The commit refuses an upload that was cut short. */
+/** Stores the rows, a batch at a time. The commit refuses an upload that was cut short. */
 export async function createImport(
-  database: ViewerDatabase,
-  session: SessionHash,
-  file: Buffer,
+  { database, session }: Caller,
+  { headers, rows, notice }: Sheet,
+  source: ImportSummary['source'] = 'sheet',
 ): Promise<string> {
-  const { headers, rows } = readSheet(file);
   const fields = headers.map(columnFor);
   const dates = rows.flatMap(({ cells }) =>
     cells.filter((_, index) => COLUMNS[fields[index] ?? 'other'].kind === 'date'),
@@ -32,7 +31,7 @@ export async function createImport(
     const oldest = db
       .selectFrom('imports')
       .select('id')
-      .where('status', '<>', 'done')
+      .where('committed_at', 'is', null)
       .orderBy('created_at', 'desc');
     await db
       .deleteFrom('imports')
@@ -40,14 +39,15 @@ export async function createImport(
       .execute();
     await db
       .insertInto('imports')
-      .values({ id, fingerprint, layout, row_count: rows.length })
+      .values({ id, fingerprint, layout, notice, source, row_count: rows.length })
       .execute();
   });
   for (let start = 0; start < rows.length; start += BATCH_ROWS) {
     const batch = JSON.stringify(rows.slice(start, start + BATCH_ROWS));
     await database.transaction(session, (db) =>
-      sql`insert into import_rows (import_id, line, cells)
-        select ${id}, line, cells from jsonb_to_recordset(${batch}) as given (line int, cells jsonb)`.execute(
+      sql`insert into import_rows (import_id, line, cells, title_id)
+        select ${id}, line, cells, title_id
+        from jsonb_to_recordset(${batch}) as given (line int, cells jsonb, title_id uuid)`.execute(
         db,
       ),
     );

@@ -1,36 +1,51 @@
 import { sql } from 'kysely';
-import type { Layout, LayoutChanges, RowChoice } from '../../../src/utils/contract/imports';
+import type {
+  ImportSummary,
+  Layout,
+  LayoutChanges,
+  RowChoice,
+} from '../../../src/utils/contract/imports';
 import type { Transaction } from '../../db/viewer';
 import { fieldRefusal, orNotFound, Refusal } from '../../http/refusal';
-import { readEdition } from '../editions/readEdition';
-import { titleToBuildOn } from '../movies/titleToBuildOn';
-import type { Outcome } from './matchRow';
+import { KEEPS_ITS_TITLE, outcomeOfChoice, ownCopies } from './rowChoices';
 import { readRow } from './sheet/readRow';
 import { storeRows } from './storeRows';
 
-async function lockOpenImport(db: Transaction, id: string): Promise<Layout> {
-  const query = db
-    .selectFrom('imports')
-    .select(['status', 'layout'])
-    .where('id', '=', id)
-    .forUpdate();
-  const { status, layout } = await query.executeTakeFirstOrThrow(orNotFound('import'));
-  if (status === 'done')
-    throw new Refusal(409, 'already_done', 'This import is already on your shelf.');
-  return layout;
+interface OpenImport {
+  id: string;
+  layout: Layout;
+  source: ImportSummary['source'];
+  status: ImportSummary['status'];
 }
+
+async function lockImport(db: Transaction, id: string): Promise<OpenImport> {
+  const { staging_since, ...open } = await db
+    .selectFrom('imports')
+    .select(['id', 'layout', 'source', 'status', 'staging_since'])
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(orNotFound('import'));
+  if (staging_since)
+    throw new Refusal(409, 'committing', 'These rows are being imported. Finish that first.');
+  if (open.layout.fields.length === 0)
+    throw new Refusal(409, 'already_done', 'This import is already on your shelf.');
+  return open;
+}
+
+const UNREAD = { state: 'unread', copy_id: null, owned: 0 } as const;
 
 async function matchAgain(db: Transaction, id: string, layout: Layout): Promise<void> {
   const restart = { status: 'matching', layout, revision: sql<number>`revision + 1` } as const;
   await db.updateTable('imports').set(restart).where('id', '=', id).execute();
 }
 
+/** Every row is read again, and keeps what the user chose for it. */
 export async function changeLayout(
   db: Transaction,
   id: string,
   changes: LayoutChanges,
 ): Promise<void> {
-  const layout = { ...(await lockOpenImport(db, id)), ...changes };
+  const layout = { ...(await lockImport(db, id)).layout, ...changes };
   if (layout.fields.length !== layout.headers.length || !layout.fields.includes('title')) {
     throw fieldRefusal(
       400,
@@ -41,49 +56,50 @@ export async function changeLayout(
   }
   await db
     .updateTable('import_rows')
-    .set({ state: 'unread', movie_id: null, edition_id: null })
+    .set(UNREAD)
     .where('import_id', '=', id)
     .$if(Object.keys(changes).length === 0, (rows) => rows.where('state', '=', 'waiting'))
     .execute();
   await matchAgain(db, id, layout);
 }
 
-async function outcomeOf(db: Transaction, choice: RowChoice): Promise<Outcome> {
-  if (choice.choice === 'leave_out') return { state: 'left_out', reason: 'You left it out.' };
-  if (choice.choice !== 'movie') return { state: 'matched' };
-  const edition = choice.edition_id ? await readEdition(db, choice.edition_id) : undefined;
-  return {
-    state: 'matched',
-    movie_id: edition?.movie_id ?? (await titleToBuildOn(db, choice.movie_id)),
-    edition,
-  };
-}
-
-/** Any `movie_id` in the choice is a catalog uuid by now. */
+/** Returns the row's film, if it now has one. */
 export async function chooseForRow(
   db: Transaction,
   id: string,
   line: number,
   choice: RowChoice,
-): Promise<void> {
-  const layout = await lockOpenImport(db, id);
+): Promise<string | undefined> {
+  const open = await lockImport(db, id);
   const thisRow = sql<boolean>`import_id = ${id} and line = ${line}`;
-  const { cells } = await db
+  const stored = await db
     .selectFrom('import_rows')
-    .select('cells')
+    .select(['cells', 'choice', 'forced', 'copy_id', 'owned'])
     .where(thisRow)
     .executeTakeFirstOrThrow(orNotFound('row'));
-  const row = readRow(cells, layout);
+  const row = readRow(stored.cells, open.layout);
   if (row.fault) throw new Refusal(400, 'invalid', `${row.fault} Correct it in the file.`);
+  const update = db.updateTable('import_rows').where(thisRow);
 
   if (choice.choice === 'put_back') {
-    await db
-      .updateTable('import_rows')
-      .set({ forced: true, state: 'unread' })
-      .where(thisRow)
+    const wasChosen = stored.choice === 'leave_out';
+    await update
+      .set({
+        ...UNREAD,
+        forced: !(wasChosen && stored.copy_id),
+        ...(wasChosen && { choice: null }),
+      })
       .execute();
-    await matchAgain(db, id, layout);
-  } else {
-    await storeRows(db, id, [{ line, row, outcome: await outcomeOf(db, choice) }], false);
+    await matchAgain(db, id, open.layout);
+    return undefined;
   }
+
+  let outcome = await outcomeOfChoice(db, choice);
+  if (open.source === 'titles' && !outcome.movie?.tmdb_id) outcome = KEEPS_ITS_TITLE;
+  const [own] = await ownCopies(db, 'id', stored.copy_id ? [stored.copy_id] : []);
+  await update
+    .set({ choice: outcome.state === 'left_out' ? 'leave_out' : choice.choice })
+    .execute();
+  await storeRows(db, open, [{ line, row, outcome, own }], false);
+  return outcome.movie?.id;
 }

@@ -20,18 +20,22 @@ import { Refusal } from '../../http/refusal';
 import { sendJson } from '../../http/sqlFunctions';
 import { resolveMovieId } from '../movies/resolveMovie';
 import { wholeShelf } from '../shelf/wholeShelf';
+import { commitImport } from './commitImport';
 import { createImport } from './createImport';
 import { changeLayout, chooseForRow } from './editImport';
-import { Matcher } from './matcher';
+import { Matcher } from './matching/matcher';
+import { markOwned } from './owned/markOwned';
 import { readPreview, SUMMARY } from './readPreview';
 import { exportShelf } from './sheet/exportShelf';
+import { readSheet } from './sheet/readSheet';
+import { titlesSheet } from './titlesSheet';
 
 const NO_ROWS = { cursor: 0, limit: 0 };
 
 export const importRoutes: Feature = async (app, { database, tmdb }) => {
   const params = idParams;
   const response = { 200: importPreview };
-  const matcher = new Matcher(app.log);
+  const matcher = new Matcher(tmdb, app.log);
   app.addHook('onClose', () => matcher.stop());
 
   async function preview(
@@ -40,7 +44,7 @@ export const importRoutes: Feature = async (app, { database, tmdb }) => {
     query: z.output<typeof previewQuery> = NO_ROWS,
   ): Promise<ImportPreview> {
     const found = await database.transaction(session, (db) => readPreview(db, id, query));
-    if (found.status === 'matching') matcher.resume({ database, session, tmdb }, id);
+    if (found.status === 'matching') matcher.resume({ database, session }, id);
     return found;
   }
 
@@ -53,7 +57,7 @@ export const importRoutes: Feature = async (app, { database, tmdb }) => {
       {
         bodyLimit: LIMITS.import.bytes,
         schema: {
-          summary: 'Start an import. The body is the CSV or TSV file itself',
+          summary: 'Start an import. The body is the CSV, TSV, text or .xlsx file itself',
           consumes: ['text/csv'],
           response,
         },
@@ -62,9 +66,32 @@ export const importRoutes: Feature = async (app, { database, tmdb }) => {
         },
       },
       async ({ session, body = Buffer.alloc(0) }) =>
-        preview(session, await createImport(database, session, body as Buffer)),
+        preview(
+          session,
+          await createImport({ database, session }, await readSheet(body as Buffer)),
+        ),
     );
   });
+
+  app.post(
+    '/me/titles/match',
+    {
+      schema: {
+        summary: 'Start an import whose rows are your hand-added titles, to match them all',
+        response,
+      },
+    },
+    async ({ session }) => {
+      if (!tmdb.isConfigured)
+        throw new Refusal(
+          409,
+          'not_configured',
+          'This server has no movie database to match them to.',
+        );
+      const caller = { database, session };
+      return preview(session, await createImport(caller, await titlesSheet(caller), 'titles'));
+    },
+  );
 
   app.get(
     '/imports',
@@ -112,11 +139,22 @@ export const importRoutes: Feature = async (app, { database, tmdb }) => {
 
   app.put(
     '/imports/:id/rows/:line',
-    { schema: { summary: 'Settle one row', params: rowParams, body: rowChoice, response } },
+    {
+      schema: {
+        summary: 'Settle one row. After the commit, that imports it at once',
+        params: rowParams,
+        body: rowChoice,
+        response,
+      },
+    },
     async ({ session, params: { id, line }, body, log }) => {
       if (body.choice === 'movie')
         body.movie_id = await resolveMovieId({ database, session, tmdb }, body.movie_id, log);
-      await database.transaction(session, (db) => chooseForRow(db, id, line, body));
+      const film = await database.transaction(session, (db) => chooseForRow(db, id, line, body));
+      if (film) await markOwned({ database, session }, id, film);
+      const settled = await preview(session, id);
+      if (settled.status !== 'done') return settled;
+      await commitImport({ database, session }, id);
       return preview(session, id);
     },
   );
@@ -125,7 +163,7 @@ export const importRoutes: Feature = async (app, { database, tmdb }) => {
     '/imports/:id/commit',
     { schema: { summary: 'Add the matched rows to your shelf, all or nothing', params, response } },
     async ({ session, params: { id } }) => {
-      await database.call(session, 'commit_import', [id, LIMITS.import.rows]);
+      await commitImport({ database, session }, id);
       return preview(session, id);
     },
   );

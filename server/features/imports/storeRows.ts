@@ -1,77 +1,83 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
-import { EDITION_FIELD_NAMES } from '../../../src/utils/contract/editionFields';
-import { foldText } from '../../../src/utils/contract/fold';
+import type { Copy } from '../../../src/utils/contract/copy';
+import type { Layout } from '../../../src/utils/contract/imports';
 import { LIMITS } from '../../../src/utils/contract/limits';
-import { headerOf } from '../../../src/utils/contract/sheetColumns';
 import { storedKeys } from '../../../src/utils/contract/titleKeys';
 import type { Transaction } from '../../db/viewer';
-import type { Outcome } from './matchRow';
+import { leftOut, type Outcome } from './outcome';
+import { copyOfRow, newTitleOf } from './rowCopy';
+import { updateOf } from './rowUpdate';
 import type { SheetRow } from './sheet/readRow';
 
-export interface MatchedRow {
+export interface SettledRow {
   line: number;
   row: SheetRow;
   outcome: Outcome;
+  /** The copy that it updates. */
+  own?: Copy;
 }
+
+interface OpenImport {
+  id: string;
+  layout: Layout;
+}
+
+const TOO_LONG = leftOut(
+  `Its notes and other cells come to over ${LIMITS.notes} characters. Correct it in the file.`,
+);
 
 /** Rows with one title and year share one id, and so one new movie. */
-function newTitle(importId: string, { title, year }: SheetRow): object {
+function newTitle(importId: string, row: SheetRow): object {
+  const fields = { ...newTitleOf(row), imdb_id: row.imdb_id, claimed_tmdb_id: row.tmdb_id };
   const hex = createHash('sha256')
-    .update(JSON.stringify([importId, title, year]))
+    .update(JSON.stringify([importId, fields]))
     .digest('hex');
   const id = hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
-  return { id, title, release_year: year, keys: storedKeys(title) };
+  return { id, ...fields, keys: storedKeys(fields.title) };
 }
 
-/** Where the row says something else than its matched edition does, the notes keep that. */
-function notesFor({ row: { copy }, outcome: { edition } }: MatchedRow): string | null {
-  const differing = EDITION_FIELD_NAMES.filter((field) => field !== 'barcode')
-    .map(
-      (field) =>
-        [
-          headerOf(field),
-          `${copy.edition_hint?.[field] ?? ''}`,
-          `${edition?.[field] ?? ''}`,
-        ] as const,
-    )
-    .filter(([, written, known]) => edition && written && foldText(written) !== foldText(known))
-    .map(([label, written]) => `${label}: ${written}`);
-  const notes = [copy.notes, ...differing].filter(Boolean).join('\n');
-  return notes.length > LIMITS.notes ? (copy.notes ?? null) : notes || null;
+function recordOf({ line, row, outcome, own }: SettledRow, { id, layout }: OpenImport): object {
+  const { state, movie, edition, reason = null, options = [] } = outcome;
+  const isReady = state === 'matched' || state === 'new_title';
+  const update = own && isReady ? updateOf(own, row, outcome, layout) : undefined;
+  const brief = { title: row.title, year: row.year, copies: row.copies, messages: [], options: [] };
+  const reading = { ...brief, reason, options, ...copyOfRow(row, outcome), ...update };
+  const record = {
+    line,
+    state,
+    owned: 0,
+    copy_id: own?.id,
+    movie_id: movie?.id,
+    edition_id: edition?.id,
+  };
+
+  if ((reading.copy.notes?.length ?? 0) > LIMITS.notes) {
+    return { ...record, state: TOO_LONG.state, reading: { ...brief, reason: TOO_LONG.reason } };
+  }
+  if (update?.changes.length === 0)
+    return { ...record, state: 'left_out', owned: 1, reading: brief };
+  return {
+    ...record,
+    reading: { ...reading, new_title: state === 'new_title' ? newTitle(id, row) : undefined },
+  };
 }
 
 /** With `onlyUnread`, a choice that the user made meanwhile stands. */
 export async function storeRows(
   db: Transaction,
-  importId: string,
-  rows: MatchedRow[],
+  open: OpenImport,
+  rows: SettledRow[],
   onlyUnread: boolean,
 ): Promise<void> {
-  const records = rows.map((matched) => {
-    const { title, year, copies, messages, copy } = matched.row;
-    const { state, movie_id, edition, reason = null, options = [] } = matched.outcome;
-    const new_title =
-      state === 'matched' && !movie_id ? newTitle(importId, matched.row) : undefined;
-    const reading = {
-      title,
-      year,
-      copies,
-      messages,
-      reason,
-      options,
-      new_title,
-      copy: { ...copy, notes: notesFor(matched) },
-    };
-    return { line: matched.line, state, movie_id, edition_id: edition?.id, reading };
-  });
   const lines = rows.map(({ line }) => line);
   await sql`
     update import_rows r
-    set state = given.state, reading = given.reading, movie_id = given.movie_id, edition_id = given.edition_id
-    from jsonb_to_recordset(${JSON.stringify(records)})
-      as given (line int, state text, reading jsonb, movie_id uuid, edition_id uuid)
-    where r.import_id = ${importId} and r.line = given.line
+    set (state, reading, movie_id, edition_id, copy_id, owned) =
+      (given.state, given.reading, given.movie_id, given.edition_id, given.copy_id, given.owned)
+    from jsonb_to_recordset(${JSON.stringify(rows.map((row) => recordOf(row, open)))})
+      as given (line int, state text, reading jsonb, movie_id uuid, edition_id uuid, copy_id uuid, owned int)
+    where r.import_id = ${open.id} and r.line = given.line
       and r.line between ${Math.min(...lines)} and ${Math.max(...lines)}
       and (r.state = 'unread' or not ${onlyUnread})`.execute(db);
 }

@@ -1,6 +1,7 @@
+import type { Movie } from '../../../src/utils/contract/movie';
 import { storedKeys } from '../../../src/utils/contract/titleKeys';
 import type { CallSql } from '../../db/viewer';
-import type { TmdbClient } from '../../tmdb/client';
+import type { FilmSource } from '../../tmdb/client';
 import type { Film } from '../../tmdb/replies';
 
 // `call` runs as the viewer in a request, and as the operator in the scheduled job.
@@ -15,10 +16,18 @@ export async function cacheFilm(
   return (await call('cache_tmdb_movie', [film, keys, formerId])) as string;
 }
 
+/** The same for a row of a search, which must not replace the fuller record of a cached film. */
+export async function cacheFoundFilm(call: CallSql, film: Film): Promise<string> {
+  const [cached] = JSON.parse(
+    (await call('find_movies', [[], [film.tmdb_id], []])) as string,
+  ) as Movie[];
+  return cached?.id ?? cacheFilm(call, film);
+}
+
 /** TMDB answers 404 for a film that it merged into another, so the IMDb id is tried next. */
 export async function refreshMovie(
   call: CallSql,
-  tmdb: TmdbClient,
+  tmdb: FilmSource,
   { tmdb_id, imdb_id }: Pick<Film, 'tmdb_id' | 'imdb_id'>,
 ): Promise<void> {
   let film = await tmdb.film(tmdb_id);

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Edition } from '../../utils/contract/edition';
-import { joined } from '../../utils/text/phrases';
+import { joined } from '../../utils/contract/phrases';
 import { editionName, editionTraits, STATUS_WORDS } from '../../utils/text/tapeText';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';

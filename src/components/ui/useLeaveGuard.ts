@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useOverlays } from './Overlays';
 import { useOnReturn } from './useOnReturn';
 
-const QUESTION = {
+export const DISCARD_QUESTION = {
   title: 'Discard your changes?',
   text: 'They have not been saved.',
   action: 'Discard',
@@ -31,7 +31,7 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
     // The question would seem to be about the screen on top. The way back ends here instead.
     else if (covering > 0)
       navigation.dispatch({ ...StackActions.pop(covering), source: undefined });
-    else void confirm(QUESTION).then((isSure) => isSure && leave());
+    else void confirm(DISCARD_QUESTION).then((isSure) => isSure && leave());
   });
   return allowLeaving;
 }

@@ -7,7 +7,7 @@ import {
   layout,
   type LayoutChanges,
   type RowChoice,
-  type RowState,
+  type RowGroup,
   type UndoResult,
   undoResult,
 } from '../../utils/contract/imports';
@@ -19,6 +19,9 @@ import { segment } from './request';
 /** `layout` is null when a column has a meaning that this app does not know, and so cannot send back. */
 const reply = importPreview.extend({ layout: layout.nullable() });
 export type ImportPreview = z.infer<typeof reply>;
+
+/** A server from before groups knows only states. */
+export type RowFilter = Partial<Record<'group' | 'state', RowGroup>>;
 
 const providesTags = ['Imports' as const];
 const invalidatesTags = providesTags;
@@ -39,35 +42,41 @@ export const importsApi = api.injectEndpoints({
       query: (id) => ({ path: `/imports/${segment(id)}`, query: { limit: 0 }, reply }),
       providesTags,
     }),
-    importRows: build.infiniteQuery<Page<ImportRow>, { id: string; state: RowState }, Cursor>({
+    importRows: build.infiniteQuery<Page<ImportRow>, { id: string } & RowFilter, Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg: { id, state }, pageParam: cursor }) => ({
+      query: ({ queryArg: { id, ...filter }, pageParam: cursor }) => ({
         path: `/imports/${id}`,
-        query: { state, cursor, limit: 100 },
+        query: { ...filter, cursor, limit: 50 },
         reply,
       }),
       transformResponse: ({ rows, next_cursor }: ImportPreview) => ({ items: rows, next_cursor }),
       providesTags,
     }),
-    upload: build.mutation<ImportPreview, Blob>({
+    upload: build.mutation<ImportPreview, Blob | string>({
       query: (file) => ({ method: 'POST', path: '/imports', file, reply, isLarge: true }),
+      invalidatesTags,
+    }),
+    matchAllTitles: build.mutation<ImportPreview, void>({
+      query: () => ({ method: 'POST', path: '/me/titles/match', reply, isLarge: true }),
       invalidatesTags,
     }),
     changeLayout: build.mutation<null, LayoutChanges & { id: string }>({
       query: ({ id, ...body }) => ({ method: 'PATCH', path: `/imports/${id}`, body }),
       invalidatesTags,
     }),
-    settleRow: build.mutation<null, RowChoice & { id: string; line: number }>({
+    settleRow: build.mutation<ImportPreview, RowChoice & { id: string; line: number }>({
       query: ({ id, line, ...body }) => ({
         method: 'PUT',
         path: `/imports/${id}/rows/${line}`,
         body,
+        reply,
       }),
       invalidatesTags,
+      onQueryStarted,
     }),
     commitImport: build.mutation<ImportPreview, string>({
       query: (id) => ({ method: 'POST', path: `/imports/${id}/commit`, reply, isLarge: true }),
-      invalidatesTags,
+      invalidatesTags: [...invalidatesTags, 'Catalog'],
       onQueryStarted,
     }),
     undoImport: build.mutation<UndoResult | null, string>({

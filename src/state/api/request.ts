@@ -24,7 +24,7 @@ export interface Call<Reply = unknown> {
   query?: Record<string, string | number | boolean | null | undefined>;
   body?: unknown;
   /** A file to send in place of a JSON body. */
-  file?: Blob;
+  file?: Blob | string;
   /** What the reply must look like. Without it, the reply's body is not read. */
   reply?: z.ZodType<Reply> | 'file';
   /** It moves a whole collection, which takes a while on a weak signal. */

@@ -10,7 +10,7 @@ import { foldText, squeeze } from './fold';
 export type Details = Partial<EditionFields>;
 
 /** "Vestron" says nothing that "Vestron Video" does not, nor "VA-5048" that "VA 5048" does not. */
-function isSaidBy(noted: string, known: string): boolean {
+export function isSaidBy(noted: string, known: string): boolean {
   return (
     squeeze(noted) === squeeze(known) || ` ${foldText(known)} `.includes(` ${foldText(noted)} `)
   );

@@ -9,3 +9,6 @@ export function groupedBy<Item, Key>(
   }
   return groups;
 }
+
+export const sumOf = <Item>(items: Item[], amountOf: (item: Item) => number): number =>
+  items.reduce((sum, item) => sum + amountOf(item), 0);

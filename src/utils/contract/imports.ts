@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { COPY_FIELDS } from './copyFields';
 import { edition } from './edition';
 import { id, timestamp } from './fields';
+import { columnOf } from './fieldTable';
 import { LIMITS } from './limits';
 import { movie, movieParams } from './movie';
 import { pageOf } from './paging';
@@ -18,8 +20,19 @@ export type Layout = z.infer<typeof layout>;
 export const layoutChanges = z.object({ fields, date_order: dateOrder }).partial();
 export type LayoutChanges = z.infer<typeof layoutChanges>;
 
-export const rowState = z.enum(['unread', 'matched', 'needs_choice', 'waiting', 'left_out']);
+export const rowState = z.enum([
+  'unread',
+  'matched',
+  'new_title',
+  'needs_choice',
+  'waiting',
+  'left_out',
+]);
 export type RowState = z.infer<typeof rowState>;
+
+/** A row's state, but that `update` is set apart from `matched`, and `owned` from `left_out`. */
+export const rowGroup = z.enum([...rowState.options, 'update', 'owned']);
+export type RowGroup = z.infer<typeof rowGroup>;
 
 const option = z.object({
   /** `id` is a catalog uuid, or the TMDB id of a film that is not cached yet. */
@@ -31,14 +44,23 @@ export type RowOption = z.infer<typeof option>;
 export const importRow = z.object({
   line: z.number(),
   state: rowState,
+  group: rowGroup,
+  cells: z.array(z.string()),
   title: z.string(),
   year: z.number().nullable(),
   copies: z.number(),
+  /** How many of those copies are on the shelf already, and will not be added. */
+  owned: z.number(),
+  /** The copy's own fields, as they were read. */
+  values: z.object(columnOf(COPY_FIELDS, 'reply')).partial(),
+  /** The headers of the cells that went into the notes. */
+  noted: z.array(z.string()),
+  /** What an update does to its copy. */
+  changes: z.array(z.object({ label: z.string(), before: z.string(), after: z.string() })),
   /** Why it is not matched. */
   reason: z.string().nullable(),
-  /** Cells that could not be read, and went into the notes instead. */
+  /** About cells that could not be read, or that differ from the catalog. */
   messages: z.array(z.string()),
-  /** Null on a matched row means that the title will be added by hand. */
   movie: movie.nullable(),
   edition: edition.nullable(),
   options: z.array(option),
@@ -47,10 +69,14 @@ export type ImportRow = z.infer<typeof importRow>;
 
 export const importSummary = z.object({
   id: z.string(),
-  status: z.enum(['matching', 'ready', 'done']),
+  status: z.enum(['matching', 'ready', 'done', 'failed']),
+  /** The rows of a sheet become copies. Those of `titles` are hand-added titles, which get their films. */
+  source: z.enum(['sheet', 'titles']),
   row_count: z.number(),
   /** Set by the commit. */
   copy_count: z.number().nullable(),
+  /** How many copies or titles the commit changed. */
+  changed_count: z.number(),
   created_at: timestamp,
 });
 export type ImportSummary = z.infer<typeof importSummary>;
@@ -59,8 +85,11 @@ export const importPage = pageOf(importSummary);
 export const importPreview = importSummary.extend({
   layout,
   counts: z.record(rowState, z.number()),
-  /** Set when this file has been imported before. */
+  groups: z.record(rowGroup, z.number()).nullable(),
+  /** What to know before the commit, or why the import failed. */
   warning: z.string().nullable(),
+  /** False when there is nothing to commit, or too much. */
+  can_commit: z.boolean(),
   rows: z.array(importRow),
   next_cursor: z.string().nullable(),
 });
@@ -68,6 +97,7 @@ export type ImportPreview = z.infer<typeof importPreview>;
 
 export const previewQuery = z.object({
   state: rowState.optional(),
+  group: rowGroup.optional(),
   cursor: z.coerce
     .number()
     .int()
@@ -89,5 +119,9 @@ export const rowChoice = z.discriminatedUnion('choice', [
 ]);
 export type RowChoice = z.infer<typeof rowChoice>;
 
-export const undoResult = z.object({ removed: z.number(), kept: z.number() });
+export const undoResult = z.object({
+  removed: z.number(),
+  kept: z.number(),
+  restored: z.number().optional(),
+});
 export type UndoResult = z.infer<typeof undoResult>;

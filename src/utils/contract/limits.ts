@@ -16,5 +16,14 @@ export const LIMITS = {
   page: { default: 50, max: 100 },
   feedPage: { default: 30, max: 100 },
   shelfPage: { default: 60, max: 1000 },
-  import: { rows: 20_000, columns: 200, bytes: 20 * 1024 * 1024 },
+  import: {
+    rows: 20_000,
+    columns: 200,
+    cell: 32_767,
+    bytes: 20 * 2 ** 20,
+    unpackedBytes: 100 * 2 ** 20,
+  },
 } as const;
+
+/** From the first tapes to the last that a major studio put out. */
+export const VHS_ERA = { from: 1976, to: 2006 } as const;

@@ -12,12 +12,17 @@ const SPELLINGS = [
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{1,2}))?$/,
   /^([1-9]\d{0,2}(?:[\s'’]\d{3})+)(?:[.,](\d{1,2}))?$/,
 ];
-const CURRENCY = /[A-Z]{0,2}[$£€¥]|\b(?:usd|eur|gbp|cad|aud|nzd|chf|kr)\b/gi;
+const CURRENCY = /[A-Z]{0,2}[$£€¥円]|\b(?:usd|eur|gbp|cad|aud|nzd|chf|kr|jpy|yen)\b/gi;
 
 /** Reads a price as people type it into an exact decimal with two places. Blank means unknown. */
 export function readPrice(typed: string): PriceReading {
   if (typed.trim() === '') return { price: null };
-  const amount = typed.replace(CURRENCY, '').trim();
+  const cents = /^(\d{1,2}) ?(?:¢|c|p|cents?|pence)\.?$/i.exec(typed.trim())?.[1];
+  if (cents) return { price: `0.${cents.padStart(2, '0')}` };
+  // Yen have no decimals, so their comma is no riddle.
+  const amount = (/¥|円|jpy|yen/i.test(typed) ? typed.replace(/,(?=\d{3})/g, '') : typed)
+    .replace(CURRENCY, '')
+    .trim();
   if (/^free$/i.test(amount)) return { price: '0.00' };
   if (/^[-−]/.test(amount)) return { problem: 'A price can’t be negative.' };
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(amount)) {

@@ -25,9 +25,10 @@ const TABLE = {
   created_at: { kind: 'date', label: 'Added', aliases: 'added date, date added' },
   tmdb_id: { label: 'TMDB id', aliases: 'tmdb, tmdb url' },
   edition_id: { label: 'Edition id' },
+  copy_id: { label: 'Copy id' },
   imdb_id: {
     label: 'IMDb id',
-    aliases: 'imdb, imdb url, imdb number, imdb link',
+    aliases: 'imdb, imdb url, imdb number, imdb link, const',
     isImportOnly: true,
   },
   copies: { label: 'Quantity', aliases: 'copies, qty', isImportOnly: true },
@@ -36,7 +37,11 @@ const TABLE = {
     aliases: 'formats, item type, media, medium, media type',
     isImportOnly: true,
   },
-  ownership: { label: 'Collection status', isImportOnly: true },
+  ownership: {
+    label: 'Collection status',
+    aliases: 'status, ownership, owned, own, have',
+    isImportOnly: true,
+  },
   other: { label: 'Into the notes', isImportOnly: true },
 } satisfies Record<string, SheetColumn>;
 

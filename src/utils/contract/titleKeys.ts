@@ -1,12 +1,12 @@
 import { articleFirst, foldText } from './fold';
 
-const NUMBER_NAMES = [
-  'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx',
-  'one two three four five six seven eight nine ten eleven twelve thirteen',
-];
+export const ROMAN_NUMERALS =
+  'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx'.split(' ');
+const NUMBER_WORDS =
+  'one two three four five six seven eight nine ten eleven twelve thirteen'.split(' ');
 const SAME_WORDS = new Map([
-  ...NUMBER_NAMES.flatMap((names) =>
-    names.split(' ').map((name, index): [string, string] => [name, `${index + 1}`]),
+  ...[ROMAN_NUMERALS, NUMBER_WORDS].flatMap((names) =>
+    names.map((name, index): [string, string] => [name, `${index + 1}`]),
   ),
   ...Object.entries({ doctor: 'dr', mister: 'mr', saint: 'st', versus: 'vs', volume: 'vol' }),
 ]);
@@ -53,6 +53,12 @@ export function titleKeys(title: string): TitleKeys {
   if (standard !== bare && standard.length > 0) whole.push(keyOf(standard));
   return { words, bare, standard, whole };
 }
+
+/** They are one title, but for an article, spacing or the spelling of a number. */
+export const areSameTitle = (
+  one: Pick<TitleKeys, 'whole'>,
+  other: Pick<TitleKeys, 'whole'>,
+): boolean => one.whole.some((key) => other.whole.includes(key));
 
 function tailsOf(words: string[]): string[] {
   const parts = words.join(' ').replace(UNSPACED, ' $&').trim().split(/ +/);

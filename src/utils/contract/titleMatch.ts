@@ -1,4 +1,5 @@
 import {
+  areSameTitle,
   isNumber,
   isUnspaced,
   keyOf,
@@ -47,7 +48,7 @@ export function searchedTitle({ words, bare, standard, whole }: TitleKeys): Sear
 }
 
 /** One letter added, dropped or changed, or two neighbours swapped. */
-function isOneSlipApart(a: string, b: string): boolean {
+export function isOneSlipApart(a: string, b: string): boolean {
   if (Math.abs(a.length - b.length) > 1) return false;
   let at = 0;
   while (at < a.length && a[at] === b[at]) at++;
@@ -109,7 +110,7 @@ export class TitleMatcher {
     if (!this.atStart.test(text)) return MATCH.later;
     if (!this.leading.test(text)) return MATCH.start;
     if (whole[0] === this.typed.whole[0]) return MATCH.exact;
-    return whole.some((key) => this.typed.whole.includes(key)) ? MATCH.same : MATCH.leading;
+    return areSameTitle({ whole }, this.typed) ? MATCH.same : MATCH.leading;
   }
 
   nearMiss({ whole, text }: SearchedTitle): number {

@@ -13,7 +13,7 @@ export function reading(title: string, year: number | null): Reading {
 
 /** The year at either end of a text, and the rest of it. Null if it has none. */
 export function splitYear(text: string): { title: string; year: number } | null {
-  const atEnd = /^(.*[^\s,([-])[\s,([-]+(\d{4})[)\]]?$/.exec(text);
+  const atEnd = /^(.*[^\s,;([–-])[\s,;([–-]+(\d{4})[)\]]?$/.exec(text);
   const atStart = /^[([]?(\d{4})[\s,)\]-]+(.+)$/.exec(text);
   const [title, digits] = atEnd ? [atEnd[1], atEnd[2]] : [atStart?.[2], atStart?.[1]];
   const year = validYear.safeParse(Number(digits)).data;

@@ -2,8 +2,8 @@ import { isSameBarcode, keysInTurn } from '../contract/barcode';
 import type { Copy } from '../contract/copy';
 import { groupedBy } from '../contract/groups';
 import type { Movie } from '../contract/movie';
-import { titleKeys } from '../contract/titleKeys';
-import { counted } from '../text/phrases';
+import { counted } from '../contract/phrases';
+import { areSameTitle, titleKeys } from '../contract/titleKeys';
 import { gradeText } from '../text/tapeText';
 import { keysOf, ownBarcode } from './copyKeys';
 
@@ -31,14 +31,12 @@ export function ownedLine(copies: Copy[], what: string): string[] {
 
 /** A title that was added by hand stands for the film of that name, unless its year says otherwise. */
 export function copiesOfFilm(copies: Copy[], film: Movie): Copy[] {
-  const { whole } = titleKeys(film.title);
+  const title = titleKeys(film.title);
   return copies.filter((copy) => {
     const { id, tmdb_id, release_year } = copy.movie;
     const mayStandFor =
       tmdb_id === null && (release_year ?? film.release_year) === film.release_year;
-    return (
-      id === film.id || (mayStandFor && keysOf(copy).title.whole.some((key) => whole.includes(key)))
-    );
+    return id === film.id || (mayStandFor && areSameTitle(keysOf(copy).title, title));
   });
 }
 

@@ -2,7 +2,7 @@ import type { Copy } from '../contract/copy';
 import type { Edition } from '../contract/edition';
 import { EDITION_FIELDS, type EditionFields } from '../contract/editionFields';
 import type { Movie } from '../contract/movie';
-import { joined } from './phrases';
+import { joined } from '../contract/phrases';
 
 export const NOT_IDENTIFIED = 'Edition not identified';
 export const STATUS_WORDS = {

@@ -124,6 +124,7 @@ const BY_COLUMN: Partial<Record<Column, Reader>> = {
   market: readMarket,
   created_at: orBlank(readAdded),
   edition_id: by(id),
+  copy_id: by(id),
   tmdb_id: orBlank(
     by(z.int32('That is not a TMDB id.').min(1), (cell) => readLink(cell)?.tmdbId ?? whole(cell)),
   ),
@@ -142,4 +143,15 @@ const BY_COLUMN: Partial<Record<Column, Reader>> = {
 export function readCell(cell: string, column: Column, layout: Layout): CellReading | undefined {
   const { kind } = COLUMNS[column];
   return (BY_COLUMN[column] ?? (kind && BY_KIND[kind]))?.(cell, column, layout);
+}
+
+/** Whether a cell that was read has words besides, like "Clamshell, cracked" or "1986 reissue". */
+export function saysMore(cell: string, column: Column): boolean {
+  if (NO_VALUE.test(cell)) return false;
+  if (COLUMNS[column].kind === 'year')
+    return /\p{L}|\?/u.test(cell) && readDates(cell, null).length === 0;
+  return (
+    column === 'case_type' &&
+    !/^(clam|shell|slip|case|cover|sleeve|cardboard|big|box|other)+$/.test(squeeze(cell))
+  );
 }

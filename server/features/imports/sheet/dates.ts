@@ -7,6 +7,8 @@ type DateOrder = Layout['date_order'];
 
 const NUMERIC = /^(\d{1,2})([./-]) ?(\d{1,2})\2 ?(\d{4}|\d\d)$/;
 const TIME = /(?:T|,? )\d{1,2}:\d\d.*$/;
+// A spreadsheet's own count of days, from 1954 to 2064. Its day 25569 is 1 January 1970.
+const SERIAL = /^([2-5]\d{4})(?:[.,]\d+)?$/;
 const UNAMBIGUOUS = ['y M d', 'd MMM y', 'd MMMM y', 'MMM d y', 'MMMM d y', 'y MMM d'];
 
 /** What a file's own dates show of their order. Null if they show nothing, or disagree. */
@@ -30,6 +32,8 @@ function patternsFor(date: string, order: DateOrder): string[] {
 
 /** Every calendar date that the cell may mean. More than one is for the user to settle. */
 export function readDates(cell: string, order: DateOrder): string[] {
+  const serial = SERIAL.exec(cell)?.[1];
+  if (serial) return [new Date((Number(serial) - 25_569) * 86_400_000).toISOString().slice(0, 10)];
   const date = cell.replace(TIME, '').replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i, '');
   const words = date
     .replace(/(\d)(st|nd|rd|th)\b/gi, '$1')

@@ -7,7 +7,8 @@ import { type Column, COLUMNS, headerOf } from '../../../../src/utils/contract/s
 const EXPORTED = namesOf(COLUMNS, (column) => !column.isImportOnly);
 const NEVER_TEXT = namesOf(COLUMNS, ({ kind }) => kind === 'date' || kind === 'price');
 
-export const isOwnExport = ({ fields }: Layout): boolean => fields.includes('edition_id');
+export const isOwnExport = ({ fields }: Layout): boolean =>
+  fields.includes('edition_id') || fields.includes('copy_id');
 
 const FORMULA = /^['=+@\t\r＝＋－＠-]/;
 // Anything but a plain whole number would be rounded, stripped of zeros or made into a date.
@@ -18,20 +19,37 @@ const escapeCell = (text: string): string =>
   FORMULA.test(text) || NUMBER_LIKE.test(text) ? `'${text}` : text;
 export const unescapeCell = (cell: string): string => cell.replace(/^'/, '');
 
-function cellsOf(copy: Copy): string[] {
-  const { title, release_year: year, tmdb_id } = copy.movie;
-  const values: Partial<Record<Column, string | number | boolean | null>> = {
-    ...(copy.edition ?? copy.edition_hint),
+export type SheetValues = Partial<Record<Column, string | number | boolean | null>>;
+
+/** A copy's own word on a detail goes before its edition's. */
+export function tapeValuesOf(copy: Omit<Copy, 'movie'>): SheetValues {
+  const { edition, edition_hint, barcode } = copy;
+  return {
+    ...edition,
+    ...edition_hint,
     ...copy,
-    ...{ title, year, tmdb_id, edition_id: copy.edition?.id },
-    barcode: copy.barcode ?? copy.edition?.barcode,
+    edition_id: edition?.id,
+    barcode: barcode ?? edition?.barcode,
   };
+}
+
+export function sheetValuesOf(copy: Copy): SheetValues {
+  const { title, release_year: year, tmdb_id } = copy.movie;
+  return { ...tapeValuesOf(copy), title, year, tmdb_id, copy_id: copy.id };
+}
+
+export function cellText(value: SheetValues[Column]): string {
+  if (typeof value === 'boolean') return value ? 'yes' : 'no';
+  return String(value ?? '');
+}
+
+function cellsOf(copy: Copy): string[] {
+  const values = sheetValuesOf(copy);
   return EXPORTED.map((column) => {
-    const value = values[column] ?? '';
-    if (typeof value === 'boolean') return value ? 'yes' : 'no';
-    return typeof value === 'string' && !NEVER_TEXT.includes(column)
-      ? escapeCell(value)
-      : String(value);
+    const text = cellText(values[column]);
+    return typeof values[column] === 'number' || NEVER_TEXT.includes(column)
+      ? text
+      : escapeCell(text);
   });
 }
 

@@ -1,7 +1,8 @@
+import { VHS_ERA } from '../../../../src/utils/contract/limits';
 import type { Movie } from '../../../../src/utils/contract/movie';
 import { titleKeys } from '../../../../src/utils/contract/titleKeys';
+import { overlap } from '../../../../src/utils/contract/titleLikeness';
 import {
-  MATCH,
   NEAR,
   type SearchedTitle,
   searchedTitle,
@@ -26,16 +27,6 @@ export interface Ranked<Item extends Candidate = Candidate> {
 /** The most that a title counts for when it only shares pairs of letters with the query. */
 export const LOOSE = 50;
 const OTHER_TITLE_PENALTY = 3;
-const VHS_ERA = { from: 1976, to: 2006 };
-
-/** The share of letter pairs that two keys have in common, from 0 to 1. */
-function overlap(a: string, b: string): number {
-  const pairs = (key: string): Set<string> =>
-    new Set(Array.from(key.slice(1), (_, at) => key.slice(at, at + 2)));
-  const [ofA, ofB] = [pairs(a), pairs(b)];
-  const shared = [...ofA].filter((pair) => ofB.has(pair)).length;
-  return (2 * shared) / (ofA.size + ofB.size || 1);
-}
 
 type RateTitle = (title: SearchedTitle) => number;
 
@@ -60,18 +51,17 @@ function rate<Item extends Candidate>(
 ): Ranked<Item> {
   const titles = [movie.title, ...movie.other_titles].map((each) => searchedTitle(titleKeys(each)));
   let best = { movie, match: 0, score: -Infinity };
-  for (const [rateTitle, year] of readings) {
+  for (const [place, [rateTitle, year]] of readings.entries()) {
     const match = Math.max(
       ...titles.map((title, index) => rateTitle(title) - (index ? OTHER_TITLE_PENALTY : 0)),
     );
-    const score = match + yearFit(year, movie.release_year);
+    // Of two that fit, the one that accounts for more of the text.
+    const score = match + yearFit(year, movie.release_year) - place / 100;
     if (score > best.score) best = { movie, match, score };
   }
   return best;
 }
 
-export const isSameTitle = ({ match }: Ranked): boolean =>
-  match >= MATCH.same - OTHER_TITLE_PENALTY;
 export const isStrong = ({ match }: Ranked): boolean => match >= NEAR.slip - OTHER_TITLE_PENALTY;
 
 const hasEditions = ({ movie }: Ranked): number => Number(movie.edition_count > 0);

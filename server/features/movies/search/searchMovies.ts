@@ -1,12 +1,12 @@
 import type * as z from 'zod';
+import { readLoosely } from '../../../../src/utils/contract/looseTitle';
 import type {
   FoundMovie,
   MovieSearch,
   movieSearchQuery,
 } from '../../../../src/utils/contract/movieSearch';
-import { readQuery } from '../../../../src/utils/contract/titleQuery';
-import { TmdbUnavailable } from '../../../tmdb/throttle';
 import type { FilmPage } from '../../../tmdb/replies';
+import { TmdbUnavailable } from '../../../tmdb/throttle';
 import { readLink } from './links';
 import { type Candidate, isStrong, rank } from './ranking';
 import {
@@ -32,7 +32,7 @@ async function askProvider(
   if (source === 'catalog') return { ...NOTHING, provider: 'not_asked' };
   try {
     const link = readLink(q);
-    if (!link) return { ...(await searchTmdb(tmdb, readQuery(q), page)), provider: 'ok' };
+    if (!link) return { ...(await searchTmdb(tmdb, q, page)), provider: 'ok' };
     const film = page === 1 && (await followLink(tmdb, link));
     return { films: film ? [film] : [], totalPages: 1, provider: 'ok' };
   } catch (error) {
@@ -44,7 +44,7 @@ async function askProvider(
 /** Page n merges the catalog's nth twenty with TMDB's nth page. */
 export async function searchMovies(searcher: Searcher, query: Query): Promise<MovieSearch> {
   const link = readLink(query.q);
-  const readings = readQuery(query.q);
+  const readings = readLoosely(query.q);
   const [catalog, { films, totalPages, provider }] = await Promise.all([
     link
       ? findInCatalog(searcher, [], [link])

@@ -1,19 +1,21 @@
-import { articleFirst } from '../../../../src/utils/contract/fold';
-import type { Reading } from '../../../../src/utils/contract/titleQuery';
-import type { SessionHash, ViewerDatabase } from '../../../db/viewer';
-import type { TmdbClient } from '../../../tmdb/client';
+import { type LooseReading, readLoosely } from '../../../../src/utils/contract/looseTitle';
+import { ALIKE } from '../../../../src/utils/contract/titleLikeness';
+import { type Reading, reading, readQuery } from '../../../../src/utils/contract/titleQuery';
+import type { Caller } from '../../../db/viewer';
+import type { FilmSource } from '../../../tmdb/client';
 import type { Film, FilmPage } from '../../../tmdb/replies';
 import type { Link } from './links';
+import { asQuery, otherQueries } from './otherQueries';
 import { type Candidate, isStrong, LOOSE, rank, type Ranked } from './ranking';
+import { resemblanceTo } from './resemblance';
 
 /** Who is searching, and where. */
-export interface Searcher {
-  database: ViewerDatabase;
-  session: SessionHash;
-  tmdb: TmdbClient;
+export interface Searcher extends Caller {
+  tmdb: FilmSource;
 }
 
 const WEAKEST_SHOWN = LOOSE / 2;
+const MOST_REWORDINGS = 4;
 
 async function candidates(json: Promise<string | null>): Promise<Candidate[]> {
   const found = JSON.parse((await json) as string) as Candidate[];
@@ -51,14 +53,10 @@ export async function searchCatalog(
 }
 
 /** With a year, TMDB is also asked without it, since the year on a box is often not the film's. */
-export async function searchTmdb(
-  tmdb: TmdbClient,
-  readings: Reading[],
-  page: number,
-): Promise<FilmPage> {
+async function askTmdb(tmdb: FilmSource, readings: Reading[], page: number): Promise<FilmPage> {
   const pages = await Promise.all(
     readings.flatMap(({ title, year }) => {
-      const query = articleFirst(title).toLowerCase();
+      const query = asQuery(title);
       const narrowed = year !== null && page === 1 ? [tmdb.search(query, 1, year)] : [];
       return [...narrowed, tmdb.search(query, page)];
     }),
@@ -67,7 +65,26 @@ export async function searchTmdb(
   return { films: [...films.values()], totalPages: Math.max(...pages.map((p) => p.totalPages)) };
 }
 
-export function followLink(tmdb: TmdbClient, { tmdbId, imdbId = '' }: Link): Promise<Film | null> {
+/** When the text finds nothing as it is, a few other wordings are tried, for films that resemble it. */
+export async function searchTmdb(tmdb: FilmSource, text: string, page: number): Promise<FilmPage> {
+  const asTyped = await askTmdb(tmdb, readQuery(text), page);
+  if (asTyped.films.length > 0 || page > 1) return asTyped;
+
+  const readings = readLoosely(text);
+  const { title, year } = readings.at(-1) as LooseReading;
+  const resemblance = resemblanceTo(readings);
+  const queries = otherQueries(readings).filter((query) => query !== asQuery(text));
+  for (const query of queries.slice(0, MOST_REWORDINGS)) {
+    const found = await askTmdb(tmdb, [reading(query, year)], 1);
+    const films = found.films.filter(
+      (film) => query === asQuery(title) || resemblance(film) >= ALIKE,
+    );
+    if (films.length > 0) return { films, totalPages: 1 };
+  }
+  return asTyped;
+}
+
+export function followLink(tmdb: FilmSource, { tmdbId, imdbId = '' }: Link): Promise<Film | null> {
   return tmdbId ? tmdb.film(tmdbId) : tmdb.findByImdbId(imdbId);
 }
 

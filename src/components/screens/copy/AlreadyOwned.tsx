@@ -5,7 +5,7 @@ import type { Subject } from '../../../state/useSubject';
 import type { Copy } from '../../../utils/contract/copy';
 import { ownBarcode } from '../../../utils/shelf/copyKeys';
 import { copiesItCouldBe, otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { TapeRow } from '../../tape/TapeRow';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/layout';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Subject } from '../../../state/useSubject';
 import type { Copy } from '../../../utils/contract/copy';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { editionName, editionTraits, NOT_IDENTIFIED } from '../../../utils/text/tapeText';
 import { EditionNumbers, EditionStatus } from '../../tape/EditionRow';
 import { MovieHeading } from '../../tape/MovieHeading';

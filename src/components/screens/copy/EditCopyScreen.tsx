@@ -8,7 +8,7 @@ import { useSubject } from '../../../state/useSubject';
 import type { Copy } from '../../../utils/contract/copy';
 import type { Choice, ScreenProps } from '../../../utils/routes';
 import { ownBarcode } from '../../../utils/shelf/copyKeys';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { editionSummary, titleWithYear } from '../../../utils/text/tapeText';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';

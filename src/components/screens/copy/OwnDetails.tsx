@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { copiesApi } from '../../../state/api/copies';
 import type { Copy } from '../../../utils/contract/copy';
 import { detailsBeyond } from '../../../utils/contract/editionDetails';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { fieldsOf, labelOf, textOf } from '../../tape/Comparison';
 import { Notice } from '../../ui/Notice';
 import { useAction } from '../../ui/useAction';

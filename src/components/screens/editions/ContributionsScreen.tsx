@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { editionsApi } from '../../../state/api/editions';
 import type { ReviewStatus } from '../../../utils/contract/edition';
 import { timeAgo } from '../../../utils/dates';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { Segments } from '../../ui/choices';

@@ -8,7 +8,7 @@ import type { Edition } from '../../../utils/contract/edition';
 import { foldText } from '../../../utils/contract/fold';
 import type { Movie } from '../../../utils/contract/movie';
 import { valueWarnings } from '../../../utils/editionWarnings';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { Notice } from '../../ui/Notice';
 import type { EditionForm } from './EditionFields';

@@ -9,7 +9,7 @@ import { EDITION_FIELD_NAMES } from '../../../utils/contract/editionFields';
 import type { EditionActivity } from '../../../utils/contract/suggestion';
 import { timeAgo } from '../../../utils/dates';
 import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
-import { counted } from '../../../utils/text/phrases';
+import { counted } from '../../../utils/contract/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { Comparison } from '../../tape/Comparison';

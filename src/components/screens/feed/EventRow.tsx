@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { FeedEvent } from '../../../utils/contract/feed';
 import type { Movie } from '../../../utils/contract/movie';
 import { timeAgo } from '../../../utils/dates';
-import { counted } from '../../../utils/text/phrases';
+import { counted } from '../../../utils/contract/phrases';
 import { editionSummary } from '../../../utils/text/tapeText';
 import { GradeBadge } from '../../tape/GradeBadge';
 import { Poster } from '../../tape/Poster';

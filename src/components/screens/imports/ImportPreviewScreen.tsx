@@ -1,21 +1,29 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { importsApi } from '../../../state/api/imports';
-import type { UndoResult } from '../../../utils/contract/imports';
+import { type ImportPreview, importsApi } from '../../../state/api/imports';
+import { counted, numeral } from '../../../utils/contract/phrases';
 import type { ScreenProps } from '../../../utils/routes';
-import { counted, numeral } from '../../../utils/text/phrases';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { Empty, Loaded } from '../../ui/states';
 import { useAction } from '../../ui/useAction';
+import { progressText, undoneText } from './importText';
 import { Preview } from './Preview';
 
 const POLL_MS = 400;
 
-const undoneText = ({ removed, kept }: UndoResult): string =>
-  `Removed ${counted(removed, 'tape')}${kept > 0 ? `, and kept ${numeral(kept)}` : ''}`;
+const UNDO = {
+  title: 'Undo this import?',
+  text: 'Its tapes leave your shelf and its changes are taken back, apart from tapes that you have edited or ranked since.',
+  action: 'Undo',
+};
+const DISCARD = {
+  title: 'Discard these rows?',
+  text: 'Your shelf stays as it is.',
+  action: 'Discard',
+};
 
 export function ImportPreviewScreen({
   route: { params },
@@ -25,6 +33,8 @@ export function ImportPreviewScreen({
   const result = importsApi.useImportProgressQuery(params.importId);
   const { currentData: preview, isFetching, error, refetch } = result;
   const [undoImport] = importsApi.useUndoImportMutation();
+  const [changeLayout] = importsApi.useChangeLayoutMutation();
+  const retry = useAction(() => changeLayout({ id: params.importId }).unwrap());
 
   useEffect(() => {
     if (preview?.status !== 'matching' || isFetching || error) return;
@@ -32,48 +42,59 @@ export function ImportPreviewScreen({
     return () => clearTimeout(timer);
   }, [preview, isFetching, error, refetch]);
 
-  const isDone = preview?.status === 'done';
+  const canUndo = preview?.source === 'sheet' && preview.copy_count !== null;
   const undo = useAction(async () => {
-    const question = isDone
-      ? {
-          title: 'Undo this import?',
-          text: 'Its tapes leave your shelf, apart from any that you have edited or ranked since.',
-          action: 'Undo',
-        }
-      : {
-          title: 'Discard this import?',
-          text: 'Nothing has been added to your shelf.',
-          action: 'Discard',
-        };
-    if (!(await confirm(question))) return;
+    if (!(await confirm(canUndo ? UNDO : DISCARD))) return;
     const undone = await undoImport(params.importId).unwrap();
-    if (isDone) toast(undone ? undoneText(undone) : 'The import is undone');
+    if (canUndo) toast(undone ? undoneText(undone) : 'The import is undone');
     navigation.goBack();
   });
+  const wayOut = (
+    <Button
+      kind="quiet"
+      label={canUndo ? 'Undo import' : 'Discard'}
+      busy={undo.busy}
+      onPress={undo.run}
+    />
+  );
 
-  const discard = <Button kind="quiet" label="Discard" onPress={undo.run} />;
-  if (preview?.status === 'ready') return <Preview preview={preview} discard={discard} />;
+  function progressOf(shown: ImportPreview): ReactElement {
+    if (shown.status === 'failed') {
+      return (
+        <Empty title="Matching stopped" text={shown.warning ?? undefined}>
+          <Button kind="primary" label="Try again" busy={retry.busy} onPress={retry.run} />
+        </Empty>
+      );
+    }
+    if (shown.status === 'matching') {
+      return (
+        <Empty
+          title={`Matching: ${numeral(shown.row_count - shown.counts.unread)} of ${counted(shown.row_count, 'row')}`}
+          text="You can leave, and come back to it later."
+        />
+      );
+    }
+    return (
+      <Empty picture={<SleeveFan />} title={progressText(shown)}>
+        <Button
+          kind="primary"
+          label="See your shelf"
+          onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shelf' }))}
+        />
+      </Empty>
+    );
+  }
+
+  const hasRows = preview && Object.values(preview.counts).some((count) => count > 0);
+  if (
+    preview?.status === 'ready' ||
+    (preview?.status === 'done' && (hasRows || (preview.groups && preview.can_commit)))
+  ) {
+    return <Preview preview={preview} wayOut={wayOut} />;
+  }
   return (
-    <Screen title="Import" actions={preview?.status === 'matching' && discard}>
-      <Loaded result={result}>
-        {({ copy_count, row_count, counts }) =>
-          copy_count === null ? (
-            <Empty
-              title={`Matching: ${numeral(row_count - counts.unread)} of ${counted(row_count, 'row')}`}
-              text="You can leave, and come back to it later."
-            />
-          ) : (
-            <Empty picture={<SleeveFan />} title={`${counted(copy_count, 'tape')} imported`}>
-              <Button
-                kind="primary"
-                label="See your shelf"
-                onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shelf' }))}
-              />
-              <Button label="Undo import" busy={undo.busy} onPress={undo.run} />
-            </Empty>
-          )
-        }
-      </Loaded>
+    <Screen title="Import" actions={(canUndo || hasRows) && wayOut}>
+      <Loaded result={result}>{progressOf}</Loaded>
     </Screen>
   );
 }

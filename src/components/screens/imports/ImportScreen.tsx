@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { importsApi } from '../../../state/api/imports';
 import { FILE_TOO_LARGE } from '../../../utils/contract/imports';
 import { LIMITS } from '../../../utils/contract/limits';
 import { timeAgo } from '../../../utils/dates';
 import { pickFile, saveFile } from '../../../utils/device/files';
 import { refusal } from '../../../utils/failure';
-import { counted } from '../../../utils/text/phrases';
 import { Button } from '../../ui/Button';
 import { Row, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
@@ -15,17 +14,24 @@ import { Screen } from '../../ui/Screen';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { progressText } from './importText';
+import { PasteSheet } from './PasteSheet';
 
 export function ImportScreen(): ReactElement {
   const navigation = useNavigation();
   const [upload] = importsApi.useUploadMutation();
   const [download] = importsApi.useDownloadMutation();
 
+  const [isPasting, setPasting] = useState(false);
+
+  async function start(file: Blob | string): Promise<void> {
+    navigation.navigate('ImportPreview', { importId: (await upload(file).unwrap()).id });
+  }
   const choose = useAction(async () => {
     const file = await pickFile();
     if (!file) return;
     if (file.size > LIMITS.import.bytes) throw refusal(FILE_TOO_LARGE);
-    navigation.navigate('ImportPreview', { importId: (await upload(file).unwrap()).id });
+    await start(file);
   }, true);
   const exportShelf = useAction(async () =>
     saveFile('vhs-shelf', 'csv', await download('/shelf/export.csv').unwrap()),
@@ -44,8 +50,8 @@ export function ImportScreen(): ReactElement {
       </Section>
       <Section title="Import">
         <Text tone="muted">
-          Bring in a CSV or TSV file from a spreadsheet, CLZ, Libib or Letterboxd. It needs only a
-          title column, and you see a preview before anything is added.
+          Bring in an Excel or CSV file, an export from CLZ, Libib, IMDb or Letterboxd, or a plain
+          list of titles. You see a preview before anything is added.
         </Text>
       </Section>
     </>
@@ -54,25 +60,26 @@ export function ImportScreen(): ReactElement {
     <Screen
       fixed
       title="Import and export"
-      footer={<SubmitButton label="Choose a file" action={choose} />}
+      footer={
+        <SubmitButton label="Choose a file" action={choose}>
+          <Button label="Paste a list" onPress={() => setPasting(true)} />
+        </SubmitButton>
+      }
     >
       <PagedList
         result={importsApi.useImportsInfiniteQuery()}
         keyOf={byId}
         header={header}
         empty={null}
-        row={({ id, copy_count, row_count, created_at }) => (
+        row={(summary) => (
           <ListRow
-            title={
-              copy_count === null
-                ? `${counted(row_count, 'row')}, not imported yet`
-                : `${counted(copy_count, 'tape')} imported`
-            }
-            detail={timeAgo(created_at)}
-            onPress={() => navigation.navigate('ImportPreview', { importId: id })}
+            title={progressText(summary)}
+            detail={timeAgo(summary.created_at)}
+            onPress={() => navigation.navigate('ImportPreview', { importId: summary.id })}
           />
         )}
       />
+      {isPasting && <PasteSheet start={start} onClose={() => setPasting(false)} />}
     </Screen>
   );
 }

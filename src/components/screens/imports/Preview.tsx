@@ -1,14 +1,14 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type ImportPreview, importsApi } from '../../../state/api/imports';
+import { namesOf } from '../../../utils/contract/fieldTable';
 import type { ImportRow } from '../../../utils/contract/imports';
-import { counted, joined, numeral } from '../../../utils/text/phrases';
-import { editionSummary, titleWithYear } from '../../../utils/text/tapeText';
+import { counted, numeral } from '../../../utils/contract/phrases';
+import { itemsOf } from '../../../utils/loadable';
 import { UPDATE_APP } from '../../../utils/versions/updateAdvice';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
 import { Row } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
-import { Notice } from '../../ui/Notice';
+import { Notice, Warnings } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
@@ -17,74 +17,89 @@ import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { ColumnsSheet } from './ColumnsSheet';
+import { GROUP_NAMES, progressText, type ShownGroup } from './importText';
+import { PreviewRow } from './PreviewRow';
 import { RowSheet } from './RowSheet';
 
-const GROUPS = {
-  needs_choice: 'Need a choice',
-  waiting: 'Waiting',
-  matched: 'Matched',
-  left_out: 'Left out',
-};
-type Group = keyof typeof GROUPS;
-
-function outcomeOf({ reason, movie, edition, copies }: ImportRow): string {
-  if (reason) return reason;
-  return joined(
-    movie ? titleWithYear(movie) : 'A new title, added by hand',
-    editionSummary(edition),
-    copies > 1 && `${copies} copies`,
-  );
+interface Props {
+  preview: ImportPreview;
+  /** Discards the import, or undoes it. */
+  wayOut: ReactNode;
 }
 
-export function Preview({
-  preview,
-  discard,
-}: {
-  preview: ImportPreview;
-  discard: ReactNode;
-}): ReactElement {
-  const { id, counts, warning, layout } = preview;
-  const { confirm, toast } = useOverlays();
-  const groups = (Object.keys(GROUPS) as Group[]).filter((name) => counts[name] > 0);
-  const [chosen, setChosen] = useState<Group>();
+/** The rows by group: all of them before the commit, and the unsettled ones after it. */
+export function Preview({ preview, wayOut }: Props): ReactElement {
+  const { id, counts, warning, layout, source, status } = preview;
+  const { toast } = useOverlays();
+  const sizes = preview.groups ?? { ...counts, update: 0, owned: 0 };
+  const groups = namesOf(GROUP_NAMES).filter((name) => sizes[name] > 0);
+  const [chosen, setChosen] = useState<ShownGroup>();
   const group = groups.find((name) => name === chosen) ?? groups[0] ?? 'matched';
+  const rows = importsApi.useImportRowsInfiniteQuery({
+    id,
+    [preview.groups ? 'group' : 'state']: group,
+  });
   const [sheet, setSheet] = useState<ImportRow | 'columns'>();
   const close = (): void => setSheet(undefined);
+
   const [commitImport] = importsApi.useCommitImportMutation();
   const [changeLayout] = importsApi.useChangeLayoutMutation();
   const retry = useAction(() => changeLayout({ id }).unwrap());
+  const commit = useAction(() => commitImport(id).unwrap(), true);
 
+  const moveOnFrom = (settled: ImportRow): void =>
+    setSheet((open) => {
+      if (open !== settled) return open;
+      return itemsOf(rows).find(
+        ({ line, state }) => state === 'needs_choice' && line > settled.line,
+      );
+    });
+
+  const ready = counts.matched + counts.new_title;
   const unsettled = counts.needs_choice + counts.waiting;
-  const commit = useAction(async () => {
-    const doubts = [
-      warning,
-      unsettled > 0 && `${counted(unsettled, 'unsettled row')} will be left out.`,
-    ].filter(Boolean);
-    if (
-      doubts.length > 0 &&
-      !(await confirm({
-        title: 'Import anyway?',
-        text: doubts.join('\n'),
-        action: 'Import anyway',
-      }))
-    )
-      return;
-    await commitImport(id).unwrap();
-  }, true);
+  const columns = source === 'sheet' && (
+    <Button label="Columns" onPress={() => (layout ? setSheet('columns') : toast(UPDATE_APP))} />
+  );
+  const footer = preview.can_commit ? (
+    <>
+      {unsettled > 0 && (
+        <Text variant="small" tone="muted">
+          {counted(unsettled, 'unsettled row')} can be finished afterwards.
+        </Text>
+      )}
+      <SubmitButton
+        label={
+          source === 'sheet'
+            ? `Import ${counted(ready, 'row')}`
+            : `Match ${counted(ready, 'title')}`
+        }
+        action={commit}
+      >
+        {columns}
+      </SubmitButton>
+    </>
+  ) : (
+    columns
+  );
 
   return (
     <Screen
       fixed
-      title="Preview"
-      actions={discard}
+      title={status === 'done' ? 'Still to settle' : 'Preview'}
+      actions={wayOut}
       toolbar={
         <>
-          {warning ? <Notice kind="warning" text={warning} /> : null}
+          {status === 'done' && (
+            <Notice
+              text={`${progressText(preview)}. Each row that you settle now follows at once.`}
+            />
+          )}
+          <Warnings lines={warning?.split('\n') ?? []} />
           <Row wrap>
             {groups.map((name) => (
               <Chip
                 key={name}
-                label={`${GROUPS[name]} (${numeral(counts[name])})`}
+                label={`${GROUP_NAMES[name]} (${numeral(sizes[name])})`}
                 checked={name === group}
                 onPress={() => setChosen(name)}
               />
@@ -95,37 +110,25 @@ export function Preview({
           )}
         </>
       }
-      footer={
-        <SubmitButton label={`Import ${counted(counts.matched, 'row')}`} action={commit}>
-          <Button
-            label="Columns"
-            onPress={() => (layout ? setSheet('columns') : toast(UPDATE_APP))}
-          />
-        </SubmitButton>
-      }
+      footer={footer}
     >
       <PagedList
-        result={importsApi.useImportRowsInfiniteQuery({ id, state: group })}
+        result={rows}
         keyOf={(row) => `${row.line}`}
         empty={<Empty title="No rows here" />}
-        row={(row) => (
-          <ListRow
-            title={`${row.line}. ${titleWithYear({ title: row.title, release_year: row.year })}`}
-            detail={outcomeOf(row)}
-            onPress={() => setSheet(row)}
-          >
-            {row.messages.map((message) => (
-              <Text key={message} variant="small" tone="accentText">
-                {message} It is kept in the notes.
-              </Text>
-            ))}
-          </ListRow>
-        )}
+        row={(row) => <PreviewRow row={row} onPress={() => setSheet(row)} />}
       />
       {sheet === 'columns' && layout && (
         <ColumnsSheet importId={id} layout={layout} onClose={close} />
       )}
-      {typeof sheet === 'object' && <RowSheet importId={id} row={sheet} onClose={close} />}
+      {typeof sheet === 'object' && (
+        <RowSheet
+          preview={preview}
+          row={sheet}
+          onSettled={() => moveOnFrom(sheet)}
+          onClose={close}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { moderationApi, type Queue } from '../../../state/api/moderation';
 import { useMe } from '../../../state/hooks';
 import type { UserRef } from '../../../utils/contract/account';
 import { timeAgo } from '../../../utils/dates';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { Poster } from '../../tape/Poster';

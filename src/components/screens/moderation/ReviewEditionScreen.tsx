@@ -5,7 +5,7 @@ import type { EditionReview } from '../../../utils/contract/moderation';
 import { timeAgo } from '../../../utils/dates';
 import { editionWarnings, twinWarning } from '../../../utils/editionWarnings';
 import type { ScreenProps } from '../../../utils/routes';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { ALL_FIELDS, Comparison } from '../../tape/Comparison';
 import { MovieHeading } from '../../tape/MovieHeading';

@@ -8,7 +8,7 @@ import type { Review } from '../../../utils/contract/review';
 import { timeAgo } from '../../../utils/dates';
 import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
 import { copiesOfFilm } from '../../../utils/shelf/ownership';
-import { counted } from '../../../utils/text/phrases';
+import { counted } from '../../../utils/contract/phrases';
 import { KeptBarcode } from '../../tape/KeptBarcode';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Avatar } from '../../ui/Avatar';

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { importsApi } from '../../../state/api/imports';
 import { moviesApi } from '../../../state/api/movies';
 import type { Movie } from '../../../utils/contract/movie';
+import { itemsOf } from '../../../utils/loadable';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { Poster } from '../../tape/Poster';
 import { Chip } from '../../ui/choices';
@@ -9,16 +11,27 @@ import { ListRow } from '../../ui/ListRow';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/states';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { useAction } from '../../ui/useAction';
 import { MatchSheet } from './MatchSheet';
 
 export function MyTitlesScreen(): ReactElement {
   const navigation = useNavigation();
   const [matching, setMatching] = useState<Movie>();
   const close = (): void => setMatching(undefined);
+  const titles = moviesApi.useMyTitlesInfiniteQuery();
+  const [startMatching] = importsApi.useMatchAllTitlesMutation();
+  const matchAll = useAction(async () => {
+    navigation.navigate('ImportPreview', { importId: (await startMatching().unwrap()).id });
+  }, true);
   return (
-    <Screen fixed title="Titles added by hand">
+    <Screen
+      fixed
+      title="Titles added by hand"
+      footer={itemsOf(titles).length > 0 && <SubmitButton label="Match all" action={matchAll} />}
+    >
       <PagedList
-        result={moviesApi.useMyTitlesInfiniteQuery()}
+        result={titles}
         keyOf={byId}
         row={(movie) => (
           <ListRow

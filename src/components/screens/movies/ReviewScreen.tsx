@@ -8,7 +8,7 @@ import { useMovie } from '../../../state/catalogHooks';
 import type { MovieDetail } from '../../../utils/contract/movieSearch';
 import { type Review, type ReviewInput, reviewInput } from '../../../utils/contract/review';
 import type { ScreenProps } from '../../../utils/routes';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { GradeInput } from '../../tape/GradeInput';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Button } from '../../ui/Button';

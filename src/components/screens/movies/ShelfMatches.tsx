@@ -3,7 +3,7 @@ import { useAppSelector } from '../../../state/hooks';
 import { uncheckedText, useShelf } from '../../../state/shelf/useShelf';
 import type { Copy } from '../../../utils/contract/copy';
 import { searchShelf } from '../../../utils/shelf/search';
-import { counted } from '../../../utils/text/phrases';
+import { counted } from '../../../utils/contract/phrases';
 import { NearMisses } from '../../tape/NearMisses';
 import { TapeRow } from '../../tape/TapeRow';
 import { Button } from '../../ui/Button';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useMe } from '../../../state/hooks';
 import type { ShownProfile } from '../../../state/profileHooks';
 import type { Connection } from '../../../utils/routes';
-import { numeral } from '../../../utils/text/phrases';
+import { numeral } from '../../../utils/contract/phrases';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';

@@ -8,7 +8,7 @@ import { useCreation } from '../../../state/useCreation';
 import { changedFields } from '../../../utils/changedFields';
 import { type Vcr, type VcrFields, vcrFields } from '../../../utils/contract/vcr';
 import type { ScreenProps } from '../../../utils/routes';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { Button } from '../../ui/Button';
 import { Toggle } from '../../ui/choices';
 import { Field, VERBATIM } from '../../ui/Field';

@@ -4,7 +4,7 @@ import { scansReplaced } from '../../../state/recentScans';
 import { uncheckedText, useShelf } from '../../../state/shelf/useShelf';
 import { timeAgo } from '../../../utils/dates';
 import { copiesWithBarcode } from '../../../utils/shelf/ownership';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';

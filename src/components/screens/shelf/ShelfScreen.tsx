@@ -9,7 +9,7 @@ import { useArrangedShelf } from '../../../state/shelf/useArrangedShelf';
 import { useShelf } from '../../../state/shelf/useShelf';
 import { useDebounced } from '../../../state/useDebounced';
 import { OFFLINE } from '../../../utils/failure';
-import { counted, joined, numeral } from '../../../utils/text/phrases';
+import { counted, joined, numeral } from '../../../utils/contract/phrases';
 import { Button, IconButton } from '../../ui/Button';
 import { SearchField } from '../../ui/Field';
 import { Row } from '../../ui/layout';

@@ -12,7 +12,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import type { Copy } from '../../../utils/contract/copy';
-import { joined } from '../../../utils/text/phrases';
+import { joined } from '../../../utils/contract/phrases';
 import { copySummary, describeCopy, gradeText } from '../../../utils/text/tapeText';
 import { Poster } from '../../tape/Poster';
 import { IconButton } from '../../ui/Button';

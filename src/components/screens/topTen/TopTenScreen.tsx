@@ -10,7 +10,7 @@ import { announce } from '../../../utils/device/announce';
 import { refusalCode } from '../../../utils/failure';
 import { moved } from '../../../utils/reorder';
 import type { ScreenProps } from '../../../utils/routes';
-import { counted } from '../../../utils/text/phrases';
+import { counted } from '../../../utils/contract/phrases';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

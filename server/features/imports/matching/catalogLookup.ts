@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
-import { barcodeSpellings } from '../../../src/utils/contract/barcode';
-import type { EditionWithMovie } from '../../../src/utils/contract/edition';
-import { titleKeys } from '../../../src/utils/contract/titleKeys';
-import type { Candidate } from '../movies/search/ranking';
-import { findInCatalog, type Searcher } from '../movies/search/sources';
-import { readingsOf } from './chooseFilm';
-import type { SheetRow } from './sheet/readRow';
+import { barcodeSpellings } from '../../../../src/utils/contract/barcode';
+import type { EditionWithMovie } from '../../../../src/utils/contract/edition';
+import { groupedBy } from '../../../../src/utils/contract/groups';
+import type { Candidate } from '../../movies/search/ranking';
+import { titlesOf } from '../../movies/search/resemblance';
+import { findInCatalog, type Searcher } from '../../movies/search/sources';
+import type { SheetRow } from '../sheet/readRow';
 
 /** What the catalog has for a row. */
 export interface Known {
@@ -13,28 +13,29 @@ export interface Known {
   byId?: Candidate;
   byBarcode: EditionWithMovie[];
   byTitle: Candidate[];
+  /** Titles that were added by hand do not count. */
+  filmsOnly: boolean;
 }
 
 function indexed<Item>(
   items: Item[],
   keysOf: (item: Item) => unknown[],
 ): (keys: unknown[]) => Item[] {
-  const index = new Map<unknown, Item[]>();
-  for (const item of items) {
-    for (const key of keysOf(item))
-      if (key != null && !index.get(key)?.push(item)) index.set(key, [item]);
-  }
+  const index = groupedBy(items, (item) => keysOf(item).filter(Boolean));
   return (keys) => [...new Set(keys.flatMap((key) => index.get(key) ?? []))];
 }
 
 /** Looks a whole batch up in two queries. The results are in the order of the rows. */
-export async function lookUpInCatalog(searcher: Searcher, rows: SheetRow[]): Promise<Known[]> {
-  const titles = rows.map((row) => readingsOf(row).flatMap((each) => each.whole));
-  const spellings = rows.map(({ copy }) =>
-    copy.edition_hint?.barcode ? barcodeSpellings(copy.edition_hint.barcode) : [],
-  );
+export async function lookUpInCatalog(
+  searcher: Searcher,
+  rows: SheetRow[],
+  filmsOnly: boolean,
+): Promise<Known[]> {
+  const titles = rows.map((row) => row.readings.flatMap((each) => each.whole));
+  const spellings = rows.map(({ copy }) => (copy.barcode ? barcodeSpellings(copy.barcode) : []));
   const links = rows.map((row) => ({ tmdbId: row.tmdb_id, imdbId: row.imdb_id }));
-  const movies = await findInCatalog(searcher, titles.flat(), links);
+  const found = await findInCatalog(searcher, titles.flat(), links);
+  const movies = found.filter((movie) => !filmsOnly || movie.tmdb_id);
   const editions = await searcher.database.transaction(searcher.session, (db) =>
     db
       .selectFrom('edition_documents')
@@ -47,9 +48,7 @@ export async function lookUpInCatalog(searcher: Searcher, rows: SheetRow[]): Pro
       .execute(),
   );
 
-  const moviesByTitle = indexed(movies, (movie) =>
-    [movie.title, ...movie.other_titles].flatMap((title) => titleKeys(title).whole),
-  );
+  const moviesByTitle = indexed(movies, (movie) => titlesOf(movie).flatMap(({ whole }) => whole));
   const moviesById = indexed(movies, (movie) => [movie.tmdb_id, movie.imdb_id]);
   const editionsBy = indexed(
     editions.map((row) => row.with_movie),
@@ -60,5 +59,6 @@ export async function lookUpInCatalog(searcher: Searcher, rows: SheetRow[]): Pro
     byId: moviesById([row.tmdb_id ?? row.imdb_id])[0],
     byBarcode: editionsBy(spellings[index] ?? []).filter(({ status }) => status !== 'rejected'),
     byTitle: moviesByTitle(titles[index] ?? []),
+    filmsOnly,
   }));
 }

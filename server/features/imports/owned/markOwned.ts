@@ -1,0 +1,99 @@
+import { type Expression, sql, type SqlBool } from 'kysely';
+import type { Copy } from '../../../../src/utils/contract/copy';
+import type { Edition } from '../../../../src/utils/contract/edition';
+import { groupedBy } from '../../../../src/utils/contract/groups';
+import type { Caller, Transaction } from '../../../db/viewer';
+import { ownCopies } from '../rowChoices';
+import { tapeValuesOf } from '../sheet/exportShelf';
+import { type Facts, factsOf, pairUp } from './pairUp';
+
+const FILMS_AT_ONCE = 400;
+
+/** The rows that would add copies of a known film, and that the user has not insisted on. */
+const mayBeOwned = (id: string): Expression<SqlBool> =>
+  sql`import_id = ${id} and copy_id is null and title_id is null and not forced and row_group in ('matched', 'owned')`;
+
+async function markFilms(
+  db: Transaction,
+  id: string,
+  films: string[],
+  claimed: Set<string | null>,
+): Promise<void> {
+  const rows = await db
+    .selectFrom('import_rows as r')
+    .select([
+      'line',
+      'movie_id',
+      'owned',
+      sql<number>`(reading ->> 'copies')::int`.as('copies'),
+      sql<Copy>`reading -> 'copy'`.as('copy'),
+      sql<Edition | null>`(select document from edition_documents e where e.id = r.edition_id)`.as(
+        'edition',
+      ),
+    ])
+    .where(mayBeOwned(id))
+    .where(sql<boolean>`movie_id = any (${films}::uuid[])`)
+    .execute();
+  const shelved = (await ownCopies(db, 'movie_id', films)).filter((copy) => !claimed.has(copy.id));
+  const copiesOf = groupedBy(shelved, ({ movie }) => [movie.id]);
+
+  const changed = [];
+  for (const [film, group] of groupedBy(
+    rows.sort((a, b) => a.line - b.line),
+    (row) => [row.movie_id as string],
+  )) {
+    const tapes = group.flatMap(({ copy, edition, copies }) =>
+      Array<Facts>(copies).fill(factsOf(tapeValuesOf({ ...copy, edition }))),
+    );
+    const paired = pairUp(
+      tapes,
+      (copiesOf.get(film) ?? []).map((copy) => factsOf(tapeValuesOf(copy))),
+    );
+    let at = 0;
+    for (const { line, copies, owned: before } of group) {
+      const owned = paired.slice(at, (at += copies)).filter(Boolean).length;
+      if (owned !== before)
+        changed.push({ line, owned, state: owned < copies ? 'matched' : 'left_out' });
+    }
+  }
+  await sql`
+    update import_rows r set owned = given.owned, state = given.state
+    from jsonb_to_recordset(${JSON.stringify(changed)}) as given (line int, owned int, state text)
+    where r.import_id = ${id} and r.line = given.line`.execute(db);
+}
+
+/** Counts, copy for copy, how much of each row is on the shelf already. It can keep to one film. */
+export async function markOwned(
+  { database, session }: Caller,
+  id: string,
+  onlyFilm?: string,
+): Promise<void> {
+  const [films, updated] = await database.transaction(
+    session,
+    async (db) =>
+      [
+        await db
+          .selectFrom('import_rows as r')
+          .select('movie_id as id')
+          .distinct()
+          .where(mayBeOwned(id))
+          .$if(onlyFilm !== undefined, (rows) => rows.where('movie_id', '=', onlyFilm as string))
+          .where(
+            sql<boolean>`(owned > 0 or (
+        select true from copies c where c.movie_id = r.movie_id and c.owner_id = r.owner_id limit 1))`,
+          )
+          .execute(),
+        await db
+          .selectFrom('import_rows')
+          .select('copy_id as id')
+          .where('import_id', '=', id)
+          .where('copy_id', 'is not', null)
+          .execute(),
+      ] as const,
+  );
+  const claimed = new Set(updated.map((copy) => copy.id));
+  for (let start = 0; start < films.length; start += FILMS_AT_ONCE) {
+    const some = films.slice(start, start + FILMS_AT_ONCE).map((film) => film.id as string);
+    await database.transaction(session, (db) => markFilms(db, id, some, claimed));
+  }
+}

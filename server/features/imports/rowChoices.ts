@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+import type { Copy } from '../../../src/utils/contract/copy';
+import type { RowChoice } from '../../../src/utils/contract/imports';
+import type { Transaction } from '../../db/viewer';
+import { readEdition } from '../editions/readEdition';
+import { titleToBuildOn } from '../movies/titleToBuildOn';
+import { leftOut, NEW_TITLE, type Outcome } from './outcome';
+
+export const KEEPS_ITS_TITLE = leftOut('No film was found for it, so it stays as it is.');
+
+/** What the user's choice makes of a row. Any `movie_id` in it is a catalog uuid by now. */
+export async function outcomeOfChoice(db: Transaction, choice: RowChoice): Promise<Outcome> {
+  if (choice.choice === 'leave_out') return leftOut('You left it out.');
+  if (choice.choice !== 'movie') return NEW_TITLE;
+  const edition = choice.edition_id ? await readEdition(db, choice.edition_id) : undefined;
+  const movie = await db
+    .selectFrom('movies')
+    .select(['id', 'tmdb_id', 'imdb_id', 'title', 'release_year', 'poster_path'])
+    .where('id', '=', edition?.movie_id ?? (await titleToBuildOn(db, choice.movie_id)))
+    .executeTakeFirstOrThrow();
+  return { state: 'matched', movie, edition };
+}
+
+/** The viewer's own copies among these. */
+export async function ownCopies(
+  db: Transaction,
+  column: 'id' | 'movie_id',
+  ids: string[],
+): Promise<Copy[]> {
+  const rows = await db
+    .selectFrom('copy_documents')
+    .select('document')
+    .where(
+      sql<boolean>`${sql.ref(column)} = any (${ids}::uuid[]) and owner_id = (select viewer_id())`,
+    )
+    .execute();
+  return rows.map(({ document }) => document);
+}

@@ -1,0 +1,47 @@
+import type {
+  ImportRow,
+  ImportSummary,
+  RowGroup,
+  UndoResult,
+} from '../../../utils/contract/imports';
+import { counted, numeral } from '../../../utils/contract/phrases';
+import { titleWithYear } from '../../../utils/text/tapeText';
+
+export const GROUP_NAMES = {
+  needs_choice: 'Need a choice',
+  waiting: 'Waiting',
+  matched: 'Matched',
+  update: 'Changes',
+  new_title: 'New titles',
+  owned: 'Already on your shelf',
+  left_out: 'Left out',
+} satisfies Partial<Record<RowGroup, string>>;
+export type ShownGroup = keyof typeof GROUP_NAMES;
+
+/** What a commit did, or what is still to do. */
+export function progressText({
+  source,
+  row_count,
+  copy_count,
+  changed_count,
+}: ImportSummary): string {
+  if (source === 'titles') {
+    return copy_count === null
+      ? `${counted(row_count, 'title')} to match`
+      : `${counted(changed_count, 'title')} matched`;
+  }
+  if (copy_count === null) return `${counted(row_count, 'row')}, not imported yet`;
+  return `${counted(copy_count, 'tape')} imported${changed_count > 0 ? `, ${numeral(changed_count)} changed` : ''}`;
+}
+
+export const undoneText = ({ removed, kept, restored = 0 }: UndoResult): string =>
+  [
+    `Removed ${counted(removed, 'tape')}`,
+    restored > 0 && `restored ${numeral(restored)}`,
+    kept > 0 && `kept ${numeral(kept)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+export const rowTitle = ({ title, year }: ImportRow): string =>
+  titleWithYear({ title, release_year: year });
