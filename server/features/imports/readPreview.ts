@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import type * as z from 'zod';
 import { sumOf } from '../../../src/utils/contract/groups';
+import type {
+  previewQuery} from '../../../src/utils/contract/imports';
 import {
   type ImportPreview,
   type ImportRow,
-  previewQuery,
   type RowGroup,
   rowGroup,
   rowState,
