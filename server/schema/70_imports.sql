@@ -167,7 +167,9 @@ begin
   end if;
   lines := array(
     select line from (
-      select line, sum(case when title_id is null then copies_to_add else 10 end) over (order by line) as work
+      -- A title costs several times what a copy does.
+      select line, sum(copies_to_add + 5 * (state = 'new_title' or title_id is not null)::int)
+        over (order by line) as work
       from import_rows where import_id = import and row_group in ('matched', 'new_title')
       order by line limit 800
     ) ahead
