@@ -13,9 +13,11 @@ import { posterRoutes } from './features/movies/posterRoutes';
 import { movieRoutes } from './features/movies/routes';
 import { peopleRoutes } from './features/people/routes';
 import { reviewRoutes } from './features/reviews/routes';
+import { bulkRoutes } from './features/shelf/bulkRoutes';
 import { shelfRoutes } from './features/shelf/routes';
 import { topTenRoutes } from './features/topTen/routes';
 import { vcrRoutes } from './features/vcrs/routes';
+import { wantRoutes } from './features/wants/routes';
 import { stateApiLevel, withApiLevel } from './http/apiLevel';
 import { requireSessions } from './http/authentication';
 import { registerBrowserBuild } from './http/browserBuild';
@@ -39,6 +41,8 @@ const FEATURES: Feature[] = [
   posterRoutes,
   editionRoutes,
   shelfRoutes,
+  bulkRoutes,
+  wantRoutes,
   contributionRoutes,
   suggestionRoutes,
   moderationRoutes,

@@ -98,7 +98,8 @@ test('the shelf searches, sorts and filters, and remembers how', async ({ page, 
   await tap(page, 'Clear search');
   await expect(button(page, /Ungraded$/)).toHaveText([/Zombi/, /Léon/]);
   await page.reload();
-  await see(page, '2 of 3 tapes · Z to A · Big box');
+  await see(page, '2 of 3 tapes · Z to A');
+  await expect(page.getByRole('checkbox', { name: 'Big box' })).toBeChecked();
   await expect(button(page, 'Show as grid')).toBeVisible();
 });
 

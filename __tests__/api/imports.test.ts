@@ -77,8 +77,9 @@ test('clz-like.csv gives one copy, and libib-like.csv two, with the rest listed 
   expect(clz.preview.rows.map((row) => row.reason)).toEqual([
     null,
     expect.stringContaining('DVD'),
-    expect.stringContaining('Wish List'),
+    null,
   ]);
+  expect(await clz.collector.all('/wants')).toMatchObject([{ movie: { tmdb_id: 108 } }]);
   const libib = await importFile(sample('libib-like'));
   expect(libib.shelf).toMatchObject(Array(2).fill({ edition: { id: edition.id } }));
   expect(libib.preview.rows[1]).toMatchObject({ title: 'Dune', state: 'left_out' });

@@ -21,6 +21,11 @@ const KINDS = {
   grade: { type: 'smallint', sample: 7, wrong: [0, 11] },
   date: { type: 'date', sample: '2025-12-10' },
   price: { type: 'numeric', sample: '16.55', wrong: [-1] },
+  tags: {
+    type: 'ARRAY',
+    sample: ['signed', 'big, "red"'],
+    wrong: [Array.from({ length: 51 }, (_, n) => `${n}`)],
+  },
   barcode: { type: 'text', sample: '028485150485', wrong: ['1234567', 'abcdefghij'] },
 };
 const sampleOf = ({ kind, choices, default: blank }: Field) =>
@@ -101,15 +106,18 @@ test('every field is saved, shown to the right people, exported and imported', a
     edition_hint: mapTable(EDITION_FIELDS, sampleOf),
   };
   expect(await addCopies(owner, ['Krull'], values)).toMatchObject([values]);
+  const csv = await owner.get('/shelf/export.csv');
+  await owner.patch(`/copies/${(await owner.all('/shelf'))[0].id}`, { hidden: false });
   expect(await other.all(`/users/${owner.id}/shelf`)).toMatchObject([
     {
       ...values,
+      hidden: false,
       ...pick(columnOf(COPY_FIELDS, 'default'), PRIVATE_COPY_FIELDS),
       edition_hint: null,
     },
   ]);
 
-  const { id } = await previewOf(server.url, other, await owner.get('/shelf/export.csv'));
+  const { id } = await previewOf(server.url, other, csv);
   await other.post(`/imports/${id}/commit`);
   expect(await other.all('/shelf')).toMatchObject([values]);
 });

@@ -32,11 +32,17 @@ const [copy] = await addCopies(owner, ['Shelved Home Video'], {
   found_where: 'Secret Shop',
   found_on: '2001-02-03',
   notes: 'Secret note',
+  location: 'Secret box',
+  tags: ['Secret tag'],
+  mold: true,
+  for_trade: true,
 });
+const [hidden] = await addCopies(owner, ['Hidden Home Video'], { hidden: true, for_trade: true });
 const unused = await owner.post('/movies', { title: 'Unused Home Video' });
 const { id: movie_id } = await owner.get('/movies/111');
 const edition = await submitEdition(owner, { movie_id, distributor: 'Pending Label' });
-await owner.put('/top10', { copy_ids: [copy.id] });
+await owner.put('/top10', { copy_ids: [hidden.id, copy.id] });
+await owner.post('/wants', { movie_id, note: 'Secret want' });
 await owner.put('/movies/111/review', { rating: 9, body: 'Public review' });
 await owner.post('/vcrs', { brand: 'Public VCR' });
 const { id: importId } = await previewOf(server.url, owner, 'Title\nImported Row');
@@ -63,7 +69,32 @@ const everywhere = [
 // What it is, who may see it, a trace of it, and where to look by HTTP and by SQL.
 const DATA: [string, Rule, string, string[], string | null][] = [
   ['copies', withShelf, copy.id, [`${user}/shelf`], 'copies'],
-  ['the count of copies', withShelf, '"copy_count":1', [user], null],
+  [
+    'the count of the copies that are not hidden',
+    (name, isPublic) => name !== 'owner' && withShelf(name, isPublic),
+    '"copy_count":1',
+    [user],
+    null,
+  ],
+  ['mold', withShelf, '"mold":true', [`${user}/shelf`], 'copies'],
+  ['what is for trade', withShelf, copy.id, [`${user}/shelf?for_trade=true&q=home`], null],
+  [
+    'a hidden copy',
+    ownerOnly,
+    hidden.id,
+    [...everywhere, `${user}/shelf?for_trade=true&q=home`],
+    'copies',
+  ],
+  ['a hidden copy in the Top 10', ownerOnly, hidden.id, [`${user}/top10`], 'top_ten_entries'],
+  ['the gap that it would leave', ownerOnly, '"position":2', [`${user}/top10`], null],
+  [
+    'its title',
+    ownerOnly,
+    'Hidden Home',
+    [...everywhere, `/movies/${hidden.movie.id}`],
+    'movie_documents',
+  ],
+  ['a want', ownerOnly, 'Secret want', [...everywhere, '/wants', '/movies/111'], 'want_documents'],
   ['the Top 10', withShelf, copy.id, [`${user}/top10`], 'top_ten_entries'],
   [
     'a shelved hand-added title',
@@ -86,13 +117,9 @@ const DATA: [string, Rule, string, string[], string | null][] = [
     ['/movies/search?q=shelved+home'],
     null,
   ],
-  ...['77.77', 'Secret Shop', '2001-02-03', 'Secret note'].map((trace): (typeof DATA)[0] => [
-    trace,
-    ownerOnly,
-    trace,
-    everywhere,
-    'copy_details',
-  ]),
+  ...['77.77', 'Secret Shop', '2001-02-03', 'Secret note', 'Secret box', 'Secret tag'].map(
+    (trace): (typeof DATA)[0] => [trace, ownerOnly, trace, everywhere, 'copy_details'],
+  ),
   ['the e-mail address', ownerOnly, owner.email, [...everywhere, '/me'], 'me_document()'],
   [
     'a pending edition',

@@ -9,6 +9,8 @@ export const button = (page: Page, name: string | RegExp) =>
 export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
 export const choose = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true }).click();
+export const check = (page: Page, name: string | RegExp) =>
+  page.getByRole('checkbox', { name, exact: true }).last().click();
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 // Covered screens stay in the page.

@@ -18,7 +18,7 @@ export async function everyScreen(server: TestServer) {
     await signInAs(server, 'sample_friend'),
   ];
   await server.operator.query('update users set is_moderator = true where id = $1', [user.user.id]);
-  const [own, copy] = await user.all('/shelf');
+  const [own, , , copy] = await user.all('/shelf');
   const { id: twin } = (await friend.all('/me/editions'))[0];
   const [suggestion] = await friend.all('/me/suggestions');
   const { id: editionId, movie_id: movieId } = suggestion.edition;
@@ -29,7 +29,13 @@ export async function everyScreen(server: TestServer) {
   });
 
   const screens = {
-    shelf: ['', '19 tapes'],
+    shelf: ['', '21 tapes'],
+    grading: ['grading', 'Grading 1 of'],
+    identify: ['identify', 'Yours:'],
+    statistics: ['statistics', 'Decades'],
+    wants: ['wants', 'The Hidden'],
+    want: [`wants/${(await user.all('/wants'))[0].id}`, 'Any edition'],
+    'their-shelf': [`users/${friend.user.id}/shelf`, 'The Hidden'],
     feed: ['feed', 'rated The Thing'],
     profile: ['me', 'No.1'],
     collector: [`users/${friend.user.id}`, 'No.1'],

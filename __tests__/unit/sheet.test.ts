@@ -68,7 +68,7 @@ test('IMDb’s export gives its ids, and a status says what is not owned', async
   expect(await read('Position,Const,Title\n1,tt0078748,Alien')).toMatchObject([
     { imdb_id: 'tt0078748' },
   ]);
-  const rows = await read('Title,Status\nA,wishlist\nB,In working order\nC,Sold');
+  const rows = await read('Title,Status\nA,On order\nB,In working order\nC,Sold');
   expect(rows.map(({ doubt }) => doubt !== null)).toEqual([true, false, true]);
 });
 

@@ -1,18 +1,20 @@
 import { beforeEach, expect, test } from 'vitest';
-import { ShelfCache } from '../../src/state/shelf/shelfCache';
+import { ListCache } from '../../src/state/listCache';
+import { copy } from '../../src/utils/contract/copy';
 import { applyChanges } from '../../src/utils/shelf/applyChanges';
+import { keysOf } from '../../src/utils/shelf/copyKeys';
 import { phoneStorage } from '../support/phoneStorage';
 import { sampleCopy } from '../support/sampleCopy';
 
 const shelfOf = (count: number, notes: string) => ({
   syncToken: 'first',
-  copies: applyChanges(
+  items: applyChanges(
     [],
     Array.from({ length: count }, (_, index) => sampleCopy(`Tape ${index}`, { notes })),
     [],
   ),
 });
-const afterRestart = () => new ShelfCache('a/').load(() => undefined);
+const afterRestart = () => new ListCache('a/', copy, keysOf).load(() => undefined);
 
 beforeEach(() => {
   Object.assign(phoneStorage, { values: new Map(), writes: [], failAfter: Infinity });
@@ -23,7 +25,7 @@ test.each([
   [200, '録'.repeat(5000)],
 ])('%i copies with long notes all come back, from pieces under 1 MB', async (count, notes) => {
   const shelf = shelfOf(count, notes);
-  await new ShelfCache('a/').save(shelf);
+  await new ListCache('a/', copy, keysOf).save(shelf);
   expect(await afterRestart()).toEqual(shelf);
   expect(Math.max(...phoneStorage.writes.map((value) => Buffer.byteLength(value)))).toBeLessThan(
     1e6,
@@ -31,13 +33,13 @@ test.each([
 });
 
 test('one edit rewrites one piece and the manifest', async () => {
-  const cache = new ShelfCache('a/');
-  const { copies } = shelfOf(2000, '');
-  await cache.save({ copies, syncToken: 'first' });
+  const cache = new ListCache('a/', copy, keysOf);
+  const { items } = shelfOf(2000, '');
+  await cache.save({ items, syncToken: 'first' });
   const keys = phoneStorage.values.size;
   phoneStorage.writes = [];
   const edited = {
-    copies: applyChanges(copies, [{ ...copies[900], grade_box: 3 }], []),
+    items: applyChanges(items, [{ ...items[900], grade_box: 3 }], []),
     syncToken: 'second',
   };
   await cache.save(edited);
@@ -46,7 +48,7 @@ test('one edit rewrites one piece and the manifest', async () => {
 });
 
 test('a save that is cut short leaves the shelf as it was', async () => {
-  const cache = new ShelfCache('a/');
+  const cache = new ListCache('a/', copy, keysOf);
   const shelf = shelfOf(500, '');
   await cache.save(shelf);
   phoneStorage.failAfter = 2;
@@ -57,7 +59,7 @@ test('a save that is cut short leaves the shelf as it was', async () => {
 test.each(['', '[]', '[{"id":', '[{"id":"x"}]'])(
   'a piece that reads "%s" drops the whole cache',
   async (damage) => {
-    await new ShelfCache('a/').save(shelfOf(500, ''));
+    await new ListCache('a/', copy, keysOf).save(shelfOf(500, ''));
     phoneStorage.values.set([...phoneStorage.values.keys()][3], damage);
     expect(await afterRestart()).toBeNull();
   },
@@ -69,12 +71,12 @@ test('a shelf that an app with fewer fields cached loads whole, and stays outdat
   phoneStorage.values.set('a/manifest', JSON.stringify({ syncToken: 'first', pieces }));
   phoneStorage.values.set(
     'a/piece/old',
-    JSON.stringify(shelf.copies.map(({ notes, ...known }) => known)),
+    JSON.stringify(shelf.items.map(({ notes, ...known }) => known)),
   );
   const outdated = { ...shelf, isOutdated: true };
   expect(await afterRestart()).toEqual(outdated);
-  await new ShelfCache('a/').save(outdated);
+  await new ListCache('a/', copy, keysOf).save(outdated);
   expect(await afterRestart()).toEqual(outdated);
-  await new ShelfCache('a/').save(shelf);
+  await new ListCache('a/', copy, keysOf).save(shelf);
   expect(await afterRestart()).toEqual(shelf);
 });

@@ -1,8 +1,13 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { GRADE_FIELDS } from '../../src/utils/contract/grade';
 import { readPrice } from '../../src/utils/contract/price';
+import { joinTags, splitTags } from '../../src/utils/contract/tags';
 import { moved } from '../../src/utils/reorder';
-import { filterCopies, sortCopies } from '../../src/utils/shelf/arrange';
+import { filterCopies, NO_FILTER } from '../../src/utils/shelf/filters';
+import { sortCopies } from '../../src/utils/shelf/sorts';
+import { chartsOf, spentOn } from '../../src/utils/shelf/statistics';
+import { gradeMeaning } from '../../src/utils/text/gradeScale';
 import { sampleCopy } from '../support/sampleCopy';
 
 test('titles sort as a shop would file them', () => {
@@ -64,8 +69,68 @@ test('two values of one field mean either, and two fields mean both', () => {
     { case_type: 'other', market: 'rental' },
   ];
   const copies = hints.map((edition_hint) => sampleCopy('Krull', { edition_hint }));
-  expect(filterCopies(copies, ['Clamshell', 'Slipcase'])).toEqual(copies.slice(0, 2));
-  expect(filterCopies(copies, ['Clamshell', 'Slipcase', 'Rental'])).toEqual(copies.slice(0, 1));
+  expect(filterCopies(copies, { ...NO_FILTER, formats: ['Clamshell', 'Slipcase'] })).toEqual(
+    copies.slice(0, 2),
+  );
+  expect(
+    filterCopies(copies, { ...NO_FILTER, formats: ['Clamshell', 'Slipcase', 'Rental'] }),
+  ).toEqual(copies.slice(0, 1));
+});
+
+test('locations and prices sort as numbers, with blanks last both ways', () => {
+  const copies = [
+    [null, null],
+    ['Box 10', '9.50'],
+    ['box 2', '100.00'],
+    ['Attic', '0.00'],
+  ].map(([location, price_paid]) => sampleCopy('Krull', { location, price_paid }));
+  expect(sortCopies(copies, 'location', false).map(({ location }) => location)).toEqual([
+    'Attic',
+    'box 2',
+    'Box 10',
+    null,
+  ]);
+  expect(sortCopies(copies, 'price', true).map(({ price_paid }) => price_paid)).toEqual([
+    '0.00',
+    '9.50',
+    '100.00',
+    null,
+  ]);
+  expect([
+    spentOn(Array(10_001).fill({ price_paid: '0.10' })),
+    spentOn(copies.slice(0, 1)),
+  ]).toEqual(['1,000.10', null]);
+});
+
+test('every bar of the statistics opens exactly the tapes that it counts', async () => {
+  const tape = fc.record({
+    overall_grade: fc.constantFrom(null, 1, 6.9, 7, 10),
+    edition_hint: fc.record({ distributor: fc.constantFrom('', 'MGM/UA', 'mgm ua', 'Key') }),
+    created_at: fc.constantFrom('2025-12-31T23:30:00.000Z', '2026-01-15T00:00:00.000Z'),
+  });
+  const property = fc.property(fc.array(tape), (tapes) => {
+    const copies = tapes.map((fields) => sampleCopy('Krull', fields));
+    for (const { count, filter } of Object.values(chartsOf(copies)).flat())
+      expect(filterCopies(copies, { ...NO_FILTER, ...filter })).toHaveLength(count);
+  });
+  await fc.assert(property, { seed: 1976 });
+});
+
+test('any tags come back from their line as they were', async () => {
+  const tag = fc
+    .string({ unit: fc.constantFrom(...'a ,;"\n'), minLength: 1 })
+    .filter((each) => each === each.trim());
+  await fc.assert(
+    fc.property(fc.array(tag), (list) => void expect(splitTags(joinTags(list))).toEqual(list)),
+    { seed: 1976 },
+  );
+});
+
+test('every grade of every part has words of its own', () => {
+  const words = GRADE_FIELDS.flatMap((field) =>
+    [1, 2, 3, 4, 5, 6, 7, 8, 9, 10].map((grade) => gradeMeaning(field, grade)),
+  );
+  expect(new Set(words.filter(Boolean)).size).toBe(50);
 });
 
 test('a move puts one item in its place and keeps the order of the rest', async () => {

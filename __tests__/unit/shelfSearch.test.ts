@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { sortCopies } from '../../src/utils/shelf/arrange';
 import { searchShelf } from '../../src/utils/shelf/search';
+import { sortCopies } from '../../src/utils/shelf/sorts';
 import { sampleCopy } from '../support/sampleCopy';
 
 function tape(title: string, release_year: number, edition_hint = {}, fields = {}) {

@@ -21,7 +21,7 @@ const privateCopyValues: List = (prefix) =>
     const value = `${prefix}${name}${kind === 'price' ? '::text' : ''}`;
     return blank === null
       ? value
-      : `coalesce(${value}, ${pg.escapeLiteral(String(blank))}) as ${name}`;
+      : `coalesce(${value}, ${pg.escapeLiteral(kind === 'tags' ? '{}' : String(blank))}) as ${name}`;
   }).join(', ');
 
 const LISTS: Record<string, List> = {

@@ -8,6 +8,7 @@ import type { Profile } from '../../src/utils/contract/people';
 import type { Review } from '../../src/utils/contract/review';
 import type { Suggestion } from '../../src/utils/contract/suggestion';
 import type { TopTen } from '../../src/utils/contract/topTen';
+import type { Want } from '../../src/utils/contract/want';
 
 /** What the database cannot say of itself: the shape of a JSON column, or of a function's JSON. */
 interface JsonTypes {
@@ -21,6 +22,7 @@ interface JsonTypes {
   'review_documents.document': Review;
   'suggestion_documents.document': Suggestion;
   'user_documents.document': UserRef;
+  'want_documents.document': Want;
   contributor_record: ContributorRecord;
   me_document: Me;
   profile_document: Profile | null;

@@ -1,4 +1,5 @@
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { LIMITS } from '../../src/utils/contract/limits';
 import type { Page, PageQuery } from '../../src/utils/contract/paging';
 
 export type Order = 'newest first' | 'oldest first';
@@ -40,6 +41,18 @@ export async function fetchPage<Db, Table extends keyof Db, Row extends Placed, 
     items: rows.slice(0, limit).map(toItem),
     next_cursor: last ? `${Date.parse(last.created_at)}_${last.id}` : null,
   };
+}
+
+/** A whole list, a page at a time so that other requests get their turn. */
+export async function* everyPage<Item>(
+  read: (query: PageQuery) => Promise<Page<Item>>,
+): AsyncGenerator<Item[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await read({ cursor, limit: LIMITS.shelfPage.max });
+    yield page.items;
+    cursor = page.next_cursor ?? undefined;
+  } while (cursor);
 }
 
 interface Placed {

@@ -1,5 +1,5 @@
 import type { FastifyReply } from 'fastify';
-import { sql } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import type { SqlFunctions } from '../db/generated';
 import type { Transaction } from '../db/viewer';
 
@@ -18,3 +18,7 @@ export async function callFunction<Name extends keyof SqlFunctions>(
 export function sendJson(reply: FastifyReply, json: string | null): FastifyReply {
   return reply.type('application/json').send(json);
 }
+
+/** One statement whatever the number of ids, where `in` would be prepared anew for each. */
+export const isAmong = (column: string, ids: string[]): Expression<SqlBool> =>
+  sql`${sql.ref(column)} = any (${ids}::uuid[])`;

@@ -42,12 +42,13 @@ alter table import_rows
   add column row_group text not null generated always as (
     case
       when state = 'left_out' and owned > 0 then 'owned'
+      when state in ('matched', 'new_title') and reading ? 'want' then 'want'
       when state in ('matched', 'new_title') and copy_id is not null then 'update'
       else state
     end
   ) stored,
   add column copies_to_add int not null generated always as (
-    case when state in ('matched', 'new_title') and num_nonnulls(copy_id, title_id) = 0
+    case when state in ('matched', 'new_title') and num_nonnulls(copy_id, title_id, reading -> 'want') = 0
       then (reading ->> 'copies')::int - owned else 0
     end
   ) stored;

@@ -50,6 +50,7 @@ create view private.movie_references with (security_invoker) as
 select movie_id from copies
 union all select movie_id from editions
 union all select movie_id from reviews
+union all select movie_id from wants
 union all select movie_id from import_rows
 union all select pending_movie_id from suggestions
 union all select m.id from suggestions join movies m on m.id = suggested_movie_id and m.is_public

@@ -99,10 +99,19 @@ grant execute on function editions_by_barcode to vhs_app;
 create function edition_owner_count(edition uuid) returns int
 language sql stable security definer set search_path = public, pg_temp as $$
   select count(distinct owner_id)::int from copies
-  where edition_id = edition and viewer_id() is not null and exists (
+  where edition_id = edition and (not hidden or owner_id = viewer_id()) and viewer_id() is not null and exists (
     select from editions e join edition_submissions s on s.edition_id = e.id
     where e.id = edition
       and (e.status = 'approved' or s.created_by = viewer_id() or viewer_is_moderator())
   )
 $$;
 grant execute on function edition_owner_count to vhs_app;
+
+-- The approved editions whose distributor starts with the text. A row rule would defeat the index.
+create function editions_of_distributor(typed text) returns setof uuid
+language sql stable security definer set search_path = public, pg_temp as $$
+  select id from editions
+  where status = 'approved' and viewer_id() is not null and length(match_key(typed)) > 2
+    and match_key(distributor) collate "C" between match_key(typed) and match_key(typed) || chr(1114111)
+$$;
+grant execute on function editions_of_distributor to vhs_app;

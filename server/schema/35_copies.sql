@@ -9,6 +9,17 @@ begin
 end $$;
 grant execute on function can_own to vhs_app;
 
+-- The columns that put a copy on an edition or, if that cannot be used, on a movie alone.
+create function private.usable_subject(movie uuid, edition uuid) returns jsonb language sql stable
+return coalesce(
+  (
+    select jsonb_build_object('movie_id', movie_id, 'edition_id', id) from editions
+    where id = edition and (status = 'approved' or submitted_by_viewer(id))
+  ),
+  case when can_build_on(movie) then jsonb_build_object('movie_id', movie, 'edition_id', null) end,
+  '{}'
+);
+
 -- When each commit that is under way began, by its import's id.
 create function commits_under_way() returns jsonb
 language plpgsql stable security definer set search_path = public, pg_temp as $$
@@ -23,7 +34,10 @@ return import is null or (imported_at >= (under_way ->> import::text)::timestamp
 grant execute on function commits_under_way, is_shelved to vhs_app;
 
 create policy visible_shelf_read on copies for select using (
-  (owner_id = (select viewer_id()) or (select visible from shelves s where s.owner_id = copies.owner_id))
+  (
+    owner_id = (select viewer_id())
+    or (not hidden and (select visible from shelves s where s.owner_id = copies.owner_id))
+  )
   and is_shelved(import_id, imported_at, (select commits_under_way()))
 );
 create policy own_insert on copies for insert
@@ -75,40 +89,50 @@ for each statement execute function private.touch_copies();
 create trigger touch_on_update after update on copy_details referencing new table as written
 for each statement execute function private.touch_copies();
 
--- Takes the changes to each of the viewer's copies, by its id. Returns the changes that undo them.
-create function private.change_copies(changes jsonb) returns jsonb language plpgsql as $$
+-- Takes the changes to each of the viewer's copies, by its id. Returns the ids of those that it found.
+create function private.change_copies(changes jsonb) returns uuid[] language plpgsql as $$
 declare
   ids uuid[] := array(
     select id from copies
     where id = any (array(select jsonb_object_keys(changes)::uuid)) and owner_id = viewer_id()
     order by id for no key update
   );
-  before jsonb;
 begin
-  insert into copy_details (copy_id) select unnest(ids) on conflict do nothing;
-  select jsonb_object_agg(id, (
-    select jsonb_object_agg(key, stored -> key) from jsonb_object_keys(changes -> id::text) key
-  )) into before
-  from (
-    select id, to_jsonb(c) || (select to_jsonb(d) from copy_details d where copy_id = id) as stored
-    from copies c where id = any (ids) offset 0
-  ) copy;
 
   update copies c set (movie_id, edition_id, {{shared_copy_fields}}) = (
     select movie_id, edition_id, {{shared_copy_fields}} from jsonb_populate_record(c, changes -> c.id::text)
   ), updated_at = greatest(now(), updated_at)
   where id = any (ids);
+  insert into copy_details (copy_id) select unnest(ids) except select copy_id from copy_details where copy_id = any (ids);
   update copy_details d set (edition_hint, {{private_copy_fields}}) = (
     select edition_hint, {{private_copy_fields}} from jsonb_populate_record(d, changes -> d.copy_id::text)
   )
   where copy_id = any (ids);
-  return coalesce(before, '{}');
+  return ids;
 end $$;
+
+-- The same for a request. It applies the row rules once for the set, where a policy would for each row.
+create function edit_copies(changes jsonb) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if exists (
+    select from (
+      select distinct value ->> 'movie_id' as movie, value ->> 'edition_id' as edition
+      from jsonb_each(changes) where value ?| '{movie_id, edition_id}'
+    ) asked
+    where private.usable_subject(movie::uuid, edition::uuid)
+      <> jsonb_build_object('movie_id', movie, 'edition_id', edition)
+  ) then
+    perform refuse(404, 'not_found', 'That edition was not found.');
+  end if;
+  perform private.change_copies(changes);
+end $$;
+grant execute on function edit_copies to vhs_app;
 
 -- Subqueries in place of joins: a hidden edition must not drop its copy, and the plan stays a few
 -- index lookups for each row that is really sent.
 create view copy_documents with (security_invoker) as
-select c.id, c.owner_id, c.movie_id, c.edition_id, c.created_at, (
+select c.id, c.owner_id, c.movie_id, c.edition_id, c.for_trade, c.created_at, (
   select to_json(document) from (
     select c.id,
       (select document from movie_documents m where m.id = c.movie_id) as movie,

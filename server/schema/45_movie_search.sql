@@ -96,4 +96,19 @@ begin
   );
 end $$;
 
-grant execute on function search_movies, find_movies, search_row_details to vhs_app;
+-- The titles that the viewer can see on a shelf, and that have a key which starts with one of these.
+create function titles_on_shelf(shelf_owner uuid, keys text[]) returns json
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  perform require_visible_shelf(shelf_owner);
+  return (
+    select coalesce(json_agg(document), '[]') from movie_documents m
+    where viewer_id() is not null and id = any (array(
+      select movie_id from unnest(keys) start, private.title_keys where key >= start and key < start || chr(1114111)
+      intersect
+      select movie_id from copies where owner_id = shelf_owner and (not hidden or owner_id = viewer_id())
+    ))
+  );
+end $$;
+
+grant execute on function search_movies, find_movies, search_row_details, titles_on_shelf to vhs_app;

@@ -12,6 +12,8 @@ begin
   );
   update copies set movie_id = new_movie
   where movie_id = old_movie and edition_id is null and owner_id = coalesce(whose, owner_id);
+  update wants set movie_id = new_movie
+  where movie_id = old_movie and edition_id is null and owner_id = coalesce(whose, owner_id);
   with joined as (
     update reviews kept set body = nullif(concat_ws(E'\n\n', kept.body, nullif(other.body, kept.body)), '')
     from reviews other
@@ -151,7 +153,7 @@ begin
   perform private.lock_editable_title(movie);
   if exists (select from private.movie_references where movie_id = movie) then
     perform refuse(
-      409, 'in_use', 'This title still has a copy, an edition, a review, a suggestion or an import row of yours.'
+      409, 'in_use', 'This title still has a copy, a want, an edition, a review, a suggestion or an import row of yours.'
     );
   end if;
   delete from movies where id = movie;

@@ -1,7 +1,7 @@
 -- The Top 10. Nobody writes its table but the functions here.
 
-create policy visible_shelf_read on top_ten_entries for select using (
-  (select visible from shelves where owner_id = user_id)
+create policy visible_copy_read on top_ten_entries for select using (
+  (select true from copies where id = copy_id)
 );
 grant select on top_ten_entries to vhs_app;
 
@@ -33,6 +33,9 @@ end $$;
 create trigger close_gaps after delete on top_ten_entries referencing old table as removed
 for each statement execute function private.close_gaps();
 
+create function private.without_hidden(copy_ids uuid[]) returns uuid[] language sql stable
+return array(select listed from unnest(copy_ids) listed where not (select hidden from copies where id = listed));
+
 -- `seen` is the list that the edit started from, or null. A copy deleted since is no change to it.
 create function save_top_ten(copy_ids uuid[], seen uuid[] default null) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -47,7 +50,7 @@ begin
     perform refuse(400, 'invalid', 'A copy can be in the Top 10 only once.', 'copy_ids');
   elsif exists (
     select from copies c join shelves s using (owner_id)
-    where c.id = any (copy_ids) and owner_id <> viewer_id() and s.visible
+    where c.id = any (copy_ids) and owner_id <> viewer_id() and s.visible and not hidden
   ) then
     perform refuse(403, 'forbidden', 'Only your own copies can be in your Top 10.');
   elsif cardinality(copy_ids) <> (
@@ -67,7 +70,7 @@ begin
   select viewer_id(), id, position from unnest(copy_ids) with ordinality as wanted (id, position)
   on conflict (copy_id) do update set position = excluded.position;
   delete from top_ten_entries where user_id = viewer_id() and copy_id <> all (copy_ids);
-  if cardinality(copy_ids) > 0 then
+  if private.without_hidden(copy_ids) not in ('{}', private.without_hidden(stored)) then
     perform private.announce_top_ten(viewer_id());
   end if;
 end $$;
@@ -77,7 +80,9 @@ begin
   perform require_visible_shelf(person);
   return json_build_object('next_cursor', null, 'items', array(
     select json_build_object(
-      'position', position, 'copy', (select document from copy_documents where id = copy_id)
+      -- Counted again, so that a hidden copy leaves no gap.
+      'position', row_number() over (order by position),
+      'copy', (select document from copy_documents where id = copy_id)
     )
     from top_ten_entries where user_id = person order by position
   ));

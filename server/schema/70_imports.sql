@@ -36,16 +36,6 @@ begin
   return true;
 end $$;
 
--- The columns that put a copy on an edition or, if that cannot be used, on a movie alone.
-create function private.usable_subject(movie uuid, edition uuid) returns jsonb language sql stable
-return coalesce(
-  (
-    select jsonb_build_object('movie_id', movie_id, 'edition_id', id) from editions
-    where id = edition and (status = 'approved' or submitted_by_viewer(id))
-  ),
-  case when can_build_on(movie) then jsonb_build_object('movie_id', movie, 'edition_id', null) end,
-  '{}'
-);
 
 create function private.subject_of(r import_rows) returns jsonb language sql stable
 return private.usable_subject(coalesce(r.movie_id, (r.reading #>> '{new_title,id}')::uuid), r.edition_id);
@@ -77,20 +67,34 @@ end $$;
 
 create function private.update_copies(made imports, taken import_rows[]) returns int language plpgsql as $$
 declare
-  edits jsonb := (
-    select jsonb_object_agg(id, updated_at) from copies where id = any (array(select copy_id from unnest(taken)))
-  );
-  undoing jsonb := private.change_copies((
+  changes jsonb := (
     select jsonb_object_agg(copy_id, (reading -> 'copy') || case when (reading -> 'moves')::boolean
       then private.subject_of(r) else '{}' end)
     from unnest(taken) r
-  ));
+  );
 begin
   insert into import_updates
-  select made.id, key::uuid, value, (edits ->> key)::timestamptz, (select updated_at from copies where id = key::uuid)
-  from jsonb_each(undoing) on conflict do nothing;
-  return (select count(*) from jsonb_object_keys(undoing));
+  select made.id, id, (
+    select coalesce(jsonb_object_agg(key, stored -> key), '{}') from jsonb_object_keys(changes -> id::text) key
+  ), updated_at, now()
+  from (
+    select id, updated_at, {{copy_defaults}} || to_jsonb(c)
+      || coalesce((select to_jsonb(d) from copy_details d where copy_id = id), '{}') as stored
+    from copies c where id = any (array(select copy_id from unnest(taken))) and owner_id = made.owner_id
+    order by id for no key update
+  ) copy
+  on conflict do nothing;
+  return cardinality(private.change_copies(changes));
 end $$;
+
+create function private.add_wants(made imports, taken import_rows[]) returns int language sql
+begin atomic
+  insert into wants (import_id, movie_id, edition_id, note)
+  select made.id, w.movie_id, w.edition_id, left(string_agg(distinct reading #>> '{want,note}', E'\n'), 5000)
+  from unnest(taken) r, jsonb_populate_record(null::wants, private.subject_of(r)) w
+  group by w.movie_id, w.edition_id;
+  select count(*) from wants where import_id = made.id;
+end;
 
 -- What a title said of the tape, such as its year, stays on its copies.
 create function private.match_titles(taken import_rows[]) returns int language plpgsql as $$
@@ -143,10 +147,13 @@ declare
   updated int := private.update_copies(made, private.take_rows(
     made.id, array(select line from import_rows where import_id = made.id and row_group = 'update')
   ));
+  wanted int := private.add_wants(made, private.take_rows(
+    made.id, array(select line from import_rows where import_id = made.id and row_group = 'want')
+  ));
 begin
   delete from import_rows where import_id = made.id and state = 'left_out';
   update imports set status = 'done', committed_at = clock_timestamp(), staging_since = null, notice = null,
-    changed_count = changed_count + updated,
+    changed_count = changed_count + updated, want_count = wanted,
     copy_count = coalesce(copy_count, 0)
       + (select count(*) from copies where import_id = made.id and imported_at >= made.staging_since),
     layout = case when exists (select from import_rows where import_id = made.id) then layout
@@ -228,10 +235,12 @@ begin
     delete from copies where import_id = import and updated_at <= imported_at
       and id not in (select copy_id from top_ten_entries where user_id = viewer_id())
     returning movie_id, imported_at
+  ), unwanted as (
+    delete from wants where import_id = import returning movie_id, created_at
   )
-  select count(*), array_agg(movie_id) filter (where (
+  select (select count(*) from gone), array_agg(movie_id) filter (where (
     select created_by = viewer_id() and cached_at = imported_at from movies where id = movie_id
-  )) into removed, titles from gone;
+  )) into removed, titles from (table gone union all table unwanted) uses;
   kept := (select count(*) from copies where import_id = import)
     + (select count(*) from import_updates where import_id = import) - restored;
 

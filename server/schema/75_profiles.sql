@@ -6,7 +6,8 @@ language sql stable security definer set search_path = public, pg_temp as $$
     select u.id, u.username, u.shelf_public, s.visible as shelf_visible,
       case when s.visible then (
         select count(*) from copies
-        where owner_id = u.id and is_shelved(import_id, imported_at, (select commits_under_way()))
+        where owner_id = u.id and (not hidden or u.id = viewer_id())
+          and is_shelved(import_id, imported_at, (select commits_under_way()))
       ) end as copy_count,
       (
         select count(*) from friendships

@@ -6,44 +6,77 @@ create policy review_or_visible_shelf_read on feed_events for select using (
 );
 grant select on feed_events to vhs_app;
 
+-- An import has one event, for as long as others can see any of its copies.
+create function private.recount_imports(ids uuid[]) returns void language plpgsql as $$
+begin
+  insert into feed_events (actor_id, type, subject_id, created_at, copy_count)
+  select owner_id, 'copies_imported', id, committed_at, (
+    select count(*) from copies
+    where import_id = i.id and not hidden and (imported_at >= staging_since) is not true
+  )
+  from imports i
+  where id = any (ids) and committed_at is not null and exists (select from users where id = owner_id)
+  on conflict (actor_id, subject_id) where type = 'copies_imported'
+  do update set copy_count = excluded.copy_count;
+  delete from feed_events where subject_id = any (ids) and copy_count = 0;
+end $$;
+
+create function private.announce_import() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform private.recount_imports(array[new.id]);
+  return null;
+end $$;
+create trigger announce after update of committed_at on imports for each row
+execute function private.announce_import();
+
 create function private.announce_copies() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   insert into feed_events (actor_id, type, subject_id)
-  select owner_id, 'copy_added', id from added where import_id is null;
+  select owner_id, 'copy_added', id from added where import_id is null and not hidden;
   return null;
 end $$;
 create trigger announce after insert on copies referencing new table as added
 for each statement execute function private.announce_copies();
 
-create function private.announce_import() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  insert into feed_events as earlier (actor_id, type, subject_id, copy_count)
-  values (new.owner_id, 'copies_imported', new.id, new.copy_count - coalesce(old.copy_count, 0))
-  on conflict (actor_id, subject_id) where type = 'copies_imported'
-  do update set copy_count = earlier.copy_count + excluded.copy_count;
-  return null;
-end $$;
-create trigger announce after update on imports for each row
-when (new.copy_count > coalesce(old.copy_count, 0)) execute function private.announce_import();
+create function private.retract_unseen_top_ten(actors uuid[]) returns void language sql
+begin atomic
+  delete from feed_events
+  where subject_id = any (actors) and type = 'top10_changed'
+    and private.without_hidden(array(select copy_id from top_ten_entries where user_id = actor_id)) = '{}';
+end;
 
 create function private.retract_copies() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  delete from feed_events
-  where subject_id = any (array(select id from removed)) and type = 'copy_added';
-
-  update feed_events set copy_count = copy_count - gone.count
-  from (select owner_id, import_id, count(*) from removed group by owner_id, import_id) gone
-  where type = 'copies_imported' and actor_id = gone.owner_id and subject_id = gone.import_id
-    and exists (select from users where id = actor_id);
-  delete from feed_events
-  where subject_id = any (array(select distinct import_id from removed)) and copy_count = 0;
+  delete from feed_events where subject_id = any (array(select id from removed)) and type = 'copy_added';
+  perform private.recount_imports(array_agg(distinct import_id)) from removed having count(import_id) > 0;
   return null;
 end $$;
 create trigger retract after delete on copies referencing old table as removed
 for each statement execute function private.retract_copies();
+
+-- A hidden copy has no event. Shown again, it takes its old place in time.
+create function private.follow_hiding() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  switched uuid[] := array(select id from (select id, hidden from after except select id, hidden from before) differing);
+begin
+  if switched = '{}' then
+    return null;
+  end if;
+  delete from feed_events where subject_id = any (switched) and type = 'copy_added';
+  insert into feed_events (actor_id, type, subject_id, created_at)
+  select owner_id, 'copy_added', id, created_at from copies
+  where id = any (switched) and not hidden and imported_at is null;
+  perform private.recount_imports(array_agg(distinct import_id)),
+    private.retract_unseen_top_ten(array_agg(distinct owner_id))
+  from after;
+  return null;
+end $$;
+create trigger follow_hiding after update on copies referencing old table as before new table as after
+for each statement execute function private.follow_hiding();
 
 create function private.track_review() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -68,9 +101,7 @@ end;
 create function private.retract_empty_top_ten() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  delete from feed_events
-  where subject_id = any (array(select user_id from removed)) and type = 'top10_changed'
-    and not exists (select from top_ten_entries where user_id = actor_id);
+  perform private.retract_unseen_top_ten(array(select user_id from removed));
   return null;
 end $$;
 create trigger retract after delete on top_ten_entries referencing old table as removed

@@ -5,6 +5,7 @@ create function account_document() returns json language sql stable
 return json_build_object(
   'account', me_document(),
   'top_ten', array(select copy_id from top_ten_entries where user_id = viewer_id() order by position),
+  'wants', array(select document from want_documents),
   'titles', array(select (select document from movie_documents where id = t.id) from editable_titles() t),
   'editions', array(
     select (select with_movie from edition_documents where id = edition_id) from edition_submissions

@@ -1,10 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { CopyValues } from '../utils/contract/copyFields';
 
-/** The place and date that carry over from one tape to the next while scanning a pile. */
-export interface Haul {
-  found_where: string | null;
-  found_on: string | null;
-}
+/** What carries over from one tape to the next while scanning a pile. */
+export const HAUL_FIELDS = ['found_where', 'found_on', 'location'] as const;
+export type Haul = Pick<CopyValues, (typeof HAUL_FIELDS)[number]>;
 
 export const haulSlice = createSlice({
   name: 'haul',

@@ -1,17 +1,21 @@
 import * as z from 'zod';
 import { me } from '../utils/contract/account';
+import { type Copy, copy } from '../utils/contract/copy';
+import { type Want, want } from '../utils/contract/want';
 import { readToken, writeToken } from '../utils/device/keychain';
 import { readStored, storage } from '../utils/device/storage';
 import { handleDeviceError } from '../utils/failure';
+import { keysOf } from '../utils/shelf/copyKeys';
+import { ListCache } from './listCache';
 import { ownProfile, ownProfileSeen } from './ownProfile';
 import { preferences, preferred } from './preferences';
 import { recent, viewed } from './recent';
 import { recentScans, scansReplaced } from './recentScans';
 import { SerialQueue } from './serialQueue';
 import { rememberAccount, restored } from './session';
-import { ShelfCache } from './shelf/shelfCache';
 import { shelfLoaded } from './shelf/slice';
 import type { AppStore, RootState } from './store';
+import { wantsLoaded } from './wants/slice';
 
 const DEVICE_KEY = 'device';
 const device = z.object({ server: z.string(), user: me.nullable() });
@@ -25,10 +29,20 @@ async function wipeAllBut(userId: string | undefined): Promise<void> {
   await storage.removeMany((await storage.getAllKeys()).filter((key) => !isKept(key)));
 }
 
+interface Caches {
+  shelf: ListCache<Copy>;
+  wants: ListCache<Want>;
+}
+
+const cachesUnder = (prefix: string): Caches => ({
+  shelf: new ListCache(prefix, copy, keysOf),
+  wants: new ListCache(`${prefix}wants/`, want),
+});
+
 /** Keeps the device's storage in step with the store. Only what is named here is ever written. */
 export class Persistence {
   private readonly writes = new SerialQueue();
-  private shelfCache: ShelfCache | null = null;
+  private caches: Caches | null = null;
   private saved: RootState;
 
   constructor(private readonly store: AppStore) {
@@ -56,17 +70,23 @@ export class Persistence {
       dispatch(viewed(opened ?? {}));
       dispatch(ownProfileSeen(own ?? {}));
       dispatch(scansReplaced(scans ?? []));
-      this.shelfCache = new ShelfCache(prefix);
+      this.caches = cachesUnder(prefix);
     }
     dispatch(restored({ server: stored?.server ?? this.store.getState().session.server, current }));
     this.saved = this.store.getState();
     this.writes.add(() => wipeAllBut(current?.user.id)).catch(handleDeviceError);
 
     const isSameAccount = rememberAccount(this.store);
-    const shelf = await this.shelfCache?.load((copies) => {
-      if (isSameAccount()) dispatch(shelfLoaded({ copies, syncToken: null }));
-    });
-    if (isSameAccount()) dispatch(shelfLoaded(shelf ?? { copies: [], syncToken: null }));
+    const [shelf, wants] = await Promise.all([
+      this.caches?.shelf.load((copies) => {
+        if (isSameAccount()) dispatch(shelfLoaded({ copies, syncToken: null }));
+      }),
+      this.caches?.wants.load(),
+    ]);
+    if (!isSameAccount()) return;
+    if (wants) dispatch(wantsLoaded(wants));
+    const { items: copies = [], syncToken = null, isOutdated } = shelf ?? {};
+    dispatch(shelfLoaded({ copies, syncToken, isOutdated }));
   }
 
   /** Writes what changed since the last time. A failure leaves it to be written the next time. */
@@ -84,7 +104,7 @@ export class Persistence {
     const before = this.saved.session;
     if (current?.token !== before.current?.token) await writeToken(current?.token ?? null);
     if (current?.user.id !== before.current?.user.id) {
-      this.shelfCache = current && new ShelfCache(prefixFor(current.user.id));
+      this.caches = current && cachesUnder(prefixFor(current.user.id));
       await wipeAllBut(undefined);
     }
     if (current?.user !== before.current?.user || server !== before.server) {
@@ -103,6 +123,8 @@ export class Persistence {
     }
     const { copies, syncToken, isOutdated } = state.shelf;
     if (syncToken && state.shelf !== saved?.shelf)
-      await this.shelfCache?.save({ copies, syncToken, isOutdated });
+      await this.caches?.shelf.save({ items: copies, syncToken, isOutdated });
+    if (state.wants.syncToken && state.wants !== saved?.wants)
+      await this.caches?.wants.save(state.wants);
   }
 }

@@ -1,16 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
-import { type Format, FORMATS, type Sort, SORTS } from '../utils/shelf/arrange';
+import { namesOf } from '../utils/contract/fieldTable';
+import { NO_FILTER, shelfFilter } from '../utils/shelf/filters';
+import { SORTS } from '../utils/shelf/sorts';
 
-export const preferences = z.object({
-  sort: z.enum(Object.keys(SORTS) as Sort[]),
+export const preferences = shelfFilter.extend({
+  sort: z.enum(namesOf(SORTS)),
   reversed: z.boolean(),
-  formats: z.array(z.enum(Object.keys(FORMATS) as Format[])),
   layout: z.enum(['grid', 'list']),
 });
 export type Preferences = z.infer<typeof preferences>;
 
-const initialState: Preferences = { sort: 'added', reversed: false, formats: [], layout: 'grid' };
+const initialState: Preferences = { sort: 'added', reversed: false, ...NO_FILTER, layout: 'grid' };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -49,7 +49,7 @@ export function useProfile(userId: string): Loadable<ShownProfile> {
 export function useShelfOf({ id, shelf_visible }: ShownProfile): LoadablePages<Copy> {
   const isOwn = id === useMe().id;
   const own = useShelf();
-  const theirs = peopleApi.useShelfOfInfiniteQuery(shelf_visible && !isOwn ? id : skipToken);
+  const theirs = peopleApi.useShelfOfInfiniteQuery(shelf_visible && !isOwn ? { id } : skipToken);
   if (isOwn) return { ...own, currentData: onePage(own.currentData) };
   return shelf_visible ? theirs : { ...theirs, currentData: onePage([]), error: undefined };
 }

@@ -15,10 +15,12 @@ import { recentScansSlice } from './recentScans';
 import { SerialQueue } from './serialQueue';
 import { accountId, sessionSlice } from './session';
 import { shelfReducer } from './shelf/slice';
+import { wantsSlice } from './wants/slice';
 
 const slices = combineReducers({
   session: sessionSlice.reducer,
   shelf: shelfReducer,
+  wants: wantsSlice.reducer,
   preferences: preferencesSlice.reducer,
   recent: recentSlice.reducer,
   recentScans: recentScansSlice.reducer,

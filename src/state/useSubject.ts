@@ -1,13 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { Copy } from '../utils/contract/copy';
 import type { Failure } from '../utils/failure';
 import type { Loadable } from '../utils/loadable';
 import type { Choice } from '../utils/routes';
 import { editionsApi } from './api/editions';
-import { useMovie } from './catalogHooks';
-
-/** What a copy is a copy of. */
-export type Subject = Pick<Copy, 'movie' | 'edition'>;
+import { type Subject, useMovieAtOnce } from './catalogHooks';
 
 const NO_EDITION: Failure = {
   kind: 'refused',
@@ -21,7 +17,7 @@ export function useSubject({ movieId, editionId, barcode }: Partial<Choice>): Lo
   // A scan has already fetched both, so its form opens with no further wait.
   const scan = editionsApi.endpoints.editionsByBarcode.useQueryState(barcode ?? skipToken);
   const scanned = scan.currentData?.items.find(({ id }) => id === editionId);
-  const result = useMovie(scanned ? undefined : movieId);
+  const result = useMovieAtOnce(scanned ? undefined : movieId);
 
   const movie = scanned?.movie ?? result.currentData;
   const edition =

@@ -26,3 +26,7 @@ export function spellDate(date: string): string {
   const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
   return format(new Date(year, month - 1, day, 12), 'd MMMM yyyy');
 }
+
+/** The collector's own month at that instant, as `YYYY-MM`. */
+export const monthOf = (instant: Date): string =>
+  `${instant.getFullYear()}-${String(instant.getMonth() + 1).padStart(2, '0')}`;

@@ -44,6 +44,12 @@ export type ScreenParams = {
   AddCopy: Choice;
   /** A choice is one that the form has yet to save. */
   EditCopy: Partial<Choice> & { copyId: string };
+  /** Goes through the shelf as it is arranged, narrowed by this search. */
+  GradingRun: { query?: string } | undefined;
+  IdentifyMany: undefined;
+  Statistics: undefined;
+  Wants: undefined;
+  Want: { wantId: string };
 
   Edition: SearchPurpose & { editionId: string };
   NewEdition: SearchPurpose & { movieId: string };
@@ -57,6 +63,7 @@ export type ScreenParams = {
 
   TopTen: { addCopyId?: string } | undefined;
   Profile: { userId: string };
+  TheirShelf: { userId: string };
   Vcrs: undefined;
   Vcr: { vcrId?: string } | undefined;
   People: undefined;

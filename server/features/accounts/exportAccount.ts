@@ -7,7 +7,7 @@ export async function exportAccount(
   session: SessionHash,
 ): Promise<Record<string, unknown>> {
   const copies: Copy[] = [];
-  for await (const page of wholeShelf(database, session)) copies.push(...page);
+  for await (const page of wholeShelf({ database, session })) copies.push(...page);
   const rest = await database.call(session, 'account_document', []);
   return { ...(JSON.parse(rest as string) as object), copies };
 }

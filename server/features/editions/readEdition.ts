@@ -1,4 +1,4 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { UserRef } from '../../../src/utils/contract/account';
 import type { EditionDetail, EditionWithMovie } from '../../../src/utils/contract/edition';
 import type { SubmittedEdition } from '../../../src/utils/contract/moderation';
@@ -36,4 +36,16 @@ export async function readEdition(db: Transaction, id: string): Promise<EditionD
     .where('id', '=', id)
     .executeTakeFirstOrThrow(orNotFound('edition'));
   return { ...toSubmission(row), owner_count: row.owner_count };
+}
+
+/** The editions that the viewer may put on a shelf, among those that meet the condition. */
+export async function usableEditions(
+  db: Transaction,
+  condition: Expression<SqlBool>,
+): Promise<EditionWithMovie[]> {
+  const editions = db
+    .selectFrom('edition_documents')
+    .select('with_movie')
+    .where('usable', '=', true);
+  return (await editions.where(condition).execute()).map((row) => row.with_movie);
 }

@@ -1,6 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import type { KindName } from '../../../src/utils/contract/fieldTable';
 import type { ImportSummary, Layout } from '../../../src/utils/contract/imports';
+import { currencyOf, price } from '../../../src/utils/contract/price';
 import { COLUMNS } from '../../../src/utils/contract/sheetColumns';
 import type { Caller } from '../../db/viewer';
 import { dateOrderOf } from './sheet/dates';
@@ -10,17 +12,27 @@ import type { Sheet } from './sheet/readSheet';
 const BATCH_ROWS = 2000;
 const MOST_OPEN_IMPORTS = 5;
 
+function currencyNotice(prices: string[]): string | null {
+  const signs = [
+    ...new Set(prices.flatMap((cell) => (price.safeParse(cell).success && currencyOf(cell)) || [])),
+  ];
+  if (signs.length < 2) return null;
+  return `The prices mix ${signs.slice(0, 5).join(' and ')}. They are kept with no currency, so totals will add them as they are.`;
+}
+
 /** Stores the rows, a batch at a time. The commit refuses an upload that was cut short. */
 export async function createImport(
   { database, session }: Caller,
-  { headers, rows, notice }: Sheet,
+  { headers, rows, notice: unread }: Sheet,
   source: ImportSummary['source'] = 'sheet',
 ): Promise<string> {
   const fields = headers.map(columnFor);
-  const dates = rows.flatMap(({ cells }) =>
-    cells.filter((_, index) => COLUMNS[fields[index] ?? 'other'].kind === 'date'),
-  );
-  const layout: Layout = { headers, fields, date_order: dateOrderOf(dates) };
+  const cellsOfKind = (kind: KindName): string[] =>
+    rows.flatMap(({ cells }) =>
+      cells.filter((_, index) => COLUMNS[fields[index] ?? 'other'].kind === kind),
+    );
+  const layout: Layout = { headers, fields, date_order: dateOrderOf(cellsOfKind('date')) };
+  const notice = [unread, currencyNotice(cellsOfKind('price'))].filter(Boolean).join('\n');
   // Of the cells, so that it is the same however the file was saved.
   const fingerprint = createHash('sha256')
     .update(JSON.stringify(rows.map((row) => row.cells)))

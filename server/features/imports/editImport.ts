@@ -7,7 +7,8 @@ import type {
 } from '../../../src/utils/contract/imports';
 import type { Transaction } from '../../db/viewer';
 import { fieldRefusal, orNotFound, Refusal } from '../../http/refusal';
-import { KEEPS_ITS_TITLE, outcomeOfChoice, ownCopies } from './rowChoices';
+import { ownCopies } from '../shelf/copies';
+import { KEEPS_ITS_TITLE, outcomeOfChoice } from './rowChoices';
 import { readRow } from './sheet/readRow';
 import { storeRows } from './storeRows';
 
@@ -77,7 +78,7 @@ export async function chooseForRow(
     .select(['cells', 'choice', 'forced', 'copy_id', 'owned'])
     .where(thisRow)
     .executeTakeFirstOrThrow(orNotFound('row'));
-  const row = readRow(stored.cells, open.layout);
+  const row = readRow(stored.cells, open.layout, stored.forced);
   if (row.fault) throw new Refusal(400, 'invalid', `${row.fault} Correct it in the file.`);
   const update = db.updateTable('import_rows').where(thisRow);
 
@@ -86,7 +87,7 @@ export async function chooseForRow(
     await update
       .set({
         ...UNREAD,
-        forced: !(wasChosen && stored.copy_id),
+        forced: !wasChosen || stored.forced || row.doubt !== null,
         ...(wasChosen && { choice: null }),
       })
       .execute();

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import type * as z from 'zod';
 import { sumOf } from '../../../src/utils/contract/groups';
-import type {
-  previewQuery} from '../../../src/utils/contract/imports';
+import type { previewQuery } from '../../../src/utils/contract/imports';
 import {
   type ImportPreview,
   type ImportRow,
@@ -23,6 +22,7 @@ export const SUMMARY = [
   'row_count',
   'copy_count',
   'changed_count',
+  'want_count',
   'created_at',
 ] as const;
 
@@ -46,7 +46,7 @@ async function readRows(
       'cells',
       'owned',
       sql<RowGroup>`row_group`.as('group'),
-      sql<Reading>`reading - 'copy' - 'new_title'`.as('reading'),
+      sql<Reading>`reading - 'copy' - 'new_title' - 'moves'`.as('reading'),
       sql<ImportRow['values']>`coalesce(reading -> 'copy', '{}') - 'notes'`.as('values'),
       sql<ImportRow['movie']>`(select document from movie_documents m where m.id = r.movie_id)`.as(
         'movie',
@@ -68,7 +68,9 @@ async function readRows(
     ...reading,
     ...row,
     cells: cells.map((cell) => excerpt(cell, LIMITS.shortText)),
-    ...(row.group === 'owned' && { reason: 'Already on your shelf.' }),
+    ...(row.group === 'owned' && {
+      reason: `Already on your ${'want' in reading ? 'want list' : 'shelf'}.`,
+    }),
   }));
 }
 

@@ -20,6 +20,7 @@ import { Refusal } from '../../http/refusal';
 import { sendJson } from '../../http/sqlFunctions';
 import { resolveMovieId } from '../movies/resolveMovie';
 import { wholeShelf } from '../shelf/wholeShelf';
+import { allWants } from '../wants/readWants';
 import { commitImport } from './commitImport';
 import { createImport } from './createImport';
 import { changeLayout, chooseForRow } from './editImport';
@@ -191,7 +192,10 @@ export const importRoutes: Feature = async (app, { database, tmdb }) => {
       },
     },
     async ({ session }, reply) => {
-      const csv = await exportShelf(wholeShelf(database, session));
+      const csv = await exportShelf(
+        wholeShelf({ database, session }),
+        allWants({ database, session }),
+      );
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', 'attachment; filename="vhs-shelf.csv"')

@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-import type { Copy } from '../../../src/utils/contract/copy';
 import type { RowChoice } from '../../../src/utils/contract/imports';
 import type { Transaction } from '../../db/viewer';
 import { readEdition } from '../editions/readEdition';
@@ -19,20 +17,4 @@ export async function outcomeOfChoice(db: Transaction, choice: RowChoice): Promi
     .where('id', '=', edition?.movie_id ?? (await titleToBuildOn(db, choice.movie_id)))
     .executeTakeFirstOrThrow();
   return { state: 'matched', movie, edition };
-}
-
-/** The viewer's own copies among these. */
-export async function ownCopies(
-  db: Transaction,
-  column: 'id' | 'movie_id',
-  ids: string[],
-): Promise<Copy[]> {
-  const rows = await db
-    .selectFrom('copy_documents')
-    .select('document')
-    .where(
-      sql<boolean>`${sql.ref(column)} = any (${ids}::uuid[]) and owner_id = (select viewer_id())`,
-    )
-    .execute();
-  return rows.map(({ document }) => document);
 }

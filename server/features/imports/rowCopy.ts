@@ -11,6 +11,7 @@ import { headerOf } from '../../../src/utils/contract/sheetColumns';
 import { areSameTitle, titleKeys } from '../../../src/utils/contract/titleKeys';
 import { excerpt } from '../../storableText';
 import type { KnownFilm, Outcome } from './outcome';
+import { factsOf } from './owned/pairUp';
 import { cellText } from './sheet/exportShelf';
 import type { SheetRow } from './sheet/readRow';
 
@@ -102,4 +103,14 @@ export function copyOfRow(row: SheetRow, { movie, edition }: Outcome): RowCopy {
           ]
         : row.messages,
   };
+}
+
+/** A want has only a note, so that takes all that its row says. */
+export function wantNoteOf({ notes, ...copy }: Partial<Copy>, { edition }: Outcome): string | null {
+  const facts = factsOf({ ...copy.edition_hint, ...copy, ...(edition && { barcode: null }) });
+  return (
+    [notes, ...[...facts].map(([name, text]) => `${headerOf(name)}: ${text}`)]
+      .filter(Boolean)
+      .join('\n') || null
+  );
 }

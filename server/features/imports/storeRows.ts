@@ -6,7 +6,7 @@ import { LIMITS } from '../../../src/utils/contract/limits';
 import { storedKeys } from '../../../src/utils/contract/titleKeys';
 import type { Transaction } from '../../db/viewer';
 import { leftOut, type Outcome } from './outcome';
-import { copyOfRow, newTitleOf } from './rowCopy';
+import { copyOfRow, newTitleOf, wantNoteOf } from './rowCopy';
 import { updateOf } from './rowUpdate';
 import type { SheetRow } from './sheet/readRow';
 
@@ -52,14 +52,16 @@ function recordOf({ line, row, outcome, own }: SettledRow, { id, layout }: OpenI
     edition_id: edition?.id,
   };
 
-  if ((reading.copy.notes?.length ?? 0) > LIMITS.notes) {
+  const want = row.isWanted ? { note: wantNoteOf(reading.copy, outcome) } : undefined;
+
+  if (((want?.note ?? reading.copy.notes)?.length ?? 0) > LIMITS.notes) {
     return { ...record, state: TOO_LONG.state, reading: { ...brief, reason: TOO_LONG.reason } };
   }
   if (update?.changes.length === 0)
     return { ...record, state: 'left_out', owned: 1, reading: brief };
   return {
     ...record,
-    reading: { ...reading, new_title: state === 'new_title' ? newTitle(id, row) : undefined },
+    reading: { ...reading, want, new_title: state === 'new_title' ? newTitle(id, row) : undefined },
   };
 }
 

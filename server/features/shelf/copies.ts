@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type * as z from 'zod';
 import type { Copy, copyChanges, newCopy } from '../../../src/utils/contract/copy';
 import { PRIVATE_COPY_FIELDS, SHARED_COPY_FIELDS } from '../../../src/utils/contract/copyFields';
@@ -6,11 +7,12 @@ import { detailsBeyond } from '../../../src/utils/contract/editionDetails';
 import { pick } from '../../../src/utils/contract/fieldTable';
 import type { Transaction } from '../../db/viewer';
 import { idTaken, orNotFound, Refusal } from '../../http/refusal';
+import { isAmong } from '../../http/sqlFunctions';
 import { titleToBuildOn } from '../movies/titleToBuildOn';
 
 type Changes = z.output<typeof copyChanges>;
 
-interface Subject {
+export interface Subject {
   movie_id: string;
   edition_id: string | null;
 }
@@ -18,7 +20,7 @@ interface Subject {
 const hasValues = (fields: object): boolean => Object.keys(fields).length > 0;
 
 /** The movie and edition that a request names, or undefined if it names neither. */
-async function findSubject(db: Transaction, changes: Changes): Promise<Subject | undefined> {
+export async function findSubject(db: Transaction, changes: Changes): Promise<Subject | undefined> {
   if (changes.edition_id) {
     return db
       .selectFrom('editions')
@@ -64,9 +66,23 @@ async function refuseCopy(db: Transaction, id: string): Promise<never> {
 }
 
 /** Every edit locks the copy before its details, so two at once queue instead of deadlocking. */
-async function lockOwnCopy(db: Transaction, id: string): Promise<void> {
-  const copy = db.selectFrom('copies').select('id').where('id', '=', id);
-  if (!(await copy.forNoKeyUpdate().executeTakeFirst())) await refuseCopy(db, id);
+export async function lockOwnCopies(db: Transaction, ids: string[]): Promise<void> {
+  const copies = db.selectFrom('copies').select('id').where(isAmong('id', ids)).orderBy('id');
+  const locked = new Set((await copies.forNoKeyUpdate().execute()).map(({ id }) => id));
+  const missing = ids.find((id) => !locked.has(id));
+  if (missing) await refuseCopy(db, missing);
+}
+
+/** The viewer's own copies among these. */
+export async function ownCopies(
+  db: Transaction,
+  column: 'id' | 'movie_id',
+  ids: string[],
+): Promise<Copy[]> {
+  const copies = db.selectFrom('copy_documents').select('document').where(isAmong(column, ids));
+  return (await copies.where(sql<boolean>`owner_id = (select viewer_id())`).execute()).map(
+    ({ document }) => document,
+  );
 }
 
 /** Sending an id again returns the copy that it made the first time. */
@@ -92,7 +108,7 @@ export async function changeCopy(
   id: string,
   changes: Changes,
 ): Promise<Copy> {
-  await lockOwnCopy(db, id);
+  await lockOwnCopies(db, [id]);
   const columns = {
     ...pick(changes, [...SHARED_COPY_FIELDS, 'edition_id']),
     ...(await findSubject(db, changes)),

@@ -3,6 +3,7 @@ import { idParams, noContent } from '../../../src/utils/contract/fields';
 import { LIMITS } from '../../../src/utils/contract/limits';
 import {
   copyPage,
+  otherShelfQuery,
   shelfChanges,
   shelfChangesQuery,
   shelfPage,
@@ -12,6 +13,7 @@ import type { Feature } from '../../http/feature';
 import { placeOf } from '../../http/paging';
 import { sendJson } from '../../http/sqlFunctions';
 import { addCopy, changeCopy, deleteCopy } from './copies';
+import { narrowedShelf } from './narrowedShelf';
 
 export const shelfRoutes: Feature = async (app, { database }) => {
   app.get(
@@ -57,11 +59,13 @@ export const shelfRoutes: Feature = async (app, { database }) => {
       schema: {
         summary: 'A collector’s copies, newest first; 403 if the shelf is private',
         params: idParams,
-        querystring: shelfQuery,
+        querystring: otherShelfQuery,
         response: { 200: copyPage },
       },
     },
     async ({ session, params, query }, reply) => {
+      if (query.q || query.for_trade || query.wanted)
+        return database.transaction(session, (db) => narrowedShelf(db, params.id, query));
       return sendJson(
         reply,
         await database.call(session, 'shelf_page', [

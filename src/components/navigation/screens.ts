@@ -5,11 +5,13 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { AddCopyScreen } from '../screens/copy/AddCopyScreen';
 import { EditCopyScreen } from '../screens/copy/EditCopyScreen';
+import { GradingRunScreen } from '../screens/copy/GradingRunScreen';
 import { ContributionsScreen } from '../screens/editions/ContributionsScreen';
 import { EditEditionScreen } from '../screens/editions/EditEditionScreen';
 import { EditionScreen } from '../screens/editions/EditionScreen';
 import { NewEditionScreen } from '../screens/editions/NewEditionScreen';
 import { SuggestFixScreen } from '../screens/editions/SuggestFixScreen';
+import { IdentifyManyScreen } from '../screens/identify/IdentifyManyScreen';
 import { ImportPreviewScreen } from '../screens/imports/ImportPreviewScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
 import { DecisionsScreen } from '../screens/moderation/DecisionsScreen';
@@ -26,6 +28,7 @@ import { ConnectionsScreen } from '../screens/people/ConnectionsScreen';
 import { FriendRequestsScreen } from '../screens/people/FriendRequestsScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { TheirShelfScreen } from '../screens/profile/TheirShelfScreen';
 import { VcrScreen } from '../screens/profile/VcrScreen';
 import { VcrsScreen } from '../screens/profile/VcrsScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
@@ -33,6 +36,9 @@ import { AboutScreen } from '../screens/settings/AboutScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StatisticsScreen } from '../screens/shelf/StatisticsScreen';
+import { WantScreen } from '../screens/wants/WantScreen';
+import { WantsScreen } from '../screens/wants/WantsScreen';
 import { TopTenRoute } from './TopTenRoute';
 
 /** Each screen's address under `/app/`, and its component. */
@@ -56,6 +62,11 @@ export const SIGNED_IN: Screens = {
   Review: ['movies/:movieId/review', ReviewScreen],
   AddCopy: ['movies/:movieId/add-copy', AddCopyScreen],
   EditCopy: ['copies/:copyId', EditCopyScreen],
+  GradingRun: ['grading', GradingRunScreen],
+  IdentifyMany: ['identify', IdentifyManyScreen],
+  Statistics: ['statistics', StatisticsScreen],
+  Wants: ['wants', WantsScreen],
+  Want: ['wants/:wantId', WantScreen],
   Edition: ['editions/:editionId', EditionScreen],
   NewEdition: ['movies/:movieId/new-edition', NewEditionScreen],
   EditEdition: ['editions/:editionId/edit', EditEditionScreen],
@@ -66,6 +77,7 @@ export const SIGNED_IN: Screens = {
   ReviewSuggestion: ['moderation/suggestions/:id', ReviewSuggestionScreen],
   Decisions: ['moderation/decisions', DecisionsScreen],
   Profile: ['users/:userId', ProfileScreen],
+  TheirShelf: ['users/:userId/shelf', TheirShelfScreen],
   Vcrs: ['vcrs', VcrsScreen],
   Vcr: ['vcr', VcrScreen],
   People: ['people', PeopleScreen],

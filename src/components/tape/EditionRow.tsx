@@ -34,17 +34,17 @@ interface Props {
   /** Names the film, where a list has several. */
   film?: string;
   onPress?: () => void;
+  checked?: boolean;
   actions?: ReactNode;
   children?: ReactNode;
 }
 
-export function EditionRow({ edition, film, onPress, actions, children }: Props): ReactElement {
+export function EditionRow({ edition, film, children, ...row }: Props): ReactElement {
   return (
     <ListRow
       title={film ?? editionName(edition)}
       detail={joined(film && editionName(edition), ...editionTraits(edition))}
-      onPress={onPress}
-      actions={actions}
+      {...row}
     >
       <EditionNumbers edition={edition} />
       <EditionStatus edition={edition} />

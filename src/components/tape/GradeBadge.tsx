@@ -1,30 +1,39 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { gradeText } from '../../utils/text/tapeText';
 import { FONTS, PRINT } from '../ui/theme';
 
-/** A rental shop's sticker. */
-export function GradeBadge({
-  grade,
-  onPoster,
-}: {
+interface Props {
   grade: number | null;
+  /** A good grade must never hide it. */
+  mold: boolean;
   /** The width of the poster that it is stuck on. */
   onPoster?: number;
-}): ReactElement {
+}
+
+/** A rental shop's sticker. */
+export function GradeBadge({ grade, mold, onPoster }: Props): ReactElement {
+  const stuck = (above: number): TextProps['style'] =>
+    onPoster !== undefined && [styles.stuck, { top: onPoster * 1.5 - above }];
   return (
-    <Text
-      role="img"
-      aria-label={grade === null ? 'Ungraded' : `grade ${gradeText(grade)}`}
-      maxFontSizeMultiplier={1.4}
-      style={[
-        styles.sticker,
-        grade === null && styles.ungraded,
-        onPoster !== undefined && [styles.stuck, { top: onPoster * 1.5 - 33 }],
-      ]}
-    >
-      {gradeText(grade)}
-    </Text>
+    <>
+      {mold && (
+        <Text
+          maxFontSizeMultiplier={1.4}
+          style={[styles.sticker, styles.ungraded, styles.mold, stuck(57)]}
+        >
+          MOLD
+        </Text>
+      )}
+      <Text
+        role="img"
+        aria-label={grade === null ? 'Ungraded' : `grade ${gradeText(grade)}`}
+        maxFontSizeMultiplier={1.4}
+        style={[styles.sticker, grade === null && styles.ungraded, stuck(33)]}
+      >
+        {gradeText(grade)}
+      </Text>
+    </>
   );
 }
 
@@ -40,6 +49,7 @@ const styles = StyleSheet.create({
     lineHeight: 26,
   },
   ungraded: { backgroundColor: PRINT.silver, fontSize: 16, lineHeight: 20, paddingHorizontal: 5 },
+  mold: { backgroundColor: PRINT.red, color: PRINT.paper },
   stuck: {
     position: 'absolute',
     right: 6,

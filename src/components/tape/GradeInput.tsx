@@ -10,6 +10,8 @@ const STEPS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 interface Props {
   label: string;
   hint: string;
+  /** What the chosen number stands for. It takes the hint's place. */
+  meaning?: string;
   value: number | null;
   onChange: (value: number | null) => void;
   /** Leaves out N/A. */
@@ -17,7 +19,14 @@ interface Props {
 }
 
 /** One to ten in a single tap, lit like a tape deck's level meter. */
-export function GradeInput({ label, hint, value, onChange, required }: Props): ReactElement {
+export function GradeInput({
+  label,
+  hint,
+  meaning,
+  value,
+  onChange,
+  required,
+}: Props): ReactElement {
   const styles = useStyles();
   const option = (step: number | null) => ({
     role: 'radio' as const,
@@ -30,8 +39,8 @@ export function GradeInput({ label, hint, value, onChange, required }: Props): R
       <Row style={styles.heading}>
         <Stack fill gap={0}>
           <Text variant="strong">{label}</Text>
-          <Text variant="caption" tone="muted">
-            {hint}
+          <Text variant="caption" tone={meaning ? 'accentText' : 'muted'}>
+            {meaning ?? hint}
           </Text>
         </Stack>
         {!required && (

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import type { Field as Declared, KindName } from '../../utils/contract/fieldTable';
+import type { GradeField } from '../../utils/contract/grade';
 import { LIMITS } from '../../utils/contract/limits';
+import { gradeMeaning } from '../../utils/text/gradeScale';
 import { Chip, Segments } from '../ui/choices';
 import { Field } from '../ui/Field';
 import { Stack } from '../ui/layout';
@@ -22,6 +24,7 @@ const KEYBOARDS: Partial<Record<KindName, TextInputProps>> = {
   year: { inputMode: 'numeric' },
   barcode: { inputMode: 'numeric' },
   date: { inputMode: 'numeric', placeholder: 'YYYY-MM-DD' },
+  tags: { autoCapitalize: 'none' },
   price: { inputMode: 'decimal' },
 };
 
@@ -33,7 +36,15 @@ export function TableField<Values extends FieldValues, Output>({
   const { kind, label, hint, choices = {}, max = 0 } = table[props.name];
   const { value, onChange } = useController({ control: props.control, name: props.name }).field;
   if (kind === 'grade') {
-    return <GradeInput label={label} hint={hint ?? ''} value={value} onChange={onChange} />;
+    return (
+      <GradeInput
+        label={label}
+        hint={hint ?? ''}
+        meaning={gradeMeaning(props.name as GradeField, value)}
+        value={value}
+        onChange={onChange}
+      />
+    );
   }
   if (kind === 'flag') {
     return <Chip label={label} checked={value} onPress={() => onChange(!value)} />;

@@ -1,13 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import type { Copy } from '../../utils/contract/copy';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { detailsSummary, editionSummary, NOT_IDENTIFIED } from '../../utils/text/tapeText';
+import { asCheckbox, CheckMark } from '../ui/CheckMark';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { FONTS, GUTTER, WIDTHS } from '../ui/theme';
+import { CopyMarks } from './CopyMarks';
 import { EditionStatus } from './EditionRow';
 import { GradeBadge } from './GradeBadge';
 import { Poster } from './Poster';
+import type { TapeProps } from './tapeProps';
 
 export const GRID_GAP = 10;
 
@@ -18,17 +20,25 @@ export function useTapeGrid(screen: keyof typeof WIDTHS): { columns: number; wid
   return { columns, width: Math.floor(room / columns) - GRID_GAP };
 }
 
-interface Props {
-  copy: Copy;
-  width: number;
-  onOpen: (copy: Copy) => void;
-}
+type Props = TapeProps & { width: number };
 
-export const TapeCard = memo(function TapeCard({ copy, width, onOpen }: Props): ReactElement {
+export const TapeCard = memo(function TapeCard({
+  copy,
+  width,
+  onOpen,
+  onHold,
+  checked,
+}: Props): ReactElement {
   const { edition, edition_hint } = copy;
   const summary = edition ? editionSummary(edition) : detailsSummary(edition_hint ?? {});
   return (
-    <Tappable testID="tape" onPress={() => onOpen(copy)} style={[styles.card, { width }]}>
+    <Tappable
+      testID="tape"
+      {...asCheckbox(checked)}
+      onPress={() => onOpen?.(copy)}
+      onLongPress={onHold && (() => onHold(copy))}
+      style={[styles.card, { width }]}
+    >
       <Poster movie={copy.movie} width={width} />
       <Text variant="small" numberOfLines={1} style={styles.title}>
         {copy.movie.title}
@@ -44,12 +54,19 @@ export const TapeCard = memo(function TapeCard({ copy, width, onOpen }: Props): 
         </Text>
       )}
       <EditionStatus edition={edition} />
-      <GradeBadge onPoster={width} grade={copy.overall_grade} />
+      <CopyMarks copy={copy} />
+      <GradeBadge onPoster={width} grade={copy.overall_grade} mold={copy.mold} />
+      {checked !== undefined && (
+        <View style={[styles.check, { top: width * 1.5 - 33 }]}>
+          <CheckMark isOn={checked} />
+        </View>
+      )}
     </Tappable>
   );
 });
 
 const styles = StyleSheet.create({
   card: { alignSelf: 'center', marginBottom: 16 },
+  check: { position: 'absolute', left: 6 },
   title: { marginTop: 6, fontFamily: FONTS.strong, fontSize: 13 },
 });

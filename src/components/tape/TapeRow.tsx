@@ -1,28 +1,35 @@
 import { memo, type ReactElement } from 'react';
-import type { Copy } from '../../utils/contract/copy';
+import { joined } from '../../utils/contract/phrases';
 import { copySummary } from '../../utils/text/tapeText';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { CopyMarks } from './CopyMarks';
 import { EditionStatus } from './EditionRow';
 import { GradeBadge } from './GradeBadge';
 import { Poster } from './Poster';
+import type { TapeProps } from './tapeProps';
 
-interface Props {
-  copy: Copy;
-  onOpen?: (copy: Copy) => void;
-  mark?: string;
-}
+type Props = TapeProps & { mark?: string };
 
-export const TapeRow = memo(function TapeRow({ copy, onOpen, mark }: Props): ReactElement {
+export const TapeRow = memo(function TapeRow({
+  copy,
+  onOpen,
+  onHold,
+  checked,
+  mark,
+}: Props): ReactElement {
   return (
     <ListRow
       title={copy.movie.title}
-      detail={copySummary(copy)}
+      detail={joined(copySummary(copy), copy.location)}
+      checked={checked}
+      onLongPress={onHold && (() => onHold(copy))}
       leading={<Poster movie={copy.movie} width={32} />}
-      trailing={<GradeBadge grade={copy.overall_grade} />}
+      trailing={<GradeBadge grade={copy.overall_grade} mold={copy.mold} />}
       onPress={onOpen && (() => onOpen(copy))}
     >
       <EditionStatus edition={copy.edition} />
+      <CopyMarks copy={copy} />
       {mark ? (
         <Text variant="caption" tone="good">
           {mark}

@@ -21,6 +21,7 @@ interface Props {
   disabled?: boolean;
   /** Shares a row equally with its neighbours. */
   fill?: boolean;
+  repeats?: boolean;
 }
 
 export function Button({
@@ -31,6 +32,7 @@ export function Button({
   busy,
   disabled,
   fill,
+  repeats,
 }: Props): ReactElement {
   const styles = useStyles();
   const color = useColors()[TONES[kind]];
@@ -38,6 +40,7 @@ export function Button({
     <Tappable
       aria-label={label}
       aria-busy={busy}
+      repeats={repeats}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, styles[kind], fill && styles.fill]}
@@ -54,10 +57,9 @@ export function Button({
   );
 }
 
-type IconProps = Pick<Props, 'label' | 'onPress' | 'disabled'> & {
+type IconProps = Pick<Props, 'label' | 'onPress' | 'disabled' | 'repeats'> & {
   icon: LucideIcon;
   tone?: Tone;
-  repeats?: boolean;
 };
 
 export function IconButton({

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { asCheckbox, CheckMark } from './CheckMark';
 import { Row, Stack } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -15,6 +16,9 @@ interface Props {
   /** Controls of their own, beside the row's. */
   actions?: ReactNode;
   onPress?: () => void;
+  onLongPress?: () => void;
+  /** Makes it a checkbox. */
+  checked?: boolean;
   children?: ReactNode;
 }
 
@@ -25,12 +29,15 @@ export function ListRow({
   trailing,
   actions,
   onPress,
+  onLongPress,
+  checked,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
   const { muted } = useColors();
   const content = (
     <>
+      {checked !== undefined && <CheckMark isOn={checked} />}
       {leading}
       <Stack fill gap={2}>
         <Text variant="strong" numberOfLines={2}>
@@ -43,13 +50,19 @@ export function ListRow({
         ) : null}
         {children}
       </Stack>
-      {trailing ?? (onPress && !actions && <ChevronRight size={18} color={muted} />)}
+      {trailing ??
+        (onPress && !actions && checked === undefined && <ChevronRight size={18} color={muted} />)}
     </>
   );
   return (
     <Row style={styles.row}>
       {onPress ? (
-        <Tappable onPress={() => onPress()} style={styles.content}>
+        <Tappable
+          {...asCheckbox(checked)}
+          onLongPress={onLongPress}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
           {content}
         </Tappable>
       ) : (

@@ -43,7 +43,13 @@ const light: Colors = {
 export const PALETTES = { dark, light };
 
 /** Printed things look the same under any light: labels, stickers and the camera's view. */
-export const PRINT = { paper: '#F4EFE6', ink: '#17141A', amber: dark.accent, silver: '#D5D0C8' };
+export const PRINT = {
+  paper: '#F4EFE6',
+  ink: '#17141A',
+  amber: dark.accent,
+  silver: '#D5D0C8',
+  red: light.danger,
+};
 
 export const FONTS = {
   regular: 'PublicSans-Regular',

@@ -9,7 +9,7 @@ import {
   profile,
   userPage,
 } from '../../utils/contract/people';
-import { copyPage } from '../../utils/contract/shelf';
+import { copyPage, type ShelfNarrowing } from '../../utils/contract/shelf';
 import { keepIfOwn } from '../ownProfile';
 import { api, byCursor, type Cursor, onReply } from './api';
 import { segment } from './request';
@@ -31,11 +31,11 @@ export const peopleApi = api.injectEndpoints({
       providesTags: ['People'],
       onQueryStarted: onReply((seen: Profile) => keepIfOwn(seen.id, { profile: seen })),
     }),
-    shelfOf: build.infiniteQuery<Page<Copy>, string, Cursor>({
+    shelfOf: build.infiniteQuery<Page<Copy>, ShelfNarrowing & { id: string }, Cursor>({
       ...list,
-      query: ({ queryArg: id, pageParam: cursor }) => ({
+      query: ({ queryArg: { id, ...narrowing }, pageParam: cursor }) => ({
         path: `/users/${segment(id)}/shelf`,
-        query: { cursor },
+        query: { ...narrowing, cursor },
         reply: copyPage,
       }),
     }),

@@ -11,10 +11,11 @@ import {
 import { parseJson } from '../../utils/json';
 import { rememberAccount, serverAnswered, sessionEnded, type SessionState } from '../session';
 import type { ShelfState } from '../shelf/slice';
+import type { WantsState } from '../wants/slice';
 import { type Answer, readReply, requireSuccess, serverLevelOf } from './readReply';
 
 export interface Store {
-  getState: () => { session: SessionState; shelf: ShelfState };
+  getState: () => { session: SessionState; shelf: ShelfState; wants: WantsState };
   dispatch: (action: UnknownAction) => unknown;
 }
 

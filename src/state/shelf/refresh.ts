@@ -6,8 +6,10 @@ import { keysOf } from '../../utils/shelf/copyKeys';
 import { request, type Store } from '../api/request';
 import { rememberAccount } from '../session';
 import type { Thunk } from '../store';
-import type { WholeShelf } from './shelfCache';
-import { shelfFailed, shelfLoaded } from './slice';
+import { refreshWants } from '../wants/refresh';
+import { shelfFailed, shelfLoaded, type ShelfState } from './slice';
+
+type WholeShelf = Pick<ShelfState, 'copies'> & { syncToken: string };
 
 // The first page only has to fill the screen. The others are as large as a phone reads without a stall.
 const FIRST_PAGE = 60;
@@ -69,8 +71,9 @@ async function refresh(store: Store): Promise<void> {
   }
 }
 
-/** Brings the device's shelf up to date. Refreshes take turns, after the cache has been read. */
+/** Brings the device's shelf and wants up to date. Refreshes take turns, after the cache has been read. */
 export const refreshShelf = (): Thunk<Promise<void>> => (dispatch, getState, shelfQueue) =>
   shelfQueue.addUnlessWaiting(async () => {
-    if (getState().session.current) await refresh({ dispatch, getState });
+    const store = { dispatch, getState };
+    if (getState().session.current) await Promise.all([refresh(store), refreshWants(store)]);
   });

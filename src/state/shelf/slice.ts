@@ -20,7 +20,7 @@ export interface ShelfState {
 export const shelfLoaded =
   createAction<Pick<ShelfState, 'copies' | 'syncToken' | 'isOutdated'>>('shelf/loaded');
 export const shelfFailed = createAction<Failure>('shelf/failed');
-export const shelfEdited = createAction<{ saved?: Copy; deletedId?: string }>('shelf/edited');
+export const shelfEdited = createAction<{ saved?: Copy[]; deletedIds?: string[] }>('shelf/edited');
 
 const EMPTY: ShelfState = { copies: [], syncToken: null, edits: 0, failure: null };
 
@@ -30,8 +30,8 @@ export function shelfReducer(state: ShelfState = EMPTY, action: UnknownAction): 
     return { ...state, isOutdated: false, ...action.payload, failure: null };
   if (shelfFailed.match(action)) return { ...state, failure: action.payload };
   if (!shelfEdited.match(action)) return state;
-  const { saved, deletedId } = action.payload;
-  const copies = applyChanges(state.copies, saved ? [saved] : [], deletedId ? [deletedId] : []);
-  const lastAdded = copies.length > state.copies.length ? saved : state.lastAdded;
+  const { saved = [], deletedIds = [] } = action.payload;
+  const copies = applyChanges(state.copies, saved, deletedIds);
+  const lastAdded = copies.length > state.copies.length ? saved[0] : state.lastAdded;
   return { ...state, copies, lastAdded, edits: state.edits + 1 };
 }

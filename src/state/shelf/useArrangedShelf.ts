@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
-import { filterCopies, sortCopies } from '../../utils/shelf/arrange';
+import { filterCopies } from '../../utils/shelf/filters';
 import { type Found, searchShelf } from '../../utils/shelf/search';
+import { sortCopies } from '../../utils/shelf/sorts';
 import { useAppSelector } from '../hooks';
 
 export interface ArrangedShelf extends Found {
@@ -8,14 +9,14 @@ export interface ArrangedShelf extends Found {
   filteredOut: number;
 }
 
-/** The shelf in the chosen order, narrowed by this text and the chosen formats. */
+/** The shelf in the chosen order, narrowed by this text and the chosen filter. */
 export function useArrangedShelf(query: string): ArrangedShelf {
   const copies = useAppSelector((state) => state.shelf.copies);
-  const { sort, reversed, formats } = useAppSelector((state) => state.preferences);
+  const { sort, reversed, formats, facets, grades } = useAppSelector((state) => state.preferences);
   const sorted = useMemo(() => sortCopies(copies, sort, reversed), [copies, sort, reversed]);
   return useMemo(() => {
     const { matches: all, nearMisses } = searchShelf(sorted, query);
-    const matches = filterCopies(all, formats);
+    const matches = filterCopies(all, { formats, facets, grades }, copies);
     return { matches, nearMisses, filteredOut: query.trim() ? all.length - matches.length : 0 };
-  }, [sorted, query, formats]);
+  }, [copies, sorted, query, formats, facets, grades]);
 }

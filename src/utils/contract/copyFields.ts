@@ -1,5 +1,5 @@
 import { EDITION_FIELDS } from './editionFields';
-import { dateKind, gradeKind, priceKind, textKind } from './fieldKinds';
+import { dateKind, flagKind, gradeKind, priceKind, tagsKind, textKind } from './fieldKinds';
 import { type Field, namesOf, type ValuesOf } from './fieldTable';
 import { LIMITS } from './limits';
 
@@ -73,6 +73,29 @@ export const COPY_FIELDS = {
     aliases: 'note, comments, comment, remarks, description',
     seenBy: 'owner',
   },
+  location: {
+    ...textKind(LIMITS.shortText),
+    label: 'Location',
+    hint: 'Where you keep it, such as “Box 7”.',
+    aliases:
+      'storage, storage device, storage location, stored, stored in, shelf, bin, box number, box no',
+    seenBy: 'owner',
+  },
+  tags: {
+    ...tagsKind,
+    label: 'Tags',
+    hint: 'With commas between them.',
+    aliases: 'tag, my tags, keywords',
+    seenBy: 'owner',
+  },
+  mold: { ...flagKind, label: 'Mold', aliases: 'mould, moldy, mouldy', seenBy: 'viewers' },
+  for_trade: {
+    ...flagKind,
+    label: 'For trade',
+    aliases: 'trade, to trade, tradeable, swap',
+    seenBy: 'viewers',
+  },
+  hidden: { ...flagKind, label: 'Only me', aliases: 'hidden, private', seenBy: 'viewers' },
   // One column of a spreadsheet stands for both.
   barcode: {
     ...EDITION_FIELDS.barcode,
@@ -82,7 +105,7 @@ export const COPY_FIELDS = {
 } satisfies Record<string, CopyField>;
 
 type Table = typeof COPY_FIELDS;
-export type CopyFields = ValuesOf<Table>;
+export type CopyValues = ValuesOf<Table>;
 export type CopyFieldName = keyof Table;
 
 /** The names of the fields that have these properties. */

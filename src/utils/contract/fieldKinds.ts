@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { barcode, readTypedBarcode } from './barcode';
 import { calendarDate, oneToTen, optionalText, text, year } from './fields';
 import { price } from './price';
+import { tags } from './tags';
 
 /** How one sort of value is checked, sent and left blank. */
 export interface Kind<Name extends string, Value, Input = Value> {
@@ -81,4 +82,11 @@ export const barcodeKind: Kind<'barcode', string | null> = {
     .nullable()
     .transform((typed) => (readTypedBarcode(typed ?? '') ? typed : null))
     .pipe(barcode.nullable()),
+};
+
+export const tagsKind: Kind<'tags', string[]> = {
+  kind: 'tags',
+  input: tags,
+  reply: z.array(z.string()),
+  default: [],
 };

@@ -30,8 +30,8 @@ export const rowState = z.enum([
 ]);
 export type RowState = z.infer<typeof rowState>;
 
-/** A row's state, but that `update` is set apart from `matched`, and `owned` from `left_out`. */
-export const rowGroup = z.enum([...rowState.options, 'update', 'owned']);
+/** A row's state, but that `update` and `want` are set apart from `matched`, and `owned` from `left_out`. */
+export const rowGroup = z.enum([...rowState.options, 'update', 'want', 'owned']);
 export type RowGroup = z.infer<typeof rowGroup>;
 
 const option = z.object({
@@ -77,6 +77,7 @@ export const importSummary = z.object({
   copy_count: z.number().nullable(),
   /** How many copies or titles the commit changed. */
   changed_count: z.number(),
+  want_count: z.number(),
   created_at: timestamp,
 });
 export type ImportSummary = z.infer<typeof importSummary>;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { areSameTitle, type TitleKeys, titleKeys } from './titleKeys';
 
 /** A catalog movie as it appears inside an edition, a copy or a feed event. */
 export const movie = z
@@ -20,3 +21,16 @@ export const movieParams = z.object({
     'That link or id is not valid.',
   ),
 });
+
+/** A title that was added by hand stands for the film of that name, unless its year says otherwise. */
+export function standsFor(
+  own: Movie,
+  film: Movie,
+  ownKeys?: Pick<TitleKeys, 'whole'>,
+  filmKeys?: TitleKeys,
+): boolean {
+  if (own.id === film.id) return true;
+  if (own.tmdb_id !== null || (own.release_year ?? film.release_year) !== film.release_year)
+    return false;
+  return areSameTitle(ownKeys ?? titleKeys(own.title), filmKeys ?? titleKeys(film.title));
+}

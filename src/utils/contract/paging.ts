@@ -38,3 +38,11 @@ const cursor = z
 
 export const pageQuery = z.object({ cursor: cursor.optional(), limit: pageLimit(LIMITS.page) });
 export type PageQuery = z.infer<typeof pageQuery>;
+
+type Placed = Record<'id' | 'created_at', string>;
+
+/** The order of the API's lists. */
+export function newestFirst(a: Placed, b: Placed): number {
+  if (a.created_at !== b.created_at) return a.created_at < b.created_at ? 1 : -1;
+  return a.id < b.id ? 1 : -1;
+}

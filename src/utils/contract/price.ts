@@ -50,3 +50,16 @@ export const price = z
     context.addIssue({ code: 'custom', message: reading.problem });
     return z.NEVER;
   });
+
+const CURRENCY_SIGNS = {
+  $: /[$¢]|usd|\dc$/i,
+  '£': /£|gbp|\dp$/i,
+  '€': /€|eur/i,
+  '¥': /[¥円]|jpy|yen/i,
+};
+
+/** The currency that a typed price names, if it names one. */
+export function currencyOf(typed: string): string | undefined {
+  const named = /\b(?:cad|aud|nzd|chf|kr)\b|\b(?!US)[A-Z]{1,2}\$/i.exec(typed)?.[0].toUpperCase();
+  return named ?? Object.entries(CURRENCY_SIGNS).find(([, pattern]) => pattern.test(typed))?.[0];
+}

@@ -40,7 +40,6 @@ const TABLE = {
   ownership: {
     label: 'Collection status',
     aliases: 'status, ownership, owned, own, have',
-    isImportOnly: true,
   },
   other: { label: 'Into the notes', isImportOnly: true },
 } satisfies Record<string, SheetColumn>;

@@ -1,9 +1,17 @@
 import * as z from 'zod';
 import { copy } from './copy';
+import { text } from './fields';
 import { LIMITS } from './limits';
 import { pageLimit, pageOf, pageQuery } from './paging';
 
 export const shelfQuery = pageQuery.extend({ limit: pageLimit(LIMITS.shelfPage) });
+
+export const otherShelfQuery = shelfQuery.extend({
+  q: text(LIMITS.searchQuery.max).optional().describe('A title, or the start of a distributor'),
+  for_trade: z.stringbool().optional(),
+  wanted: z.stringbool().optional().describe('Only what is on your want list'),
+});
+export type ShelfNarrowing = Omit<z.infer<typeof otherShelfQuery>, 'cursor' | 'limit'>;
 
 /** Copies, newest first. */
 export const copyPage = pageOf(copy);

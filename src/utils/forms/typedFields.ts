@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { readTypedBarcode } from '../contract/barcode';
 import { type FieldTable, type KindName, mapTable, type ValuesOf } from '../contract/fieldTable';
+import { joinTags, splitTags } from '../contract/tags';
 import { readTypedDate } from '../dates';
 
 // The contract's rules, behind the step from what is typed into a field to what is sent.
@@ -21,6 +22,7 @@ export const readTypedYear = (text: string): number | null =>
 const READERS: Partial<Record<KindName, (text: string) => unknown>> = {
   year: readTypedYear,
   barcode: readTypedBarcode,
+  tags: splitTags,
   date: (text) => readTypedDate(text.trim()) || null,
 };
 
@@ -40,7 +42,8 @@ export function asTyped<Table extends FieldTable>(
   values: Partial<ValuesOf<Table>>,
 ): Typed<Table> {
   return mapTable(table as FieldTable, (field, name) => {
-    const value = (values[name] ?? field.default) as string | number | null;
+    const value = (values[name] ?? field.default) as string | string[] | number | null;
+    if (Array.isArray(value)) return joinTags(value);
     return isTapped(field.kind) ? value : String(value ?? '');
   }) as Typed<Table>;
 }

@@ -1,6 +1,7 @@
 import { barcodeKeys } from '../contract/barcode';
 import type { Copy } from '../contract/copy';
 import { COPY_FIELDS } from '../contract/copyFields';
+import type { Details } from '../contract/editionDetails';
 import { EDITION_FIELDS } from '../contract/editionFields';
 import type { FieldTable } from '../contract/fieldTable';
 import { foldText, squeeze } from '../contract/fold';
@@ -35,6 +36,22 @@ const NEVER_SEARCHED = ['grade', 'price', 'date'];
 export const ownBarcode = (copy: Copy): string | null =>
   copy.barcode ?? copy.edition_hint?.barcode ?? null;
 
+/** A copy's edition, or what it says of one while it has none. */
+export const shownDetails = ({ edition, edition_hint }: Copy): Details =>
+  edition ?? edition_hint ?? {};
+
+const withNumbersPadded = (folded: string): string =>
+  folded.replace(/\d+/g, (number) => number.padStart(DIGITS, '0'));
+
+const filed = new Map<string, string>();
+
+/** Text that files "box 2" before "Box 10". Remembered, since thousands of tapes share a few of them. */
+export function filingKey(text: string): string {
+  const key = filed.get(text) ?? withNumbersPadded(foldText(text) || text);
+  filed.set(text, key);
+  return key;
+}
+
 /** "VA5048" and "VA-5048" both become "va 5048". */
 export const splitAtDigits = (folded: string): string =>
   folded.replace(/([a-z])(?=\d)|(\d)(?=[a-z])/g, '$1$2 ');
@@ -54,7 +71,8 @@ function wordsFor(table: FieldTable): (values: Values | null) => string[] {
     if (!values) return words;
     fields.forEach((entry) => {
       const value = values[entry[0]];
-      if (value && value !== entry[1].default) {
+      if (Array.isArray(value)) words.push(...(value as string[]));
+      else if (value && value !== entry[1].default) {
         words.push(value === true ? entry[1].label : fieldText(entry[1], value as string));
       }
     });
@@ -92,7 +110,7 @@ export function keysOf(copy: Copy): CopyKeys {
     );
     keys = {
       copy,
-      filedAs: title.bare.join(' ').replace(/\d+/g, (number) => number.padStart(DIGITS, '0')),
+      filedAs: withNumbersPadded(title.bare.join(' ')),
       title: searched,
       letters: letterSet(searched.text),
       details: detailsOf(copy, codes),

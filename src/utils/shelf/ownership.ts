@@ -1,9 +1,9 @@
 import { isSameBarcode, keysInTurn } from '../contract/barcode';
 import type { Copy } from '../contract/copy';
 import { groupedBy } from '../contract/groups';
-import type { Movie } from '../contract/movie';
+import { type Movie, standsFor } from '../contract/movie';
 import { counted } from '../contract/phrases';
-import { areSameTitle, titleKeys } from '../contract/titleKeys';
+import { titleKeys } from '../contract/titleKeys';
 import { gradeText } from '../text/tapeText';
 import { keysOf, ownBarcode } from './copyKeys';
 
@@ -29,15 +29,9 @@ export function ownedLine(copies: Copy[], what: string): string[] {
   return [`You own ${counted(copies.length, 'copy', 'copies')} of ${what}: ${grades.join(', ')}`];
 }
 
-/** A title that was added by hand stands for the film of that name, unless its year says otherwise. */
 export function copiesOfFilm(copies: Copy[], film: Movie): Copy[] {
   const title = titleKeys(film.title);
-  return copies.filter((copy) => {
-    const { id, tmdb_id, release_year } = copy.movie;
-    const mayStandFor =
-      tmdb_id === null && (release_year ?? film.release_year) === film.release_year;
-    return id === film.id || (mayStandFor && areSameTitle(keysOf(copy).title, title));
-  });
+  return copies.filter((copy) => standsFor(copy.movie, film, keysOf(copy).title, title));
 }
 
 /** What the collector has of these films, apart from the copies already accounted for. */

@@ -57,5 +57,7 @@ export function describeCopy(copy: Copy): string {
   const { movie, edition, overall_grade } = copy;
   const status = edition && STATUS_WORDS[edition.status];
   const grade = overall_grade === null ? 'Ungraded' : `grade ${gradeText(overall_grade)}`;
-  return [movie.title, copySummary(copy), status, grade].filter(Boolean).join(', ');
+  return [movie.title, copySummary(copy), status, grade, copy.mold && 'mold']
+    .filter(Boolean)
+    .join(', ');
 }

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { barcodeSpellings } from '../../../../src/utils/contract/barcode';
 import type { EditionWithMovie } from '../../../../src/utils/contract/edition';
 import { groupedBy } from '../../../../src/utils/contract/groups';
+import { isAmong } from '../../../http/sqlFunctions';
+import { usableEditions } from '../../editions/readEdition';
 import type { Candidate } from '../../movies/search/ranking';
 import { titlesOf } from '../../movies/search/resemblance';
 import { findInCatalog, type Searcher } from '../../movies/search/sources';
@@ -37,23 +39,18 @@ export async function lookUpInCatalog(
   const found = await findInCatalog(searcher, titles.flat(), links);
   const movies = found.filter((movie) => !filmsOnly || movie.tmdb_id);
   const editions = await searcher.database.transaction(searcher.session, (db) =>
-    db
-      .selectFrom('edition_documents')
-      .select('with_movie')
-      .where('usable', '=', true)
-      .where(
-        sql<boolean>`(id = any (${rows.flatMap((row) => row.edition_id ?? [])}::uuid[])
-          or barcode = any (${spellings.flat()}::text[]))`,
-      )
-      .execute(),
+    usableEditions(
+      db,
+      sql`(${isAmong(
+        'id',
+        rows.flatMap((row) => row.edition_id ?? []),
+      )} or barcode = any (${spellings.flat()}::text[]))`,
+    ),
   );
 
   const moviesByTitle = indexed(movies, (movie) => titlesOf(movie).flatMap(({ whole }) => whole));
   const moviesById = indexed(movies, (movie) => [movie.tmdb_id, movie.imdb_id]);
-  const editionsBy = indexed(
-    editions.map((row) => row.with_movie),
-    (edition) => [edition.id, edition.barcode],
-  );
+  const editionsBy = indexed(editions, (edition) => [edition.id, edition.barcode]);
   return rows.map((row, index) => ({
     edition: editionsBy([row.edition_id])[0],
     byId: moviesById([row.tmdb_id ?? row.imdb_id])[0],

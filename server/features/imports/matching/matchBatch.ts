@@ -2,10 +2,12 @@ import { sql } from 'kysely';
 import type { Copy } from '../../../../src/utils/contract/copy';
 import type { ImportSummary, Layout } from '../../../../src/utils/contract/imports';
 import type { Transaction } from '../../../db/viewer';
+import { isAmong } from '../../../http/sqlFunctions';
 import type { Searcher } from '../../movies/search/sources';
+import { ownCopies } from '../../shelf/copies';
 import { leftOut, NEW_TITLE, type Outcome } from '../outcome';
 import { markOwned } from '../owned/markOwned';
-import { KEEPS_ITS_TITLE, outcomeOfChoice, ownCopies } from '../rowChoices';
+import { KEEPS_ITS_TITLE, outcomeOfChoice } from '../rowChoices';
 import { sameSubject } from '../rowUpdate';
 import { readRow } from '../sheet/readRow';
 import { type SettledRow, storeRows } from '../storeRows';
@@ -44,9 +46,7 @@ async function unclaimedCopies(
   if (copyIds.length === 0) return new Map();
   const copies = new Map((await ownCopies(db, 'id', copyIds)).map((copy) => [copy.id, copy]));
   const claimed = db.selectFrom('import_rows').select('copy_id').where('import_id', '=', id);
-  for (const { copy_id } of await claimed
-    .where(sql<boolean>`copy_id = any (${copyIds}::uuid[])`)
-    .execute())
+  for (const { copy_id } of await claimed.where(isAmong('copy_id', copyIds)).execute())
     copies.delete(copy_id as string);
   return copies;
 }
@@ -60,7 +60,7 @@ async function readBatch(db: Transaction, { id, layout }: Job): Promise<Unread[]
     .orderBy('line')
     .limit(BATCH_ROWS)
     .execute();
-  const rows = stored.map((each) => ({ ...each, row: readRow(each.cells, layout) }));
+  const rows = stored.map((each) => ({ ...each, row: readRow(each.cells, layout, each.forced) }));
   const copies = await unclaimedCopies(
     db,
     id,
@@ -70,7 +70,7 @@ async function readBatch(db: Transaction, { id, layout }: Job): Promise<Unread[]
   const batch: Unread[] = [];
   for (const { line, row, forced, choice, movie_id, edition_id } of rows) {
     // A second row with the same id was copied from the first, and stands for another tape.
-    const own = forced ? undefined : copies.get(row.copy_id);
+    const own = forced || row.isWanted ? undefined : copies.get(row.copy_id);
     copies.delete(own?.id);
     const reason = row.fault ?? (forced || choice ? null : row.doubt);
     let outcome = reason ? leftOut(reason) : own && sameSubject(row, own, layout);

@@ -3,7 +3,8 @@ import type { Copy } from '../../../../src/utils/contract/copy';
 import type { Edition } from '../../../../src/utils/contract/edition';
 import { groupedBy } from '../../../../src/utils/contract/groups';
 import type { Caller, Transaction } from '../../../db/viewer';
-import { ownCopies } from '../rowChoices';
+import { isAmong } from '../../../http/sqlFunctions';
+import { ownCopies } from '../../shelf/copies';
 import { tapeValuesOf } from '../sheet/exportShelf';
 import { type Facts, factsOf, pairUp } from './pairUp';
 
@@ -11,7 +12,18 @@ const FILMS_AT_ONCE = 400;
 
 /** The rows that would add copies of a known film, and that the user has not insisted on. */
 const mayBeOwned = (id: string): Expression<SqlBool> =>
-  sql`import_id = ${id} and copy_id is null and title_id is null and not forced and row_group in ('matched', 'owned')`;
+  sql`import_id = ${id} and copy_id is null and title_id is null and not forced and row_group in ('matched', 'owned')
+    and not reading ? 'want'`;
+
+async function markWanted(db: Transaction, id: string): Promise<void> {
+  await sql`
+    update import_rows r set state = 'left_out', owned = 1
+    where import_id = ${id} and row_group = 'want' and (
+      select true from wants w
+      where w.movie_id = r.movie_id and w.edition_id is not distinct from r.edition_id limit 1)`.execute(
+    db,
+  );
+}
 
 async function markFilms(
   db: Transaction,
@@ -32,7 +44,7 @@ async function markFilms(
       ),
     ])
     .where(mayBeOwned(id))
-    .where(sql<boolean>`movie_id = any (${films}::uuid[])`)
+    .where(isAmong('movie_id', films))
     .execute();
   const shelved = (await ownCopies(db, 'movie_id', films)).filter((copy) => !claimed.has(copy.id));
   const copiesOf = groupedBy(shelved, ({ movie }) => [movie.id]);
@@ -91,6 +103,7 @@ export async function markOwned(
           .execute(),
       ] as const,
   );
+  await database.transaction(session, (db) => markWanted(db, id));
   const claimed = new Set(updated.map((copy) => copy.id));
   for (let start = 0; start < films.length; start += FILMS_AT_ONCE) {
     const some = films.slice(start, start + FILMS_AT_ONCE).map((film) => film.id as string);

@@ -11,6 +11,7 @@ import type { Layout } from '../../../../src/utils/contract/imports';
 import { LIMITS } from '../../../../src/utils/contract/limits';
 import { price } from '../../../../src/utils/contract/price';
 import { type Column, COLUMNS } from '../../../../src/utils/contract/sheetColumns';
+import { splitTags, tags } from '../../../../src/utils/contract/tags';
 import { readLink } from '../../movies/search/links';
 import { isInTheFuture, readDates } from './dates';
 
@@ -116,6 +117,7 @@ const BY_KIND: Record<KindName, Reader> = {
   date: orBlank(readDate),
   price: orBlank(by(price)),
   barcode: orBlank(readBarcode),
+  tags: by(tags, splitTags),
 };
 
 /** Columns that take more spellings than their kind does, or that have no kind. */

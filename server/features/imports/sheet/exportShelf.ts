@@ -3,6 +3,8 @@ import type { Copy } from '../../../../src/utils/contract/copy';
 import { namesOf } from '../../../../src/utils/contract/fieldTable';
 import type { Layout } from '../../../../src/utils/contract/imports';
 import { type Column, COLUMNS, headerOf } from '../../../../src/utils/contract/sheetColumns';
+import { joinTags } from '../../../../src/utils/contract/tags';
+import type { Want } from '../../../../src/utils/contract/want';
 
 const EXPORTED = namesOf(COLUMNS, (column) => !column.isImportOnly);
 const NEVER_TEXT = namesOf(COLUMNS, ({ kind }) => kind === 'date' || kind === 'price');
@@ -19,7 +21,7 @@ const escapeCell = (text: string): string =>
   FORMULA.test(text) || NUMBER_LIKE.test(text) ? `'${text}` : text;
 export const unescapeCell = (cell: string): string => cell.replace(/^'/, '');
 
-export type SheetValues = Partial<Record<Column, string | number | boolean | null>>;
+export type SheetValues = Partial<Record<Column, string | string[] | number | boolean | null>>;
 
 /** A copy's own word on a detail goes before its edition's. */
 export function tapeValuesOf(copy: Omit<Copy, 'movie'>): SheetValues {
@@ -40,11 +42,16 @@ export function sheetValuesOf(copy: Copy): SheetValues {
 
 export function cellText(value: SheetValues[Column]): string {
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  return String(value ?? '');
+  return Array.isArray(value) ? joinTags(value) : String(value ?? '');
 }
 
-function cellsOf(copy: Copy): string[] {
-  const values = sheetValuesOf(copy);
+const wantValues = ({ note, ...want }: Want): SheetValues => ({
+  ...sheetValuesOf(want as unknown as Copy),
+  notes: note,
+  ownership: 'wish list',
+});
+
+function cellsOf(values: SheetValues): string[] {
   return EXPORTED.map((column) => {
     const text = cellText(values[column]);
     return typeof values[column] === 'number' || NEVER_TEXT.includes(column)
@@ -56,8 +63,14 @@ function cellsOf(copy: Copy): string[] {
 const lines = (rows: string[][]): string => `${Papa.unparse(rows, { quotes: true })}\r\n`;
 
 /** The byte order mark is what makes Excel read accents as UTF-8. */
-export async function exportShelf(pages: AsyncIterable<Copy[]>): Promise<string> {
+export async function exportShelf(
+  pages: AsyncIterable<Copy[]>,
+  wants: AsyncIterable<Want[]>,
+): Promise<string> {
   let csv = `\uFEFF${lines([EXPORTED.map(headerOf)])}`;
-  for await (const page of pages) if (page.length > 0) csv += lines(page.map(cellsOf));
+  for await (const page of pages)
+    if (page.length > 0) csv += lines(page.map(sheetValuesOf).map(cellsOf));
+  for await (const page of wants)
+    if (page.length > 0) csv += lines(page.map(wantValues).map(cellsOf));
   return csv;
 }

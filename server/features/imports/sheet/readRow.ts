@@ -28,6 +28,8 @@ export interface SheetRow {
   copy_id?: string;
   /** This app wrote the row, so its title is exact. */
   isExported: boolean;
+  /** It is on a wish list, so it becomes a want unless the user says that they own it. */
+  isWanted: boolean;
   /** The copy's own fields. `edition_hint` holds whatever the row says of its edition. */
   copy: Partial<Copy>;
   /** The cells that have no place but the notes. */
@@ -41,9 +43,10 @@ export interface SheetRow {
 
 const OTHER_FORMATS =
   /dvd|blu|laser|\bld\b|uhd|4k|digital|beta|\bced\b|vcd|\bcd\b|book|music|game|vinyl/i;
-const NOT_OWNED =
-  /wish|\bwant|to buy|on order|ordered|\bsold\b|not in coll|not owned|^(n|no|false)$/i;
-const PLAINLY_FINE = /^(vhs|movie|film|in collection|owned?|have|yes|y|x|true)$/i;
+const WANTED = /wish|\bwant|to buy|looking for/i;
+const NOT_OWNED = /on order|ordered|\bsold\b|not in coll|not owned|^(n|no|false)$/i;
+const PLAINLY_FINE =
+  /^(vhs|movie|film|in collection|owned?|have|yes|y|x|true|(on )?(wish|want) ?list|want(ed)?)$/i;
 const MOST_MESSAGES = 8;
 
 function doubtAbout(column: Column, header: string, cell: string): string | null {
@@ -70,7 +73,7 @@ function faultOf(title: string): string | null {
 }
 
 /** No cell is lost: one that has no column, or cannot be read, is a stray. */
-export function readRow(cells: string[], layout: Layout): SheetRow {
+export function readRow(cells: string[], layout: Layout, isForced: boolean = false): SheetRow {
   const isExported = wasExported(cells, layout);
   const values: Record<string, unknown> = {};
   const strays: SheetRow['strays'] = [];
@@ -101,6 +104,8 @@ export function readRow(cells: string[], layout: Layout): SheetRow {
       if (saysMore(cell, column)) strays.push({ header, cell, column: 'other' });
     } else if (!(['format', 'ownership'].includes(column) && PLAINLY_FINE.test(foldText(cell)))) {
       strays.push({ header, cell, column });
+      // What cannot be read must not show a tape that was meant to be hidden.
+      if (column === 'hidden') values.hidden = true;
       if (typeof reading === 'string')
         messages.push(`${header} “${excerpt(cell)}”: ${reading} It is kept in the notes.`);
     }
@@ -117,6 +122,7 @@ export function readRow(cells: string[], layout: Layout): SheetRow {
     copies: Math.max(copies, 1),
     ...pick(ids, ['tmdb_id', 'imdb_id', 'edition_id', 'copy_id']),
     isExported,
+    isWanted: !isForced && WANTED.test(cells[layout.fields.indexOf('ownership')] ?? ''),
     copy: {
       ...pick(values, [...namesOf(COPY_FIELDS), 'created_at']),
       notes: notes.join('\n') || null,

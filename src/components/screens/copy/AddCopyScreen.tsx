@@ -1,14 +1,18 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { Controller } from 'react-hook-form';
 import { copiesApi } from '../../../state/api/copies';
-import { haulChanged } from '../../../state/haul';
+import type { Subject } from '../../../state/catalogHooks';
+import { HAUL_FIELDS, haulChanged } from '../../../state/haul';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { useCreation } from '../../../state/useCreation';
 import { useLastKnown } from '../../../state/useLastKnown';
-import { type Subject, useSubject } from '../../../state/useSubject';
+import { useSubject } from '../../../state/useSubject';
 import type { CopyChanges } from '../../../utils/contract/copy';
+import { pick } from '../../../utils/contract/fieldTable';
 import type { ScreenProps } from '../../../utils/routes';
 import { Button } from '../../ui/Button';
+import { Toggle } from '../../ui/choices';
 import { Row } from '../../ui/layout';
 import { FailureNotice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
@@ -19,6 +23,7 @@ import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { AlreadyOwned } from './AlreadyOwned';
 import { CopyFields, OverallGrade, useCopyForm } from './CopyFields';
 import { CopyHeading } from './CopyHeading';
+import { useCrossOff } from './useCrossOff';
 
 const TITLE = 'Add Copy';
 
@@ -34,6 +39,7 @@ function AddCopyForm({ barcode, ...subject }: Subject & { barcode?: string }): R
   const create = useCreation<CopyChanges, unknown>(addCopy, changeCopy);
   const [scansNext, setScansNext] = useState(false);
   const { movie, edition } = subject;
+  const crossOff = useCrossOff(subject);
 
   function leave(thenScan: boolean): void {
     allowLeaving();
@@ -47,10 +53,11 @@ function AddCopyForm({ barcode, ...subject }: Subject & { barcode?: string }): R
   const save = useSubmit(form, async (values, thenScan: boolean) => {
     setScansNext(thenScan);
     await create({ ...values, movie_id: movie.id, edition_id: edition?.id });
-    toast(`${movie.title} is on your shelf`);
-    dispatch(
-      haulChanged(thenScan ? { found_where: values.found_where, found_on: values.found_on } : null),
+    const isStillWanted = !(await crossOff.finish());
+    toast(
+      `${movie.title} is on your shelf${isStillWanted ? ', but could not be crossed off your want list' : ''}`,
     );
+    dispatch(haulChanged(thenScan ? pick(values, HAUL_FIELDS) : null));
     leave(thenScan);
   });
 
@@ -86,6 +93,21 @@ function AddCopyForm({ barcode, ...subject }: Subject & { barcode?: string }): R
     >
       <CopyHeading {...subject} />
       <AlreadyOwned {...subject} form={form} onIdentified={() => leave(cameFromScan)} />
+      {crossOff.offer}
+      {movie.tmdb_id === null && !edition && (
+        <Controller
+          control={form.control}
+          name="hidden"
+          render={({ field }) => (
+            <Toggle
+              label="Hide it from everybody"
+              hint="For a home recording, say."
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
       <CopyFields form={form} />
     </Screen>
   );

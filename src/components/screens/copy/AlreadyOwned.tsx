@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
+import type { Subject } from '../../../state/catalogHooks';
 import { useAppSelector } from '../../../state/hooks';
-import type { Subject } from '../../../state/useSubject';
 import type { Copy } from '../../../utils/contract/copy';
+import { joined } from '../../../utils/contract/phrases';
 import { ownBarcode } from '../../../utils/shelf/copyKeys';
 import { copiesItCouldBe, otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';
-import { joined } from '../../../utils/contract/phrases';
 import { TapeRow } from '../../tape/TapeRow';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/layout';

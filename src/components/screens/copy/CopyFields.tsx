@@ -2,16 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import { readTypedBarcode, barcode } from '../../../utils/contract/barcode';
-import { COPY_FIELDS, type CopyFields as Values } from '../../../utils/contract/copyFields';
+import { useUsedValues } from '../../../state/shelf/useUsedValues';
+import { barcode, readTypedBarcode } from '../../../utils/contract/barcode';
+import { COPY_FIELDS, type CopyValues as Values } from '../../../utils/contract/copyFields';
 import { calendarDate } from '../../../utils/contract/fields';
 import { GRADE_FIELDS, type Grades, overallGrade } from '../../../utils/contract/grade';
 import { readTypedDate, spellDate, today } from '../../../utils/dates';
 import { asTyped, formSchema, type Typed } from '../../../utils/forms/typedFields';
+import { Completions } from '../../tape/Completions';
 import { GradeBadge } from '../../tape/GradeBadge';
 import { TableField } from '../../tape/TableField';
 import { IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
+import { Fold } from '../../ui/Fold';
 import { Row, Section, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
@@ -25,13 +28,13 @@ export function useCopyForm(start: Partial<Values>): CopyForm {
 
 /** Sits beside Save, so that it stays in view while the grades are tapped. */
 export function OverallGrade({ form }: { form: CopyForm }): ReactElement {
-  const values = useWatch({ control: form.control }) as Grades;
+  const values = useWatch({ control: form.control }) as Grades & { mold: boolean };
   return (
     <Row role="status">
       <Text variant="osd" tone="muted">
         Overall grade
       </Text>
-      <GradeBadge grade={overallGrade(values)} />
+      <GradeBadge grade={overallGrade(values)} mold={values.mold} />
     </Row>
   );
 }
@@ -72,6 +75,32 @@ function BarcodeField({ form }: { form: CopyForm }): ReactElement {
   );
 }
 
+const MARKS = ['mold', 'for_trade', 'hidden'] as const;
+
+function Keeping({ form: { control } }: { form: CopyForm }): ReactElement {
+  const used = useUsedValues();
+  const common = { control, table: COPY_FIELDS };
+  return (
+    <>
+      <TableField {...common} name="location" autoCapitalize="words" />
+      <Completions control={control} name="location" used={used.location} />
+      <TableField {...common} name="tags" />
+      <Completions isList control={control} name="tags" used={used.tags} />
+      <Section title="Marks">
+        <Row wrap>
+          {MARKS.map((name) => (
+            <TableField key={name} {...common} name={name} />
+          ))}
+        </Row>
+        <Text variant="small" tone="muted">
+          Whoever sees the tape sees Mold and For trade. Only me hides it from everybody, friends
+          too.
+        </Text>
+      </Section>
+    </>
+  );
+}
+
 export function CopyFields({ form }: { form: CopyForm }): ReactElement {
   const common = { control: form.control, table: COPY_FIELDS };
   return (
@@ -87,6 +116,12 @@ export function CopyFields({ form }: { form: CopyForm }): ReactElement {
       <TableField {...common} name="price_paid" />
       <TableField {...common} name="notes" />
       <BarcodeField form={form} />
+      <Fold
+        label="Location, tags and marks"
+        isInUse={form.getValues(['location', 'tags', ...MARKS]).some(Boolean)}
+      >
+        <Keeping form={form} />
+      </Fold>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Subject } from '../../../state/useSubject';
+import type { Subject } from '../../../state/catalogHooks';
 import type { Copy } from '../../../utils/contract/copy';
 import { joined } from '../../../utils/contract/phrases';
 import { editionName, editionTraits, NOT_IDENTIFIED } from '../../../utils/text/tapeText';
@@ -7,13 +7,14 @@ import { EditionNumbers, EditionStatus } from '../../tape/EditionRow';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Text } from '../../ui/Text';
 
-type Props = Subject & Partial<Pick<Copy, 'edition_hint'>>;
+type Props = Subject & Partial<Pick<Copy, 'edition_hint' | 'location'>>;
 
-export function CopyHeading({ movie, edition, edition_hint: hint }: Props): ReactElement {
+export function CopyHeading({ movie, edition, edition_hint: hint, location }: Props): ReactElement {
   const details = edition ?? hint ?? {};
   const traits = joined(
     !edition && joined(hint?.release_year, hint?.distributor),
     ...editionTraits(details),
+    location,
   );
   return (
     <MovieHeading movie={movie}>

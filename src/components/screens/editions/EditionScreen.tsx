@@ -1,21 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { editionsApi } from '../../../state/api/editions';
+import { wantsApi } from '../../../state/api/wants';
 import { useEdition } from '../../../state/catalogHooks';
 import { useMe } from '../../../state/hooks';
 import { useChooseEdition } from '../../../state/useChooseEdition';
-import type { EditionDetail } from '../../../utils/contract/edition';
+import { useWants } from '../../../state/wants/useWants';
+import type { Edition, EditionDetail } from '../../../utils/contract/edition';
 import { EDITION_FIELD_NAMES } from '../../../utils/contract/editionFields';
+import { counted } from '../../../utils/contract/phrases';
 import type { EditionActivity } from '../../../utils/contract/suggestion';
 import { timeAgo } from '../../../utils/dates';
 import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
-import { counted } from '../../../utils/contract/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { Comparison } from '../../tape/Comparison';
 import { EditionStatus } from '../../tape/EditionRow';
 import { KeptBarcode } from '../../tape/KeptBarcode';
 import { MovieHeading } from '../../tape/MovieHeading';
+import { WantNotices } from '../../tape/Wants';
 import { Button } from '../../ui/Button';
 import { Card, Row, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
@@ -23,6 +26,7 @@ import { FailureNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { useAction } from '../../ui/useAction';
 import { MoveCopiesButton } from './MoveCopiesButton';
 
 function Changes({
@@ -87,6 +91,14 @@ function Actions({
   );
 }
 
+function Wanting({ edition: { id, movie_id, status } }: { edition: Edition }): ReactNode {
+  const wants = useWants().filter(({ edition }) => edition?.id === id);
+  const [addWant] = wantsApi.useAddWantMutation();
+  const want = useAction(() => addWant({ movie_id, edition_id: id }).unwrap());
+  if (wants.length > 0 || status !== 'approved') return <WantNotices wants={wants} />;
+  return <Button label="Want this edition" busy={want.busy} onPress={want.run} />;
+}
+
 export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): ReactElement {
   const { editionId, ...purpose } = params;
   const navigation = useNavigation();
@@ -123,6 +135,7 @@ export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): Re
                 }
               />
             ) : null}
+            <Wanting edition={edition} />
             <MoveCopiesButton edition={edition} />
             <Comparison fields={EDITION_FIELD_NAMES} columns={[{ values: edition }]} />
             <ListRow

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { COPY_FIELDS } from '../../../utils/contract/copyFields';
 import type { FeedEvent } from '../../../utils/contract/feed';
 import type { Movie } from '../../../utils/contract/movie';
+import { counted, joined } from '../../../utils/contract/phrases';
 import { timeAgo } from '../../../utils/dates';
-import { counted } from '../../../utils/contract/phrases';
 import { editionSummary } from '../../../utils/text/tapeText';
 import { GradeBadge } from '../../tape/GradeBadge';
 import { Poster } from '../../tape/Poster';
@@ -23,12 +24,15 @@ interface Story {
 function storyOf(event: FeedEvent): Story {
   switch (event.type) {
     case 'copy_added': {
-      const { movie, edition, overall_grade } = event.copy;
+      const { movie, edition, overall_grade, mold, for_trade } = event.copy;
       return {
         did: `added ${movie.title}`,
-        detail: edition ? editionSummary(edition) : undefined,
+        detail: joined(
+          edition && editionSummary(edition),
+          for_trade && COPY_FIELDS.for_trade.label,
+        ),
         movie,
-        score: overall_grade ? <GradeBadge grade={overall_grade} /> : undefined,
+        score: overall_grade || mold ? <GradeBadge grade={overall_grade} mold={mold} /> : undefined,
       };
     }
     case 'review_posted':

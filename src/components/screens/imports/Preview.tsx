@@ -31,7 +31,7 @@ interface Props {
 export function Preview({ preview, wayOut }: Props): ReactElement {
   const { id, counts, warning, layout, source, status } = preview;
   const { toast } = useOverlays();
-  const sizes = preview.groups ?? { ...counts, update: 0, owned: 0 };
+  const sizes = preview.groups ?? { ...counts, update: 0, want: 0, owned: 0 };
   const groups = namesOf(GROUP_NAMES).filter((name) => sizes[name] > 0);
   const [chosen, setChosen] = useState<ShownGroup>();
   const group = groups.find((name) => name === chosen) ?? groups[0] ?? 'matched';

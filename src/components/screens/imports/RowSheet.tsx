@@ -77,6 +77,9 @@ export function RowSheet({ preview, row, onSettled, onClose }: Props): ReactElem
           {joined(...cells)}
         </Text>
       )}
+      {row.group === 'want' && (
+        <Button label="I own this one" onPress={() => settle.run({ choice: 'put_back' })} />
+      )}
       <Stack gap={0}>
         {row.options.map(({ movie, edition }) => (
           <ListRow

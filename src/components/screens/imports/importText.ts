@@ -4,7 +4,7 @@ import type {
   RowGroup,
   UndoResult,
 } from '../../../utils/contract/imports';
-import { counted, numeral } from '../../../utils/contract/phrases';
+import { counted, joined, numeral } from '../../../utils/contract/phrases';
 import { titleWithYear } from '../../../utils/text/tapeText';
 
 export const GROUP_NAMES = {
@@ -13,6 +13,7 @@ export const GROUP_NAMES = {
   matched: 'Matched',
   update: 'Changes',
   new_title: 'New titles',
+  want: 'Wants',
   owned: 'Already on your shelf',
   left_out: 'Left out',
 } satisfies Partial<Record<RowGroup, string>>;
@@ -24,6 +25,7 @@ export function progressText({
   row_count,
   copy_count,
   changed_count,
+  want_count,
 }: ImportSummary): string {
   if (source === 'titles') {
     return copy_count === null
@@ -31,7 +33,11 @@ export function progressText({
       : `${counted(changed_count, 'title')} matched`;
   }
   if (copy_count === null) return `${counted(row_count, 'row')}, not imported yet`;
-  return `${counted(copy_count, 'tape')} imported${changed_count > 0 ? `, ${numeral(changed_count)} changed` : ''}`;
+  return joined(
+    `${counted(copy_count, 'tape')} imported`,
+    changed_count > 0 && `${numeral(changed_count)} changed`,
+    want_count > 0 && counted(want_count, 'want'),
+  );
 }
 
 export const undoneText = ({ removed, kept, restored = 0 }: UndoResult): string =>

@@ -1,18 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { reviewsApi } from '../../../state/api/reviews';
-import { useMovie } from '../../../state/catalogHooks';
+import { wantsApi } from '../../../state/api/wants';
+import { useMovieAtOnce } from '../../../state/catalogHooks';
 import { useAppSelector } from '../../../state/hooks';
+import { useWants } from '../../../state/wants/useWants';
 import type { MovieDetail } from '../../../utils/contract/movieSearch';
+import { counted } from '../../../utils/contract/phrases';
 import type { Review } from '../../../utils/contract/review';
 import { timeAgo } from '../../../utils/dates';
 import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
 import { copiesOfFilm } from '../../../utils/shelf/ownership';
-import { counted } from '../../../utils/contract/phrases';
+import { wantsOfFilm } from '../../../utils/shelf/wanted';
 import { KeptBarcode } from '../../tape/KeptBarcode';
 import { MovieHeading } from '../../tape/MovieHeading';
+import { WantNotices } from '../../tape/Wants';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/choices';
 import { Row, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { FailureNotice, Notice } from '../../ui/Notice';
@@ -20,6 +25,7 @@ import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { useAction } from '../../ui/useAction';
 import { Editions } from './Editions';
 
 function ReviewRow({
@@ -52,7 +58,10 @@ function MovieBody({
   movie,
   purpose,
   notice,
+  isPartial,
 }: {
+  /** Only what the device knew of it is here so far. */
+  isPartial: boolean;
   movie: MovieDetail;
   purpose: SearchPurpose;
   notice: ReactElement | null;
@@ -62,6 +71,9 @@ function MovieBody({
   const copies = useAppSelector((state) => state.shelf.copies);
   const owned = useMemo(() => copiesOfFilm(copies, movie).length, [copies, movie]);
   const { id: movieId, my_review: own, average_rating: average } = movie;
+  const wants = wantsOfFilm(useWants(), movie);
+  const [addWant] = wantsApi.useAddWantMutation();
+  const want = useAction(() => addWant({ movie_id: movieId }).unwrap());
   const rate = (): void => navigation.navigate('Review', { movieId });
 
   const header = (
@@ -70,7 +82,7 @@ function MovieBody({
       <MovieHeading large movie={movie}>
         {average === null ? (
           <Text variant="small" tone="muted">
-            No ratings yet
+            {isPartial ? ' ' : 'No ratings yet'}
           </Text>
         ) : (
           <Row wrap>
@@ -87,7 +99,13 @@ function MovieBody({
             {counted(owned, 'copy', 'copies')} on your shelf
           </Text>
         )}
+        {wants.every(({ edition }) => edition) && (
+          <Row>
+            <Chip label="Want this film" onPress={want.run} />
+          </Row>
+        )}
       </MovieHeading>
+      <WantNotices wants={wants} />
       {movie.overview ? <Text tone="muted">{movie.overview}</Text> : null}
       {movie.editable && (
         <Notice
@@ -128,7 +146,7 @@ function MovieBody({
 
 export function MovieScreen({ route: { params } }: ScreenProps<'Movie'>): ReactElement {
   const { movieId, ...purpose } = params;
-  const result = useMovie(movieId);
+  const result = useMovieAtOnce(movieId);
   const movie = result.currentData;
   return (
     <Screen
@@ -140,6 +158,7 @@ export function MovieScreen({ route: { params } }: ScreenProps<'Movie'>): ReactE
         <MovieBody
           movie={movie}
           purpose={purpose}
+          isPartial={result.isPartial}
           notice={<FailureNotice error={result.error} retry={result.refetch} />}
         />
       ) : (

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useMovieSearch } from '../../../state/useMovieSearch';
+import { useWants } from '../../../state/wants/useWants';
 import type { Copy } from '../../../utils/contract/copy';
 import { rowKey } from '../../../utils/movieResults';
 import type { ScreenProps } from '../../../utils/routes';
+import { searchWants } from '../../../utils/shelf/wanted';
 import { KeptBarcode } from '../../tape/KeptBarcode';
 import { MovieResultList, ProviderNotice } from '../../tape/MovieResultList';
+import { WantNotices } from '../../tape/Wants';
 import { Button } from '../../ui/Button';
 import { SearchField } from '../../ui/Field';
 import { Section } from '../../ui/layout';
@@ -17,6 +20,7 @@ export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>):
   const navigation = useNavigation();
   const [text, setText] = useState(query);
   const results = useMovieSearch(text);
+  const wants = useWants();
   // With a code to keep or a copy to change, the way on is through the film.
   const openOwned = ({ id, movie }: Copy): void =>
     (purpose.barcode ?? purpose.copyId)
@@ -47,6 +51,7 @@ export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>):
         results={results}
         header={
           <>
+            <WantNotices wants={searchWants(wants, text)} />
             <ShelfMatches query={text} onOpen={openOwned} />
             <Section title="All films" />
           </>

@@ -26,6 +26,7 @@ import { Text } from '../../ui/Text';
 import { useOnReturn } from '../../ui/useOnReturn';
 import { ProfileHeader } from './ProfileHeader';
 import { TopTenDisplay } from './TopTenDisplay';
+import { useOpenCopy } from './useOpenCopy';
 import { VcrRow } from './VcrRow';
 
 /** One part of a profile. When the whole profile has failed, its one notice speaks for all parts. */
@@ -59,11 +60,7 @@ function ProfileBody({
   const vcrs = useVcrsOf(profile.id);
   const { columns, width } = useTapeGrid('reading');
 
-  function open({ id, edition, movie }: Copy): void {
-    if (isOwn) navigation.navigate('EditCopy', { copyId: id });
-    else if (edition) navigation.navigate('Edition', { editionId: edition.id });
-    else navigation.navigate('Movie', { movieId: movie.id });
-  }
+  const open = useOpenCopy(isOwn);
   const edit = (label: string, screen: 'TopTen' | 'Vcrs'): ReactElement | null =>
     isOwn ? (
       <Button kind="quiet" label={label} onPress={() => navigation.navigate(screen)} />
@@ -104,7 +101,19 @@ function ProfileBody({
           <Button kind="quiet" label="More VCRs" onPress={() => vcrs.fetchNextPage?.()} />
         )}
       </Section>
-      <Section title="Shelf">
+      <Section
+        title="Shelf"
+        action={
+          !isOwn &&
+          !!profile.copy_count && (
+            <Button
+              kind="quiet"
+              label="Search this shelf"
+              onPress={() => navigation.navigate('TheirShelf', { userId: profile.id })}
+            />
+          )
+        }
+      >
         <View />
       </Section>
     </>

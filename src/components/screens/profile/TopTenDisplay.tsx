@@ -38,7 +38,7 @@ export function TopTenDisplay({ copies: [first, ...rest], onOpen }: Props): Reac
             <Text variant="small" tone="muted">
               {copySummary(first)}
             </Text>
-            <GradeBadge grade={first.overall_grade} />
+            <GradeBadge grade={first.overall_grade} mold={first.mold} />
           </Stack>
         </Tappable>
       )}

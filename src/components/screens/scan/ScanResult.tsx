@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { uncheckedText, useShelf } from '../../../state/shelf/useShelf';
+import { useWants } from '../../../state/wants/useWants';
 import type { Choice } from '../../../utils/routes';
 import { otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';
+import { wantsOfScan } from '../../../utils/shelf/wanted';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { EditionRow } from '../../tape/EditionRow';
 import { TapeRow } from '../../tape/TapeRow';
+import { WantNotices } from '../../tape/Wants';
 import { Button, IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
 import { FailureNotice } from '../../ui/Notice';
@@ -71,6 +74,7 @@ interface Props {
 
 export function ScanResult({ scan, onChoose, onDismiss, retry }: Props): ReactElement {
   const { code, owned, editions, error } = scan;
+  const wants = wantsOfScan(useWants(), code, editions?.map(({ movie }) => movie) ?? []);
   return (
     <>
       <Row>
@@ -82,6 +86,7 @@ export function ScanResult({ scan, onChoose, onDismiss, retry }: Props): ReactEl
         <IconButton label="Drop the barcode" icon={X} tone="muted" onPress={onDismiss} />
       </Row>
       <Ownership scan={scan} onChoose={onChoose} />
+      <WantNotices wants={wants} />
       <FailureNotice error={error} retry={retry} />
       {!editions && !error && <Text tone="muted">Looking in the catalog…</Text>}
       {editions?.length === 0 && owned.length === 0 && (

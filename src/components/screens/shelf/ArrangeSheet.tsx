@@ -1,32 +1,93 @@
-import type { ReactElement } from 'react';
-import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { type Preferences, preferred } from '../../../state/preferences';
-import { type Format, FORMATS, type Sort, SORTS } from '../../../utils/shelf/arrange';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useAppSelector } from '../../../state/hooks';
+import { usePreferences } from '../../../state/usePreferences';
+import { mapTable, namesOf, pick } from '../../../utils/contract/fieldTable';
+import { foldText } from '../../../utils/contract/fold';
+import { LIMITS } from '../../../utils/contract/limits';
+import { filingKey } from '../../../utils/shelf/copyKeys';
+import { type Facet, FACETS, SWITCHES, tallyOf } from '../../../utils/shelf/filters';
+import { type Sort, SORTS } from '../../../utils/shelf/sorts';
+import { toggled } from '../../../utils/toggled';
+import { GradeInput } from '../../tape/GradeInput';
 import { Button } from '../../ui/Button';
 import { Chip, Segments } from '../../ui/choices';
-import { Row, Section } from '../../ui/layout';
+import { SearchField } from '../../ui/Field';
+import { Fold } from '../../ui/Fold';
+import { Row, Section, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
 
-const DIRECTIONS: Record<Sort, Record<'usual' | 'reversed', string>> = {
-  added: { usual: 'Newest first', reversed: 'Oldest first' },
-  title: { usual: 'A to Z', reversed: 'Z to A' },
-  grade: { usual: 'Best first', reversed: 'Worst first' },
-};
+const OFFERED_SORTS: Sort[][] = [
+  ['added', 'title', 'grade'],
+  ['year', 'price', 'location'],
+];
+const OFFERED_FACETS: Facet[] = ['location', 'tag', 'distributor', 'decade'];
+const MOST_CHOICES = 24;
 
-export const orderName = ({ sort, reversed }: Preferences): string =>
-  DIRECTIONS[sort][reversed ? 'reversed' : 'usual'];
+function FacetChoices({ facet }: { facet: Facet }): ReactElement {
+  const [{ facets }, prefer] = usePreferences();
+  const copies = useAppSelector((state) => state.shelf.copies);
+  const values = useMemo(() => tallyOf(copies, facet).map(({ value }) => value), [copies, facet]);
+  const [text, setText] = useState('');
+  const shown = values
+    .filter((value) => foldText(value).includes(foldText(text)))
+    .slice(0, MOST_CHOICES)
+    .sort((a, b) => (filingKey(a) < filingKey(b) ? -1 : 1));
+  const { label } = FACETS[facet];
+  return (
+    <Section title={label}>
+      {values.length > MOST_CHOICES && (
+        <SearchField label={`Find a ${label.toLowerCase()}`} value={text} onChange={setText} />
+      )}
+      {values.length === 0 && <Text tone="muted">None of your tapes has one yet.</Text>}
+      <Row wrap>
+        {shown.map((value) => {
+          const others = facets.filter(
+            (each) => each.facet !== facet || filingKey(each.value) !== filingKey(value),
+          );
+          const checked = others.length < facets.length;
+          return (
+            <Chip
+              key={value}
+              label={value}
+              checked={checked}
+              onPress={() => prefer({ facets: checked ? others : [...facets, { facet, value }] })}
+            />
+          );
+        })}
+      </Row>
+    </Section>
+  );
+}
+
+function GradeRange(): ReactElement {
+  const [{ grades }, prefer] = usePreferences();
+  const { from, to } = grades ?? { from: LIMITS.grade.min, to: LIMITS.grade.max };
+  return (
+    <Stack gap={0}>
+      <GradeInput
+        required
+        label="From grade"
+        hint=""
+        value={grades && from}
+        onChange={(low) => prefer({ grades: { from: low ?? from, to: Math.max(low ?? to, to) } })}
+      />
+      <GradeInput
+        required
+        label="To grade"
+        hint=""
+        value={grades && to}
+        onChange={(high) =>
+          prefer({ grades: { from: Math.min(high ?? from, from), to: high ?? to } })
+        }
+      />
+    </Stack>
+  );
+}
 
 export function ArrangeSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const dispatch = useAppDispatch();
-  const { sort, reversed, formats } = useAppSelector((state) => state.preferences);
-  const prefer = (changes: Partial<Preferences>): void => void dispatch(preferred(changes));
-  const toggle = (format: Format): void =>
-    prefer({
-      formats: formats.includes(format)
-        ? formats.filter((each) => each !== format)
-        : [...formats, format],
-    });
-
+  const [{ sort, reversed, formats, facets, grades }, prefer] = usePreferences();
+  const [usual, reverse] = SORTS[sort].directions;
   return (
     <Sheet
       title="Sort and filter"
@@ -34,31 +95,48 @@ export function ArrangeSheet({ onClose }: { onClose: () => void }): ReactElement
       footer={<Button kind="primary" label="Done" onPress={onClose} />}
     >
       <Section title="Sort by">
-        <Segments
-          label="Sort by"
-          options={SORTS}
-          value={sort}
-          onChange={(sort) => prefer({ sort, reversed: false })}
-        />
+        {OFFERED_SORTS.map((sorts) => (
+          <Segments
+            key={sorts[0]}
+            label="Sort by"
+            options={mapTable(pick(SORTS, sorts), ({ label }) => label)}
+            value={sort}
+            onChange={(sort) => prefer({ sort, reversed: false })}
+          />
+        ))}
         <Segments
           label="Direction"
-          options={DIRECTIONS[sort]}
-          value={reversed ? 'reversed' : 'usual'}
-          onChange={(way) => prefer({ reversed: way === 'reversed' })}
+          options={{ usual, reverse }}
+          value={reversed ? 'reverse' : 'usual'}
+          onChange={(way) => prefer({ reversed: way === 'reverse' })}
         />
       </Section>
       <Section title="Only show">
         <Row wrap>
-          {(Object.keys(FORMATS) as Format[]).map((format) => (
+          {namesOf(SWITCHES).map((name) => (
             <Chip
-              key={format}
-              label={format}
-              checked={formats.includes(format)}
-              onPress={() => toggle(format)}
+              key={name}
+              label={name}
+              checked={formats.includes(name)}
+              onPress={() => prefer({ formats: [...toggled(new Set(formats), name)] })}
             />
           ))}
         </Row>
       </Section>
+      <Stack gap={0}>
+        {OFFERED_FACETS.map((facet) => (
+          <Fold
+            key={facet}
+            label={FACETS[facet].label}
+            isInUse={facets.some((each) => each.facet === facet)}
+          >
+            <FacetChoices facet={facet} />
+          </Fold>
+        ))}
+        <Fold label="Grade range" isInUse={grades !== null}>
+          <GradeRange />
+        </Fold>
+      </Stack>
     </Sheet>
   );
 }

@@ -1,37 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { preferred } from '../../../state/preferences';
+import { useAppSelector } from '../../../state/hooks';
 import { useArrangedShelf } from '../../../state/shelf/useArrangedShelf';
 import { useShelf } from '../../../state/shelf/useShelf';
 import { useDebounced } from '../../../state/useDebounced';
+import { usePreferences } from '../../../state/usePreferences';
+import type { OwnChanges } from '../../../utils/contract/bulk';
+import { counted, numeral } from '../../../utils/contract/phrases';
 import { OFFLINE } from '../../../utils/failure';
-import { counted, joined, numeral } from '../../../utils/contract/phrases';
+import { conditionsOf, NO_FILTER } from '../../../utils/shelf/filters';
 import { Button, IconButton } from '../../ui/Button';
 import { SearchField } from '../../ui/Field';
 import { Row } from '../../ui/layout';
 import { FailureNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Empty, Pending } from '../../ui/states';
-import { Text } from '../../ui/Text';
 import { useOnReturn } from '../../ui/useOnReturn';
-import { ArrangeSheet, orderName } from './ArrangeSheet';
+import { ArrangeSheet } from './ArrangeSheet';
 import { PrivacyToggle } from './PrivacyToggle';
+import { SelectionBar } from './SelectionBar';
+import { ShelfMenu } from './ShelfMenu';
+import { ShelfSummary } from './ShelfSummary';
 import { TapeList } from './TapeList';
+import { UndoNotice } from './UndoNotice';
 import { useRevealAdded } from './useRevealAdded';
+import { useSelection } from './useSelection';
 import { AddButton, EmptyShelf } from './waysToAdd';
 
 export function ShelfScreen(): ReactElement {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const shelf = useShelf();
-  const preferences = useAppSelector((state) => state.preferences);
+  const [preferences, prefer] = usePreferences();
   const online = useAppSelector((state) => state.session.online);
   const [query, setQuery] = useState('');
-  const [isArranging, setArranging] = useState(false);
+  const [sheet, setSheet] = useState<'arrange' | 'menu'>();
+  const selection = useSelection();
+  const [undoing, setUndoing] = useState<OwnChanges[]>();
   // The typed letter shows first, and the tapes follow. Not by useDeferredValue: FlashList changes its
   // layouts as it renders, and throws if that render is interrupted.
   const searched = useDebounced(query, 0);
@@ -40,21 +49,24 @@ export function ShelfScreen(): ReactElement {
   useOnReturn(shelf.refetch);
 
   const total = shelf.currentData?.length;
-  const { layout, formats } = preferences;
-  const count =
-    total === undefined
-      ? 'Loading'
-      : `${shown.length < total ? `${numeral(shown.length)} of ` : ''}${counted(total, 'tape')}`;
+  const { layout } = preferences;
+  const isFiltered = conditionsOf(preferences).length > 0;
+  const selected =
+    selection.ids && (shelf.currentData ?? shown).filter(({ id }) => selection.ids?.has(id));
 
   function showAll(): void {
     setQuery('');
-    dispatch(preferred({ formats: [] }));
+    prefer(NO_FILTER);
+  }
+  function finishSelecting(changes?: OwnChanges[]): void {
+    selection.end();
+    setUndoing(changes);
   }
 
   const noMatch = (
     <Empty
       title="No tapes match"
-      text={`Nothing on your shelf fits this ${[searched && 'search', formats.length > 0 && 'filter'].filter(Boolean).join(' and ')}.`}
+      text={`Nothing on your shelf fits this ${[searched && 'search', isFiltered && 'filter'].filter(Boolean).join(' and ')}.`}
     >
       <Button label="Show all" onPress={showAll} />
       {query !== '' && (
@@ -71,29 +83,24 @@ export function ShelfScreen(): ReactElement {
             <IconButton
               label="Sort and filter"
               icon={SlidersHorizontal}
-              tone={formats.length > 0 ? 'accentText' : 'text'}
-              onPress={() => setArranging(true)}
+              tone={isFiltered ? 'accentText' : 'text'}
+              onPress={() => setSheet('arrange')}
             />
             <IconButton
               label={layout === 'grid' ? 'Show as list' : 'Show as grid'}
               icon={layout === 'grid' ? List : LayoutGrid}
-              onPress={() => dispatch(preferred({ layout: layout === 'grid' ? 'list' : 'grid' }))}
+              onPress={() => prefer({ layout: layout === 'grid' ? 'list' : 'grid' })}
             />
           </Row>
-          <Text role="status" variant="osd" tone="muted" numberOfLines={1}>
-            {joined(
-              count,
-              searched.trim() ? 'Best match first' : orderName(preferences),
-              ...formats,
-            )}
-          </Text>
+          <ShelfSummary shown={shown} isSearched={searched.trim() !== ''} />
         </>
       )}
+      {undoing && <UndoNotice undoing={undoing} onClose={() => setUndoing(undefined)} />}
       {filteredOut > 0 && (
         <Notice
           kind="warning"
           text={`Your filter hides ${counted(filteredOut, 'match', 'matches')}.`}
-          action={{ label: 'Show', onPress: () => dispatch(preferred({ formats: [] })) }}
+          action={{ label: 'Show', onPress: () => prefer(NO_FILTER) }}
         />
       )}
       {(total !== undefined || shown.length > 0) && (
@@ -108,10 +115,23 @@ export function ShelfScreen(): ReactElement {
   return (
     <Screen
       fixed
-      title="Shelf"
+      title={selected ? `${numeral(selected.length)} selected` : 'Shelf'}
       place="tab"
       width="wide"
-      actions={<PrivacyToggle />}
+      actions={
+        selected ? (
+          <Row gap={12}>
+            <Button kind="quiet" label="All shown" onPress={() => selection.add(shown)} />
+            <IconButton label="Stop selecting" icon={X} onPress={selection.end} />
+          </Row>
+        ) : (
+          <>
+            <PrivacyToggle />
+            <IconButton label="More" icon={Ellipsis} onPress={() => setSheet('menu')} />
+          </>
+        )
+      }
+      footer={selected && <SelectionBar selected={selected} onDone={finishSelecting} />}
       toolbar={toolbar}
     >
       {total === 0 ? (
@@ -123,13 +143,23 @@ export function ShelfScreen(): ReactElement {
             nearMisses={nearMisses}
             layout={layout}
             arrangement={JSON.stringify([searched, preferences])}
+            selection={selection}
             refresh={shelf.refetch}
             empty={total === undefined ? <Pending result={shelf} /> : noMatch}
           />
-          <AddButton />
+          {!selected && <AddButton />}
         </>
       )}
-      {isArranging && <ArrangeSheet onClose={() => setArranging(false)} />}
+      {sheet === 'arrange' && <ArrangeSheet onClose={() => setSheet(undefined)} />}
+      {sheet === 'menu' && (
+        <ShelfMenu
+          query={query}
+          shownCount={shown.length}
+          onSelect={() => selection.add([])}
+          clearQuery={() => setQuery('')}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,75 @@
+import {
+  bulkEdit,
+  bulkResult,
+  bulkSet,
+  fittingPage,
+  someCopies,
+} from '../../../src/utils/contract/bulk';
+import type { Feature } from '../../http/feature';
+import { deleteMany, editMany, setMany } from './bulkEdits';
+import { findFitting, submitEditionsOf } from './identifying';
+import { wholeShelf } from './wholeShelf';
+
+// Room for the most copies that one call takes, each with a few fields.
+const bodyLimit = 8 * 2 ** 20;
+
+/** Many copies at once. Each change is all or nothing. */
+export const bulkRoutes: Feature = async (app, { database }) => {
+  const response = { 200: bulkResult };
+
+  app.post(
+    '/copies/bulk-edit',
+    { bodyLimit, schema: { summary: 'Make one change to many copies', body: bulkEdit, response } },
+    ({ session, body }) =>
+      database.transaction(session, (db) => editMany(db, body.copy_ids, body.changes)),
+  );
+
+  app.post(
+    '/copies/bulk-set',
+    {
+      bodyLimit,
+      schema: {
+        summary: 'Give each of many copies its own values or edition',
+        body: bulkSet,
+        response,
+      },
+    },
+    ({ session, body }) => database.transaction(session, (db) => setMany(db, body.copies)),
+  );
+
+  app.post(
+    '/copies/bulk-delete',
+    { bodyLimit, schema: { summary: 'Delete many copies', body: someCopies, response } },
+    ({ session, body }) => database.transaction(session, (db) => deleteMany(db, body.copy_ids)),
+  );
+
+  app.get(
+    '/shelf/fitting-editions',
+    {
+      schema: {
+        summary: 'Your unidentified copies that fit an edition in the catalog',
+        response: { 200: fittingPage },
+      },
+    },
+    async ({ session }) => {
+      const items = [];
+      for await (const copies of wholeShelf({ database, session }))
+        items.push(...(await database.transaction(session, (db) => findFitting(db, copies))));
+      return { items, next_cursor: null };
+    },
+  );
+
+  app.post(
+    '/copies/submit-editions',
+    {
+      bodyLimit,
+      schema: {
+        summary: 'Submit the editions that unidentified copies describe, each once',
+        body: someCopies,
+        response,
+      },
+    },
+    ({ session, body }) =>
+      database.transaction(session, (db) => submitEditionsOf(db, body.copy_ids)),
+  );
+};

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { barcodeSpellings } from '../../../src/utils/contract/barcode';
+import type { BulkResult, FittingEditions } from '../../../src/utils/contract/bulk';
+import type { Copy } from '../../../src/utils/contract/copy';
+import type { EditionWithMovie } from '../../../src/utils/contract/edition';
+import { EDITION_FIELDS } from '../../../src/utils/contract/editionFields';
+import { columnOf } from '../../../src/utils/contract/fieldTable';
+import { groupedBy } from '../../../src/utils/contract/groups';
+import { LIMITS } from '../../../src/utils/contract/limits';
+import { standsFor } from '../../../src/utils/contract/movie';
+import { newestFirst } from '../../../src/utils/contract/paging';
+import {
+  detailsOfCopy,
+  editionsDescribedBy,
+  sharedMark,
+} from '../../../src/utils/contract/sameEdition';
+import type { Transaction } from '../../db/viewer';
+import { Refusal } from '../../http/refusal';
+import { isAmong } from '../../http/sqlFunctions';
+import { usableEditions } from '../editions/readEdition';
+import { setMany } from './bulkEdits';
+import { lockOwnCopies, ownCopies } from './copies';
+
+const MOST_FITTING = 5;
+
+/** The catalog's editions that these copies could be, for each that has any. */
+export async function findFitting(db: Transaction, copies: Copy[]): Promise<FittingEditions[]> {
+  const open = copies.filter((copy) => !copy.edition && (copy.barcode ?? copy.edition_hint));
+  const spellings = open.map(({ barcode }) => (barcode ? barcodeSpellings(barcode) : []));
+  const ofFilms = isAmong(
+    'movie_id',
+    open.map(({ movie }) => movie.id),
+  );
+  const editions = await usableEditions(
+    db,
+    sql`status <> 'rejected' and (${ofFilms} or barcode = any (${spellings.flat()}::text[]))`,
+  );
+  const index = groupedBy(editions, ({ movie_id, barcode }) => [movie_id, barcode]);
+
+  return open.flatMap((copy, at) => {
+    const near = new Set(
+      [copy.movie.id, ...(spellings[at] ?? [])].flatMap((key) => index.get(key) ?? []),
+    );
+    const byMark = groupedBy(near, (edition) => [sharedMark(detailsOfCopy(copy), edition)]);
+    const numbered = byMark.get('barcode') ?? byMark.get('catalog_number');
+    const fitting = numbered ?? byMark.get('distributor');
+    if (!fitting) return [];
+    const [{ movie }] = fitting as [EditionWithMovie];
+    const is_sure = numbered?.length === 1 && standsFor(copy.movie, movie);
+    return { copy_id: copy.id, editions: fitting.slice(0, MOST_FITTING), is_sure };
+  });
+}
+
+/** Submits the editions that these copies describe. One that has or fits an edition by now is passed over. */
+export async function submitEditionsOf(db: Transaction, ids: string[]): Promise<BulkResult> {
+  await lockOwnCopies(db, ids);
+  const copies = (await ownCopies(db, 'id', ids)).sort(newestFirst);
+  const fitted = new Set((await findFitting(db, copies)).map(({ copy_id }) => copy_id));
+  const submissions = editionsDescribedBy(
+    copies.filter(({ id, edition }) => !edition && !fitted.has(id)),
+  );
+  if (submissions.length > LIMITS.editionsAtOnce)
+    throw new Refusal(
+      400,
+      'invalid',
+      `Submit ${LIMITS.editionsAtOnce} editions at a time, at most.`,
+    );
+  if (submissions.length === 0) return { count: 0 };
+
+  const made = submissions.map((each) => ({ ...each, edition_id: randomUUID() }));
+  const blank = columnOf(EDITION_FIELDS, 'default');
+  await db
+    .insertInto('editions')
+    .values(
+      made.map(({ edition_id, details, copies: [{ movie }] }) => ({
+        ...blank,
+        ...details,
+        id: edition_id,
+        movie_id: movie.id,
+      })),
+    )
+    .execute();
+  await setMany(
+    db,
+    made.flatMap(({ edition_id, copies }) => copies.map(({ id }) => ({ id, edition_id }))),
+  );
+  return { count: made.length };
+}

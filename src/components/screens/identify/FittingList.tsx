@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import { copiesApi } from '../../../state/api/copies';
+import { useShelf } from '../../../state/shelf/useShelf';
+import type { FittingEditions } from '../../../utils/contract/bulk';
+import type { Copy } from '../../../utils/contract/copy';
+import { counted, joined } from '../../../utils/contract/phrases';
+import { detailsOfCopy } from '../../../utils/contract/sameEdition';
+import { onePage } from '../../../utils/loadable';
+import { detailsSummary, titleWithYear } from '../../../utils/text/tapeText';
+import { EditionRow } from '../../tape/EditionRow';
+import { useOverlays } from '../../ui/Overlays';
+import { PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/states';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { Text } from '../../ui/Text';
+import { useAction } from '../../ui/useAction';
+
+interface Props {
+  fits: (FittingEditions & { copy: Copy })[];
+  tabs: ReactElement;
+}
+
+/** Unidentified copies that fit a catalog edition. Only the sure ones start as chosen. */
+export function FittingList({ fits, tabs }: Props): ReactElement {
+  const { toast } = useOverlays();
+  const shelf = useShelf();
+  const [picked, setPicked] = useState<Record<string, string | null>>({});
+  function editionFor({ copy_id, editions, is_sure }: FittingEditions): string | null | undefined {
+    if (copy_id in picked) return picked[copy_id];
+    return is_sure ? editions[0]?.id : null;
+  }
+  const chosen = fits.flatMap((fit) => {
+    const edition_id = editionFor(fit);
+    return edition_id ? { id: fit.copy_id, edition_id } : [];
+  });
+  const [setMany] = copiesApi.useSetManyMutation();
+  const identify = useAction(
+    async () => toast(`Identified ${counted((await setMany(chosen).unwrap()).count, 'tape')}`),
+    true,
+  );
+
+  return (
+    <Screen
+      fixed
+      title="Identify many"
+      toolbar={tabs}
+      footer={
+        chosen.length > 0 && (
+          <SubmitButton label={`Identify ${counted(chosen.length, 'tape')}`} action={identify} />
+        )
+      }
+    >
+      <PagedList
+        result={{
+          ...shelf,
+          currentData: onePage(
+            fits.flatMap((fit) => fit.editions.map((edition) => ({ fit, edition }))),
+          ),
+        }}
+        keyOf={({ fit, edition }) => fit.copy_id + edition.id}
+        empty={
+          <Empty
+            title="None fits yet"
+            text="A tape shows here once the catalog has an edition with its barcode or catalog number."
+          />
+        }
+        row={({ fit, edition }) => {
+          const checked = editionFor(fit) === edition.id;
+          const own = detailsOfCopy(fit.copy);
+          return (
+            <EditionRow
+              edition={edition}
+              film={titleWithYear(edition.movie)}
+              checked={checked}
+              onPress={() => setPicked({ ...picked, [fit.copy_id]: checked ? null : edition.id })}
+            >
+              <Text variant="caption" tone="muted">
+                Yours:{' '}
+                {joined(fit.copy.movie.title, detailsSummary(own), own.catalog_number, own.barcode)}
+              </Text>
+            </EditionRow>
+          );
+        }}
+      />
+    </Screen>
+  );
+}

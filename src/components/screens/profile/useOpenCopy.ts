@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { Copy } from '../../../utils/contract/copy';
+
+/** Your own copy opens its form. Anybody else's opens its edition, or its film. */
+export function useOpenCopy(isOwn: boolean): (copy: Copy) => void {
+  const navigation = useNavigation();
+  return useCallback(
+    ({ id, edition, movie }) => {
+      if (isOwn) navigation.navigate('EditCopy', { copyId: id });
+      else if (edition) navigation.navigate('Edition', { editionId: edition.id });
+      else navigation.navigate('Movie', { movieId: movie.id });
+    },
+    [isOwn, navigation],
+  );
+}

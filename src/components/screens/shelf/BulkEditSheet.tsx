@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useUsedValues } from '../../../state/shelf/useUsedValues';
+import type { BulkChanges } from '../../../utils/contract/bulk';
+import { COPY_FIELDS } from '../../../utils/contract/copyFields';
+import { namesOf, pick } from '../../../utils/contract/fieldTable';
+import { GRADE_FIELDS } from '../../../utils/contract/grade';
+import { counted } from '../../../utils/contract/phrases';
+import { refusal } from '../../../utils/failure';
+import { asTyped, formSchema } from '../../../utils/forms/typedFields';
+import { toggled } from '../../../utils/toggled';
+import { Completions } from '../../tape/Completions';
+import { TableField } from '../../tape/TableField';
+import { Chip, Segments } from '../../ui/choices';
+import { Row, Stack } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { Text } from '../../ui/Text';
+import { useSubmit } from '../../ui/useAction';
+
+const FIELDS = {
+  ...pick(COPY_FIELDS, ['location', 'found_where', 'found_on']),
+  add_tags: { ...COPY_FIELDS.tags, label: 'Add tags' },
+  remove_tags: { ...COPY_FIELDS.tags, label: 'Remove tags' },
+  ...pick(COPY_FIELDS, ['mold', 'for_trade', 'hidden', ...GRADE_FIELDS]),
+};
+type Name = keyof typeof FIELDS;
+
+const resolver = zodResolver(formSchema(FIELDS));
+const MARKING = { add: 'Add the mark', remove: 'Remove it' };
+
+interface Props {
+  count: number;
+  apply: (changes: BulkChanges) => Promise<void>;
+  onClose: () => void;
+}
+
+export function BulkEditSheet({ count, apply, onClose }: Props): ReactElement {
+  const used = useUsedValues();
+  const form = useForm({
+    resolver,
+    defaultValues: asTyped(FIELDS, { mold: true, for_trade: true, hidden: true }),
+  });
+  const [chosen, setChosen] = useState(new Set<Name>());
+  const save = useSubmit(form, async (values) => {
+    if (chosen.size === 0) throw refusal('Choose something to change.');
+    await apply(pick(values, [...chosen]));
+  });
+
+  const { control } = form;
+  function inputFor(name: Name): ReactElement {
+    const { kind, label } = FIELDS[name];
+    if (kind === 'flag') {
+      return (
+        <Stack key={name} gap={6}>
+          <Text variant="label">{label}</Text>
+          <Segments
+            label={label}
+            options={MARKING}
+            value={form.watch(name) ? 'add' : 'remove'}
+            onChange={(way) => form.setValue(name, way === 'add')}
+          />
+        </Stack>
+      );
+    }
+    return (
+      <Stack key={name} gap={8}>
+        <TableField
+          control={control}
+          table={FIELDS}
+          name={name}
+          {...(kind !== 'tags' && { hint: 'Leave it blank to clear it.' })}
+        />
+        {name === 'location' && <Completions control={control} name={name} used={used.location} />}
+        {kind === 'tags' && <Completions isList control={control} name={name} used={used.tags} />}
+      </Stack>
+    );
+  }
+  function toggle(name: Name): void {
+    form.resetField(name);
+    setChosen(toggled(chosen, name));
+  }
+  return (
+    <Sheet
+      title="What changes?"
+      onClose={onClose}
+      footer={<SubmitButton label={`Change ${counted(count, 'tape')}`} action={save} />}
+    >
+      <Row wrap>
+        {namesOf(FIELDS).map((name) => (
+          <Chip
+            key={name}
+            label={FIELDS[name].label}
+            checked={chosen.has(name)}
+            onPress={() => toggle(name)}
+          />
+        ))}
+      </Row>
+      {[...chosen].map(inputFor)}
+    </Sheet>
+  );
+}
