@@ -19,6 +19,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 const tab = (title: string, Icon: LucideIcon): BottomTabNavigationOptions => ({
   title,
+  tabBarLabel: title,
   tabBarIcon: ({ color }) => <Icon size={24} color={color} />,
 });
 

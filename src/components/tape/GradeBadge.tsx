@@ -20,7 +20,7 @@ export function GradeBadge({ grade, mold, onPoster }: Props): ReactElement {
       {mold && (
         <Text
           maxFontSizeMultiplier={1.4}
-          style={[styles.sticker, styles.ungraded, styles.mold, stuck(57)]}
+          style={[styles.sticker, styles.ungraded, styles.mold, stuck(60)]}
         >
           MOLD
         </Text>

@@ -17,7 +17,7 @@ export function SubmitButton({ label, action, kind = 'primary', children }: Prop
   return (
     <>
       <FailureNotice error={action.failure} retry={action.run} />
-      <Row>
+      <Row wrap>
         {children}
         <Button fill kind={kind} label={label} busy={action.busy} onPress={action.run} />
       </Row>

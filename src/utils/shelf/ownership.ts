@@ -25,7 +25,9 @@ export function copiesWithBarcode(copies: Copy[], barcode: string): Copy[] {
 
 export function ownedLine(copies: Copy[], what: string): string[] {
   if (copies.length === 0) return [];
-  const grades = copies.slice(0, 8).map((copy) => gradeText(copy.overall_grade));
+  const grades = copies
+    .slice(0, 8)
+    .map(({ overall_grade, mold }) => gradeText(overall_grade) + (mold ? ' with mold' : ''));
   return [`You own ${counted(copies.length, 'copy', 'copies')} of ${what}: ${grades.join(', ')}`];
 }
 

@@ -4,12 +4,11 @@ import type { Subject } from '../../../state/catalogHooks';
 import { useAppSelector } from '../../../state/hooks';
 import type { Copy } from '../../../utils/contract/copy';
 import { joined } from '../../../utils/contract/phrases';
+import { timeAgo } from '../../../utils/dates';
 import { ownBarcode } from '../../../utils/shelf/copyKeys';
 import { copiesItCouldBe, otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';
-import { TapeRow } from '../../tape/TapeRow';
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/layout';
-import { Warnings } from '../../ui/Notice';
+import { detailsSummary, gradeText } from '../../../utils/text/tapeText';
+import { Notice, Warnings } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { useAction } from '../../ui/useAction';
 import { type CopyForm, useTypedBarcode } from './CopyFields';
@@ -21,6 +20,22 @@ const DISCARD = {
   action: 'Identify it',
   cancel: 'Keep editing',
 };
+
+function recognizedBy({ edition_hint: hint, ...copy }: Copy): string {
+  const details = [
+    detailsSummary(hint ?? {}),
+    hint?.catalog_number,
+    copy.location,
+    copy.found_where,
+    copy.notes?.slice(0, 40),
+  ];
+  return joined(
+    gradeText(copy.overall_grade),
+    copy.mold && 'Mold',
+    ...details,
+    `added ${timeAgo(copy.created_at)}`,
+  );
+}
 
 interface Props extends Subject {
   form: CopyForm;
@@ -56,17 +71,11 @@ export function AlreadyOwned({ movie, edition, form, onIdentified }: Props): Rea
     <>
       <Warnings lines={lines} />
       {offered.slice(0, MOST_OFFERED).map((copy) => (
-        <Card key={copy.id}>
-          <TapeRow
-            copy={copy}
-            mark={joined(copy.found_where, copy.found_on, copy.notes?.slice(0, 60))}
-          />
-          <Button
-            label="This is that copy"
-            busy={identify.busy}
-            onPress={() => identify.run(copy)}
-          />
-        </Card>
+        <Notice
+          key={copy.id}
+          text={recognizedBy(copy)}
+          action={{ label: 'This is that copy', onPress: () => identify.run(copy) }}
+        />
       ))}
     </>
   );

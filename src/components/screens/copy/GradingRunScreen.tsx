@@ -14,7 +14,7 @@ import type { ScreenProps } from '../../../utils/routes';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { TableField } from '../../tape/TableField';
 import { Button } from '../../ui/Button';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { ScreenFor } from '../../ui/ScreenFor';
@@ -80,14 +80,10 @@ function TapeToGrade({ copy, place, total, move }: Props): ReactElement {
   return (
     <Screen
       title={`Grading ${numeral(place + 1)} of ${numeral(total)}`}
+      actions={<TableField {...common} name="mold" />}
       footer={
         <>
-          <Row>
-            <Stack fill>
-              <OverallGrade form={form} />
-            </Stack>
-            <TableField {...common} name="mold" />
-          </Row>
+          <OverallGrade form={form} />
           <SubmitButton label="Save and next" action={save}>
             <Button
               repeats
