@@ -1,23 +1,18 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
-import { VERSION } from './version';
+import { commandFor, COMMANDS } from './commands/commandTable';
 import { demo } from './commands/demo';
-import { type Operation, runOperation } from './commands/operations';
+import { operating } from './commands/operations';
 import { serve } from './commands/serve';
 import { readConfig } from './config';
 import { OperatorError } from './operatorError';
+import { VERSION } from './version';
 
 const HELP = `Usage: vhs-tracker <command>
 
   serve                        Migrate the database, then serve the API and the browser app
   demo                         Serve sample collectors from a throw-away database
-  moderator add <username>     Let a collector review editions and suggestions
-  moderator remove <username>  Take that away
-  moderator list               Show the moderators
-  reset-password <username>    Print a one-time code for setting a new password
-  backup <file>                Write everything to one portable file
-  restore <file>               Load such a file into an empty database
+${COMMANDS.map(({ usage, does }) => `  ${usage.padEnd(29)}${does}`).join('\n')}
 
 Settings, from the environment or a .env file in this folder:
 
@@ -32,18 +27,6 @@ Settings, from the environment or a .env file in this folder:
   TRUST_PROXY            Addresses or ranges of your reverse proxies (none)
   LOG_LEVEL              silent, error, warn or info (warn)`;
 
-function operationFor([command, first, second, ...extra]: string[]): Operation | null {
-  if (!first || extra.length > 0) return null;
-  if (command === 'moderator' && second && (first === 'add' || first === 'remove')) {
-    return { name: `${first} moderator`, username: second };
-  }
-  if (second) return null;
-  if (command === 'moderator' && first === 'list') return { name: 'list moderators' };
-  if (command === 'reset-password') return { name: 'reset password', username: first };
-  if (command === 'backup' || command === 'restore') return { name: command, file: resolve(first) };
-  return null;
-}
-
 async function main(args: string[]): Promise<void> {
   if (args.some((arg) => arg === '--help' || arg === '-h')) return console.log(HELP);
   if (args[0] === '--version') return console.log(VERSION);
@@ -56,9 +39,9 @@ async function main(args: string[]): Promise<void> {
   const words = args.join(' ');
   if (words === 'serve') return serve(config);
   if (words === 'demo') return demo(config);
-  const operation = operationFor(args);
-  if (!operation) throw new OperatorError(words ? `"${words}" is not a command.\n\n${HELP}` : HELP);
-  console.log(await runOperation(operation, config));
+  const command = commandFor(args);
+  if (!command) throw new OperatorError(words ? `"${words}" is not a command.\n\n${HELP}` : HELP);
+  console.log(await operating(config, (run) => command.work(run, args.at(-1) as string)));
 }
 
 try {

@@ -139,7 +139,7 @@ test('a duplicate is warned of, spotted, and its copies move in one tap', async 
   await tap(page, 'Warner Home Video');
   await see(page, 'This film has a similar edition');
   await fill(page, { Distributor: 'warner home video', 'Catalog number': '11 388' });
-  await see(page, 'Another edition has this distributor and catalog number');
+  await see(page, 'Another edition has this catalog number');
   await tap(page, 'Submit edition');
   await choose(page, 'Box 9');
   await tap(page, 'Save');

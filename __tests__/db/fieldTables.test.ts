@@ -21,6 +21,7 @@ const KINDS = {
   grade: { type: 'smallint', sample: 7, wrong: [0, 11] },
   date: { type: 'date', sample: '2025-12-10' },
   price: { type: 'numeric', sample: '16.55', wrong: [-1] },
+  count: { type: 'smallint', sample: 2, wrong: [0, 100] },
   tags: {
     type: 'ARRAY',
     sample: ['signed', 'big, "red"'],
@@ -32,7 +33,11 @@ const sampleOf = ({ kind, choices, default: blank }: Field) =>
   KINDS[kind].sample ?? Object.keys(choices!).find((choice) => choice !== blank);
 
 describe.each([
-  ['editions', EDITION_FIELDS, 'id movie_id status version created_at changed_xid catalog_key'],
+  [
+    'editions',
+    EDITION_FIELDS,
+    'id movie_id status version created_at changed_xid number_key search_words merged_into',
+  ],
   [
     'copies',
     pick(COPY_FIELDS, SHARED_COPY_FIELDS),

@@ -72,6 +72,7 @@ test('any unknown choice in any reply has a stand-in, apart from those that say 
   expect([...losses].sort()).toEqual([
     'amendSuggestion.status: reply',
     'amendSuggestion.target_type: reply',
+    'decisions.action: row',
     'decisions.verdict: row',
     'feed.type: row',
     'mySuggestions.status: row',

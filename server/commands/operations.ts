@@ -3,17 +3,19 @@ import { text } from 'node:stream/consumers';
 import type { Config } from '../config';
 import { backUp } from '../db/backup/backUp';
 import { restore } from '../db/backup/restore';
-import { appliedMigrations, schemaState } from '../db/migrate';
 import { hasDatabase } from '../db/embedded/dataFolder';
-import { openDatabase } from '../db/open';
+import { appliedMigrations, schemaState } from '../db/migrate';
+import { openDatabase, type OpenDatabase } from '../db/open';
 import type { Operator } from '../db/operator';
 import { newResetCode } from '../features/accounts/tokens';
 import { OperatorError } from '../operatorError';
+import { exportBarcodeList, type StoredHint, storeHints } from './barcodeLists';
 
 export type Operation =
   | { name: 'list moderators' }
   | { name: 'add moderator' | 'remove moderator' | 'reset password'; username: string }
-  | { name: 'backup' | 'restore'; file: string };
+  | { name: 'backup' | 'restore' | 'export catalog'; file: string }
+  | { name: 'store hints'; hints: StoredHint[] };
 
 type Answer = { output: string } | { problem: string };
 
@@ -42,6 +44,10 @@ export async function perform(operation: Operation, operator: Operator): Promise
     case 'restore':
       await restore(operator, operation.file);
       return `Restored ${operation.file}`;
+    case 'export catalog':
+      return exportBarcodeList(operator, operation.file);
+    case 'store hints':
+      return `${await storeHints(operator, operation.hints)}`;
     case 'list moderators': {
       const rows = await operator.query(
         'select username from users where is_moderator order by username_key',
@@ -92,16 +98,25 @@ async function askHolder(socket: Socket, operation: Operation): Promise<string> 
   return answered.output;
 }
 
-/** Performs it here, or through the server that has the embedded database open. */
-export async function runOperation(operation: Operation, config: Config): Promise<string> {
-  if (!config.databaseUrl && operation.name !== 'restore' && !hasDatabase(config.dataDir)) {
-    throw new OperatorError(`${config.dataDir}: ${NO_DATA}`);
-  }
-  const opened = await openDatabase(config);
-  if ('holder' in opened) return askHolder(opened.holder, operation);
+export type Run = (operation: Operation) => Promise<string>;
+
+/** Each operation is performed here, or through the server that has the embedded database open. */
+export async function operating(
+  config: Config,
+  work: (run: Run) => Promise<string>,
+): Promise<string> {
+  let held: OpenDatabase | undefined;
   try {
-    return await perform(operation, opened.operator);
+    return await work(async (operation) => {
+      if (!config.databaseUrl && operation.name !== 'restore' && !hasDatabase(config.dataDir)) {
+        throw new OperatorError(`${config.dataDir}: ${NO_DATA}`);
+      }
+      const opened = held ?? (await openDatabase(config));
+      if ('holder' in opened) return askHolder(opened.holder, operation);
+      held = opened;
+      return perform(operation, opened.operator);
+    });
   } finally {
-    await opened.close();
+    await held?.close();
   }
 }

@@ -28,11 +28,11 @@ function queriesOn(connection: Connection, transaction: { open: boolean }): Tran
 // FROM runs first, so the role is checked and the viewer set before anything that is selected.
 const asViewer = (session: string): string => `from request_gate, enter_session(${session})`;
 
-const DEADLOCK = '40P01';
+const LOST_A_RACE = ['40P01', '40001'];
 const MOST_TRIES = 3;
 
 export function createViewerDatabase(engine: Engine): ViewerDatabase {
-  // The loser of a deadlock has changed nothing, and the winner is out of its way by the next try.
+  // The loser of a deadlock or a race has changed nothing, and the winner is out of its way by the next try.
   async function restricted<Result>(
     work: (connection: Connection) => Promise<Result>,
   ): Promise<Result> {
@@ -40,7 +40,8 @@ export function createViewerDatabase(engine: Engine): ViewerDatabase {
       try {
         return await engine.restricted(work);
       } catch (error) {
-        if ((error as pg.DatabaseError).code !== DEADLOCK || tries === MOST_TRIES) throw error;
+        if (!LOST_A_RACE.includes((error as pg.DatabaseError).code ?? '') || tries === MOST_TRIES)
+          throw error;
       }
     }
   }

@@ -1,6 +1,6 @@
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { LIMITS } from '../../src/utils/contract/limits';
-import type { Page, PageQuery } from '../../src/utils/contract/paging';
+import type { CountedPageQuery, Page, PageQuery } from '../../src/utils/contract/paging';
 
 export type Order = 'newest first' | 'oldest first';
 type Place = [time: string, id: string];
@@ -42,6 +42,15 @@ export async function fetchPage<Db, Table extends keyof Db, Row extends Placed, 
     next_cursor: last ? `${Date.parse(last.created_at)}_${last.id}` : null,
   };
 }
+
+/** Takes rows that were fetched with a limit of one more than the page's. */
+export const countedPage = <Item>(
+  rows: Item[],
+  { cursor, limit }: CountedPageQuery,
+): Page<Item> => ({
+  items: rows.slice(0, limit),
+  next_cursor: rows.length > limit ? `${cursor + limit}` : null,
+});
 
 /** A whole list, a page at a time so that other requests get their turn. */
 export async function* everyPage<Item>(

@@ -3,7 +3,7 @@
 -- Not `created_by`, which would give away who submitted a title's edition.
 grant select (
   id, tmdb_id, title, release_year, poster_path, overview, cached_at, approved_edition_count,
-  is_public, changed_xid, imdb_id, other_titles
+  is_public, changed_xid, imdb_id, other_titles, merged_into
 ) on movies to vhs_app;
 
 create trigger stamp_change before update on movies for each row
@@ -23,7 +23,7 @@ create function can_build_on(movie uuid) returns boolean
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
   return viewer_id() is not null
-    and exists (select from movies where id = movie and (is_public or created_by = viewer_id()));
+    and exists (select from movies where id = movie and merged_into is null and (is_public or created_by = viewer_id()));
 end $$;
 grant execute on function can_build_on to vhs_app;
 
@@ -54,4 +54,5 @@ union all select movie_id from wants
 union all select movie_id from import_rows
 union all select pending_movie_id from suggestions
 union all select m.id from suggestions join movies m on m.id = suggested_movie_id and m.is_public
+union all select merged_into from movies
 union all select former_movie_id from decisions;

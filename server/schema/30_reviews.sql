@@ -1,6 +1,6 @@
 -- Ratings and reviews.
 
-create policy signed_in_read on reviews for select using ((select viewer_id()) is not null);
+create policy signed_in_read on reviews for select using ((select viewer_id()) is not null and not is_appended);
 create policy own_insert on reviews for insert
   with check (user_id = (select viewer_id()) and can_build_on(movie_id));
 create policy own_update on reviews for update using (user_id = (select viewer_id()));

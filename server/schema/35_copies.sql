@@ -14,7 +14,7 @@ create function private.usable_subject(movie uuid, edition uuid) returns jsonb l
 return coalesce(
   (
     select jsonb_build_object('movie_id', movie_id, 'edition_id', id) from editions
-    where id = edition and (status = 'approved' or submitted_by_viewer(id))
+    where id = edition and is_usable(id, status)
   ),
   case when can_build_on(movie) then jsonb_build_object('movie_id', movie, 'edition_id', null) end,
   '{}'

@@ -14,8 +14,9 @@ from wants w, lateral (
     (select document from movie_documents m where m.id = w.movie_id) as movie,
     (select document from edition_documents e where e.id = w.edition_id and e.usable) as edition,
     array(
-      select barcode from edition_documents e
-      where e.movie_id = w.movie_id and e.id = coalesce(w.edition_id, e.id) and usable and barcode is not null
+      select barcode from editions e
+      where e.movie_id = w.movie_id and barcode is not null and (status = 'merged' or is_usable(e.id, status))
+        and (w.edition_id is null or w.edition_id in (e.id, merged_into))
       limit 50
     ) as barcodes
 ) document;

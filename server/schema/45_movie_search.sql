@@ -16,9 +16,10 @@ create function private.candidates(ids uuid[]) returns json language plpgsql sta
 begin
   return (
     select coalesce(json_agg(candidate), '[]') from (
-      select id, tmdb_id, imdb_id, title, release_year, poster_path, other_titles,
-        approved_edition_count as edition_count
-      from private.searchable_movies where id = any (ids)
+      select id, tmdb_id, imdb_id, title, release_year, poster_path, approved_edition_count as edition_count,
+        other_titles || array(select title from movies where merged_into = m.id) as other_titles
+      from private.searchable_movies m
+      where id = any (array(select coalesce(merged_into, id) from movies where id = any (ids)))
     ) candidate
   );
 end $$;
@@ -84,6 +85,16 @@ begin
   ));
 end $$;
 
+-- Films that have an edition with these words among its other titles, and those titles.
+create function movies_containing(words text) returns json
+language sql stable security definer set search_path = public, pg_temp as $$
+  with found as (
+    select movie_id, also_contains from private.editions_found(words, null) where also_contains is not null limit 100
+  )
+  select json_build_object('sets', coalesce(json_agg(found), '[]'), 'movies', private.candidates(array_agg(movie_id)))
+  from found
+$$;
+
 -- What a page of results shows besides, for the movies that made it.
 create function search_row_details(ids uuid[]) returns json language plpgsql stable as $$
 begin
@@ -111,4 +122,6 @@ begin
   );
 end $$;
 
-grant execute on function search_movies, find_movies, search_row_details, titles_on_shelf to vhs_app;
+grant execute on function
+  search_movies, find_movies, movies_containing, search_row_details, titles_on_shelf
+to vhs_app;

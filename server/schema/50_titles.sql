@@ -1,9 +1,8 @@
 -- Writing movies: TMDB's films as they are cached, and titles added by hand.
 
 -- Moves what `whose` attached to one movie onto another, or what anybody did if `whose` is null.
--- Somebody who reviewed both gets one review with both texts. If those are too long for one, both
--- reviews stay, and the old movie with them.
-create function private.move_to_movie(old_movie uuid, new_movie uuid, whose uuid) returns void
+-- Somebody who reviewed both gets one review with both texts. If those are too long for one, both show.
+create function private.move_contents(old_movie uuid, new_movie uuid, whose uuid) returns void
 language plpgsql as $$
 begin
   update editions set movie_id = new_movie
@@ -14,21 +13,29 @@ begin
   where movie_id = old_movie and edition_id is null and owner_id = coalesce(whose, owner_id);
   update wants set movie_id = new_movie
   where movie_id = old_movie and edition_id is null and owner_id = coalesce(whose, owner_id);
-  with joined as (
-    update reviews kept set body = nullif(concat_ws(E'\n\n', kept.body, nullif(other.body, kept.body)), '')
-    from reviews other
-    where kept.movie_id = new_movie and other.movie_id = old_movie and other.user_id = kept.user_id
-      and kept.user_id = coalesce(whose, kept.user_id)
-      and length(concat_ws(E'\n\n', kept.body, nullif(other.body, kept.body))) <= 5000
-    returning other.id
+  with pairs as materialized (
+    select other.id as other_id, kept.id as kept_id,
+      concat_ws(E'\n\n', kept.body, nullif(other.body, kept.body)) as joined
+    from reviews other join reviews kept using (user_id)
+    where other.movie_id = old_movie and kept.movie_id = new_movie and user_id = coalesce(whose, user_id)
+  ), lengthened as (
+    update reviews set body = nullif(joined, '') from pairs where id = kept_id and length(joined) <= 5000
   )
-  delete from reviews where id in (select id from joined);
-  update reviews r set movie_id = new_movie
-  where movie_id = old_movie and user_id = coalesce(whose, user_id)
-    and not exists (select from reviews where movie_id = new_movie and user_id = r.user_id);
+  update reviews set folded_into = kept_id, is_appended = length(joined) <= 5000 from pairs where id = other_id;
+  update reviews set movie_id = new_movie
+  where movie_id = old_movie and user_id = coalesce(whose, user_id) and folded_into is null;
   update suggestions set proposed_changes = jsonb_build_object('movie_id', new_movie), version = version + 1
   where suggested_movie_id = old_movie and (whose is null or author_id = whose);
   update import_rows set movie_id = new_movie where movie_id = old_movie and owner_id = coalesce(whose, owner_id);
+  update movies set merged_into = new_movie where merged_into = old_movie;
+end $$;
+
+-- The same for good: the old movie goes, unless something still needs it.
+create function private.move_to_movie(old_movie uuid, new_movie uuid, whose uuid) returns void
+language plpgsql as $$
+begin
+  perform private.move_contents(old_movie, new_movie, whose);
+  delete from reviews where movie_id = old_movie and is_appended;
   delete from movies m
   where id = old_movie and not exists (select from private.movie_references where movie_id = m.id);
 end $$;
@@ -54,7 +61,7 @@ begin
   )
   returning id into cached;
   perform private.set_title_keys(cached, keys);
-  if former <> cached then
+  if former <> cached and not exists (select from movies where id in (former, cached) and merged_into is not null) then
     perform private.move_to_movie(former, cached, null);
   end if;
   return cached;
@@ -109,7 +116,7 @@ return exists (select from movies where id = movie and created_by = viewer_id() 
 create function own_title_named(words text, made_in int) returns uuid
 language sql stable security definer set search_path = public, pg_temp as $$
   select id from movies
-  where created_by = viewer_id() and title = words and release_year is not distinct from made_in
+  where created_by = viewer_id() and merged_into is null and title = words and release_year is not distinct from made_in
   order by id limit 1
 $$;
 

@@ -51,7 +51,7 @@ begin
     perform refuse(403, 'forbidden', 'Only its creator can change an edition. Suggest a fix instead.');
   end if;
   select * into target from editions where id = edition for update;
-  if target.status = 'approved' then
+  if target.status not in ('pending', 'rejected') then
     perform refuse(409, 'already_decided', 'This edition has been approved. Suggest a fix instead.');
   end if;
   return target;
@@ -113,13 +113,18 @@ begin
   if not found then
     perform refuse(404, 'not_found', 'That edition is not in the catalog.');
   end if;
+  item.edition_then := private.details_of(target) || jsonb_build_object('movie_id', target.movie_id);
+  if private.is_repair(item.target_type) then
+    item.base_values := jsonb_build_object('movie_id', target.movie_id);
+    perform private.check_repair(item.target_type, target.id, target.movie_id, item.proposed_changes);
+    return item;
+  end if;
   perform private.require_only(
     item.proposed_changes,
     case item.target_type when 'movie_link' then '{movie_id}' else private.edition_fields() end
   );
   item.proposed_changes := private.without_unchanged(target, item.proposed_changes);
   item.base_values := private.values_of(target, item.proposed_changes);
-  item.edition_then := private.details_of(target) || jsonb_build_object('movie_id', target.movie_id);
   if item.proposed_changes = '{}' then
     perform refuse(400, 'invalid', 'Change at least one field.', 'proposed_changes');
   elsif item.target_type = 'movie_link' then
@@ -168,11 +173,20 @@ begin
   where id = suggestion;
 end $$;
 
--- Adds a movie's document where values hold its id. It is null if the viewer can't see that movie.
-create function with_movie_named(changes jsonb) returns jsonb language sql stable
-return case when changes ? 'movie_id' then changes || jsonb_build_object(
-  'movie', (select document from movie_documents where id = (changes ->> 'movie_id')::uuid)
-) else changes end;
+-- Adds a movie's or an edition's document where values hold its id. It is null if the viewer can't see that.
+create function with_movie_named(changes jsonb) returns jsonb language plpgsql stable as $$
+begin
+  if changes ? 'movie_id' then
+    return changes || jsonb_build_object(
+      'movie', (select document from movie_documents where id = (changes ->> 'movie_id')::uuid)
+    );
+  elsif changes ? 'edition_id' then
+    return changes || jsonb_build_object(
+      'edition', (select with_movie from edition_documents where id = (changes ->> 'edition_id')::uuid)
+    );
+  end if;
+  return changes;
+end $$;
 
 -- Its version includes the edition's, so a decision also fails if the target has just changed.
 create view suggestion_documents with (security_invoker) as
@@ -190,9 +204,9 @@ from suggestions s, lateral (
 
 -- Open suggestions and approved changes of a public edition, without who made them.
 create function edition_activity(edition uuid)
-returns table (id uuid, is_pending boolean, before jsonb, after jsonb, reason text, created_at timestamptz)
+returns table (id uuid, is_pending boolean, target_type text, before jsonb, after jsonb, reason text, created_at timestamptz)
 language sql stable security definer set search_path = public, pg_temp as $$
-  select s.id, s.status = 'pending', coalesce(d.before, s.base_values), s.proposed_changes, s.reason,
+  select s.id, s.status = 'pending', s.target_type, coalesce(d.before, s.base_values), s.proposed_changes, s.reason,
     coalesce(d.created_at, s.created_at)
   from suggestions s
   left join decisions d on d.edition_id = edition and d.suggestion_id = s.id and d.taken_back_at is null
@@ -200,29 +214,8 @@ language sql stable security definer set search_path = public, pg_temp as $$
     and exists (select from editions where id = edition and status = 'approved')
 $$;
 
--- Up to eight approved studios or distributors that start with the text: one index probe for each.
-create function company_names(field text, typed text) returns text[]
-language plpgsql stable security definer set search_path = public, pg_temp as $$
-declare
-  start text := match_key(typed);
-  after_key text := '';
-  name text;
-  names text[] := '{}';
-begin
-  while field in ('studio', 'distributor') and viewer_id() is not null and cardinality(names) < 8 loop
-    execute format(
-      $query$ select %1$I from editions where status = 'approved'
-        and %2$s >= $1 and %2$s > $2 order by %2$s limit 1 $query$,
-      field, format('(match_key(%I) collate "C")', field)
-    ) into name using start, after_key;
-    after_key := match_key(name);
-    exit when name is null or not starts_with(after_key, start);
-    names := names || name;
-  end loop;
-  return names;
-end $$;
 
 grant select on suggestion_documents to vhs_app;
 grant execute on function
-  edit_edition, withdraw_edition, amend_suggestion, with_movie_named, edition_activity, company_names
+  edit_edition, withdraw_edition, amend_suggestion, with_movie_named, edition_activity
 to vhs_app;

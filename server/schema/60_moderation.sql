@@ -35,8 +35,9 @@ begin
   if changes <> '{}' then
     perform private.apply_changes(edition.id, changes);
   end if;
-  insert into decisions (edition_id, suggestion_id, verdict, moderator_id, note, before, after, edition_version)
-  select id, suggestion, verdict, viewer_id(), note, private.values_of(edition, changes), changes, version
+  insert into decisions (edition_id, suggestion_id, verdict, moderator_id, note, before, after, edition_version, action)
+  select id, suggestion, verdict, viewer_id(), note, private.values_of(edition, changes), changes, version,
+    case when suggestion is null then 'edition' else 'suggestion' end
   from editions where id = edition.id
   returning id into decision;
   return decision;
@@ -83,6 +84,11 @@ begin
   update suggestions
   set status = verdict, reviewer_id = viewer_id(), review_note = note, version = version + 1
   where id = suggestion;
+  if verdict = 'approved' and private.is_repair(item.target_type) then
+    return private.repair(
+      item.target_type, target.id, (item.base_values ->> 'movie_id')::uuid, item.proposed_changes, note, suggestion
+    );
+  end if;
   return private.decide(
     target, suggestion, verdict, note,
     case verdict when 'approved' then item.proposed_changes else '{}' end

@@ -31,7 +31,7 @@ begin
   update import_rows r set state = 'matched', movie_id = m.id
   from movies m
   where import_id = import and state = 'new_title' and choice is null and m.created_by = viewer_id()
-    and m.title = reading #>> '{new_title,title}'
+    and m.merged_into is null and m.title = reading #>> '{new_title,title}'
     and m.release_year is not distinct from (reading #>> '{new_title,release_year}')::int;
   return true;
 end $$;

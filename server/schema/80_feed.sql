@@ -81,14 +81,14 @@ for each statement execute function private.follow_hiding();
 create function private.track_review() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  if tg_op = 'INSERT' then
-    insert into feed_events (actor_id, type, subject_id) values (new.user_id, 'review_posted', new.id);
-  else
-    delete from feed_events where subject_id = old.id and type = 'review_posted';
+  delete from feed_events where subject_id = old.id and type = 'review_posted';
+  if not new.is_appended then
+    insert into feed_events (actor_id, type, subject_id, created_at)
+    values (new.user_id, 'review_posted', new.id, coalesce(old.created_at, clock_timestamp()));
   end if;
   return null;
 end $$;
-create trigger track after insert or delete on reviews for each row
+create trigger track after insert or delete or update of is_appended on reviews for each row
 execute function private.track_review();
 
 -- The event shows the list as it is now, so a collector has one, which moves to the top.

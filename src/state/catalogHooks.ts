@@ -61,9 +61,9 @@ export function useMovieAtOnce(
   return { ...orKept(result, part), isPartial };
 }
 
-export function useEdition(id: string): Loadable<EditionDetail> {
+export function useEdition(id: string | undefined): Loadable<EditionDetail> {
   const kept = useAppSelector((state) =>
     state.recent.editions.find((edition) => edition.id === id),
   );
-  return orKept(editionsApi.useEditionQuery(id), kept);
+  return orKept(editionsApi.useEditionQuery(id ?? skipToken), kept);
 }

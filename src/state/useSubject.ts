@@ -1,27 +1,26 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { Failure } from '../utils/failure';
+import type { Edition } from '../utils/contract/edition';
 import type { Loadable } from '../utils/loadable';
 import type { Choice } from '../utils/routes';
 import { editionsApi } from './api/editions';
-import { type Subject, useMovieAtOnce } from './catalogHooks';
+import { type Subject, useEdition, useMovieAtOnce } from './catalogHooks';
 
-const NO_EDITION: Failure = {
-  kind: 'refused',
-  status: 404,
-  code: 'not_found',
-  message: 'That edition was not found.',
-};
-
-/** The film and edition that a choice names. */
+/** The film and edition that a choice names. Whatever the device holds of them will do, so forms open at once. */
 export function useSubject({ movieId, editionId, barcode }: Partial<Choice>): Loadable<Subject> {
-  // A scan has already fetched both, so its form opens with no further wait.
-  const scan = editionsApi.endpoints.editionsByBarcode.useQueryState(barcode ?? skipToken);
-  const scanned = scan.currentData?.items.find(({ id }) => id === editionId);
-  const result = useMovieAtOnce(scanned ? undefined : movieId);
+  const isChosen = ({ id }: Edition): boolean => id === editionId;
+  const scanned = editionsApi.endpoints.editionsByBarcode
+    .useQueryState(barcode ?? skipToken)
+    .currentData?.items.find(isChosen);
+  const film = useMovieAtOnce(scanned ? undefined : movieId);
+  const listed = film.currentData?.editions.find(isChosen) ?? null;
+  const isByFilm = !editionId || listed !== null;
+  const fetched = useEdition(scanned || isByFilm ? undefined : editionId);
 
-  const movie = scanned?.movie ?? result.currentData;
-  const edition =
-    scanned ?? result.currentData?.editions.find(({ id }) => id === editionId) ?? null;
-  if (movie && (edition || !editionId)) return { ...result, currentData: { movie, edition } };
-  return { ...result, currentData: undefined, error: result.error ?? (movie && NO_EDITION) };
+  if (isByFilm)
+    return {
+      ...film,
+      currentData: film.currentData && { movie: film.currentData, edition: listed },
+    };
+  const edition = scanned ?? fetched.currentData;
+  return { ...fetched, currentData: edition && { movie: edition.movie, edition } };
 }

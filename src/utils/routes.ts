@@ -1,5 +1,6 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { FollowState } from './contract/people';
+import type { RepairKind } from './contract/suggestion';
 
 /** What a collector is in the middle of while they look for a film and its edition. */
 export interface SearchPurpose {
@@ -55,6 +56,10 @@ export type ScreenParams = {
   NewEdition: SearchPurpose & { movieId: string };
   EditEdition: { editionId: string };
   SuggestFix: { editionId: string };
+  /** A film's repair needs an edition only to be proposed. `into` is a likely film to merge into. */
+  Repair: { kind: RepairKind; movieId: string; editionId?: string; into?: string };
+  CatalogTitles: undefined;
+  Distributor: SearchPurpose & { name: string };
   Contributions: undefined;
   Moderation: undefined;
   ReviewEdition: { id: string };

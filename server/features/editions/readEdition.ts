@@ -1,9 +1,11 @@
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { UserRef } from '../../../src/utils/contract/account';
-import type { EditionDetail, EditionWithMovie } from '../../../src/utils/contract/edition';
+import type { Edition, EditionDetail, EditionWithMovie } from '../../../src/utils/contract/edition';
 import type { SubmittedEdition } from '../../../src/utils/contract/moderation';
+import type { CountedPageQuery, Page } from '../../../src/utils/contract/paging';
 import type { Tables } from '../../db/generated';
 import type { Transaction } from '../../db/viewer';
+import { countedPage } from '../../http/paging';
 import { orNotFound } from '../../http/refusal';
 
 interface SubmissionRow {
@@ -30,22 +32,57 @@ export function toSubmission({ with_movie, ...rest }: SubmissionRow): SubmittedE
   return { ...with_movie, ...rest };
 }
 
+/** That edition's id or, if it was merged, that of the one that was kept. */
+export const currentEdition = (id: string): Expression<string> =>
+  sql`(select current_edition(${id}))`;
+
 export async function readEdition(db: Transaction, id: string): Promise<EditionDetail> {
   const row = await selectSubmissions(db)
     .select(sql<number>`edition_owner_count(id)`.as('owner_count'))
-    .where('id', '=', id)
+    .where('id', '=', currentEdition(id))
     .executeTakeFirstOrThrow(orNotFound('edition'));
   return { ...toSubmission(row), owner_count: row.owner_count };
+}
+
+export interface FoundEdition {
+  /** The id and barcode that found it, which may be those of an edition that was merged into it. */
+  id: string;
+  barcode: string | null;
+  edition: EditionWithMovie;
 }
 
 /** The editions that the viewer may put on a shelf, among those that meet the condition. */
 export async function usableEditions(
   db: Transaction,
   condition: Expression<SqlBool>,
-): Promise<EditionWithMovie[]> {
-  const editions = db
+): Promise<FoundEdition[]> {
+  const edition = sql<EditionWithMovie | null>`(
+    select with_movie from edition_documents d where d.id = coalesce(e.merged_into, e.id) and usable)`;
+  const rows = await db
+    .selectFrom('editions as e')
+    .select(['id', 'barcode', edition.as('edition')])
+    .where(condition)
+    .execute();
+  return rows.filter((row): row is FoundEdition => row.edition !== null);
+}
+
+/** A film's approved editions by year, and then the viewer's own. */
+export async function editionsOfMovie(
+  db: Transaction,
+  movieId: string,
+  query: CountedPageQuery,
+): Promise<Page<Edition>> {
+  const rows = await db
     .selectFrom('edition_documents')
-    .select('with_movie')
-    .where('usable', '=', true);
-  return (await editions.where(condition).execute()).map((row) => row.with_movie);
+    .select('document')
+    .where('movie_id', '=', movieId)
+    .where('usable', '=', true)
+    .orderBy(sql`status, release_year, created_at, id`)
+    .offset(query.cursor)
+    .limit(query.limit + 1)
+    .execute();
+  return countedPage(
+    rows.map((row) => row.document),
+    query,
+  );
 }

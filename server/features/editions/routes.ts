@@ -1,18 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { keysInTurn, spellingsOf } from '../../../src/utils/contract/barcode';
 import {
+  barcodeLookup,
+  type BarcodeLookup,
   barcodeQuery,
   editionDetail,
-  editionWithMovie,
+  editionSearch,
+  editionSearchQuery,
   newEdition,
 } from '../../../src/utils/contract/edition';
 import { idParams } from '../../../src/utils/contract/fields';
-import { type Page, pageOf } from '../../../src/utils/contract/paging';
+import { countedPageQuery } from '../../../src/utils/contract/paging';
 import type { Feature } from '../../http/feature';
 import { idTaken } from '../../http/refusal';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
 import { withOwnTitle } from '../movies/titleToBuildOn';
 import { readEdition } from './readEdition';
+import { searchEditions } from './searchEditions';
 
 export const editionRoutes: Feature = async (app, { database }) => {
   app.get(
@@ -21,18 +25,35 @@ export const editionRoutes: Feature = async (app, { database }) => {
       config: { singleTrip: true },
       schema: {
         summary: 'Approved editions, and your pending ones, with this barcode in any spelling',
-        querystring: barcodeQuery,
-        response: { 200: pageOf(editionWithMovie) },
+        querystring: countedPageQuery.extend(barcodeQuery.shape),
+        response: { 200: barcodeLookup },
       },
     },
     async ({ session, query }, reply) => {
       let page: string | null = null;
       for (const keys of keysInTurn(query.barcode)) {
-        if (page && (JSON.parse(page) as Page<unknown>).items.length > 0) break;
-        page = await database.call(session, 'editions_by_barcode', [spellingsOf(keys)]);
+        const { items = [], hints = [] } = JSON.parse(page ?? '{}') as Partial<BarcodeLookup>;
+        if (items.length + hints.length > 0) break;
+        page = await database.call(session, 'editions_by_barcode', [
+          spellingsOf(keys),
+          query.cursor,
+          query.limit,
+        ]);
       }
       return sendJson(reply, page);
     },
+  );
+
+  app.get(
+    '/editions/search',
+    {
+      schema: {
+        summary: 'Editions by distributor or catalog number, in the order of those',
+        querystring: editionSearchQuery,
+        response: { 200: editionSearch },
+      },
+    },
+    ({ session, query }) => database.transaction(session, (db) => searchEditions(db, query)),
   );
 
   app.get(

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import * as z from 'zod';
 import { idParams } from '../../../src/utils/contract/fields';
 import {
@@ -192,14 +193,11 @@ export const importRoutes: Feature = async (app, { database, tmdb }) => {
       },
     },
     async ({ session }, reply) => {
-      const csv = await exportShelf(
-        wholeShelf({ database, session }),
-        allWants({ database, session }),
-      );
+      const csv = exportShelf(wholeShelf({ database, session }), allWants({ database, session }));
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', 'attachment; filename="vhs-shelf.csv"')
-        .send(csv);
+        .send(Readable.from(csv, { objectMode: false }) as never);
     },
   );
 };

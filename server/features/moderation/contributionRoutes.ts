@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { editionDetail } from '../../../src/utils/contract/edition';
 import { idParams, noContent } from '../../../src/utils/contract/fields';
+import { squeeze } from '../../../src/utils/contract/fold';
+import { uniqueBy } from '../../../src/utils/contract/groups';
 import { LIMITS } from '../../../src/utils/contract/limits';
 import {
   companyPage,
@@ -48,17 +50,20 @@ export const contributionRoutes: Feature = async (app, { database }) => {
     '/editions/companies',
     {
       schema: {
-        summary: 'Studios or distributors of approved editions that start with the text',
+        summary:
+          'Studios or distributors of approved editions, and of yours, that start with the text',
         querystring: companyQuery,
         response: { 200: companyPage },
       },
     },
-    async ({ session, query: { field, q } }) => ({
-      items: await database.transaction(session, (db) =>
-        callFunction(db, 'company_names', field, q),
-      ),
-      next_cursor: null,
-    }),
+    async ({ session, query: { field, q, barcode = null } }) => {
+      const names = await database.transaction(session, (db) =>
+        q === undefined
+          ? callFunction(db, 'likely_distributors', barcode)
+          : callFunction(db, 'company_names', field, q),
+      );
+      return { items: uniqueBy(names, squeeze), next_cursor: null };
+    },
   );
 
   app.patch(
@@ -110,8 +115,8 @@ export const contributionRoutes: Feature = async (app, { database }) => {
       database.transaction(session, async (db) => {
         const { duplicate_of } = await readEdition(db, id);
         if (!duplicate_of) throw new Refusal(409, 'changed', 'This is not marked as a duplicate.');
-        const { movie_id } = await readEdition(db, duplicate_of);
-        const moved = { edition_id: duplicate_of, movie_id };
+        const original = await readEdition(db, duplicate_of);
+        const moved = { edition_id: original.id, movie_id: original.movie_id };
         await db.updateTable('copies').set(moved).where('edition_id', '=', id).execute();
         return readEdition(db, duplicate_of);
       }),
@@ -128,11 +133,11 @@ export const contributionRoutes: Feature = async (app, { database }) => {
     },
     ({ session, params: { id } }) =>
       database.transaction(session, async (db) => {
-        await readEdition(db, id);
+        const edition = await readEdition(db, id);
         const { rows } = await sql<Activity>`
-          select id, is_pending, reason, created_at,
+          select id, is_pending, target_type, reason, created_at,
             with_movie_named(before) as before, with_movie_named(after) as after
-          from edition_activity(${id}) order by created_at desc limit ${LIMITS.page.max}`.execute(
+          from edition_activity(${edition.id}) order by created_at desc limit ${LIMITS.page.max}`.execute(
           db,
         );
         return {

@@ -24,6 +24,7 @@ import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
 import { readEdition, selectSubmissions, toSubmission } from '../editions/readEdition';
 import { readSuggestion } from './readSuggestion';
+import { repairRoutes } from './repairRoutes';
 import { twinsGained, twinsOf } from './twins';
 
 const ACTIONS = [
@@ -36,7 +37,8 @@ const MOST_REJECTIONS = 5;
 const recordOf = (db: Transaction, user: { id: string } | null): Promise<ContributorRecord> =>
   callFunction(db, 'contributor_record', user?.id ?? null);
 
-export const moderationRoutes: Feature = async (app, { database }) => {
+export const moderationRoutes: Feature = async (app, services) => {
+  const { database } = services;
   const params = idParams;
   const querystring = pageQuery;
 
@@ -44,6 +46,8 @@ export const moderationRoutes: Feature = async (app, { database }) => {
   app.addHook('preValidation', async ({ session }) => {
     await database.call(session, 'require_moderator', []);
   });
+
+  await app.register(repairRoutes, services);
 
   app.get(
     '/moderation/counts',
@@ -84,7 +88,7 @@ export const moderationRoutes: Feature = async (app, { database }) => {
           .select(['note', 'created_at'])
           .where('edition_id', '=', id)
           .where(
-            sql<boolean>`suggestion_id is null and verdict = 'rejected' and taken_back_at is null`,
+            sql<boolean>`action = 'edition' and verdict = 'rejected' and taken_back_at is null`,
           )
           .orderBy('edition_version', 'desc')
           .limit(MOST_REJECTIONS)

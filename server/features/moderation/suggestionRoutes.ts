@@ -7,12 +7,21 @@ import {
   suggestionEdit,
   suggestionPage,
 } from '../../../src/utils/contract/suggestion';
+import { storedKeys } from '../../../src/utils/contract/titleKeys';
+import type { Transaction } from '../../db/viewer';
 import type { Feature } from '../../http/feature';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { idTaken } from '../../http/refusal';
 import { callFunction } from '../../http/sqlFunctions';
 import { withOwnTitle } from '../movies/titleToBuildOn';
 import { readSuggestion } from './readSuggestion';
+
+/** A new title takes its search keys along, since the database cannot fold it when it is approved. */
+async function storedChanges(db: Transaction, changes: object): Promise<object> {
+  return 'title' in changes
+    ? { ...changes, keys: storedKeys(changes.title as string) }
+    : withOwnTitle(db, changes);
+}
 
 export const suggestionRoutes: Feature = async (app, { database }) => {
   app.post(
@@ -26,7 +35,7 @@ export const suggestionRoutes: Feature = async (app, { database }) => {
     },
     ({ session, viewerId, body: { id = randomUUID(), ...fields } }) =>
       database.transaction(session, async (db) => {
-        const proposed_changes = await withOwnTitle<object>(db, fields.proposed_changes);
+        const proposed_changes = await storedChanges(db, fields.proposed_changes);
         await db
           .insertInto('suggestions')
           .values({ id, ...fields, proposed_changes })
@@ -50,7 +59,7 @@ export const suggestionRoutes: Feature = async (app, { database }) => {
     },
     ({ session, params: { id }, body: { proposed_changes, reason = null } }) =>
       database.transaction(session, async (db) => {
-        const changes = proposed_changes ? await withOwnTitle<object>(db, proposed_changes) : null;
+        const changes = proposed_changes ? await storedChanges(db, proposed_changes) : null;
         await callFunction(db, 'amend_suggestion', id, changes, reason);
         return readSuggestion(db, id);
       }),

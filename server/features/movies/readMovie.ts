@@ -1,16 +1,15 @@
 import { sql } from 'kysely';
+import { LIMITS } from '../../../src/utils/contract/limits';
 import type { MovieDetail } from '../../../src/utils/contract/movieSearch';
 import type { Transaction } from '../../db/viewer';
 import { orNotFound } from '../../http/refusal';
+import { editionsOfMovie } from '../editions/readEdition';
 
-export function readMovie(db: Transaction, id: string): Promise<MovieDetail> {
-  return db
+export async function readMovie(db: Transaction, id: string): Promise<MovieDetail> {
+  const movie = await db
     .selectFrom('movies as m')
     .select(['id', 'tmdb_id', 'title', 'release_year', 'poster_path', 'overview'])
     .select([
-      sql<MovieDetail['editions']>`to_json(array(
-        select document from edition_documents where movie_id = m.id and usable
-        order by status, (document ->> 'release_year')::int, created_at, id))`.as('editions'),
       sql<
         number | null
       >`(select round(avg(rating), 1)::float from reviews where movie_id = m.id)`.as(
@@ -26,4 +25,9 @@ export function readMovie(db: Transaction, id: string): Promise<MovieDetail> {
     ])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(orNotFound('movie'));
+  const { items, next_cursor } = await editionsOfMovie(db, id, {
+    cursor: 0,
+    limit: LIMITS.page.max,
+  });
+  return { ...movie, editions: items, editions_cursor: next_cursor };
 }

@@ -21,7 +21,7 @@ export async function resolveMovieId(
   const cached = await database.transaction(session, (db) =>
     db
       .selectFrom('movies')
-      .select(['id', 'tmdb_id', 'imdb_id', 'cached_at'])
+      .select(['id', 'tmdb_id', 'imdb_id', 'cached_at', 'merged_into'])
       .where(isTmdbId ? 'tmdb_id' : 'id', '=', isTmdbId ? Number(id) : id)
       .executeTakeFirst(),
   );
@@ -33,7 +33,7 @@ export async function resolveMovieId(
         if (!(error instanceof TmdbUnavailable)) log.warn(`A refresh failed: ${error.message}`);
       });
     }
-    return cached.id;
+    return cached.merged_into ?? cached.id;
   }
 
   if (!isTmdbId || !tmdb.isConfigured) throw notFound('movie');

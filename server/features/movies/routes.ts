@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { editionPage } from '../../../src/utils/contract/edition';
 import { noContent } from '../../../src/utils/contract/fields';
 import { type Movie, movieParams } from '../../../src/utils/contract/movie';
 import {
@@ -11,11 +12,12 @@ import {
   titleMatch,
   titlePage,
 } from '../../../src/utils/contract/movieSearch';
-import { pageQuery } from '../../../src/utils/contract/paging';
+import { countedPageQuery, pageQuery } from '../../../src/utils/contract/paging';
 import { storedKeys } from '../../../src/utils/contract/titleKeys';
 import type { Feature } from '../../http/feature';
 import { fetchPage } from '../../http/paging';
 import { callFunction } from '../../http/sqlFunctions';
+import { editionsOfMovie } from '../editions/readEdition';
 import { readMovie } from './readMovie';
 import { resolveMovieId } from './resolveMovie';
 import { searchMovies } from './search/searchMovies';
@@ -43,6 +45,22 @@ export const movieRoutes: Feature = async (app, { database, tmdb }) => {
     async ({ session, params, log }) => {
       const id = await resolveMovieId({ database, session, tmdb }, params.id, log);
       return database.transaction(session, (db) => readMovie(db, id));
+    },
+  );
+
+  app.get(
+    '/movies/:id/editions',
+    {
+      schema: {
+        summary: 'A movie’s editions',
+        params,
+        querystring: countedPageQuery,
+        response: { 200: editionPage },
+      },
+    },
+    async ({ session, params, query, log }) => {
+      const id = await resolveMovieId({ database, session, tmdb }, params.id, log);
+      return database.transaction(session, (db) => editionsOfMovie(db, id, query));
     },
   );
 

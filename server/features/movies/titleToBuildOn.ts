@@ -15,12 +15,17 @@ export async function addTitle(db: Transaction, id: string, fields: TitleFields)
 
 /** That movie or, if it is somebody else's hand-added title, the viewer's own with the same words. */
 export async function titleToBuildOn(db: Transaction, movieId: string): Promise<string> {
-  const { is_usable, ...words } = await db
+  const { is_usable, merged_into, ...words } = await db
     .selectFrom('movies')
-    .select(['title', 'release_year', sql<boolean>`can_build_on(id)`.as('is_usable')])
+    .select([
+      'title',
+      'release_year',
+      'merged_into',
+      sql<boolean>`can_build_on(id)`.as('is_usable'),
+    ])
     .where('id', '=', movieId)
     .executeTakeFirstOrThrow(orNotFound('movie'));
-  if (is_usable) return movieId;
+  if (is_usable || merged_into) return merged_into ?? movieId;
   const own = await callFunction(db, 'own_title_named', words.title, words.release_year);
   return own || addTitle(db, randomUUID(), words);
 }

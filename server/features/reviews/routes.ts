@@ -44,7 +44,9 @@ export const reviewRoutes: Feature = async (app, { database, tmdb }) => {
         const reviews = db
           .selectFrom('review_documents')
           .select(PAGED_DOCUMENT)
-          .where('movie_id', '=', movieId);
+          .where(
+            sql<boolean>`movie_id = any (${movieId}::uuid || array(select id from movies where merged_into = ${movieId}))`,
+          );
         return fetchPage(reviews, query, (row) => row.document);
       });
     },

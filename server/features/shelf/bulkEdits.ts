@@ -72,7 +72,7 @@ export async function setMany(db: Transaction, copies: OwnChanges[]): Promise<Bu
     ),
   );
   const hintOf = new Map(hints.map((row) => [row.copy_id, row.edition_hint as Details | null]));
-  const editionOf = new Map(editions.map((edition) => [edition.id, edition]));
+  const editionOf = new Map(editions.map(({ id, edition }) => [id, edition]));
 
   return write(
     db,

@@ -8,6 +8,7 @@ import { pick } from '../../../src/utils/contract/fieldTable';
 import type { Transaction } from '../../db/viewer';
 import { idTaken, orNotFound, Refusal } from '../../http/refusal';
 import { isAmong } from '../../http/sqlFunctions';
+import { currentEdition } from '../editions/readEdition';
 import { titleToBuildOn } from '../movies/titleToBuildOn';
 
 type Changes = z.output<typeof copyChanges>;
@@ -25,7 +26,7 @@ export async function findSubject(db: Transaction, changes: Changes): Promise<Su
     return db
       .selectFrom('editions')
       .select(['movie_id', 'id as edition_id'])
-      .where('id', '=', changes.edition_id)
+      .where('id', '=', currentEdition(changes.edition_id))
       .executeTakeFirstOrThrow(orNotFound('edition'));
   }
   if (!changes.movie_id) return undefined;

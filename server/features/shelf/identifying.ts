@@ -3,10 +3,9 @@ import { sql } from 'kysely';
 import { barcodeSpellings } from '../../../src/utils/contract/barcode';
 import type { BulkResult, FittingEditions } from '../../../src/utils/contract/bulk';
 import type { Copy } from '../../../src/utils/contract/copy';
-import type { EditionWithMovie } from '../../../src/utils/contract/edition';
 import { EDITION_FIELDS } from '../../../src/utils/contract/editionFields';
 import { columnOf } from '../../../src/utils/contract/fieldTable';
-import { groupedBy } from '../../../src/utils/contract/groups';
+import { groupedBy, uniqueBy } from '../../../src/utils/contract/groups';
 import { LIMITS } from '../../../src/utils/contract/limits';
 import { standsFor } from '../../../src/utils/contract/movie';
 import { newestFirst } from '../../../src/utils/contract/paging';
@@ -36,18 +35,24 @@ export async function findFitting(db: Transaction, copies: Copy[]): Promise<Fitt
     db,
     sql`status <> 'rejected' and (${ofFilms} or barcode = any (${spellings.flat()}::text[]))`,
   );
-  const index = groupedBy(editions, ({ movie_id, barcode }) => [movie_id, barcode]);
+  const index = groupedBy(editions, ({ edition, barcode }) => [edition.movie_id, barcode]);
 
   return open.flatMap((copy, at) => {
     const near = new Set(
       [copy.movie.id, ...(spellings[at] ?? [])].flatMap((key) => index.get(key) ?? []),
     );
-    const byMark = groupedBy(near, (edition) => [sharedMark(detailsOfCopy(copy), edition)]);
+    const byMark = groupedBy(near, ({ edition, barcode }) => [
+      sharedMark(detailsOfCopy(copy), { ...edition, barcode }),
+    ]);
     const numbered = byMark.get('barcode') ?? byMark.get('catalog_number');
-    const fitting = numbered ?? byMark.get('distributor');
-    if (!fitting) return [];
-    const [{ movie }] = fitting as [EditionWithMovie];
-    const is_sure = numbered?.length === 1 && standsFor(copy.movie, movie);
+    const found = numbered ?? byMark.get('distributor') ?? [];
+    const fitting = uniqueBy(
+      found.map(({ edition }) => edition),
+      ({ id }) => id,
+    );
+    const [first, another] = fitting;
+    if (!first) return [];
+    const is_sure = !!numbered && !another && standsFor(copy.movie, first.movie);
     return { copy_id: copy.id, editions: fitting.slice(0, MOST_FITTING), is_sure };
   });
 }

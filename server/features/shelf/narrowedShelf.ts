@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Copy } from '../../../src/utils/contract/copy';
+import { foldText } from '../../../src/utils/contract/fold';
 import type { Movie } from '../../../src/utils/contract/movie';
 import type { Page, PageQuery } from '../../../src/utils/contract/paging';
 import type { ShelfNarrowing } from '../../../src/utils/contract/shelf';
@@ -9,6 +10,7 @@ import { readQuery } from '../../../src/utils/contract/titleQuery';
 import type { Transaction } from '../../db/viewer';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { callFunction, isAmong } from '../../http/sqlFunctions';
+import { wordsQuery } from '../editions/searchEditions';
 
 /** SQL finds the titles that might fit, and the same rules as everywhere else say which do. */
 async function titlesFitting(db: Transaction, owner: string, text: string): Promise<string[]> {
@@ -45,7 +47,7 @@ export async function narrowedShelf(
   if (query.q) {
     copies =
       copies.where(sql<boolean>`(${isAmong('movie_id', await titlesFitting(db, owner, query.q))}
-      or edition_id in (select editions_of_distributor(${query.q})))`);
+      or edition_id in (select editions_matching(${wordsQuery(foldText(query.q).split(' '))})))`);
   }
   return fetchPage(copies, query, (row) => row.document);
 }

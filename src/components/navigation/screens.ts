@@ -7,6 +7,7 @@ import { AddCopyScreen } from '../screens/copy/AddCopyScreen';
 import { EditCopyScreen } from '../screens/copy/EditCopyScreen';
 import { GradingRunScreen } from '../screens/copy/GradingRunScreen';
 import { ContributionsScreen } from '../screens/editions/ContributionsScreen';
+import { DistributorScreen } from '../screens/editions/DistributorScreen';
 import { EditEditionScreen } from '../screens/editions/EditEditionScreen';
 import { EditionScreen } from '../screens/editions/EditionScreen';
 import { NewEditionScreen } from '../screens/editions/NewEditionScreen';
@@ -14,8 +15,10 @@ import { SuggestFixScreen } from '../screens/editions/SuggestFixScreen';
 import { IdentifyManyScreen } from '../screens/identify/IdentifyManyScreen';
 import { ImportPreviewScreen } from '../screens/imports/ImportPreviewScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
+import { CatalogTitlesScreen } from '../screens/moderation/CatalogTitlesScreen';
 import { DecisionsScreen } from '../screens/moderation/DecisionsScreen';
 import { QueueScreen } from '../screens/moderation/QueueScreen';
+import { RepairScreen } from '../screens/moderation/RepairScreen';
 import { ReviewEditionScreen } from '../screens/moderation/ReviewEditionScreen';
 import { ReviewSuggestionScreen } from '../screens/moderation/ReviewSuggestionScreen';
 import { AddTitleScreen } from '../screens/movies/AddTitleScreen';
@@ -71,6 +74,9 @@ export const SIGNED_IN: Screens = {
   NewEdition: ['movies/:movieId/new-edition', NewEditionScreen],
   EditEdition: ['editions/:editionId/edit', EditEditionScreen],
   SuggestFix: ['editions/:editionId/suggest', SuggestFixScreen],
+  Repair: ['movies/:movieId/repair/:kind', RepairScreen],
+  CatalogTitles: ['moderation/titles', CatalogTitlesScreen],
+  Distributor: ['distributor', DistributorScreen],
   Contributions: ['contributions', ContributionsScreen],
   Moderation: ['moderation', QueueScreen],
   ReviewEdition: ['moderation/editions/:id', ReviewEditionScreen],

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import type { Edition } from '../../utils/contract/edition';
+import type { Edition, EditionWithMovie } from '../../utils/contract/edition';
 import { joined } from '../../utils/contract/phrases';
-import { editionName, editionTraits, STATUS_WORDS } from '../../utils/text/tapeText';
+import type { SearchPurpose } from '../../utils/routes';
+import { editionName, editionTraits, STATUS_WORDS, titleWithYear } from '../../utils/text/tapeText';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
@@ -50,5 +52,31 @@ export function EditionRow({ edition, film, children, ...row }: Props): ReactEle
       <EditionStatus edition={edition} />
       {children}
     </ListRow>
+  );
+}
+
+/** An edition among those of many films, with whether it is owned or wanted. */
+export function FoundEditionRow({
+  edition,
+  mark,
+  purpose,
+}: {
+  edition: EditionWithMovie;
+  mark: string;
+  purpose: SearchPurpose;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <EditionRow
+      edition={edition}
+      film={titleWithYear(edition.movie)}
+      onPress={() => navigation.navigate('Edition', { ...purpose, editionId: edition.id })}
+    >
+      {mark ? (
+        <Text variant="label" tone="good">
+          {mark}
+        </Text>
+      ) : null}
+    </EditionRow>
   );
 }

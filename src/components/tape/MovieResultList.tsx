@@ -20,7 +20,12 @@ export function MovieRow({
   return (
     <ListRow
       title={movie.title}
-      detail={joined(movie.release_year, editions, movie.tmdb_id === null && 'Added by hand')}
+      detail={joined(
+        movie.release_year,
+        movie.also_contains && `With ${movie.also_contains}`,
+        editions,
+        movie.tmdb_id === null && 'Added by hand',
+      )}
       leading={<Poster movie={movie} width={44} />}
       onPress={onPress}
     >
@@ -59,9 +64,17 @@ interface Props {
   results: MovieResults;
   onChoose: (movie: FoundMovie) => void;
   header?: ReactNode;
+  footer?: ReactNode;
+  /** In place of the usual words for no films. */
+  empty?: ReactElement | null;
 }
 
-export function MovieResultList({ results, onChoose, header }: Props): ReactElement {
+export function MovieResultList({
+  results,
+  onChoose,
+  empty = <Empty {...(NOTHING_FOUND[results.provider ?? ''] ?? NO_FILMS)} />,
+  ...around
+}: Props): ReactElement {
   if (results.isIdle) {
     return (
       <Empty
@@ -75,8 +88,8 @@ export function MovieResultList({ results, onChoose, header }: Props): ReactElem
       result={results}
       keyOf={rowKey}
       row={(movie) => <MovieRow movie={movie} onPress={() => onChoose(movie)} />}
-      empty={<Empty {...(NOTHING_FOUND[results.provider ?? ''] ?? NO_FILMS)} />}
-      header={header}
+      empty={empty}
+      {...around}
     />
   );
 }

@@ -24,6 +24,7 @@ const KEYBOARDS: Partial<Record<KindName, TextInputProps>> = {
   year: { inputMode: 'numeric' },
   barcode: { inputMode: 'numeric' },
   date: { inputMode: 'numeric', placeholder: 'YYYY-MM-DD' },
+  count: { inputMode: 'numeric' },
   tags: { autoCapitalize: 'none' },
   price: { inputMode: 'decimal' },
 };

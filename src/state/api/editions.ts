@@ -1,8 +1,13 @@
 import {
+  type BarcodeLookup,
+  barcodeLookup,
+  type Edition,
   type EditionDetail,
   editionDetail,
-  type EditionWithMovie,
-  editionWithMovie,
+  editionPage,
+  type EditionSearch,
+  editionSearch,
+  type EditionSearchQuery,
   type NewEdition,
 } from '../../utils/contract/edition';
 import {
@@ -14,7 +19,7 @@ import {
   twinPage,
   type TwinQuery,
 } from '../../utils/contract/moderation';
-import { type Page, pageOf } from '../../utils/contract/paging';
+import type { Page } from '../../utils/contract/paging';
 import {
   type EditionActivity,
   editionActivity,
@@ -31,19 +36,37 @@ import { api, byCursor, type Cursor, onReply } from './api';
 import { segment } from './request';
 
 const reply = editionDetail;
-const editionPage = pageOf(editionWithMovie);
+const keepOnDevice = onReply((edition: EditionDetail) => viewed({ editions: [edition] }));
 const catalog = ['Catalog' as const];
 
 export const editionsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    editionsByBarcode: build.query<Page<EditionWithMovie>, string>({
-      query: (barcode) => ({ path: '/editions', query: { barcode }, reply: editionPage }),
+    editionsByBarcode: build.query<BarcodeLookup, string>({
+      query: (barcode) => ({ path: '/editions', query: { barcode }, reply: barcodeLookup }),
+      providesTags: catalog,
+    }),
+    searchEditions: build.infiniteQuery<EditionSearch, Partial<EditionSearchQuery>, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ queryArg, pageParam: cursor }) => ({
+        path: '/editions/search',
+        query: { ...queryArg, cursor },
+        reply: editionSearch,
+      }),
+      providesTags: catalog,
+    }),
+    moreEditions: build.infiniteQuery<Page<Edition>, { movieId: string; from: string }, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ queryArg: { movieId, from }, pageParam }) => ({
+        path: `/movies/${movieId}/editions`,
+        query: { cursor: pageParam ?? from },
+        reply: editionPage,
+      }),
       providesTags: catalog,
     }),
     edition: build.query<EditionDetail, string>({
       query: (id) => ({ path: `/editions/${segment(id)}`, reply }),
       providesTags: catalog,
-      onQueryStarted: onReply((edition: EditionDetail) => viewed({ editions: [edition] })),
+      onQueryStarted: keepOnDevice,
     }),
     editionActivity: build.query<EditionActivity, string>({
       query: (id) => ({ path: `/editions/${segment(id)}/activity`, reply: editionActivity }),
@@ -75,6 +98,7 @@ export const editionsApi = api.injectEndpoints({
     }),
     addEdition: build.mutation<EditionDetail, NewEdition>({
       query: (body) => ({ method: 'POST', path: '/editions', body, reply }),
+      onQueryStarted: keepOnDevice,
       invalidatesTags: catalog,
     }),
     editEdition: build.mutation<EditionDetail, EditionEdit & { id: string }>({

@@ -1,4 +1,6 @@
 import {
+  type CatalogTitle,
+  catalogTitlePage,
   type Decided,
   decided,
   type Decision,
@@ -10,6 +12,8 @@ import {
   nextItem,
   type QueueCounts,
   queueCounts,
+  type RepairImpact,
+  repairImpact,
   type SubmittedEdition,
   submittedEditionPage,
   type SuggestionReview,
@@ -84,6 +88,39 @@ export const moderationApi = api.injectEndpoints({
         path: '/moderation/decisions',
         query: { cursor },
         reply: decisionPage,
+      }),
+      providesTags,
+    }),
+    repairImpact: build.query<RepairImpact, string>({
+      query: (id) => ({ path: `/moderation/impact/${id}`, reply: repairImpact }),
+    }),
+    merge: build.mutation<
+      Decided,
+      { kind: 'editions' | 'movies'; id: string; into: string; note: string }
+    >({
+      query: ({ kind, id, ...body }) => ({
+        method: 'POST',
+        path: `/moderation/${kind}/${id}/merge`,
+        body,
+        reply: decided,
+      }),
+      ...changesCatalog,
+    }),
+    retire: build.mutation<Decided, { id: string; note: string }>({
+      query: ({ id, ...body }) => ({
+        method: 'POST',
+        path: `/moderation/editions/${id}/retire`,
+        body,
+        reply: decided,
+      }),
+      ...changesCatalog,
+    }),
+    catalogTitles: build.infiniteQuery<Page<CatalogTitle>, void, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam: cursor }) => ({
+        path: '/moderation/titles',
+        query: { cursor },
+        reply: catalogTitlePage,
       }),
       providesTags,
     }),

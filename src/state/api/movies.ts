@@ -17,6 +17,7 @@ import { api, byCursor, type Cursor, onReply } from './api';
 import { segment } from './request';
 
 const reply = movieDetail;
+const keepOnDevice = onReply((movie: MovieDetail) => viewed({ movies: [movie] }));
 const changesShelf = {
   invalidatesTags: ['Catalog' as const],
   onQueryStarted: onReply(refreshShelf),
@@ -56,7 +57,7 @@ export const moviesApi = api.injectEndpoints({
     movie: build.query<MovieDetail, string>({
       query: (id) => ({ path: `/movies/${segment(id)}`, reply }),
       providesTags: ['Catalog', 'Reviews'],
-      onQueryStarted: onReply((movie: MovieDetail) => viewed({ movies: [movie] })),
+      onQueryStarted: keepOnDevice,
     }),
     myTitles: build.infiniteQuery<Page<Movie>, void, Cursor>({
       infiniteQueryOptions: byCursor,
@@ -69,6 +70,7 @@ export const moviesApi = api.injectEndpoints({
     }),
     addTitle: build.mutation<MovieDetail, TitleFields & { id: string }>({
       query: (body) => ({ method: 'POST', path: '/movies', body, reply }),
+      onQueryStarted: keepOnDevice,
       invalidatesTags: ['Catalog'],
     }),
     correctTitle: build.mutation<MovieDetail, Partial<TitleFields> & { id: string }>({

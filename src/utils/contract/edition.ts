@@ -2,12 +2,18 @@ import * as z from 'zod';
 import { userRef } from './account';
 import { barcode } from './barcode';
 import { EDITION_FIELDS } from './editionFields';
-import { id, timestamp } from './fields';
+import { id, text, timestamp } from './fields';
 import { columnOf } from './fieldTable';
+import { LIMITS } from './limits';
 import { movie } from './movie';
+import { countedPageQuery, pageOf } from './paging';
 
 export const reviewStatus = z.enum(['pending', 'approved', 'rejected']);
 export type ReviewStatus = z.infer<typeof reviewStatus>;
+
+/** Only its creator and moderators ever see an edition that has left the catalog. */
+export const editionStatus = z.enum([...reviewStatus.options, 'merged', 'retired']);
+export type EditionStanding = z.infer<typeof editionStatus>;
 
 export const editionInput = z.object(columnOf(EDITION_FIELDS, 'input'));
 export const editionValues = z.object(columnOf(EDITION_FIELDS, 'reply'));
@@ -19,7 +25,7 @@ export const edition = editionValues
   .extend({
     id: z.string(),
     movie_id: z.string(),
-    status: reviewStatus,
+    status: editionStatus,
     /** Why it was rejected. Null on any other edition. */
     review_note: z.string().nullable(),
     /** The approved edition that a rejected one repeats. */
@@ -43,3 +49,44 @@ export const editionDetail = editionWithMovie
 export type EditionDetail = z.infer<typeof editionDetail>;
 
 export const barcodeQuery = z.object({ barcode });
+
+export const barcodeHint = z
+  .object({
+    /** As the list has it. */
+    name: z.string(),
+    /** The film's title in that name, and its year, as far as they can be told. */
+    title: z.string(),
+    year: z.number().optional(),
+    details: editionValues.partial().optional(),
+  })
+  .meta({ id: 'BarcodeHint' });
+export type BarcodeHint = z.infer<typeof barcodeHint>;
+
+export const barcodeLookup = pageOf(editionWithMovie).extend({
+  hints: z.array(barcodeHint).optional(),
+});
+export type BarcodeLookup = z.infer<typeof barcodeLookup>;
+
+export const editionPage = pageOf(edition);
+
+export const editionSearchQuery = countedPageQuery
+  .extend({
+    q: text(LIMITS.searchQuery.max)
+      .optional()
+      .describe('A distributor, a catalog number, or a title that it also contains'),
+    distributor: text(LIMITS.shortText)
+      .optional()
+      .describe('In place of q: all the editions of this distributor'),
+  })
+  .refine(({ q, distributor }) => q || distributor, {
+    path: ['q'],
+    error: 'Type something to search for.',
+  });
+export type EditionSearchQuery = z.infer<typeof editionSearchQuery>;
+
+/** With how many there are in all, and how many of those the viewer owns. */
+export const editionSearch = pageOf(editionWithMovie).extend({
+  total: z.number(),
+  owned: z.number(),
+});
+export type EditionSearch = z.infer<typeof editionSearch>;

@@ -37,3 +37,24 @@ export function detailsBeyond(noted: Details, edition: Details): Details | null 
   const left = differingFields(pick(noted, filledFields(noted)), edition);
   return left.length > 0 ? pick(noted, left) : null;
 }
+
+export const containedTitles = ({ also_contains }: Details): string[] =>
+  also_contains
+    ?.split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean) ?? [];
+
+const COMMON_WORDS =
+  /^(the|home|videos?|ent|entertainment|inc|ltd|co|corp|films?|pictures|international|intl)$/;
+
+/** "Media Home Ent." and "Media Home Entertainment" are one company, and so are "Warner" and "Warner Bros." */
+export function isSameCompany(one: string, other: string): boolean {
+  const [a = '', b = ''] = [one, other].map(
+    (name) =>
+      foldText(name)
+        .split(' ')
+        .filter((word) => !COMMON_WORDS.test(word))
+        .join('') || squeeze(name),
+  );
+  return a !== '' && b !== '' && (a.startsWith(b) || b.startsWith(a));
+}

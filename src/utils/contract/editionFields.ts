@@ -1,4 +1,12 @@
-import { barcodeKind, choiceKind, flagKind, nameKind, textKind, yearKind } from './fieldKinds';
+import {
+  barcodeKind,
+  choiceKind,
+  countKind,
+  flagKind,
+  nameKind,
+  textKind,
+  yearKind,
+} from './fieldKinds';
 import { type FieldTable, namesOf, type ValuesOf } from './fieldTable';
 import { LIMITS } from './limits';
 
@@ -56,6 +64,22 @@ export const EDITION_FIELDS = {
     label: 'Variant',
     hint: 'What sets it apart, such as “Widescreen” or “Second printing”.',
     aliases: 'edition, variant label',
+  },
+  video_standard: {
+    ...choiceKind({ ntsc: 'NTSC', pal: 'PAL', secam: 'SECAM', unknown: 'Unknown' }, 'unknown'),
+    label: 'Video standard',
+    aliases: 'standard, tv standard, tv system, video system, video format, pal ntsc, ntsc pal',
+  },
+  tape_count: {
+    ...countKind,
+    label: 'Number of tapes',
+    aliases: 'tapes, tape count, no of tapes, no of discs tapes, nr of discs',
+  },
+  also_contains: {
+    ...textKind(LIMITS.notes),
+    label: 'Also contains',
+    hint: 'The other titles on a double feature or a set, one to a line.',
+    aliases: 'also includes, second feature, other titles',
   },
   extra_notes: {
     ...textKind(LIMITS.notes),

@@ -90,3 +90,11 @@ export const tagsKind: Kind<'tags', string[]> = {
   reply: z.array(z.string()),
   default: [],
 };
+
+const COUNT_MESSAGE = 'Enter a whole number from 1 to 99.';
+export const countKind: Kind<'count', number> = {
+  kind: 'count',
+  input: z.int(COUNT_MESSAGE).min(1, COUNT_MESSAGE).max(99, COUNT_MESSAGE),
+  reply: z.number(),
+  default: 1,
+};

@@ -2,7 +2,7 @@ import type * as z from 'zod';
 import type { Kind } from './fieldKinds';
 
 export type KindName =
-  'text' | 'choice' | 'flag' | 'year' | 'grade' | 'date' | 'price' | 'barcode' | 'tags';
+  'text' | 'choice' | 'flag' | 'year' | 'grade' | 'date' | 'price' | 'barcode' | 'tags' | 'count';
 
 /** One row of `COPY_FIELDS` or `EDITION_FIELDS`. Its name there is its name in JSON and in SQL. */
 export interface Field extends Kind<KindName, unknown> {

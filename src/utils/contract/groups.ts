@@ -12,3 +12,9 @@ export function groupedBy<Item, Key>(
 
 export const sumOf = <Item>(items: Item[], amountOf: (item: Item) => number): number =>
   items.reduce((sum, item) => sum + amountOf(item), 0);
+
+/** The first item for each key. */
+export function uniqueBy<Item>(items: Item[], keyOf: (item: Item) => unknown): Item[] {
+  const seen = new Set();
+  return items.filter((item) => seen.size < seen.add(keyOf(item)).size);
+}

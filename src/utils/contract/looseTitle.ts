@@ -37,7 +37,9 @@ const PHRASES: [string, Details?][] = [
   ['hi[- ]?fi(?: stereo)?', { hifi_stereo: true }],
   [`(?:the )?(?:(?:${KINDS_OF_EDITION}) )+(?:edition|version|cut|ed\\.?)`],
   ['\\d+th anniversary|wide ?screen|full ?screen|letterbox(?:ed)?|pan (?:and|&) scan'],
-  ['unrated|uncut|(?:digitally )?(?:re)?mastered|thx|colou?ri[sz]ed|subtitled|dubbed|promo|ntsc'],
+  ['unrated|uncut|(?:digitally )?(?:re)?mastered|thx|colou?ri[sz]ed|subtitled|dubbed|promo'],
+  ['ntsc', { video_standard: 'ntsc' }],
+  ['secam', { video_standard: 'secam' }],
   ['black diamond(?: classics?| edition)?|(?:masterpiece|gold classic) collection'],
   [`(?:(?:brand )?new,? )?(?:(?:factory|still) )?sealed|${SET}`],
 ];

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { userRef } from './account';
 import { barcode } from './barcode';
-import { editionDetail, editionInput, editionWithMovie } from './edition';
+import { type Edition, editionDetail, editionInput, editionWithMovie } from './edition';
 import { id, optionalText, text, timestamp } from './fields';
 import { LIMITS } from './limits';
+import { movie, movieParams } from './movie';
 import { pageOf } from './paging';
-import { change, suggestion } from './suggestion';
+import { change, repairKind, suggestion } from './suggestion';
 
 const version = z.int32('Send the version that you saw.');
 export const approval = z.object({ version, note: optionalText(LIMITS.reason.max).optional() });
@@ -31,13 +32,25 @@ export const twinQuery = z.object({
   barcode: barcode.optional(),
   distributor: text(LIMITS.shortText).optional(),
   catalog_number: text(LIMITS.shortText).optional(),
+  movie_id: id.optional(),
   except: id.optional(),
 });
 export type TwinQuery = z.infer<typeof twinQuery>;
 
+export const twinQueryFor = (edition: Edition): TwinQuery => ({
+  except: edition.id,
+  movie_id: edition.movie_id,
+  distributor: edition.distributor,
+  barcode: edition.barcode ?? undefined,
+  catalog_number: edition.catalog_number ?? undefined,
+});
+
 export const companyQuery = z.object({
   field: z.enum(['studio', 'distributor']),
-  q: text(LIMITS.shortText),
+  q: text(LIMITS.shortText)
+    .optional()
+    .describe('Without it: the likeliest distributors, by the barcode and your own editions'),
+  barcode: barcode.optional(),
 });
 export type CompanyQuery = z.infer<typeof companyQuery>;
 export const companyPage = pageOf(z.string());
@@ -69,6 +82,7 @@ export type QueueCounts = z.infer<typeof queueCounts>;
 
 export const decision = change
   .extend({
+    action: z.enum(['edition', 'suggestion', ...repairKind.options]).optional(),
     suggestion_id: z.string().nullable(),
     verdict: z.enum(['approved', 'rejected']),
     note: z.string().nullable(),
@@ -79,12 +93,13 @@ export const decision = change
     /** What a suggestion asked for, whatever became of it. */
     proposal: change
       .pick({ before: true, after: true })
-      .extend({ reason: z.string() })
+      .extend({ reason: z.string(), target_type: z.string().optional() })
       .nullable()
       .optional(),
     /** Why the viewer cannot take it back. Null if they can. */
     take_back_obstacle: z.string().nullable().optional(),
-    edition: editionWithMovie,
+    /** Null for an act that was not about an edition. */
+    edition: editionWithMovie.nullable(),
   })
   .meta({ id: 'Decision' });
 export type Decision = z.infer<typeof decision>;
@@ -96,3 +111,22 @@ export type Decided = z.infer<typeof decided>;
 
 export const nextItem = z.object({ id: z.string().nullable() });
 export type NextItem = z.infer<typeof nextItem>;
+
+export const merging = approval
+  .pick({ note: true })
+  .extend({ into: z.coerce.string().pipe(movieParams.shape.id) });
+export const editionMerging = merging.extend({ into: id });
+export const explained = z.object({ note: text(LIMITS.reason.max).min(1, 'Say why.') });
+
+export const repairImpact = z.object({
+  editions: z.number(),
+  copies: z.number(),
+  wants: z.number(),
+  reviews: z.number(),
+});
+export type RepairImpact = z.infer<typeof repairImpact>;
+
+/** A hand-added title that has joined the catalog. The likely film's `id` may be its TMDB id. */
+export const catalogTitle = movie.extend({ likely: movie.nullable() });
+export type CatalogTitle = z.infer<typeof catalogTitle>;
+export const catalogTitlePage = pageOf(catalogTitle);

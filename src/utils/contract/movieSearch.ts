@@ -20,6 +20,8 @@ export const foundMovie = movie
     overview: z.string(),
     edition_count: z.number(),
     on_shelf: z.boolean(),
+    /** Set if it was found by a title that one of its editions also contains. */
+    also_contains: z.string().optional(),
     /** Whether the title is, starts with or is one slip away from the query. */
     strong_match: z.boolean(),
   })
@@ -40,6 +42,8 @@ export const movieDetail = movie
     overview: z.string(),
     /** Approved editions, and the viewer's own. */
     editions: z.array(edition),
+    /** Where `/movies/:id/editions` goes on, if there are more. */
+    editions_cursor: z.string().nullish(),
     average_rating: z.number().nullable(),
     review_count: z.number(),
     my_review: review.nullable(),

@@ -46,3 +46,17 @@ export function newestFirst(a: Placed, b: Placed): number {
   if (a.created_at !== b.created_at) return a.created_at < b.created_at ? 1 : -1;
   return a.id < b.id ? 1 : -1;
 }
+
+const BAD_PLACE = 'That page is no longer available. Start again from the top.';
+
+/** For a list that is not in order of time. Its cursor is how many rows have been passed. */
+export const countedPageQuery = z.object({
+  cursor: z.coerce
+    .number(BAD_PLACE)
+    .int(BAD_PLACE)
+    .min(0, BAD_PLACE)
+    .max(1e6, BAD_PLACE)
+    .default(0),
+  limit: pageLimit({ ...LIMITS.page, default: LIMITS.page.max }),
+});
+export type CountedPageQuery = z.infer<typeof countedPageQuery>;

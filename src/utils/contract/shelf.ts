@@ -7,7 +7,7 @@ import { pageLimit, pageOf, pageQuery } from './paging';
 export const shelfQuery = pageQuery.extend({ limit: pageLimit(LIMITS.shelfPage) });
 
 export const otherShelfQuery = shelfQuery.extend({
-  q: text(LIMITS.searchQuery.max).optional().describe('A title, or the start of a distributor'),
+  q: text(LIMITS.searchQuery.max).optional().describe('A title, a distributor or a catalog number'),
   for_trade: z.stringbool().optional(),
   wanted: z.stringbool().optional().describe('Only what is on your want list'),
 });

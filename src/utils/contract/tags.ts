@@ -1,14 +1,13 @@
 import * as z from 'zod';
 import { text } from './fields';
+import { uniqueBy } from './groups';
 import { LIMITS } from './limits';
 
 const { count, length } = LIMITS.tags;
 
 /** Of two that differ only in letter case, the first stays. */
-function withoutRepeats(tags: string[]): string[] {
-  const seen = new Set(['']);
-  return tags.filter((tag) => !seen.has(tag.toLowerCase()) && seen.add(tag.toLowerCase()));
-}
+const withoutRepeats = (tags: string[]): string[] =>
+  uniqueBy(tags.filter(Boolean), (tag) => tag.toLowerCase());
 
 export const tags = z
   .array(text(length), 'Send the tags as a list.')

@@ -23,6 +23,7 @@ const READERS: Partial<Record<KindName, (text: string) => unknown>> = {
   year: readTypedYear,
   barcode: readTypedBarcode,
   tags: splitTags,
+  count: (text) => Number(text.trim() || 1),
   date: (text) => readTypedDate(text.trim()) || null,
 };
 

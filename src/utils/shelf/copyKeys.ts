@@ -1,7 +1,7 @@
 import { barcodeKeys } from '../contract/barcode';
 import type { Copy } from '../contract/copy';
 import { COPY_FIELDS } from '../contract/copyFields';
-import type { Details } from '../contract/editionDetails';
+import { containedTitles, type Details } from '../contract/editionDetails';
 import { EDITION_FIELDS } from '../contract/editionFields';
 import type { FieldTable } from '../contract/fieldTable';
 import { foldText, squeeze } from '../contract/fold';
@@ -105,6 +105,10 @@ export function keysOf(copy: Copy): CopyKeys {
   if (!keys) {
     const title = titleKeys(copy.movie.title);
     const searched = searchedTitle(title);
+    for (const other of containedTitles(shownDetails(copy)).map(titleKeys).map(searchedTitle)) {
+      searched.whole = [...searched.whole, ...other.whole];
+      searched.text += other.text;
+    }
     const codes = [ownBarcode(copy), copy.edition?.barcode].map((code) =>
       code ? barcodeKeys(code) : [],
     );

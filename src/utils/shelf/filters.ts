@@ -40,6 +40,11 @@ export const SWITCHES = {
   'Sell-through': format('market', 'sell_through'),
   'Hi-Fi Stereo': format('hifi_stereo', true),
   Screener: format('screener', true),
+  NTSC: format('video_standard', 'ntsc'),
+  PAL: format('video_standard', 'pal'),
+  SECAM: format('video_standard', 'secam'),
+  'Several tapes': ['tape_count', (copy) => (shownDetails(copy).tape_count ?? 1) > 1],
+  'Several titles': ['also_contains', (copy) => !!shownDetails(copy).also_contains],
 } satisfies Record<string, [about: string, Test]>;
 export type Switch = keyof typeof SWITCHES;
 

@@ -1,9 +1,10 @@
 import { isSameBarcode, keysInTurn } from '../contract/barcode';
 import type { Copy } from '../contract/copy';
 import { groupedBy } from '../contract/groups';
+import { readLoosely } from '../contract/looseTitle';
 import { type Movie, standsFor } from '../contract/movie';
 import { counted } from '../contract/phrases';
-import { titleKeys } from '../contract/titleKeys';
+import { areSameTitle, titleKeys } from '../contract/titleKeys';
 import { gradeText } from '../text/tapeText';
 import { keysOf, ownBarcode } from './copyKeys';
 
@@ -34,6 +35,14 @@ export function ownedLine(copies: Copy[], what: string): string[] {
 export function copiesOfFilm(copies: Copy[], film: Movie): Copy[] {
   const title = titleKeys(film.title);
   return copies.filter((copy) => standsFor(copy.movie, film, keysOf(copy).title, title));
+}
+
+/** Tapes that have a film of this name on them, whatever its year. */
+export function copiesTitled(copies: Copy[], name: string): Copy[] {
+  const readings = readLoosely(name);
+  return copies.filter((copy) =>
+    readings.some((reading) => areSameTitle(keysOf(copy).title, reading)),
+  );
 }
 
 /** What the collector has of these films, apart from the copies already accounted for. */

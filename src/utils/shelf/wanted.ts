@@ -3,29 +3,27 @@ import type { Copy } from '../contract/copy';
 import { COPY_FIELDS } from '../contract/copyFields';
 import type { Edition } from '../contract/edition';
 import { columnOf } from '../contract/fieldTable';
-import { type Movie, standsFor } from '../contract/movie';
+import type { Movie } from '../contract/movie';
 import { joined } from '../contract/phrases';
-import { titleKeys } from '../contract/titleKeys';
 import type { Want } from '../contract/want';
 import { editionName } from '../text/tapeText';
-import { keysOf } from './copyKeys';
+import { copiesOfFilm, copiesTitled } from './ownership';
 import { searchShelf } from './search';
 
 export const ON_WANT_LIST = 'On your want list';
 
-export const wantsOfFilm = (wants: Want[], film: Movie): Want[] => {
-  const title = titleKeys(film.title);
-  return wants.filter((want) => standsFor(want.movie, film, keysOf(asCopy(want)).title, title));
-};
+export const wantsOfFilm = (wants: Want[], film: Movie): Want[] =>
+  wantsWhere(wants, (copies) => copiesOfFilm(copies, film));
 
 /** Whether a tape of this edition is what was wanted. */
 export const isMetBy = (want: Want, edition: Edition | null): boolean =>
   !want.edition || want.edition.id === edition?.id;
 
-/** The wants that a scanned code bears on: by its barcode, or by the films that it was found to be. */
-export function wantsOfScan(wants: Want[], code: string, films: Movie[]): Want[] {
+/** The wants that a scanned code bears on: by its barcode, by the films that it was found to be, or by its name in a list. */
+export function wantsOfScan(wants: Want[], code: string, films: Movie[], name?: string): Want[] {
+  const byName = name ? wantsWhere(wants, (copies) => copiesTitled(copies, name)) : [];
   const byCode = wants.filter(({ barcodes }) => barcodes.some((each) => isSameBarcode(each, code)));
-  return [...new Set([...byCode, ...films.flatMap((film) => wantsOfFilm(wants, film))])];
+  return [...new Set([...byCode, ...byName, ...films.flatMap((film) => wantsOfFilm(wants, film))])];
 }
 
 export const wantDetail = ({ edition, note }: Want): string =>
@@ -47,7 +45,10 @@ function asCopy(want: Want): Copy {
   return copy;
 }
 
-export function searchWants(wants: Want[], query: string): Want[] {
+function wantsWhere(wants: Want[], choose: (copies: Copy[]) => Copy[]): Want[] {
   const byId = new Map(wants.map((want) => [want.id, want]));
-  return searchShelf(wants.map(asCopy), query).matches.map(({ id }) => byId.get(id) as Want);
+  return choose(wants.map(asCopy)).map(({ id }) => byId.get(id) as Want);
 }
+
+export const searchWants = (wants: Want[], query: string): Want[] =>
+  wantsWhere(wants, (copies) => searchShelf(copies, query).matches);

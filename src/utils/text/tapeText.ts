@@ -1,5 +1,6 @@
 import type { Copy } from '../contract/copy';
 import type { Edition } from '../contract/edition';
+import { containedTitles } from '../contract/editionDetails';
 import { EDITION_FIELDS, type EditionFields } from '../contract/editionFields';
 import type { Movie } from '../contract/movie';
 import { joined } from '../contract/phrases';
@@ -9,6 +10,8 @@ export const STATUS_WORDS = {
   approved: null,
   pending: 'pending edition',
   rejected: 'Edition rejected – choose another',
+  merged: 'Merged into another edition',
+  retired: 'Retired from the catalog',
 } as const;
 
 export const gradeText = (grade: number | null): string => grade?.toFixed(1) ?? 'Ungraded';
@@ -22,12 +25,16 @@ export const titleWithYear = ({
 /** What sets an edition apart, most telling first. */
 export function editionTraits(edition: Partial<EditionFields>): string[] {
   const { big_box, screener, case_type = 'other', market = 'unknown', hifi_stereo } = edition;
+  const { video_standard = 'unknown', tape_count = 1, also_contains } = edition;
   return [
+    !!also_contains && `With ${containedTitles(edition).slice(0, 3).join(', ')}`,
     big_box && EDITION_FIELDS.big_box.label,
     screener && EDITION_FIELDS.screener.label,
     case_type !== 'other' && EDITION_FIELDS.case_type.choices[case_type],
     market !== 'unknown' && EDITION_FIELDS.market.choices[market],
     hifi_stereo && 'Hi-Fi',
+    video_standard !== 'unknown' && EDITION_FIELDS.video_standard.choices[video_standard],
+    tape_count > 1 && `${tape_count} tapes`,
   ].filter((trait) => trait !== false && trait !== undefined);
 }
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { barcodeSpellings } from '../../../../src/utils/contract/barcode';
 import type { EditionWithMovie } from '../../../../src/utils/contract/edition';
-import { groupedBy } from '../../../../src/utils/contract/groups';
+import { groupedBy, uniqueBy } from '../../../../src/utils/contract/groups';
 import { isAmong } from '../../../http/sqlFunctions';
 import { usableEditions } from '../../editions/readEdition';
 import type { Candidate } from '../../movies/search/ranking';
@@ -50,7 +50,12 @@ export async function lookUpInCatalog(
 
   const moviesByTitle = indexed(movies, (movie) => titlesOf(movie).flatMap(({ whole }) => whole));
   const moviesById = indexed(movies, (movie) => [movie.tmdb_id, movie.imdb_id]);
-  const editionsBy = indexed(editions, (edition) => [edition.id, edition.barcode]);
+  const foundBy = indexed(editions, ({ id, barcode }) => [id, barcode]);
+  const editionsBy = (keys: unknown[]): EditionWithMovie[] =>
+    uniqueBy(
+      foundBy(keys).map(({ edition }) => edition),
+      ({ id }) => id,
+    );
   return rows.map((row, index) => ({
     edition: editionsBy([row.edition_id])[0],
     byId: moviesById([row.tmdb_id ?? row.imdb_id])[0],

@@ -4,6 +4,7 @@ import {
   hasValidCheckDigit,
   readTypedBarcode,
 } from '../../../../src/utils/contract/barcode';
+import { countKind } from '../../../../src/utils/contract/fieldKinds';
 import { id, oneToTen, year } from '../../../../src/utils/contract/fields';
 import { type KindName, namesOf } from '../../../../src/utils/contract/fieldTable';
 import { squeeze } from '../../../../src/utils/contract/fold';
@@ -117,6 +118,7 @@ const BY_KIND: Record<KindName, Reader> = {
   date: orBlank(readDate),
   price: orBlank(by(price)),
   barcode: orBlank(readBarcode),
+  count: orBlank(by(countKind.input, whole)),
   tags: by(tags, splitTags),
 };
 

@@ -51,8 +51,8 @@ const wantValues = ({ note, ...want }: Want): SheetValues => ({
   ownership: 'wish list',
 });
 
-function cellsOf(values: SheetValues): string[] {
-  return EXPORTED.map((column) => {
+function cellsOf(values: SheetValues, columns: Column[]): string[] {
+  return columns.map((column) => {
     const text = cellText(values[column]);
     return typeof values[column] === 'number' || NEVER_TEXT.includes(column)
       ? text
@@ -63,14 +63,16 @@ function cellsOf(values: SheetValues): string[] {
 const lines = (rows: string[][]): string => `${Papa.unparse(rows, { quotes: true })}\r\n`;
 
 /** The byte order mark is what makes Excel read accents as UTF-8. */
-export async function exportShelf(
+export const csvHeader = (columns: Column[]): string => `\uFEFF${lines([columns.map(headerOf)])}`;
+
+export const csvRows = (rows: SheetValues[], columns: Column[]): string =>
+  rows.length > 0 ? lines(rows.map((row) => cellsOf(row, columns))) : '';
+
+export async function* exportShelf(
   pages: AsyncIterable<Copy[]>,
   wants: AsyncIterable<Want[]>,
-): Promise<string> {
-  let csv = `\uFEFF${lines([EXPORTED.map(headerOf)])}`;
-  for await (const page of pages)
-    if (page.length > 0) csv += lines(page.map(sheetValuesOf).map(cellsOf));
-  for await (const page of wants)
-    if (page.length > 0) csv += lines(page.map(wantValues).map(cellsOf));
-  return csv;
+): AsyncGenerator<string> {
+  yield csvHeader(EXPORTED);
+  for await (const page of pages) yield csvRows(page.map(sheetValuesOf), EXPORTED);
+  for await (const page of wants) yield csvRows(page.map(wantValues), EXPORTED);
 }

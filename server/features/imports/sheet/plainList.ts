@@ -5,7 +5,9 @@ const LOOKS = { Title: /\p{L}/u, Year: /^(?:19|20)\d\d$/, Barcode: /^\d{10,14}$/
 
 /** Names the columns of a list that has no header, by what most of their cells look like. */
 export function withGuessedHeaders(rows: Rows): { headers: string[]; rows: Rows } {
-  const headers = Array<string>(Math.max(...rows.map(({ cells }) => cells.length))).fill('');
+  const headers = Array<string>(
+    rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 0),
+  ).fill('');
   function isMostly(look: RegExp, column: number): boolean {
     const filled = rows.flatMap(({ cells }) => cells[column] || []);
     return filled.filter((cell) => look.test(cell)).length * 2 > filled.length;

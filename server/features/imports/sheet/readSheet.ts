@@ -11,12 +11,7 @@ export interface Sheet {
   notice?: string;
 }
 
-const {
-  rows: MOST_ROWS,
-  columns: MOST_COLUMNS,
-  cell: LONGEST_CELL,
-  bytes: MOST_TEXT,
-} = LIMITS.import;
+const { columns: MOST_COLUMNS, cell: LONGEST_CELL } = LIMITS.import;
 
 function requireShort(cells: string[], limit: number, line: number): void {
   if (cells.some((cell) => cell.length > limit))
@@ -25,7 +20,10 @@ function requireShort(cells: string[], limit: number, line: number): void {
     );
 }
 
-export async function readSheet(file: Buffer): Promise<Sheet> {
+export async function readSheet(
+  file: Buffer,
+  most: Record<'rows' | 'bytes', number> = LIMITS.import,
+): Promise<Sheet> {
   const { header, eachRow, notice } = isWorkbook(file) ? await readWorkbook(file) : readText(file);
   const sheet: Sheet = { headers: [], rows: [], notice };
   let [line, size] = [0, 0];
@@ -44,9 +42,9 @@ export async function readSheet(file: Buffer): Promise<Sheet> {
     if (isHeader) sheet.headers = written.slice(0, MOST_COLUMNS).map((cell) => cell.trim());
     else if (!repeatsHeader && !/^(```\w*)?$/.test(text)) sheet.rows.push({ line, cells });
 
-    if (sheet.rows.length > MOST_ROWS) throw tooLarge(MOST_ROWS, 'rows');
+    if (sheet.rows.length > most.rows) throw tooLarge(most.rows, 'rows');
     // A workbook stores a text once, however many cells have it.
-    if ((size += text.length) > MOST_TEXT) throw tooLarge(MOST_TEXT / 2 ** 20, 'MB of text');
+    if ((size += text.length) > most.bytes) throw tooLarge(most.bytes / 2 ** 20, 'MB of text');
   });
 
   if (header.index < 0 && header.known > 0) {

@@ -1,10 +1,12 @@
 import type * as z from 'zod';
+import { uniqueBy } from '../../../../src/utils/contract/groups';
 import { readLoosely } from '../../../../src/utils/contract/looseTitle';
 import type {
   FoundMovie,
   MovieSearch,
   movieSearchQuery,
 } from '../../../../src/utils/contract/movieSearch';
+import type { Reading } from '../../../../src/utils/contract/titleQuery';
 import type { FilmPage } from '../../../tmdb/replies';
 import { TmdbUnavailable } from '../../../tmdb/throttle';
 import { readLink } from './links';
@@ -15,6 +17,7 @@ import {
   followLink,
   searchCatalog,
   type Searcher,
+  searchSets,
   searchTmdb,
 } from './sources';
 
@@ -41,14 +44,24 @@ async function askProvider(
   }
 }
 
+async function filmsInCatalog(searcher: Searcher, readings: Reading[]): Promise<Candidate[]> {
+  const [titled, sets] = await Promise.all([
+    searchCatalog(searcher, readings),
+    searchSets(searcher, readings),
+  ]);
+  const ranked = [...titled, ...rank(sets, readings)].sort((a, b) => b.score - a.score);
+  return uniqueBy(
+    ranked.map(({ movie }) => movie),
+    ({ id }) => id,
+  );
+}
+
 /** Page n merges the catalog's nth twenty with TMDB's nth page. */
 export async function searchMovies(searcher: Searcher, query: Query): Promise<MovieSearch> {
   const link = readLink(query.q);
   const readings = readLoosely(query.q);
   const [catalog, { films, totalPages, provider }] = await Promise.all([
-    link
-      ? findInCatalog(searcher, [], [link])
-      : searchCatalog(searcher, readings).then((ranked) => ranked.map(({ movie }) => movie)),
+    link ? findInCatalog(searcher, [], [link]) : filmsInCatalog(searcher, readings),
     askProvider(searcher, query),
   ]);
 

@@ -1,9 +1,16 @@
+import type { Edition } from '../../../../src/utils/contract/edition';
+import { containedTitles } from '../../../../src/utils/contract/editionDetails';
+import { foldText } from '../../../../src/utils/contract/fold';
+import { uniqueBy } from '../../../../src/utils/contract/groups';
 import { type LooseReading, readLoosely } from '../../../../src/utils/contract/looseTitle';
+import { titleKeys } from '../../../../src/utils/contract/titleKeys';
 import { ALIKE } from '../../../../src/utils/contract/titleLikeness';
+import { searchedTitle, TitleMatcher } from '../../../../src/utils/contract/titleMatch';
 import { type Reading, reading, readQuery } from '../../../../src/utils/contract/titleQuery';
 import type { Caller } from '../../../db/viewer';
 import type { FilmSource } from '../../../tmdb/client';
 import type { Film, FilmPage } from '../../../tmdb/replies';
+import { wordsQuery } from '../../editions/searchEditions';
 import type { Link } from './links';
 import { asQuery, otherQueries } from './otherQueries';
 import { type Candidate, isStrong, LOOSE, rank, type Ranked } from './ranking';
@@ -46,10 +53,37 @@ export async function searchCatalog(
     const loose = await candidates(
       database.call(session, 'search_movies', [readings.at(-1)?.whole ?? [], true]),
     );
-    found = [...new Map([...found, ...loose].map((movie) => [movie.id, movie])).values()];
+    found = uniqueBy([...found, ...loose], ({ id }) => id);
     ranked = rank(found, readings);
   }
   return ranked.filter(({ match }) => match >= WEAKEST_SHOWN);
+}
+
+/** Films that share a tape with one whose title fits, each with that title among its own. */
+export async function searchSets(
+  { database, session }: Searcher,
+  readings: Reading[],
+): Promise<(Candidate & { also_contains: string })[]> {
+  const core = readings.at(-1) as Reading;
+  const longest = core.bare.toSorted((a, b) => b.length - a.length).slice(0, 1);
+  const { sets, movies } = JSON.parse(
+    (await database.call(session, 'movies_containing', [
+      wordsQuery(longest.map(foldText)),
+    ])) as string,
+  ) as {
+    sets: Pick<Edition, 'movie_id' | 'also_contains'>[];
+    movies: Candidate[];
+  };
+  const matcher = new TitleMatcher(core);
+  return movies.flatMap((movie) => {
+    const title = sets
+      .filter(({ movie_id }) => movie_id === movie.id)
+      .flatMap(containedTitles)
+      .find((each) => matcher.match(searchedTitle(titleKeys(each))));
+    return title
+      ? { ...movie, also_contains: title, other_titles: [title, ...movie.other_titles] }
+      : [];
+  });
 }
 
 /** With a year, TMDB is also asked without it, since the year on a box is often not the film's. */

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { editionsApi } from '../../../state/api/editions';
-import type { ReviewStatus } from '../../../utils/contract/edition';
-import { timeAgo } from '../../../utils/dates';
+import type { EditionStanding } from '../../../utils/contract/edition';
 import { joined } from '../../../utils/contract/phrases';
-import { editionName } from '../../../utils/text/tapeText';
+import { timeAgo } from '../../../utils/dates';
+import { editionName, STATUS_WORDS } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { Segments } from '../../ui/choices';
 import { ListRow } from '../../ui/ListRow';
@@ -14,17 +14,19 @@ import { Empty } from '../../ui/states';
 import { Text, type Tone } from '../../ui/Text';
 import { MoveCopiesButton } from './MoveCopiesButton';
 
-const OUTCOMES: Record<ReviewStatus, [string, Tone]> = {
+const OUTCOMES: Record<EditionStanding, [string, Tone]> = {
   pending: ['Waiting for a moderator', 'accentText'],
   approved: ['Approved', 'good'],
   rejected: ['Rejected', 'danger'],
+  merged: [STATUS_WORDS.merged, 'muted'],
+  retired: [STATUS_WORDS.retired, 'muted'],
 };
 
 function Outcome({
   status,
   review_note,
 }: {
-  status: ReviewStatus;
+  status: EditionStanding;
   review_note: string | null;
 }): ReactElement {
   const [words, tone] = OUTCOMES[status];

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { editionsApi } from '../../../state/api/editions';
 import { useDebounced } from '../../../state/useDebounced';
+import { barcode as validBarcode } from '../../../utils/contract/barcode';
 import {
   EDITION_FIELDS,
   type EditionFields as Values,
@@ -12,6 +13,7 @@ import { asTyped, formSchema, type Typed } from '../../../utils/forms/typedField
 import { TableField } from '../../tape/TableField';
 import { Chip } from '../../ui/choices';
 import { VERBATIM } from '../../ui/Field';
+import { Fold } from '../../ui/Fold';
 import { Row, Stack } from '../../ui/layout';
 
 export type EditionForm = UseFormReturn<Typed<typeof EDITION_FIELDS>, unknown, Values>;
@@ -32,10 +34,14 @@ function CompanyField({ form, name }: CompanyProps): ReactElement {
   const typed = useWatch({ control: form.control, name });
   const [start] = useState(typed);
   const q = useDebounced(typed.trim());
-  const { currentData } = editionsApi.useCompaniesQuery(
-    q && q !== start ? { field: name, q } : skipToken,
+  const barcode = useDebounced(
+    validBarcode.safeParse(useWatch({ control: form.control, name: 'barcode' })).data,
   );
-  const names = currentData?.items.filter((each) => each !== typed).slice(0, 4) ?? [];
+  const whenBlank = name === 'distributor' && !q ? { field: name, barcode } : skipToken;
+  const { currentData } = editionsApi.useCompaniesQuery(
+    q && q !== start ? { field: name, q } : whenBlank,
+  );
+  const names = currentData?.items.filter((each) => each !== typed).slice(0, 5) ?? [];
   return (
     <Stack gap={8}>
       <TableField
@@ -62,6 +68,11 @@ function CompanyField({ form, name }: CompanyProps): ReactElement {
 
 export function EditionFields({ form }: { form: EditionForm }): ReactElement {
   const common = { control: form.control, table: EDITION_FIELDS };
+  const [standard, count, others] = form.getValues([
+    'video_standard',
+    'tape_count',
+    'also_contains',
+  ]);
   return (
     <>
       <CompanyField form={form} name="distributor" />
@@ -78,6 +89,14 @@ export function EditionFields({ form }: { form: EditionForm }): ReactElement {
       <CompanyField form={form} name="studio" />
       <TableField {...common} name="variant_label" />
       <TableField {...common} name="extra_notes" />
+      <Fold
+        label="PAL or NTSC, sets and double features"
+        isInUse={standard !== 'unknown' || count !== '1' || others !== ''}
+      >
+        <TableField {...common} name="video_standard" />
+        <TableField {...common} name="tape_count" />
+        <TableField {...common} name="also_contains" />
+      </Fold>
     </>
   );
 }

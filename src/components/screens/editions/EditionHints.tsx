@@ -5,10 +5,10 @@ import { editionsApi } from '../../../state/api/editions';
 import { useDebounced } from '../../../state/useDebounced';
 import { barcode as validBarcode } from '../../../utils/contract/barcode';
 import type { Edition } from '../../../utils/contract/edition';
-import { foldText } from '../../../utils/contract/fold';
+import { isSameCompany } from '../../../utils/contract/editionDetails';
 import type { Movie } from '../../../utils/contract/movie';
-import { valueWarnings } from '../../../utils/editionWarnings';
 import { joined } from '../../../utils/contract/phrases';
+import { valueWarnings } from '../../../utils/editionWarnings';
 import { editionName } from '../../../utils/text/tapeText';
 import { Notice } from '../../ui/Notice';
 import type { EditionForm } from './EditionFields';
@@ -30,7 +30,9 @@ export function EditionHints({ form, movie, except, siblings = [], onUse }: Prop
   const catalog_number = useDebounced(typed.catalog_number?.trim() || undefined, 400);
   const distributor = useDebounced(typed.distributor ?? '', 400);
   const query =
-    barcode || catalog_number ? { barcode, catalog_number, distributor, except } : skipToken;
+    barcode || catalog_number
+      ? { barcode, catalog_number, distributor, except, movie_id: movie.id }
+      : skipToken;
   const twins = editionsApi.useSimilarEditionsQuery(query).currentData?.items ?? [];
   const year = typed.release_year?.length === 4 ? Number(typed.release_year) : null;
 
@@ -39,12 +41,11 @@ export function EditionHints({ form, movie, except, siblings = [], onUse }: Prop
   const lookalike = siblings.find(
     (other) =>
       other.status !== 'rejected' &&
-      distributor !== '' &&
-      foldText(other.distributor) === foldText(distributor) &&
+      isSameCompany(other.distributor, distributor) &&
       other.release_year === year,
   );
   const [warning] = valueWarnings({ barcode, release_year: year }, movie);
-  const shared = twin?.same_barcode ? 'barcode' : 'distributor and catalog number';
+  const shared = twin?.same_barcode ? 'barcode' : 'catalog number';
   return (
     <>
       {twin && (

@@ -63,7 +63,7 @@ function Actions({
   const choose = useChooseEdition(purpose);
   const { id: editionId, status } = edition;
   const isOwn = edition.created_by?.id === useMe().id;
-  if (status !== 'approved' && !isOwn) return null;
+  if (status === 'retired' || (status !== 'approved' && !isOwn)) return null;
   return (
     <Row>
       {status === 'approved' ? (
@@ -138,6 +138,14 @@ export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): Re
             <Wanting edition={edition} />
             <MoveCopiesButton edition={edition} />
             <Comparison fields={EDITION_FIELD_NAMES} columns={[{ values: edition }]} />
+            {edition.distributor !== '' && (
+              <ListRow
+                title={`All from ${edition.distributor}`}
+                onPress={() =>
+                  navigation.navigate('Distributor', { ...purpose, name: edition.distributor })
+                }
+              />
+            )}
             <ListRow
               title="About this film"
               onPress={() =>

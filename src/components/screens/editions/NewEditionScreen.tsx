@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { editionsApi } from '../../../state/api/editions';
 import { useMovie } from '../../../state/catalogHooks';
@@ -40,7 +41,9 @@ function NewEditionForm({
   const copy = useAppSelector((state) =>
     state.shelf.copies.find(({ id }) => id === purpose.copyId),
   );
+  const scan = editionsApi.endpoints.editionsByBarcode.useQueryState(purpose.barcode ?? skipToken);
   const form = useEditionForm({
+    ...scan.currentData?.hints?.[0]?.details,
     ...copy?.edition_hint,
     barcode: copy ? ownBarcode(copy) : purpose.barcode,
   });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
@@ -7,14 +7,17 @@ import { useEdition } from '../../../state/catalogHooks';
 import { useSuggestion } from '../../../state/useSuggestion';
 import { changedFields } from '../../../utils/changedFields';
 import type { EditionDetail } from '../../../utils/contract/edition';
+import { namesOf } from '../../../utils/contract/fieldTable';
 import type { Movie } from '../../../utils/contract/movie';
-import { reason } from '../../../utils/contract/suggestion';
+import { reason, type RepairKind } from '../../../utils/contract/suggestion';
 import { refusal } from '../../../utils/failure';
 import type { ScreenProps } from '../../../utils/routes';
 import { editionName } from '../../../utils/text/tapeText';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Field } from '../../ui/Field';
-import { Section } from '../../ui/layout';
+import { Fold } from '../../ui/Fold';
+import { Section, Stack } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { ScreenFor } from '../../ui/ScreenFor';
@@ -28,6 +31,37 @@ import { MovieChoice } from './MovieChoice';
 
 const TITLE = 'Suggest fix';
 const reasonForm = z.object({ reason });
+
+const REPAIRS: Record<RepairKind, string> = {
+  edition_merge: 'It repeats another edition',
+  edition_retire: 'It should not be in the catalog',
+  movie_merge: 'Its film is listed twice',
+  movie_rename: 'Its film’s title or year is wrong',
+};
+
+function Repairs({ edition: { id: editionId, movie } }: { edition: EditionDetail }): ReactElement {
+  const navigation = useNavigation();
+  const kinds = namesOf(REPAIRS).filter(
+    (kind) => kind !== 'movie_rename' || movie.tmdb_id === null,
+  );
+  return (
+    <Fold label="A duplicate, or a bigger fault" isInUse={false}>
+      <Stack gap={0}>
+        {kinds.map((kind) => (
+          <ListRow
+            key={kind}
+            title={REPAIRS[kind]}
+            onPress={() =>
+              navigation.dispatch(
+                StackActions.replace('Repair', { kind, editionId, movieId: movie.id }),
+              )
+            }
+          />
+        ))}
+      </Stack>
+    </Fold>
+  );
+}
 
 function SuggestFixForm({ edition }: { edition: EditionDetail }): ReactElement {
   const navigation = useNavigation();
@@ -70,6 +104,7 @@ function SuggestFixForm({ edition }: { edition: EditionDetail }): ReactElement {
         </Text>
       </MovieHeading>
       <MovieChoice current={edition.movie} chosen={movie} onChange={setMovie} />
+      <Repairs edition={edition} />
       <Section title="Change what is wrong" />
       <EditionFields form={fields} />
       <Field

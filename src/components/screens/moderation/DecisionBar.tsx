@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { useAppSelector, useMe } from '../../../state/hooks';
 import type { UserRef } from '../../../utils/contract/account';
 import { API_LEVEL } from '../../../utils/contract/apiLevel';
-import type { ReviewStatus } from '../../../utils/contract/edition';
+import type { EditionStanding } from '../../../utils/contract/edition';
 import { rejectionNote } from '../../../utils/contract/moderation';
 import { UPDATE_APP } from '../../../utils/versions/updateAdvice';
 import { Button } from '../../ui/Button';
@@ -20,7 +20,7 @@ import type { Decide } from './useDecision';
 const noteForm = z.object({ note: rejectionNote });
 
 interface Props {
-  status: ReviewStatus;
+  status: EditionStanding;
   author: UserRef | null;
   decide: Decide;
   /** Common reasons: a short name, and the note that it writes. */

@@ -15,24 +15,40 @@ interface Props {
   onTakeBack: () => void;
 }
 
+const ACTS: Partial<Record<string, string>> = {
+  edition_merge: 'Editions merged',
+  edition_retire: 'Edition retired',
+  movie_merge: 'Films merged',
+  movie_rename: 'Film renamed',
+};
+
 export function DecisionRow({ decision, onTakeBack }: Props): ReactElement {
   const navigation = useNavigation();
   const { edition, verdict, proposal, taken_back_at, take_back_obstacle: obstacle } = decision;
+  const act = ACTS[decision.action ?? ''];
   const people = [
-    `Sent by ${nameOf(decision.author)}`,
-    `${verdict} by ${nameOf(decision.moderator)}, ${timeAgo(decision.created_at)}`,
+    (proposal ?? !act) && `Sent by ${nameOf(decision.author)}`,
+    `${act && !proposal ? 'Done' : verdict} by ${nameOf(decision.moderator)}, ${timeAgo(decision.created_at)}`,
   ];
   return (
     <ListRow
-      title={edition.movie.title}
-      detail={editionName(edition)}
-      onPress={() => navigation.navigate('Edition', { editionId: edition.id })}
+      title={(edition?.movie ?? decision.before.movie)?.title ?? ''}
+      detail={edition ? editionName(edition) : undefined}
+      onPress={
+        edition ? () => navigation.navigate('Edition', { editionId: edition.id }) : undefined
+      }
       actions={!taken_back_at && !obstacle && <Chip label="Take back" onPress={onTakeBack} />}
     >
       <Text variant="label" tone={verdict === 'approved' ? 'good' : 'danger'}>
-        {joined(`${decision.suggestion_id ? 'Suggestion' : 'Edition'} ${verdict}`, decision.note)}
+        {joined(
+          act ?? `${decision.suggestion_id ? 'Suggestion' : 'Edition'} ${verdict}`,
+          decision.note,
+        )}
       </Text>
-      <ChangeLines {...(verdict === 'rejected' && proposal ? proposal : decision)} />
+      <ChangeLines
+        target_type={decision.action}
+        {...(verdict === 'rejected' && proposal ? proposal : decision)}
+      />
       {proposal && <Text variant="small">“{proposal.reason}”</Text>}
       <Text variant="caption" tone="muted">
         {joined(...people)}

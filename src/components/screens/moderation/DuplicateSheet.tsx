@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { editionsApi } from '../../../state/api/editions';
 import { useMovie } from '../../../state/catalogHooks';
 import type { Edition } from '../../../utils/contract/edition';
-import type { EditionReview } from '../../../utils/contract/moderation';
+import { twinQueryFor } from '../../../utils/contract/moderation';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { EditionRow } from '../../tape/EditionRow';
 import { Sheet } from '../../ui/Sheet';
@@ -9,7 +10,9 @@ import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
 
 interface Props {
-  edition: EditionReview;
+  edition: Edition;
+  /** What choosing one does. */
+  effect: string;
   onChoose: (original: Edition) => void;
   onClose: () => void;
 }
@@ -17,13 +20,14 @@ interface Props {
 const isApproved = ({ status }: Edition): boolean => status === 'approved';
 
 /** Its twins first, then the film's other approved editions. */
-export function DuplicateSheet({ edition, onChoose, onClose }: Props): ReactElement {
-  const twins = edition.twins.filter(isApproved);
+export function DuplicateSheet({ edition, effect, onChoose, onClose }: Props): ReactElement {
+  const twins =
+    editionsApi
+      .useSimilarEditionsQuery(twinQueryFor(edition))
+      .currentData?.items.filter(isApproved) ?? [];
   return (
     <Sheet title="Duplicate of…" onClose={onClose}>
-      <Text tone="muted">
-        Choosing one rejects the submission. Its owner can then move their copies across in one tap.
-      </Text>
+      <Text tone="muted">{effect}</Text>
       {twins.map((twin) => (
         <EditionRow
           key={twin.id}
@@ -35,12 +39,12 @@ export function DuplicateSheet({ edition, onChoose, onClose }: Props): ReactElem
       <Loaded result={useMovie(edition.movie_id)}>
         {({ editions }) => {
           const others = editions.filter(
-            (each) => isApproved(each) && !twins.some(({ id }) => id === each.id),
+            (each) => isApproved(each) && ![edition, ...twins].some(({ id }) => id === each.id),
           );
           if (others.length + twins.length === 0)
             return (
               <Text>
-                This film has no approved edition yet. If its twin is pending, approve that first.
+                This film has no other approved edition. If its twin is pending, approve that first.
               </Text>
             );
           return others.map((other) => (

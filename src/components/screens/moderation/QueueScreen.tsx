@@ -3,13 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { moderationApi, type Queue } from '../../../state/api/moderation';
 import { useMe } from '../../../state/hooks';
 import type { UserRef } from '../../../utils/contract/account';
-import { timeAgo } from '../../../utils/dates';
 import { joined } from '../../../utils/contract/phrases';
+import { timeAgo } from '../../../utils/dates';
 import { editionName } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { Poster } from '../../tape/Poster';
 import { Button } from '../../ui/Button';
 import { Segments } from '../../ui/choices';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
@@ -85,7 +86,14 @@ export function QueueScreen(): ReactElement {
       fixed
       title="Moderation"
       actions={
-        <Button kind="quiet" label="History" onPress={() => navigation.navigate('Decisions')} />
+        <Row gap={12}>
+          <Button
+            kind="quiet"
+            label="Titles"
+            onPress={() => navigation.navigate('CatalogTitles')}
+          />
+          <Button kind="quiet" label="History" onPress={() => navigation.navigate('Decisions')} />
+        </Row>
       }
       toolbar={<Segments label="Queue" options={tabs} value={queue} onChange={setQueue} />}
     >

@@ -96,7 +96,12 @@ function EditionUnderReview({
       />
       {sheet === 'tidy' && <TidySheet edition={edition} decide={decide} onClose={close} />}
       {sheet === 'duplicate' && (
-        <DuplicateSheet edition={edition} onChoose={rejectAsDuplicate} onClose={close} />
+        <DuplicateSheet
+          edition={edition}
+          effect="Choosing one rejects the submission. Its owner can then move their copies across in one tap."
+          onChoose={rejectAsDuplicate}
+          onClose={close}
+        />
       )}
     </Screen>
   );

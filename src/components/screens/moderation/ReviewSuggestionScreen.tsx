@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { moderationApi } from '../../../state/api/moderation';
 import type { EditionWithMovie } from '../../../utils/contract/edition';
 import type { SuggestionReview } from '../../../utils/contract/moderation';
+import { repairKind } from '../../../utils/contract/suggestion';
 import { editionWarnings, twinWarning } from '../../../utils/editionWarnings';
 import type { ScreenProps } from '../../../utils/routes';
 import { ALL_FIELDS, Comparison, differs, fieldsOf } from '../../tape/Comparison';
@@ -13,6 +14,7 @@ import { Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { Contributor } from './Contributor';
 import { DecisionBar } from './DecisionBar';
+import { RepairView } from './RepairView';
 import { useDecision } from './useDecision';
 
 const TITLE = 'Suggestion';
@@ -35,6 +37,7 @@ function SuggestionUnderReview({ suggestion, edition, reload }: Props): ReactEle
     reload,
   );
   const { after, status, author, edition_then: then = suggestion.before, twins = [] } = suggestion;
+  const repair = repairKind.safeParse(suggestion.target_type).data;
   const proposed = { ...edition, ...after };
   const changed = fieldsOf(after);
   const stale =
@@ -68,14 +71,25 @@ function SuggestionUnderReview({ suggestion, edition, reload }: Props): ReactEle
           />
         </>
       )}
-      <Warnings lines={warnings} />
-      <Comparison
-        fields={[...changed, ...ALL_FIELDS.filter((field) => !changed.includes(field))]}
-        columns={[
-          { title: 'Current', values: edition },
-          { title: 'Proposed', values: proposed },
-        ]}
-      />
+      {repair ? (
+        <RepairView
+          kind={repair}
+          movie={suggestion.before.movie ?? edition.movie}
+          edition={edition}
+          after={after}
+        />
+      ) : (
+        <>
+          <Warnings lines={warnings} />
+          <Comparison
+            fields={[...changed, ...ALL_FIELDS.filter((field) => !changed.includes(field))]}
+            columns={[
+              { title: 'Current', values: edition },
+              { title: 'Proposed', values: proposed },
+            ]}
+          />
+        </>
+      )}
     </Screen>
   );
 }

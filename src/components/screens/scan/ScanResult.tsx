@@ -14,6 +14,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
 import { FailureNotice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { HintedFilms } from './HintedFilms';
 import type { Scan } from './useScanner';
 
 const MOST_LISTED = 3;
@@ -73,8 +74,13 @@ interface Props {
 }
 
 export function ScanResult({ scan, onChoose, onDismiss, retry }: Props): ReactElement {
-  const { code, owned, editions, error } = scan;
-  const wants = wantsOfScan(useWants(), code, editions?.map(({ movie }) => movie) ?? []);
+  const { code, owned, editions, hint, error } = scan;
+  const wants = wantsOfScan(
+    useWants(),
+    code,
+    editions?.map(({ movie }) => movie) ?? [],
+    hint?.title,
+  );
   return (
     <>
       <Row>
@@ -89,7 +95,8 @@ export function ScanResult({ scan, onChoose, onDismiss, retry }: Props): ReactEl
       <WantNotices wants={wants} />
       <FailureNotice error={error} retry={retry} />
       {!editions && !error && <Text tone="muted">Looking in the catalog…</Text>}
-      {editions?.length === 0 && owned.length === 0 && (
+      {hint && owned.length === 0 && <HintedFilms key={code} hint={hint} barcode={code} />}
+      {editions?.length === 0 && owned.length === 0 && !hint && (
         <Text tone="muted">
           No edition in the catalog has this barcode. Search by title, and it is kept for a new
           edition.

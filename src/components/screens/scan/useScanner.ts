@@ -5,7 +5,7 @@ import { editionsApi } from '../../../state/api/editions';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { codeScanned } from '../../../state/recentScans';
 import type { Copy } from '../../../utils/contract/copy';
-import type { EditionWithMovie } from '../../../utils/contract/edition';
+import type { BarcodeHint, EditionWithMovie } from '../../../utils/contract/edition';
 import { tick } from '../../../utils/device/haptics';
 import type { Choice } from '../../../utils/routes';
 import { createConfirmer } from '../../../utils/scan/confirmer';
@@ -18,6 +18,8 @@ export interface Scan {
   owned: Copy[];
   /** Missing until the server has answered. */
   editions?: EditionWithMovie[];
+  /** What a list of barcodes calls it, if the catalog has no edition. */
+  hint?: BarcodeHint;
   error?: unknown;
 }
 
@@ -90,12 +92,14 @@ export function useScanner(start: string | undefined): Scanner {
 
   const { currentData, error, isFetching } = found;
   const editions = error || isFetching ? undefined : currentData?.items;
+  const hint = editions?.length === 0 ? currentData?.hints?.[0] : undefined;
   const copies = useAppSelector((state) => state.shelf.copies);
   const scan = code
     ? {
         code,
         owned: copiesWithBarcode(copies, code),
         editions,
+        hint,
         error: isFetching ? undefined : error,
       }
     : null;

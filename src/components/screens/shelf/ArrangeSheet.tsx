@@ -22,6 +22,8 @@ const OFFERED_SORTS: Sort[][] = [
   ['year', 'price', 'location'],
 ];
 const OFFERED_FACETS: Facet[] = ['location', 'tag', 'distributor', 'decade'];
+// These are offered only once a tape has them.
+const RARE = ['video_standard', 'tape_count', 'also_contains', 'hidden'];
 const MOST_CHOICES = 24;
 
 function FacetChoices({ facet }: { facet: Facet }): ReactElement {
@@ -87,6 +89,15 @@ function GradeRange(): ReactElement {
 
 export function ArrangeSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [{ sort, reversed, formats, facets, grades }, prefer] = usePreferences();
+  const copies = useAppSelector((state) => state.shelf.copies);
+  const inUse = useMemo(
+    () =>
+      namesOf(
+        SWITCHES,
+        ([about, test]) => !RARE.includes(about) || copies.some((copy) => test(copy, copies)),
+      ),
+    [copies],
+  );
   const [usual, reverse] = SORTS[sort].directions;
   return (
     <Sheet
@@ -113,7 +124,7 @@ export function ArrangeSheet({ onClose }: { onClose: () => void }): ReactElement
       </Section>
       <Section title="Only show">
         <Row wrap>
-          {namesOf(SWITCHES).map((name) => (
+          {inUse.map((name) => (
             <Chip
               key={name}
               label={name}

@@ -1,0 +1,64 @@
+import { resolve } from 'node:path';
+import { loadBarcodeList } from './barcodeLists';
+import type { Run } from './operations';
+
+interface Command {
+  /** Its words, and then what it takes, if anything. */
+  usage: string;
+  does: string;
+  work: (run: Run, argument: string) => Promise<string>;
+}
+
+export const COMMANDS: Command[] = [
+  {
+    usage: 'moderator add <username>',
+    does: 'Let a collector review editions and suggestions',
+    work: (run, username) => run({ name: 'add moderator', username }),
+  },
+  {
+    usage: 'moderator remove <username>',
+    does: 'Take that away',
+    work: (run, username) => run({ name: 'remove moderator', username }),
+  },
+  {
+    usage: 'moderator list',
+    does: 'Show the moderators',
+    work: (run) => run({ name: 'list moderators' }),
+  },
+  {
+    usage: 'reset-password <username>',
+    does: 'Print a one-time code for setting a new password',
+    work: (run, username) => run({ name: 'reset password', username }),
+  },
+  {
+    usage: 'catalog load <file>',
+    does: 'Load a list of barcodes and titles, as hints for scanning',
+    work: (run, file) =>
+      loadBarcodeList(file, async (hints) => Number(await run({ name: 'store hints', hints }))),
+  },
+  {
+    usage: 'catalog export <file>',
+    does: 'Write the approved editions as such a list',
+    work: (run, file) => run({ name: 'export catalog', file: resolve(file) }),
+  },
+  {
+    usage: 'backup <file>',
+    does: 'Write everything to one portable file',
+    work: (run, file) => run({ name: 'backup', file: resolve(file) }),
+  },
+  {
+    usage: 'restore <file>',
+    does: 'Load such a file into an empty database',
+    work: (run, file) => run({ name: 'restore', file: resolve(file) }),
+  },
+];
+
+export function commandFor(args: string[]): Command | undefined {
+  return COMMANDS.find(({ usage }) => {
+    const words = usage.split(' ');
+    return (
+      words.length === args.length &&
+      words.every((word, at) => word === args[at] || (word.startsWith('<') && args[at]))
+    );
+  });
+}

@@ -1,0 +1,224 @@
+-- Merging, retiring and renaming what is already in the catalog.
+
+create function private.is_repair(action text) returns boolean language sql immutable
+return action in ('edition_merge', 'edition_retire', 'movie_merge', 'movie_rename');
+
+-- A write that waited for a repair's lock must not land on what the repair has just emptied. It fails
+-- as a serialization error, so the request runs again and finds what was kept.
+create function private.refuse_repaired() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if exists (select from written w where (select merged_into from movies where id = w.movie_id) is not null) then
+    raise serialization_failure;
+  end if;
+  if tg_table_name in ('copies', 'wants') then
+    if exists (select from written w where (select status from editions where id = w.edition_id) in ('merged', 'retired')) then
+      raise serialization_failure;
+    end if;
+  end if;
+  return null;
+end $$;
+create trigger refuse_repaired after insert on copies referencing new table as written
+for each statement execute function private.refuse_repaired();
+create trigger refuse_repaired_edit after update on copies referencing new table as written
+for each statement execute function private.refuse_repaired();
+create trigger refuse_repaired after insert on editions referencing new table as written
+for each statement execute function private.refuse_repaired();
+create trigger refuse_repaired_edit after update on editions referencing new table as written
+for each statement execute function private.refuse_repaired();
+create trigger refuse_repaired after insert on wants referencing new table as written
+for each statement execute function private.refuse_repaired();
+create trigger refuse_repaired after insert on reviews referencing new table as written
+for each statement execute function private.refuse_repaired();
+
+-- `changes` names the edition or movie to be kept, or holds the new title and year.
+create function private.check_repair(action text, edition uuid, movie uuid, changes jsonb) returns void
+language plpgsql as $$
+declare
+  kept uuid := coalesce(changes ->> 'edition_id', changes ->> 'movie_id');
+  needed int := case when action like '%merge' then 2 else 1 end;
+begin
+  if kept in (edition, movie) then
+    perform refuse(400, 'invalid', 'Nothing can be merged into itself.', 'into');
+  elsif action like 'edition%' then
+    if (select count(*) from editions where id in (edition, kept) and status = 'approved') <> needed then
+      perform refuse(409, 'not_in_catalog', 'That edition is not in the catalog. It may have been merged or retired.');
+    end if;
+  elsif (select count(*) from movies where id in (movie, kept) and is_public and merged_into is null) <> needed then
+    perform refuse(409, 'not_in_catalog', 'That film is not in the catalog. It may have been merged.');
+  elsif action = 'movie_rename' and exists (select from movies where id = movie and tmdb_id is not null) then
+    perform refuse(400, 'invalid', 'This title comes from the movie database, so it cannot be renamed here.');
+  end if;
+end $$;
+
+create function private.record_moves(made decisions) returns void language sql
+begin atomic
+  insert into private.repair_moves
+  select made.id, id, owner_id from (
+    select id, owner_id, movie_id, edition_id from copies
+    union all select id, owner_id, movie_id, edition_id from wants
+  ) held
+  where (made.action like 'edition%' and edition_id = made.edition_id)
+    or (made.action = 'movie_merge' and movie_id = made.former_movie_id and edition_id is null)
+  union all select made.id, id, user_id from reviews where movie_id = made.former_movie_id
+  union all select made.id, id, null from movies where merged_into = made.former_movie_id
+  union all select made.id, id, null from editions where merged_into = made.edition_id or movie_id = made.former_movie_id
+  union all select made.id, id, null from suggestions where target_id = made.edition_id and status = 'pending';
+end;
+
+create function private.remove_edition(removed editions, kept editions) returns void language plpgsql as $$
+begin
+  if kept.id is null then
+    perform private.unidentify_copies(removed);
+  else
+    update copies set (movie_id, edition_id) = (kept.movie_id, kept.id) where edition_id = removed.id;
+  end if;
+  update wants set (movie_id, edition_id) = (coalesce(kept.movie_id, movie_id), kept.id) where edition_id = removed.id;
+  update import_rows set (movie_id, edition_id) = (coalesce(kept.movie_id, movie_id), kept.id)
+  where edition_id = removed.id;
+  update editions set merged_into = kept.id where merged_into = removed.id and kept.id is not null;
+  update suggestions
+  set status = 'rejected', reviewer_id = viewer_id(), version = version + 1,
+    review_note = 'Its edition has left the catalog.'
+  where target_id = removed.id and status = 'pending';
+  update editions set status = case when kept.id is null then 'retired' else 'merged' end, merged_into = kept.id
+  where id = removed.id;
+end $$;
+
+create function private.rename_movie(movie uuid, naming jsonb) returns void language sql
+begin atomic
+  update movies set title = naming ->> 'title', release_year = (naming ->> 'year')::int where id = movie;
+  select private.set_title_keys(movie, naming -> 'keys');
+end;
+
+create function private.repair(action text, edition uuid, movie uuid, changes jsonb, note text, suggestion uuid)
+returns uuid language plpgsql as $$
+declare
+  kept uuid := coalesce(changes ->> 'edition_id', changes ->> 'movie_id');
+  before jsonb := '{}';
+  made decisions;
+begin
+  -- This lock waits for every write that refers to these rows, and holds later ones back.
+  if action like 'edition%' then
+    perform from editions where id in (edition, kept) order by id for update;
+  else
+    perform from movies where id in (movie, kept) order by id for update;
+    before := jsonb_build_object('movie_id', movie);
+  end if;
+  perform private.check_repair(action, edition, movie, changes);
+  if action = 'movie_rename' then
+    select before || jsonb_build_object('title', title, 'year', release_year, 'keys', (
+      select jsonb_object_agg(key, whole) from private.title_keys where movie_id = movie
+    )) into before from movies where id = movie;
+  end if;
+  insert into decisions (action, edition_id, suggestion_id, verdict, moderator_id, note, before, after)
+  values (action, edition, suggestion, 'approved', viewer_id(), note, before, changes) returning * into made;
+
+  if action = 'movie_rename' then
+    perform private.rename_movie(movie, changes);
+    return made.id;
+  end if;
+  perform private.record_moves(made);
+  if action = 'movie_merge' then
+    perform private.move_contents(movie, kept, null);
+    update movies set merged_into = kept where id = movie;
+  else
+    perform private.remove_edition(e, (select k from editions k where id = kept)) from editions e where id = edition;
+  end if;
+  return made.id;
+end $$;
+
+-- A moderator's own repair, which nobody proposed.
+create function make_repair(action text, target uuid, kept uuid, note text) returns uuid
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform require_moderator();
+  case action
+    when 'edition_merge' then
+      return private.repair(action, target, null, jsonb_build_object('edition_id', kept), note, null);
+    when 'edition_retire' then
+      return private.repair(action, target, null, '{}', note, null);
+    when 'movie_merge' then
+      return private.repair(action, null, target, jsonb_build_object('movie_id', kept), note, null);
+  end case;
+end $$;
+
+-- What a repair of this edition or movie would move. Private shelves count, so these are only numbers.
+create function repair_impact(target uuid) returns json
+language sql stable security definer set search_path = public, pg_temp as $$
+  select require_moderator();
+  select json_build_object(
+    'editions', (select count(*) from editions where movie_id = target and status = 'approved'),
+    'copies', (select count(*) from copies where target in (movie_id, edition_id) and not hidden),
+    'wants', (
+      select count(*) from wants
+      where movie_id = coalesce((select movie_id from editions where id = target), target) and target in (movie_id, edition_id)
+    ),
+    'reviews', (select count(*) from reviews where movie_id = target)
+  )
+$$;
+
+create function private.repair_obstacle(made decisions) returns text language plpgsql stable as $$
+begin
+  if (case made.action
+    when 'edition_merge' then (select status <> 'approved' from editions where id = (made.after ->> 'edition_id')::uuid)
+    when 'movie_merge' then (select merged_into is not null from movies where id = (made.after ->> 'movie_id')::uuid)
+    when 'movie_rename' then (
+      select not made.after @> jsonb_build_object('title', title, 'year', release_year) from movies where id = made.former_movie_id
+    )
+  end) then
+    return 'What it led to has been changed again since. Take that back first.';
+  end if;
+  return null;
+end $$;
+
+-- Only what is still where the repair put it goes back.
+create function private.restore_edition(edition uuid, moved uuid[]) returns void language plpgsql as $$
+declare
+  former editions := (select e from editions e where id = edition for update);
+  details jsonb := private.details_of(former);
+begin
+  update editions set status = 'approved', merged_into = null where id = edition;
+  update editions set merged_into = edition where id = any (moved) and merged_into = former.merged_into;
+  update copies set (movie_id, edition_id) = (former.movie_id, edition)
+  where id = any (moved) and (edition_id = former.merged_into or (edition_id is null and movie_id = former.movie_id));
+  update wants set (movie_id, edition_id) = (former.movie_id, edition)
+  where id = any (moved) and (edition_id = former.merged_into or (edition_id is null and movie_id = former.movie_id));
+  update copy_details set edition_hint = (
+    select jsonb_object_agg(key, value) from jsonb_each(edition_hint - 'barcode') where value <> details -> key
+  )
+  where copy_id = any (array(select id from copies where edition_id = edition)) and edition_hint is not null;
+  update suggestions set status = 'pending', reviewer_id = null, review_note = null, version = version + 1
+  where id = any (moved) and (suggested_movie_id is null or exists (select from movies where id = suggested_movie_id));
+end $$;
+
+create function private.restore_movie(movie uuid, moved uuid[]) returns void language plpgsql as $$
+declare
+  kept uuid := (select merged_into from movies where id = movie for update);
+begin
+  update movies set merged_into = nullif(movie, id) where id = movie or (id = any (moved) and merged_into = kept);
+  update editions set movie_id = movie where id = any (moved) and movie_id = kept;
+  update copies set movie_id = movie where id = any (moved) and movie_id = kept and edition_id is null;
+  update wants set movie_id = movie where id = any (moved) and movie_id = kept and edition_id is null;
+  update reviews set movie_id = movie where id = any (moved) and movie_id = kept;
+  update reviews joined set body = nullif(left(joined.body, -length(own.body) - 2), '')
+  from reviews own
+  where own.movie_id = movie and own.is_appended and joined.id = own.folded_into
+    and right(E'\n\n' || joined.body, length(own.body) + 2) = E'\n\n' || own.body and joined.body <> own.body;
+  update reviews set folded_into = null, is_appended = false where movie_id = movie and folded_into is not null;
+end $$;
+
+create function private.undo_repair(made decisions) returns void language plpgsql as $$
+declare
+  moved uuid[];
+begin
+  with taken as (delete from private.repair_moves where decision_id = made.id returning row_id)
+  select array_agg(row_id) into moved from taken;
+  case made.action
+    when 'movie_rename' then perform private.rename_movie(made.former_movie_id, made.before);
+    when 'movie_merge' then perform private.restore_movie(made.former_movie_id, moved);
+    else perform private.restore_edition(made.edition_id, moved);
+  end case;
+end $$;
+
+grant execute on function make_repair, repair_impact to vhs_app;
