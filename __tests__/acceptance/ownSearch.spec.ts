@@ -36,7 +36,7 @@ test('a filter says what it hides from a search, and never hides a new tape', as
 
   await tap(page, 'Search all films');
   await field(page, 'Search by title').fill('deathstalker');
-  await tap(page, /^Deathstalker 1983/);
+  await tap(page, /^Deathstalker 1983(?!.*by hand)/);
   await tap(page, /^Edition not identified/);
   await tap(page, 'Save');
   await expect(tapes(page)).toHaveCount(3);

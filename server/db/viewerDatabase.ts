@@ -28,7 +28,9 @@ function queriesOn(connection: Connection, transaction: { open: boolean }): Tran
 // FROM runs first, so the role is checked and the viewer set before anything that is selected.
 const asViewer = (session: string): string => `from request_gate, enter_session(${session})`;
 
-const LOST_A_RACE = ['40P01', '40001'];
+// A deadlock and a serialization failure. A missing reference and a broken row rule count too, since
+// a merge may have moved what the request had just read.
+const LOST_A_RACE = ['40P01', '40001', '23503', '42501'];
 const MOST_TRIES = 3;
 
 export function createViewerDatabase(engine: Engine): ViewerDatabase {
