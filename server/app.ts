@@ -2,15 +2,18 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './features/accounts/routes';
 import { signInRoutes } from './features/accounts/signInRoutes';
+import { signUpRoutes } from './features/accounts/signUpRoutes';
 import { editionRoutes } from './features/editions/routes';
 import { feedRoutes } from './features/feed/routes';
 import { healthRoutes } from './features/health/routes';
 import { importRoutes } from './features/imports/routes';
 import { contributionRoutes } from './features/moderation/contributionRoutes';
+import { reportRoutes } from './features/moderation/reportRoutes';
 import { moderationRoutes } from './features/moderation/routes';
 import { suggestionRoutes } from './features/moderation/suggestionRoutes';
 import { posterRoutes } from './features/movies/posterRoutes';
 import { movieRoutes } from './features/movies/routes';
+import { blockRoutes } from './features/people/blockRoutes';
 import { peopleRoutes } from './features/people/routes';
 import { reviewRoutes } from './features/reviews/routes';
 import { bulkRoutes } from './features/shelf/bulkRoutes';
@@ -35,6 +38,7 @@ declare module 'fastify' {
 
 const FEATURES: Feature[] = [
   healthRoutes,
+  signUpRoutes,
   signInRoutes,
   accountRoutes,
   movieRoutes,
@@ -48,6 +52,8 @@ const FEATURES: Feature[] = [
   moderationRoutes,
   topTenRoutes,
   peopleRoutes,
+  blockRoutes,
+  reportRoutes,
   reviewRoutes,
   vcrRoutes,
   feedRoutes,

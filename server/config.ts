@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import * as z from 'zod';
+import type { DEFAULT_TEXTS } from '../src/utils/contract/notices';
 import { OperatorError } from './operatorError';
 
 export interface Config {
@@ -14,6 +15,10 @@ export interface Config {
   /** Addresses and ranges whose X-Forwarded-For is believed. */
   trustedProxies: string[];
   logLevel: string;
+  isByInvitation: boolean;
+  contact: string | null;
+  /** The operator's own words, in place of the standard ones. */
+  textFiles: Partial<typeof DEFAULT_TEXTS>;
   tmdb: { token: string | null; baseUrl: string; imageUrl: string; logoFile: string | null };
 }
 
@@ -42,9 +47,14 @@ const settings = z.object({
   RATE_LIMIT_PER_MINUTE: wholeNumber(0, 1_000_000).default(1200),
   TRUST_PROXY: z
     .string()
-    .transform((list) => list.split(/\s*,\s*/))
+    .transform((list) => (list === 'none' ? [] : list.split(/\s*,\s*/)))
     .pipe(z.array(proxy))
-    .default([]),
+    .default(['127.0.0.0/8', '::1']),
+  SIGN_UP: z.enum(['open', 'invite'], 'must be open or invite').default('open'),
+  CONTACT: z.string().optional(),
+  RULES_FILE: z.string().optional(),
+  TERMS_FILE: z.string().optional(),
+  PRIVACY_FILE: z.string().optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
     .default('warn'),
@@ -80,6 +90,9 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
     trustedProxies: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
+    isByInvitation: data.SIGN_UP === 'invite',
+    contact: data.CONTACT ?? null,
+    textFiles: { rules: data.RULES_FILE, terms: data.TERMS_FILE, privacy: data.PRIVACY_FILE },
     tmdb: {
       token: data.TMDB_TOKEN ?? null,
       baseUrl: data.TMDB_BASE_URL,

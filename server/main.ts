@@ -24,7 +24,12 @@ Settings, from the environment or a .env file in this folder:
   TMDB_TOKEN             TMDB's API key or read access token, for film search and posters
   TMDB_LOGO_FILE         TMDB's logo as a PNG, for the About screen
   RATE_LIMIT_PER_MINUTE  Requests from one address (1200; 0 turns limits off)
-  TRUST_PROXY            Addresses or ranges of your reverse proxies (none)
+  TRUST_PROXY            Addresses or ranges of your reverse proxies, or none (this machine)
+  SIGN_UP                open, or invite to need a code (open)
+  CONTACT                How to reach you, shown in the app
+  RULES_FILE             Your own community rules, as plain text
+  TERMS_FILE             Your own terms
+  PRIVACY_FILE           Your own privacy notice
   LOG_LEVEL              silent, error, warn or info (warn)`;
 
 async function main(args: string[]): Promise<void> {

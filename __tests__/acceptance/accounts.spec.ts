@@ -13,6 +13,9 @@ test('acceptance check 1: a new account has an empty shelf', async ({ page, serv
     Password: PASSWORD,
   });
   await tap(page, 'Sign up');
+  await see(page, 'Accept the community rules');
+  await field(page, 'I accept the community rules').click();
+  await tap(page, 'Sign up');
   await see(page, 'That username is taken.');
 
   await fill(page, { Username: 'newcomer' });
@@ -38,7 +41,7 @@ test('sign-in tells a wrong password from no connection, and takes a reset code'
   await see(page, 'No connection');
 
   const printed = await perform(
-    { name: 'reset password', username },
+    { name: 'user', act: 'reset password', who: username },
     server.operator,
     server.config,
   );

@@ -65,6 +65,7 @@ test('a second sign-up opens the account that the first made', async ({ page, se
   await page.goto(`${server.url}/app/sign-up`);
   await loseNextReply(page, 'POST', '**/auth/signup');
   await fill(page, { Username: 'lost_reply', 'E-mail': 'lost@example.com', Password: PASSWORD });
+  await page.getByLabel('I accept the community rules').click();
   await tap(page, 'Sign up');
   await see(page, 'No connection');
   await fill(page, { Password: 'thought better of it' });
@@ -78,7 +79,7 @@ test('a second sign-up opens the account that the first made', async ({ page, se
 test('a reset code that was used by a lost try still leads in', async ({ page, server }) => {
   const { email, username } = await signUp(server);
   const printed = await perform(
-    { name: 'reset password', username },
+    { name: 'user', act: 'reset password', who: username },
     server.operator,
     server.config,
   );

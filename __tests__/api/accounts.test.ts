@@ -80,7 +80,11 @@ test('a session ends on a password change, and after 90 idle days', async () => 
 test('a reset code works once, and ends other sessions', async () => {
   const { email, username, send } = await signUp(server);
   const code = (
-    await perform({ name: 'reset password', username }, server.operator, server.config)
+    await perform(
+      { name: 'user', act: 'reset password', who: username },
+      server.operator,
+      server.config,
+    )
   ).split('\n')[1];
   const reset = async (code: string) =>
     (await anybody.send('POST', '/auth/reset', { email, code, password: 'a new password' })).status;

@@ -16,7 +16,7 @@ const [author, moderator, former] = [
   await signUpModerator(server),
 ];
 const stranger = await signUp(server);
-await perform({ name: 'remove moderator', username: former.username }, server.operator);
+await perform({ name: 'user', act: 'remove moderator', who: former.username }, server.operator);
 
 const ITEMS = {
   edition: () => submitEdition(author),

@@ -39,7 +39,9 @@ test('secrets and flags are out of reach', async () => {
   await expect(
     as`insert into friendships (requester_id, addressee_id, status) values (${owner.id}, ${intruder.id}, 'accepted')`,
   ).rejects.toMatchObject(DENIED);
-  expect(await as`select begin_attempt(${owner.email}, 'here') as hash`).toEqual([{ hash: null }]);
+  expect(await as`select begin_attempt(${owner.email}, 'here', 'sign-in') as hash`).toEqual([
+    { hash: null },
+  ]);
 });
 
 test('another’s rows cannot be written, or pointed at when hidden', async () => {

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
   addCopies,
   apiClient,
@@ -20,8 +20,20 @@ const viewers = {
   friend: await signUp(server),
   'former friend': await signUp(server),
   moderator: await signUpModerator(server),
+  blocked: await signUp(server),
+  blocking: await signUp(server),
+  suspended: await signUp(server),
   owner,
 };
+for (const name of ['blocked', 'blocking']) {
+  await befriend(viewers[name], owner);
+  await viewers[name].post('/follows', { user_id: owner.id });
+}
+await owner.post('/blocks', { user_id: viewers.blocked.id });
+await viewers.blocking.post('/blocks', { user_id: owner.id });
+const suspend = ({ id }) =>
+  viewers.moderator.post(`/moderation/users/${id}/suspend`, { note: 'Spam' });
+await suspend(viewers.suspended);
 await viewers.follower.post('/follows', { user_id: owner.id });
 await viewers['pending friend'].post('/friends', { user_id: owner.id });
 for (const name of ['friend', 'former friend']) await befriend(viewers[name], owner);
@@ -48,7 +60,9 @@ await owner.post('/vcrs', { brand: 'Public VCR' });
 const { id: importId } = await previewOf(server.url, owner, 'Title\nImported Row');
 
 type Rule = (name: string, isPublic: boolean) => boolean;
-const signedIn: Rule = (name) => name !== 'signed out';
+let isOwnerSuspended = false;
+const signedIn: Rule = (name) =>
+  isOwnerSuspended ? name === 'owner' : !['signed out', 'blocked', 'blocking'].includes(name);
 const ownerOnly: Rule = (name) => name === 'owner';
 const withShelf: Rule = (name, isPublic) =>
   signedIn(name, isPublic) && (isPublic || name === 'owner' || name === 'friend');
@@ -136,6 +150,15 @@ const DATA: [string, Rule, string, string[], string | null][] = [
     'edition_submissions',
   ],
   ['an import', ownerOnly, 'Imported Row', [`/imports/${importId}`], 'import_rows'],
+  ['the collector', signedIn, owner.username, everywhere, `profile_document('${owner.id}')`],
+  [
+    'their row',
+    (name, isPublic) => name === 'moderator' || signedIn(name, isPublic),
+    owner.username,
+    [],
+    'users',
+  ],
+  ['review events', signedIn, 'review_posted', [], 'feed_events'],
   ['a review', signedIn, 'Public review', ['/movies/111/reviews'], 'reviews'],
   ['a VCR', signedIn, 'Public VCR', [`${user}/vcrs`], 'vcrs'],
   ['shelf events', withShelf, 'copy_added', [], 'feed_events'],
@@ -143,7 +166,12 @@ const DATA: [string, Rule, string, string[], string | null][] = [
   ['review events in the feed', inFeed(signedIn), 'review_posted', ['/feed'], null],
 ];
 
-describe.each([true, false])('with shelf_public %s', (isPublic) => {
+describe.each(['public', 'private', 'suspended'])('with a %s owner', (standing) => {
+  const isPublic = standing !== 'private';
+  beforeAll(async () => {
+    isOwnerSuspended = standing === 'suspended';
+    if (isOwnerSuspended) await suspend(owner);
+  });
   test.each(DATA)('who sees %s', async (_, rule, trace, paths, table) => {
     await owner.patch('/me', { shelf_public: isPublic });
     for (const [name, viewer] of Object.entries(viewers)) {

@@ -17,6 +17,7 @@ import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { programs, startCluster } from '../../scripts/postgresCluster';
 import { apiClient, signUp } from '../support/collectors';
+import { previewOf } from '../support/importing';
 import { runCommand } from '../support/serverProcess';
 import { createWriter, crowd } from './load';
 import './syncing';
@@ -225,5 +226,27 @@ test(
     }
     context.diagnostic(`${await crowd(urls, CROWD, SECONDS)} replies checked`);
     await Promise.all(servers.map((server) => server.stop()));
+  },
+);
+test(
+  'the largest account that is allowed exports under a 512 MB heap',
+  { skip: isShort },
+  async () => {
+    const server = serve({ DATA_DIR: join(scratch, 'largest') }, ['--max-old-space-size=512']);
+    const url = await server.ready;
+    const owner = await signUp({ url });
+    // One wide character doubles the memory of a whole string.
+    const notes = `録${'a'.repeat(1800)}`;
+    let movie_id;
+    for (let batch = 0; batch < 5; batch++) {
+      const rows = Array.from({ length: 200 }, (_, n) => `Tape ${batch * 200 + n},100,"${notes}"`);
+      const { id } = await previewOf(url, owner, `Title,Quantity,Notes\n${rows.join('\n')}`);
+      await owner.post(`/imports/${id}/commit`);
+      movie_id ??= (await owner.get('/shelf?limit=1')).items[0].movie.id;
+    }
+    assert.equal((await owner.send('POST', '/copies', { movie_id })).status, 413);
+    assert.equal((await owner.get('/account/export.json')).copies.length, 100_000);
+    assert.equal((await owner.get('/shelf/export.csv')).split('\n').length, 100_002);
+    await server.stop();
   },
 );

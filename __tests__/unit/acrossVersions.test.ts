@@ -77,6 +77,7 @@ test('any unknown choice in any reply has a stand-in, apart from those that say 
     'feed.type: row',
     'mySuggestions.status: row',
     'mySuggestions.target_type: row',
+    'openReports.target_type: row',
     'pendingSuggestions.status: row',
     'pendingSuggestions.target_type: row',
     'suggest.status: reply',

@@ -19,6 +19,7 @@ export function assertEveryRowKept(then, now, { borrowed }) {
     for (const { movie_id, ...row } of rows) {
       // What was built on another's title has a title of its own, as `assertStillWorks` checks.
       const kept = movie_id && movie_id !== borrowed.id ? { movie_id, ...row } : row;
+      if (kept.state === 'matched' && !movie_id) kept.state = 'new_title';
       assert(
         now[table].some((each) => contains(each, kept)),
         `${table} lost ${JSON.stringify(kept)}`,
@@ -34,6 +35,9 @@ export async function assertStillWorks(url: string, fixture) {
     body: { sync_token, ...body },
   } of fixture.replies) {
     const reply = await apiClient(url, token).get(path);
+    // The changelog's step for a program that reads an import.
+    if (reply.counts) reply.counts.matched += reply.counts.new_title;
+    for (const row of reply.rows ?? []) row.state = row.state.replace('new_title', 'matched');
     assert(
       contains(reply, body),
       `${path}\nwas ${JSON.stringify(body)}\nnow ${JSON.stringify(reply)}`,

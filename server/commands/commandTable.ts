@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { loadBarcodeList } from './barcodeLists';
 import type { Run } from './operations';
+import type { UserAct } from './users';
 
 interface Command {
   /** Its words, and then what it takes, if anything. */
@@ -9,16 +10,21 @@ interface Command {
   work: (run: Run, argument: string) => Promise<string>;
 }
 
+const onUser =
+  (act: UserAct): Command['work'] =>
+  (run, who) =>
+    run({ name: 'user', act, who });
+
 export const COMMANDS: Command[] = [
   {
     usage: 'moderator add <username>',
     does: 'Let a collector review editions and suggestions',
-    work: (run, username) => run({ name: 'add moderator', username }),
+    work: onUser('add moderator'),
   },
   {
     usage: 'moderator remove <username>',
     does: 'Take that away',
-    work: (run, username) => run({ name: 'remove moderator', username }),
+    work: onUser('remove moderator'),
   },
   {
     usage: 'moderator list',
@@ -27,9 +33,22 @@ export const COMMANDS: Command[] = [
   },
   {
     usage: 'reset-password <username>',
-    does: 'Print a one-time code for setting a new password',
-    work: (run, username) => run({ name: 'reset password', username }),
+    does: 'Print a one-time code for a new password. An e-mail address works too',
+    work: onUser('reset password'),
   },
+  {
+    usage: 'invite',
+    does: 'Print a code that lets one person sign up',
+    work: (run) => run({ name: 'invite' }),
+  },
+  { usage: 'user list', does: 'Show every account', work: (run) => run({ name: 'list users' }) },
+  {
+    usage: 'user suspend <username>',
+    does: 'Hide an account, and stop it from posting',
+    work: onUser('suspend'),
+  },
+  { usage: 'user restore <username>', does: 'End its suspension', work: onUser('restore') },
+  { usage: 'user delete <username>', does: 'Delete an account for good', work: onUser('delete') },
   {
     usage: 'catalog load <file>',
     does: 'Load a list of barcodes and titles, as hints for scanning',

@@ -7,20 +7,17 @@ import { hasDatabase } from '../db/embedded/dataFolder';
 import { appliedMigrations, schemaState } from '../db/migrate';
 import { openDatabase, type OpenDatabase } from '../db/open';
 import type { Operator } from '../db/operator';
-import { newResetCode } from '../features/accounts/tokens';
 import { OperatorError } from '../operatorError';
 import { exportBarcodeList, type StoredHint, storeHints } from './barcodeLists';
+import { actOnUser, invite, listModerators, listUsers, type UserAct } from './users';
 
 export type Operation =
-  | { name: 'list moderators' }
-  | { name: 'add moderator' | 'remove moderator' | 'reset password'; username: string }
+  | { name: 'list moderators' | 'list users' | 'invite' }
+  | { name: 'user'; act: UserAct; who: string }
   | { name: 'backup' | 'restore' | 'export catalog'; file: string }
   | { name: 'store hints'; hints: StoredHint[] };
 
 type Answer = { output: string } | { problem: string };
-
-const noSuchUser = (username: string): OperatorError =>
-  new OperatorError(`There is no user named ${username}.`);
 
 const NO_DATA = 'There is no data here, and nothing was changed. Check DATA_DIR or DATABASE_URL.';
 
@@ -39,6 +36,8 @@ export async function perform(operation: Operation, operator: Operator): Promise
   await requireUsable(operation, operator);
   switch (operation.name) {
     case 'backup':
+      // Another release's database may have no such function.
+      await operator.query('select private.prune_titles()').catch(() => undefined);
       await backUp(operator, operation.file);
       return `Backed up to ${operation.file}`;
     case 'restore':
@@ -48,31 +47,14 @@ export async function perform(operation: Operation, operator: Operator): Promise
       return exportBarcodeList(operator, operation.file);
     case 'store hints':
       return `${await storeHints(operator, operation.hints)}`;
-    case 'list moderators': {
-      const rows = await operator.query(
-        'select username from users where is_moderator order by username_key',
-      );
-      return rows.map((row) => row.username).join('\n') || 'There are no moderators.';
-    }
-    case 'add moderator':
-    case 'remove moderator': {
-      const flag = operation.name === 'add moderator';
-      const [user] = await operator.query<{ username: string }>(
-        'update users set is_moderator = $2 where username_key = $1 returning username',
-        [operation.username.toLowerCase(), flag],
-      );
-      if (!user) throw noSuchUser(operation.username);
-      return `${user.username} is ${flag ? 'now' : 'no longer'} a moderator.`;
-    }
-    case 'reset password': {
-      const { code, hash } = newResetCode();
-      const [issued] = await operator.query('select private.issue_reset_code($1, $2) as done', [
-        operation.username,
-        hash,
-      ]);
-      if (!issued?.done) throw noSuchUser(operation.username);
-      return `One-time code for ${operation.username}, good for 24 hours:\n${code}`;
-    }
+    case 'list moderators':
+      return listModerators(operator);
+    case 'list users':
+      return listUsers(operator);
+    case 'invite':
+      return invite(operator);
+    case 'user':
+      return actOnUser(operator, operation.act, operation.who);
   }
 }
 

@@ -11,6 +11,7 @@ const BY_CONSTRAINT: Record<string, Refusal> = {
   username_taken: fieldRefusal(409, 'username_taken', 'username', 'That username is taken.'),
   email_taken: fieldRefusal(409, 'email_taken', 'email', 'That e-mail address has an account.'),
   not_own_friend: new Refusal(400, 'invalid', 'You can’t add yourself as a friend.'),
+  not_own_blocker: new Refusal(400, 'invalid', 'You can’t block yourself.'),
   not_own_follower: new Refusal(400, 'invalid', 'You can’t follow yourself.'),
 };
 

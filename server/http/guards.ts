@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import type { Config } from '../config';
+import { limitRates } from './rates';
 import { Refusal } from './refusal';
 
 const BODY_LIMIT_BYTES = 128 * 1024;
@@ -63,9 +63,7 @@ export async function registerGuards(app: FastifyInstance, config: Config): Prom
     },
     strictTransportSecurity: { includeSubDomains: false },
   });
-  if (config.rateLimitPerMinute > 0) {
-    await app.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: '1 minute' });
-  }
+  await limitRates(app, config);
   // Small replies fit a packet or two as they are, and the fastest level does most of the good.
   await app.register(compress, {
     threshold: 2048,

@@ -1,6 +1,30 @@
 -- Accounts and sessions: who is asking.
 
-create policy signed_in_read on users for select using ((select viewer_id()) is not null);
+-- The one rule for who is hidden from the viewer, with all that they have written: a block in either
+-- direction, or a suspension. A function that runs as the tables' owner must apply it too.
+create function unseen_user_ids() returns setof uuid
+language plpgsql stable rows 5 security definer set search_path = public, pg_temp as $$
+declare
+  viewer uuid := viewer_id();
+begin
+  return query
+    select blocked_id from blocks where blocker_id = viewer
+    union all select blocker_id from blocks where blocked_id = viewer
+    union all select id from users where suspension_note is not null and id <> viewer;
+end $$;
+
+create function viewer_is_moderator() returns boolean
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return exists (select from users where id = viewer_id() and is_moderator and suspension_note is null);
+end $$;
+grant execute on function unseen_user_ids, viewer_is_moderator to vhs_app;
+
+-- Moderators need every name, for their queues and their history.
+create policy seen_or_moderator_read on users for select using (
+  (select viewer_id()) is not null
+  and (id = (select viewer_id()) or id not in (select unseen_user_ids()) or (select viewer_is_moderator()))
+);
 create policy own_update on users for update using (id = (select viewer_id()));
 grant select, update (username, shelf_public) on users to vhs_app;
 
@@ -9,9 +33,6 @@ select u.id, to_json(document) as document
 from users u, lateral (select u.id, u.username) document;
 grant select on user_documents to vhs_app;
 
-create function viewer_is_moderator() returns boolean language sql stable
-return exists (select from users where id = viewer_id() and is_moderator);
-grant execute on function viewer_is_moderator to vhs_app;
 
 create function private.session_lifetime() returns interval language sql immutable
 return interval '90 days';
@@ -49,7 +70,8 @@ end $$;
 create function me_document() returns json
 language sql stable security definer set search_path = public, pg_temp as $$
   select to_json(me) from (
-    select u.id, u.username, c.email, u.is_moderator, u.shelf_public, iso(u.created_at) as created_at
+    select u.id, u.username, c.email, u.is_moderator and u.suspension_note is null as is_moderator,
+      u.shelf_public, u.suspension_note, iso(u.created_at) as created_at
     from users u join private.credentials c on c.user_id = u.id
     where u.id = viewer_id()
   ) me
@@ -64,12 +86,26 @@ begin
   return me_document();
 end $$;
 
+-- Returns when the invitation expires.
+create function private.issue_invitation(hash text) returns text language sql
+begin atomic
+  insert into private.invitations values (hash, now() + interval '7 days') returning iso(expires_at);
+end;
+
+-- `invitation` is the hash of a code, or null where sign-up is open.
 create function sign_up(
-  username text, email text, email_key text, password_hash text, session_hash text
+  username text, email text, email_key text, password_hash text, invitation text, session_hash text
 ) returns json language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   account uuid;
 begin
+  -- First, so that nobody without a code learns which names and addresses are taken.
+  delete from private.invitations where code_hash = invitation and expires_at > now();
+  if invitation is not null and not found then
+    perform refuse(
+      403, 'invitation_needed', 'Sign-up here needs an invitation code that is unused and in date.', 'invite_code'
+    );
+  end if;
   insert into users (username) values (sign_up.username) returning id into account;
   insert into private.credentials (user_id, email, email_key, password_hash)
   values (account, sign_up.email, sign_up.email_key, sign_up.password_hash);
@@ -77,8 +113,9 @@ begin
 end $$;
 
 -- Counts a guess before it is checked, so that guesses sent at once all count, and returns the
--- hash to check it against. Somebody who is signed in gets only their own.
-create function begin_attempt(address_key text, client text) returns text
+-- hash to check it against. Somebody who is signed in gets only their own. Each purpose has its own
+-- count, so that wrong sign-ins cannot stop a reset.
+create function begin_attempt(address_key text, client text, made_for text) returns text
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   address bytea := private.digest(address_key);
@@ -92,11 +129,11 @@ begin
       or count(*) filter (where email_hash = address) >= 200
     from private.sign_in_attempts
     where (email_hash = address or client_hash = source)
-      and made_at > now() - private.attempt_window()
+      and purpose = made_for and made_at > now() - private.attempt_window()
   ) then
     perform refuse(429, 'too_many_attempts', 'Too many wrong tries. Wait 15 minutes, then try again.');
   end if;
-  insert into private.sign_in_attempts (email_hash, client_hash) values (address, source);
+  insert into private.sign_in_attempts (email_hash, client_hash, purpose) values (address, source, made_for);
   return (
     select password_hash from private.credentials
     where email_key = address_key and user_id = coalesce(viewer_id(), user_id)
@@ -162,15 +199,12 @@ begin
   return private.set_password(account, client, new_hash, session_hash);
 end $$;
 
--- For the operator. False when there is no such user.
-create function private.issue_reset_code(username text, code_hash text) returns boolean
-language plpgsql as $$
-begin
+create function private.issue_reset_code(account uuid, code_hash text) returns void language sql
+begin atomic
   update private.credentials
   set reset_code_hash = code_hash, reset_code_expires_at = now() + interval '24 hours'
-  where user_id = (select id from users where username_key = lower(issue_reset_code.username collate "C"));
-  return found;
-end $$;
+  where user_id = account;
+end;
 
 grant execute on function
   enter_session, me_document, sign_up, begin_attempt, sign_in, sign_out, change_password, reset_password

@@ -1,4 +1,4 @@
--- Friends and follows, and who may see whose shelf.
+-- Friends, follows and blocks, and who may see whose shelf.
 
 create policy parties_read on friendships for select using (
   status <> 'declined'
@@ -22,11 +22,11 @@ begin
 end $$;
 
 -- The privacy rule. Read `visible` by a scalar subquery: with EXISTS or IN, the planner may scan
--- every user.
+-- every user. Somebody who is hidden from the viewer has no row.
 create view shelves with (security_invoker) as
 select id as owner_id,
   shelf_public or id = (select viewer_id()) or id in (select viewer_friend_ids()) as visible
-from users;
+from users where id not in (select unseen_user_ids());
 
 -- Not a row lock, because the pair may have no row yet.
 create function private.lock_pair(other uuid) returns void language sql
@@ -94,3 +94,43 @@ select follower_id, created_at, 'followers' from follows where followee_id = (se
 
 grant select, insert (followee_id), delete on follows to vhs_app;
 grant select on viewer_follows to vhs_app;
+
+-- Its argument names the column that holds the other collector.
+create function private.refuse_unseen() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  other uuid := to_jsonb(new) ->> tg_argv[0];
+begin
+  perform private.lock_pair(other);
+  if other in (select unseen_user_ids()) then
+    perform refuse(404, 'not_found', 'That collector was not found.');
+  end if;
+  return new;
+end $$;
+create trigger refuse_unseen before insert on friendships for each row
+when (viewer_id() is not null) execute function private.refuse_unseen('addressee_id');
+create trigger refuse_unseen before insert on follows for each row
+when (viewer_id() is not null) execute function private.refuse_unseen('followee_id');
+
+create policy own on blocks using (blocker_id = (select viewer_id()));
+grant select, delete on blocks to vhs_app;
+
+create function block_user(other uuid) returns void
+language sql security definer set search_path = public, pg_temp as $$
+  select private.lock_pair(other);
+  insert into blocks (blocked_id) values (other) on conflict do nothing;
+  delete from friendships where (requester_id, addressee_id) in ((viewer_id(), other), (other, viewer_id()));
+  delete from follows where (follower_id, followee_id) in ((viewer_id(), other), (other, viewer_id()));
+$$;
+
+-- The one place where the viewer still sees their names.
+create function blocked_users() returns table (id uuid, username text, created_at timestamptz)
+language sql stable security definer set search_path = public, pg_temp as $$
+  select id, username, b.created_at from blocks b join users on id = blocked_id where blocker_id = viewer_id()
+$$;
+
+create view block_documents with (security_invoker) as
+select id, created_at, json_build_object('id', id, 'username', username) as document from blocked_users();
+
+grant select on block_documents to vhs_app;
+grant execute on function block_user, blocked_users to vhs_app;

@@ -95,10 +95,10 @@ grant execute on function current_edition to vhs_app;
 create function edition_owner_count(edition uuid) returns int
 language sql stable security definer set search_path = public, pg_temp as $$
   select count(distinct owner_id)::int from copies
-  where edition_id = edition and (not hidden or owner_id = viewer_id()) and viewer_id() is not null and exists (
-    select from editions e join edition_submissions s on s.edition_id = e.id
-    where e.id = edition
-      and (e.status = 'approved' or s.created_by = viewer_id() or viewer_is_moderator())
-  )
+  where edition_id = edition and (not hidden or owner_id = viewer_id()) and owner_id not in (select unseen_user_ids())
+    and viewer_id() is not null and exists (
+      select from editions e join edition_submissions s on s.edition_id = e.id
+      where e.id = edition and (e.status = 'approved' or s.created_by = viewer_id() or viewer_is_moderator())
+    )
 $$;
 grant execute on function edition_owner_count to vhs_app;

@@ -1,7 +1,8 @@
 -- Writing movies: TMDB's films as they are cached, and titles added by hand.
 
 -- Moves what `whose` attached to one movie onto another, or what anybody did if `whose` is null.
--- Somebody who reviewed both gets one review with both texts. If those are too long for one, both show.
+-- Somebody who reviewed both gets one review with both texts. If those are too long for one, or one
+-- of them was removed, they stay apart.
 create function private.move_contents(old_movie uuid, new_movie uuid, whose uuid) returns void
 language plpgsql as $$
 begin
@@ -14,14 +15,15 @@ begin
   update wants set movie_id = new_movie
   where movie_id = old_movie and edition_id is null and owner_id = coalesce(whose, owner_id);
   with pairs as materialized (
-    select other.id as other_id, kept.id as kept_id,
-      concat_ws(E'\n\n', kept.body, nullif(other.body, kept.body)) as joined
-    from reviews other join reviews kept using (user_id)
+    select other.id as other_id, kept.id as kept_id, joined,
+      length(joined) <= 5000 and num_nonnulls(other.removal_note, kept.removal_note) = 0 as can_join
+    from reviews other join reviews kept using (user_id),
+      concat_ws(E'\n\n', kept.body, nullif(other.body, kept.body)) joined
     where other.movie_id = old_movie and kept.movie_id = new_movie and user_id = coalesce(whose, user_id)
   ), lengthened as (
-    update reviews set body = nullif(joined, '') from pairs where id = kept_id and length(joined) <= 5000
+    update reviews set body = nullif(joined, '') from pairs where id = kept_id and can_join
   )
-  update reviews set folded_into = kept_id, is_appended = length(joined) <= 5000 from pairs where id = other_id;
+  update reviews set folded_into = kept_id, is_appended = can_join from pairs where id = other_id;
   update reviews set movie_id = new_movie
   where movie_id = old_movie and user_id = coalesce(whose, user_id) and folded_into is null;
   update suggestions set proposed_changes = jsonb_build_object('movie_id', new_movie), version = version + 1
@@ -150,7 +152,7 @@ begin
   end if;
   perform private.move_to_movie(movie, film, viewer_id());
   if exists (select from reviews where movie_id = movie) then
-    perform refuse(409, 'too_long', 'You have reviewed both, and the texts are too long to join. Shorten one first.');
+    perform refuse(409, 'too_long', 'You have reviewed both, and the texts cannot be joined. Shorten or delete one first.');
   end if;
 end $$;
 

@@ -211,9 +211,9 @@ language sql stable security definer set search_path = public, pg_temp as $$
   from suggestions s
   left join decisions d on d.edition_id = edition and d.suggestion_id = s.id and d.taken_back_at is null
   where s.target_id = edition and s.status <> 'rejected' and viewer_id() is not null
+    and (s.status = 'pending' and s.author_id in (select unseen_user_ids())) is not true
     and exists (select from editions where id = edition and status = 'approved')
 $$;
-
 
 grant select on suggestion_documents to vhs_app;
 grant execute on function

@@ -1,6 +1,9 @@
 -- Moderators' decisions. Each locks the edition's row first, so that the first of two wins.
 
-create policy moderator_read on decisions for select using ((select viewer_is_moderator()));
+-- A dismissed report's words could tell the moderator whom it was about who sent it.
+create policy moderator_read on decisions for select using (
+  (select viewer_is_moderator()) and (action = 'report_dismiss' and person_id = (select viewer_id())) is not true
+);
 
 create function require_moderator() returns void language plpgsql stable as $$
 begin
@@ -95,13 +98,23 @@ begin
   );
 end $$;
 
+-- What suspended collectors sent stays out of the queues.
+create function withheld_item_ids() returns setof uuid language plpgsql stable rows 5 as $$
+declare
+  suspended uuid[] := array(select id from users where suspension_note is not null);
+begin
+  return query select edition_id from edition_submissions where created_by = any (suspended)
+    union all select id from suggestions where author_id = any (suspended);
+end $$;
+
 create function queue_counts() returns json
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
   perform require_moderator();
   return json_build_object(
-    'editions', (select count(*) from editions where status = 'pending'),
-    'suggestions', (select count(*) from suggestions where status = 'pending')
+    'editions', (select count(*) from editions where status = 'pending' and id not in (select withheld_item_ids())),
+    'suggestions', (select count(*) from suggestions where status = 'pending' and id not in (select withheld_item_ids())),
+    'reports', (select count(*) from private.open_reports)
   );
 end $$;
 
@@ -110,13 +123,13 @@ create function next_in_queue(queue text, item uuid) returns uuid language sql s
 return case queue
   when 'editions' then (
     select id from editions
-    where status = 'pending' and not submitted_by_viewer(id)
+    where status = 'pending' and not submitted_by_viewer(id) and id not in (select withheld_item_ids())
       and (created_at, id) > ((select created_at from editions where id = item), item)
     order by created_at, id limit 1
   )
   else (
     select id from suggestions
-    where status = 'pending' and author_id is distinct from viewer_id()
+    where status = 'pending' and author_id is distinct from viewer_id() and id not in (select withheld_item_ids())
       and (created_at, id) > ((select created_at from suggestions where id = item), item)
     order by created_at, id limit 1
   )
@@ -135,8 +148,14 @@ return (
   ) items
 );
 
+create function issue_invitation(hash text) returns text
+language sql security definer set search_path = public, pg_temp as $$
+  select require_moderator();
+  select private.issue_invitation(hash);
+$$;
+
 grant select on decisions to vhs_app;
 grant execute on function
   require_moderator, decide_edition, decide_suggestion, queue_counts, next_in_queue,
-  contributor_record
+  contributor_record, withheld_item_ids, issue_invitation
 to vhs_app;

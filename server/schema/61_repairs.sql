@@ -113,6 +113,8 @@ begin
   end if;
   insert into decisions (action, edition_id, suggestion_id, verdict, moderator_id, note, before, after)
   values (action, edition, suggestion, 'approved', viewer_id(), note, before, changes) returning * into made;
+  update reports set decision_id = made.id
+  where decision_id is null and target_id = case when action like 'edition%' then edition else movie end;
 
   if action = 'movie_rename' then
     perform private.rename_movie(movie, changes);

@@ -2,7 +2,7 @@
 
 create policy own on imports using (owner_id = (select viewer_id()));
 grant select, delete, insert (id, fingerprint, layout, row_count, notice, source),
-  update (status, layout, revision)
+  update (status, layout, revision, failure)
 on imports to vhs_app;
 create policy own on import_rows using (owner_id = (select viewer_id()))
   with check (import_id in (select id from imports) and (movie_id is null or can_build_on(movie_id)));
@@ -136,6 +136,10 @@ begin
   elsif (select sum(copies_to_add) from import_rows where import_id = made.id) > most_copies then
     perform refuse(400, 'too_large', format('One import can add %s copies at most.', most_copies));
   end if;
+  -- A row's first copy takes the place of the row itself.
+  perform private.require_room(
+    coalesce(sum(copies_to_add), 0), coalesce(sum((copies_to_add - 1) * octet_length((reading -> 'copy')::text)), 0)
+  ) from import_rows where import_id = made.id and copies_to_add > 0;
   update imports set staging_since = greatest(now(), committed_at + interval '1 millisecond')
   where id = made.id returning * into made;
   return made;

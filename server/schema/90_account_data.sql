@@ -1,46 +1,56 @@
 -- Taking an account's data away, or deleting it.
 
--- Everything about the viewer but their copies, which are read a page at a time.
+-- The short parts of the viewer's export.
 create function account_document() returns json language sql stable
 return json_build_object(
   'account', me_document(),
   'top_ten', array(select copy_id from top_ten_entries where user_id = viewer_id() order by position),
-  'wants', array(select document from want_documents),
-  'titles', array(select (select document from movie_documents where id = t.id) from editable_titles() t),
-  'editions', array(
-    select (select with_movie from edition_documents where id = edition_id) from edition_submissions
-    where created_by = viewer_id()
-  ),
-  'suggestions', array(select document from suggestion_documents where author_id = viewer_id()),
-  'decisions', array(
-    select document from decision_documents join decisions using (id) where moderator_id = viewer_id()
-  ),
-  'reviews', array(
-    select document::jsonb || jsonb_build_object('movie', (select document from movie_documents where id = movie_id))
-    from review_documents where user_id = viewer_id()
-  ),
-  'imports', array(select to_jsonb(i) - 'owner_id' - 'fingerprint' from imports i),
-  'vcrs', array(select to_jsonb(v) - 'owner_id' from vcrs v where owner_id = viewer_id()),
   'friendships', array(
     select json_build_object('user', document, 'state', state)
     from viewer_friendships join user_documents on id = user_id
   ),
   'following', array(
     select document from viewer_follows join user_documents on id = user_id where state = 'following'
-  )
+  ),
+  'blocks', array(select document from block_documents)
 );
 grant execute on function account_document to vhs_app;
 
--- Foreign keys remove what was the user's, and anonymize what they gave to the catalog.
-create function delete_account() returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
-declare
-  titles uuid[] := array(select id from movies where created_by = viewer_id() and not is_public);
-begin
-  delete from private.sign_in_attempts
-  where email_hash = (select private.digest(email_key) from private.credentials where user_id = viewer_id());
-  delete from users where id = viewer_id();
+-- The parts that can be long, to be read a few items at a time. Copies are read as a shelf.
+create view account_items with (security_invoker) as
+select 'wants' as part, id, document from want_documents
+union all select 'titles', id, (select document from movie_documents where id = t.id) from editable_titles() t
+union all select 'editions', edition_id, (select with_movie from edition_documents where id = edition_id)
+  from edition_submissions where created_by = (select viewer_id())
+union all select 'suggestions', id, document from suggestion_documents where author_id = (select viewer_id())
+union all select 'decisions', id, (select document from decision_documents where id = d.id)
+  from decisions d where moderator_id = (select viewer_id())
+union all select 'reviews', id,
+  (document::jsonb || jsonb_build_object('movie', (select document from movie_documents where id = movie_id)))::json
+  from review_documents where user_id = (select viewer_id())
+union all select 'imports', id, (to_jsonb(i) - 'owner_id' - 'fingerprint')::json from imports i
+union all select 'vcrs', id, (to_jsonb(v) - 'owner_id')::json from vcrs v where owner_id = (select viewer_id())
+union all select 'reports', id, document from report_documents;
+grant select on account_items to vhs_app;
+
+-- The private titles of deleted accounts, once nothing uses them.
+create function private.prune_titles() returns void language sql
+begin atomic
   delete from movies m
-  where id = any (titles) and not exists (select from private.movie_references where movie_id = m.id);
-end $$;
+  where tmdb_id is null and not is_public and created_by is null
+    and not exists (select from private.movie_references where movie_id = m.id);
+end;
+
+-- Foreign keys remove what was the user's, and anonymize what they gave to the catalog.
+create function private.delete_user(account uuid) returns void language sql
+begin atomic
+  delete from private.sign_in_attempts
+  where email_hash = (select private.digest(email_key) from private.credentials where user_id = account);
+  delete from users where id = account;
+  select private.prune_titles();
+end;
+
+create function delete_account() returns void
+language sql security definer set search_path = public, pg_temp
+return private.delete_user(viewer_id());
 grant execute on function delete_account to vhs_app;

@@ -1,5 +1,6 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { FollowState } from './contract/people';
+import type { NewReport } from './contract/report';
 import type { RepairKind } from './contract/suggestion';
 
 /** What a collector is in the middle of while they look for a film and its edition. */
@@ -28,7 +29,8 @@ export type TabParams = {
 /** Every screen and what it takes. Parameters are plain strings, so that each screen has a link. */
 export type ScreenParams = {
   SignIn: undefined;
-  SignUp: undefined;
+  SignUp: { invite_code?: string } | undefined;
+  Terms: undefined;
   ResetPassword: undefined;
   Tabs: { screen: keyof TabParams } | undefined;
 
@@ -65,6 +67,8 @@ export type ScreenParams = {
   ReviewEdition: { id: string };
   ReviewSuggestion: { id: string };
   Decisions: undefined;
+  Report: Pick<NewReport, 'target_type' | 'target_id'>;
+  Invite: undefined;
 
   TopTen: { addCopyId?: string } | undefined;
   Profile: { userId: string };
@@ -76,6 +80,7 @@ export type ScreenParams = {
   Connections: { tab?: Connection } | undefined;
 
   Settings: undefined;
+  Blocks: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
   Import: undefined;

@@ -33,6 +33,6 @@ export async function tablesToCopy(query: Query): Promise<Table[]> {
     ) as columns
     from pg_class it
     where relkind = 'r' and ${isOurs('rel')}
-      and relname not in ('migrations', 'schema_code', 'instance', 'job_runs')
+      and relname not in ('migrations', 'schema_code', 'instance', 'job_runs', 'usage')
     order by name`);
 }

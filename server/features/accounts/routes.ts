@@ -8,7 +8,9 @@ import {
   session,
 } from '../../../src/utils/contract/account';
 import { noContent } from '../../../src/utils/contract/fields';
+import { sendDownload } from '../../http/download';
 import type { Feature } from '../../http/feature';
+import { clientOf } from '../../http/rates';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
 import { exportAccount } from './exportAccount';
 import { confirmPassword, hashPassword } from './passwords';
@@ -50,10 +52,10 @@ export const accountRoutes: Feature = async (app, { database }) => {
       },
     },
     async (request) => {
-      await confirmPassword(database, request, 'current_password', request.body.current_password);
+      await confirmPassword(database, request, 'password change', request.body.current_password);
       const newHash = await hashPassword(request.body.password);
       return (await openSession((hash) =>
-        database.call(request.session, 'change_password', [request.ip, newHash, hash]),
+        database.call(request.session, 'change_password', [clientOf(request), newHash, hash]),
       )) as Session;
     },
   );
@@ -66,11 +68,13 @@ export const accountRoutes: Feature = async (app, { database }) => {
         response: { 200: z.record(z.string(), z.unknown()) },
       },
     },
-    async (request, reply) => {
-      const everything = await exportAccount(database, request.session);
-      reply.header('content-disposition', 'attachment; filename="vhs-account.json"');
-      return sendJson(reply, JSON.stringify(everything));
-    },
+    async ({ session }, reply) =>
+      sendDownload(
+        reply,
+        'vhs-account.json',
+        'application/json',
+        exportAccount({ database, session }),
+      ),
   );
 
   app.delete(
@@ -83,7 +87,7 @@ export const accountRoutes: Feature = async (app, { database }) => {
       },
     },
     async (request, reply) => {
-      await confirmPassword(database, request, 'password', request.body.password);
+      await confirmPassword(database, request, 'deletion', request.body.password);
       await database.call(request.session, 'delete_account', []);
       return reply.code(204).send();
     },

@@ -1,32 +1,13 @@
-import {
-  resetInput,
-  type Session,
-  session,
-  signInInput,
-  signUpInput,
-} from '../../../src/utils/contract/account';
+import { resetInput, session, signInInput } from '../../../src/utils/contract/account';
 import { noContent } from '../../../src/utils/contract/fields';
 import type { Feature } from '../../http/feature';
+import { clientOf } from '../../http/rates';
 import { fieldRefusal, Refusal } from '../../http/refusal';
 import { beginAttempt, checkPassword, emailKey, hashPassword } from './passwords';
 import { openSession } from './sessions';
-import { hashResetCode } from './tokens';
+import { hashCode } from './tokens';
 
 export const signInRoutes: Feature = async (app, { database }) => {
-  app.post(
-    '/auth/signup',
-    {
-      config: { public: true },
-      schema: { summary: 'Create an account', body: signUpInput, response: { 200: session } },
-    },
-    async ({ body: { username, email, password } }) => {
-      const args = [username, email, emailKey(email), await hashPassword(password)] as const;
-      return (await openSession((hash) =>
-        database.call(null, 'sign_up', [...args, hash]),
-      )) as Session;
-    },
-  );
-
   app.post(
     '/auth/login',
     {
@@ -35,11 +16,16 @@ export const signInRoutes: Feature = async (app, { database }) => {
     },
     async (request) => {
       const { email, password } = request.body;
-      const checkedHash = await checkPassword(database, request, email, password);
+      const checkedHash = await checkPassword(
+        database,
+        request,
+        { email, purpose: 'sign-in' },
+        password,
+      );
       const opened =
         checkedHash &&
         (await openSession((hash) =>
-          database.call(null, 'sign_in', [emailKey(email), request.ip, checkedHash, hash]),
+          database.call(null, 'sign_in', [emailKey(email), clientOf(request), checkedHash, hash]),
         ));
       if (!opened) throw new Refusal(401, 'wrong_password', 'Wrong password or e-mail address.');
       return opened;
@@ -58,11 +44,11 @@ export const signInRoutes: Feature = async (app, { database }) => {
     },
     async (request) => {
       const { email, code, password } = request.body;
-      await beginAttempt(database, request, email);
+      await beginAttempt(database, request, { email, purpose: 'reset' });
       const args = [
         emailKey(email),
-        hashResetCode(code),
-        request.ip,
+        hashCode(code),
+        clientOf(request),
         await hashPassword(password),
       ] as const;
       const opened = await openSession((hash) =>

@@ -12,13 +12,13 @@ export function newSessionToken(): { token: string; hash: string } {
 // No 0, 1, I, L or O: the code is read out and typed.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
-export function hashResetCode(code: string): string {
+export function hashCode(code: string): string {
   return hashSecret(code.toUpperCase().replace(/[\s-]/g, ''));
 }
 
-export function newResetCode(): { code: string; hash: string } {
+export function newCode(): { code: string; hash: string } {
   const character = (): string => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length));
   const group = (): string => Array.from({ length: 4 }, character).join('');
   const code = Array.from({ length: 4 }, group).join('-');
-  return { code, hash: hashResetCode(code) };
+  return { code, hash: hashCode(code) };
 }

@@ -56,8 +56,9 @@ export async function usableEditions(
   db: Transaction,
   condition: Expression<SqlBool>,
 ): Promise<FoundEdition[]> {
+  // Under a row rule, a bare COALESCE keeps its comparison from using an index.
   const edition = sql<EditionWithMovie | null>`(
-    select with_movie from edition_documents d where d.id = coalesce(e.merged_into, e.id) and usable)`;
+    select with_movie from edition_documents d where d.id = (select coalesce(e.merged_into, e.id)) and usable)`;
   const rows = await db
     .selectFrom('editions as e')
     .select(['id', 'barcode', edition.as('edition')])

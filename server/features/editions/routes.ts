@@ -65,6 +65,7 @@ export const editionRoutes: Feature = async (app, { database }) => {
   app.post(
     '/editions',
     {
+      config: { hourly: 'editions' },
       schema: {
         summary: 'Submit an edition, which is pending until a moderator decides',
         body: newEdition,

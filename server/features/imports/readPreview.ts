@@ -79,9 +79,9 @@ export async function readPreview(
   id: string,
   query: Query,
 ): Promise<ImportPreview> {
-  const { imported_on, notice, staging_since, ...summary } = await db
+  const { imported_on, notice, failure, staging_since, ...summary } = await db
     .selectFrom('imports as i')
-    .select([...SUMMARY, 'layout', 'notice', 'staging_since'])
+    .select([...SUMMARY, 'layout', 'notice', 'failure', 'staging_since'])
     .select(
       sql<string | null>`(select max(committed_at)::date from imports where owner_id = i.owner_id
         and fingerprint = i.fingerprint and i.committed_at is null and source = 'sheet')`.as(
@@ -114,7 +114,7 @@ export async function readPreview(
 
   const isTooLarge = copies > LIMITS.import.rows;
   const warnings = [
-    summary.status === 'failed' && FAILED,
+    summary.status === 'failed' && (failure ?? FAILED),
     staging_since && 'Importing has begun, but has not finished. Import again to finish it.',
     isTooLarge &&
       `These rows come to ${numeral(copies)} copies, and one import can add ${numeral(LIMITS.import.rows)} at most. Leave some out, or split the file.`,

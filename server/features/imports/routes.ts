@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import * as z from 'zod';
 import { idParams } from '../../../src/utils/contract/fields';
 import {
@@ -15,6 +14,7 @@ import {
 import { LIMITS } from '../../../src/utils/contract/limits';
 import { pageQuery } from '../../../src/utils/contract/paging';
 import type { SessionHash } from '../../db/viewer';
+import { sendDownload } from '../../http/download';
 import type { Feature } from '../../http/feature';
 import { fetchPage } from '../../http/paging';
 import { Refusal } from '../../http/refusal';
@@ -194,10 +194,7 @@ export const importRoutes: Feature = async (app, { database, tmdb }) => {
     },
     async ({ session }, reply) => {
       const csv = exportShelf(wholeShelf({ database, session }), allWants({ database, session }));
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="vhs-shelf.csv"')
-        .send(Readable.from(csv, { objectMode: false }) as never);
+      return sendDownload(reply, 'vhs-shelf.csv', 'text/csv', csv);
     },
   );
 };

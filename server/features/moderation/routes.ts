@@ -23,6 +23,7 @@ import type { Feature } from '../../http/feature';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
 import { readEdition, selectSubmissions, toSubmission } from '../editions/readEdition';
+import { conductRoutes } from './conductRoutes';
 import { readSuggestion } from './readSuggestion';
 import { repairRoutes } from './repairRoutes';
 import { twinsGained, twinsOf } from './twins';
@@ -33,6 +34,7 @@ const ACTIONS = [
 ] as const;
 
 const MOST_REJECTIONS = 5;
+const IS_QUEUED = sql<boolean>`status = 'pending' and id not in (select withheld_item_ids())`;
 
 const recordOf = (db: Transaction, user: { id: string } | null): Promise<ContributorRecord> =>
   callFunction(db, 'contributor_record', user?.id ?? null);
@@ -48,6 +50,7 @@ export const moderationRoutes: Feature = async (app, services) => {
   });
 
   await app.register(repairRoutes, services);
+  await app.register(conductRoutes, services);
 
   app.get(
     '/moderation/counts',
@@ -66,7 +69,7 @@ export const moderationRoutes: Feature = async (app, services) => {
     },
     ({ session, query }) =>
       database.transaction(session, (db) => {
-        const pending = selectSubmissions(db).where('status', '=', 'pending');
+        const pending = selectSubmissions(db).where(IS_QUEUED);
         return fetchPage(pending, query, toSubmission, 'oldest first');
       }),
   );
@@ -113,7 +116,7 @@ export const moderationRoutes: Feature = async (app, services) => {
         const pending = db
           .selectFrom('suggestion_documents')
           .select(PAGED_DOCUMENT)
-          .where('status', '=', 'pending');
+          .where(IS_QUEUED);
         return fetchPage(pending, query, (row) => row.document, 'oldest first');
       }),
   );

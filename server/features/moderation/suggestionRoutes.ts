@@ -27,6 +27,7 @@ export const suggestionRoutes: Feature = async (app, { database }) => {
   app.post(
     '/suggestions',
     {
+      config: { hourly: 'suggestions' },
       schema: {
         summary: 'Suggest a correction',
         body: newSuggestion,

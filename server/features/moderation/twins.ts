@@ -38,7 +38,7 @@ export async function findTwins(db: Transaction, wanted: TwinQuery): Promise<Twi
   const rows = await db
     .selectFrom('editions as e')
     .select([
-      sql<EditionWithMovie | null>`(select with_movie from edition_documents d where d.id = coalesce(e.merged_into, e.id))`.as(
+      sql<EditionWithMovie | null>`(select with_movie from edition_documents d where d.id = (select coalesce(e.merged_into, e.id)))`.as(
         'edition',
       ),
       sql<boolean>`(${sameBarcode}) is true`.as('same_barcode'),

@@ -5,17 +5,17 @@ import type { Transaction } from '../../db/viewer';
 import { orNotFound } from '../../http/refusal';
 import { editionsOfMovie } from '../editions/readEdition';
 
+const RATINGS = sql`reviews where movie_id = m.id and removal_note is null`;
+
 export async function readMovie(db: Transaction, id: string): Promise<MovieDetail> {
   const movie = await db
     .selectFrom('movies as m')
     .select(['id', 'tmdb_id', 'title', 'release_year', 'poster_path', 'overview'])
     .select([
-      sql<
-        number | null
-      >`(select round(avg(rating), 1)::float from reviews where movie_id = m.id)`.as(
+      sql<number | null>`(select round(avg(rating), 1)::float from ${RATINGS})`.as(
         'average_rating',
       ),
-      sql<number>`(select count(*) from reviews where movie_id = m.id)`.as('review_count'),
+      sql<number>`(select count(*) from ${RATINGS})`.as('review_count'),
       sql<MovieDetail['my_review']>`(
         select document from review_documents where movie_id = m.id and user_id = viewer_id())`.as(
         'my_review',

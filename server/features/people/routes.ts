@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { UserRef } from '../../../src/utils/contract/account';
 import { idParams } from '../../../src/utils/contract/fields';
 import { LIMITS } from '../../../src/utils/contract/limits';
@@ -19,6 +20,9 @@ import type { Feature } from '../../http/feature';
 import { fetchPage } from '../../http/paging';
 import { notFound } from '../../http/refusal';
 import { callFunction } from '../../http/sqlFunctions';
+
+// The row rules let a moderator read every name, which these lists must not show.
+const IS_SEEN = sql<boolean>`id not in (select unseen_user_ids())`;
 
 export const peopleRoutes: Feature = async (app, { database }) => {
   /** Every action on a collector answers with their profile as it is afterwards. */
@@ -45,7 +49,8 @@ export const peopleRoutes: Feature = async (app, { database }) => {
         .selectFrom(db.dynamic.table(links).as('link'))
         .innerJoin('user_documents as u', 'u.id', 'link.user_id')
         .select(['u.id', 'link.created_at', 'u.document'])
-        .where('state', '=', query.state);
+        .where('state', '=', query.state)
+        .where(IS_SEEN);
       return fetchPage(people, query, (row) => row.document);
     });
 
@@ -70,6 +75,7 @@ export const peopleRoutes: Feature = async (app, { database }) => {
           .where('username_key', '>=', prefix)
           .where('username_key', '<', `${prefix}~`)
           .where('username_key', '>', cursor.toLowerCase())
+          .where(IS_SEEN)
           .orderBy('username_key')
           .limit(size + 1)
           .execute(),
@@ -99,7 +105,10 @@ export const peopleRoutes: Feature = async (app, { database }) => {
 
   app.post(
     '/friends',
-    { schema: { summary: 'Ask to be friends, or accept', body: friendRequest, response } },
+    {
+      config: { hourly: 'friend requests' },
+      schema: { summary: 'Ask to be friends, or accept', body: friendRequest, response },
+    },
     ({ session, body: { user_id, seen } }) =>
       profileAfter(session, user_id, async (db) => {
         // Whoever asks wants the friendship, however it stands by now. Accepting needs a request.

@@ -69,7 +69,11 @@ export const bulkRoutes: Feature = async (app, { database }) => {
         response,
       },
     },
-    ({ session, body }) =>
-      database.transaction(session, (db) => submitEditionsOf(db, body.copy_ids)),
+    ({ session, body }, reply) =>
+      database.transaction(session, async (db) => {
+        const submitted = await submitEditionsOf(db, body.copy_ids);
+        await app.countHourly(reply, 'editions', submitted.count);
+        return submitted;
+      }),
   );
 };

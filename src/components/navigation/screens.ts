@@ -3,6 +3,7 @@ import type { ScreenParams, ScreenProps } from '../../utils/routes';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { TermsScreen } from '../screens/auth/TermsScreen';
 import { AddCopyScreen } from '../screens/copy/AddCopyScreen';
 import { EditCopyScreen } from '../screens/copy/EditCopyScreen';
 import { GradingRunScreen } from '../screens/copy/GradingRunScreen';
@@ -17,8 +18,10 @@ import { ImportPreviewScreen } from '../screens/imports/ImportPreviewScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
 import { CatalogTitlesScreen } from '../screens/moderation/CatalogTitlesScreen';
 import { DecisionsScreen } from '../screens/moderation/DecisionsScreen';
+import { InviteScreen } from '../screens/moderation/InviteScreen';
 import { QueueScreen } from '../screens/moderation/QueueScreen';
 import { RepairScreen } from '../screens/moderation/RepairScreen';
+import { ReportScreen } from '../screens/moderation/ReportScreen';
 import { ReviewEditionScreen } from '../screens/moderation/ReviewEditionScreen';
 import { ReviewSuggestionScreen } from '../screens/moderation/ReviewSuggestionScreen';
 import { AddTitleScreen } from '../screens/movies/AddTitleScreen';
@@ -27,6 +30,7 @@ import { MovieScreen } from '../screens/movies/MovieScreen';
 import { MyTitlesScreen } from '../screens/movies/MyTitlesScreen';
 import { ReviewScreen } from '../screens/movies/ReviewScreen';
 import { SearchScreen } from '../screens/movies/SearchScreen';
+import { BlocksScreen } from '../screens/people/BlocksScreen';
 import { ConnectionsScreen } from '../screens/people/ConnectionsScreen';
 import { FriendRequestsScreen } from '../screens/people/FriendRequestsScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
@@ -52,6 +56,7 @@ export type Screens = {
 export const SIGNED_OUT: Screens = {
   SignIn: ['sign-in', SignInScreen],
   SignUp: ['sign-up', SignUpScreen],
+  Terms: ['terms', TermsScreen],
   ResetPassword: ['reset-password', ResetPasswordScreen],
 };
 
@@ -82,6 +87,10 @@ export const SIGNED_IN: Screens = {
   ReviewEdition: ['moderation/editions/:id', ReviewEditionScreen],
   ReviewSuggestion: ['moderation/suggestions/:id', ReviewSuggestionScreen],
   Decisions: ['moderation/decisions', DecisionsScreen],
+  Report: ['report/:target_type/:target_id', ReportScreen],
+  Invite: ['moderation/invite', InviteScreen],
+  Blocks: ['settings/blocks', BlocksScreen],
+  Terms: ['terms', TermsScreen],
   Profile: ['users/:userId', ProfileScreen],
   TheirShelf: ['users/:userId/shelf', TheirShelfScreen],
   Vcrs: ['vcrs', VcrsScreen],

@@ -1,5 +1,7 @@
 import {
   type AccountDeletion,
+  type Invitation,
+  invitation,
   type Me,
   me,
   type MeChanges,
@@ -10,6 +12,7 @@ import {
   type SignInInput,
   type SignUpInput,
 } from '../../utils/contract/account';
+import { type Notices, notices } from '../../utils/contract/notices';
 import { handleError } from '../../utils/failure';
 import { accountDeleted, signedIn, signedOut, userChanged } from '../session';
 import type { Thunk } from '../store';
@@ -29,6 +32,12 @@ export const accountApi = api.injectEndpoints({
     signIn: build.mutation<Session, SignInInput>(opensSession('/auth/login')),
     resetPassword: build.mutation<Session, ResetInput>(opensSession('/auth/reset')),
     changePassword: build.mutation<Session, PasswordChange>(opensSession('/account/password')),
+    notices: build.query<Notices, void>({
+      query: () => ({ path: '/auth/signup', reply: notices }),
+    }),
+    invite: build.mutation<Invitation, void>({
+      query: () => ({ method: 'POST', path: '/moderation/invitations', reply: invitation }),
+    }),
     me: build.query<Me, void>({
       query: () => ({ path: '/me', reply: me }),
       onQueryStarted: onReply<Me>(userChanged),

@@ -26,8 +26,19 @@ const newPassword = z
   .max(LIMITS.password.max, `Use at most ${LIMITS.password.max} characters.`)
   .refine(isStorableText, 'This has a character that can’t be saved. Type it again.');
 
-export const signUpInput = z.object({ email, password: newPassword, username });
+export const signUpInput = z.object({
+  email,
+  password: newPassword,
+  username,
+  invite_code: text(LIMITS.shortText).nullish(),
+});
 export type SignUpInput = z.infer<typeof signUpInput>;
+
+export const invitation = z.object({ code: z.string(), expires_at: timestamp });
+export type Invitation = z.infer<typeof invitation>;
+
+/** Opens Sign up with the code filled in. */
+export const invitationPath = (code: string): string => `/app/sign-up?invite_code=${code}`;
 
 export const signInInput = z.object({ email, password: enteredPassword });
 export type SignInInput = z.infer<typeof signInInput>;
@@ -59,6 +70,8 @@ export const me = userRef
     email: z.string(),
     is_moderator: z.boolean(),
     shelf_public: z.boolean(),
+    /** Why the account is suspended, if it is. */
+    suspension_note: z.string().nullable().optional(),
     created_at: timestamp,
   })
   .meta({ id: 'Me' });

@@ -16,6 +16,14 @@ export const LIMITS = {
   tags: { count: 50, length: 60 },
   copiesAtOnce: 20_000,
   editionsAtOnce: 200,
+  /** For one account. Sign-ups are for one network address. */
+  hourly: {
+    'sign-ups': 100,
+    editions: 3000,
+    suggestions: 300,
+    reports: 60,
+    'friend requests': 200,
+  },
   page: { default: 50, max: 100 },
   feedPage: { default: 30, max: 100 },
   shelfPage: { default: 60, max: 1000 },

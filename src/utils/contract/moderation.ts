@@ -77,12 +77,29 @@ export type EditionReview = z.infer<typeof editionReview>;
 export const suggestionReview = suggestion.extend({ record, twins: z.array(twin).optional() });
 export type SuggestionReview = z.infer<typeof suggestionReview>;
 
-export const queueCounts = z.object({ editions: z.number(), suggestions: z.number() });
+export const queueCounts = z.object({
+  editions: z.number(),
+  suggestions: z.number(),
+  reports: z.number().optional(),
+});
 export type QueueCounts = z.infer<typeof queueCounts>;
 
 export const decision = change
   .extend({
-    action: z.enum(['edition', 'suggestion', ...repairKind.options]).optional(),
+    action: z
+      .enum([
+        'edition',
+        'suggestion',
+        ...repairKind.options,
+        'review_remove',
+        'user_suspend',
+        'report_dismiss',
+      ])
+      .optional(),
+    /** Whose conduct it was about, and the words in question. */
+    person: userRef.nullable().optional(),
+    quote: z.string().nullable().optional(),
+    by_operator: z.boolean().optional(),
     suggestion_id: z.string().nullable(),
     verdict: z.enum(['approved', 'rejected']),
     note: z.string().nullable(),

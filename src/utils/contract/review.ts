@@ -24,6 +24,8 @@ export const review = z
     user: userRef,
     rating: z.number(),
     body: z.string().nullable(),
+    /** Why a moderator removed it. Only its author then sees the review. */
+    removal_note: z.string().nullable().optional(),
     created_at: timestamp,
     updated_at: timestamp,
   })

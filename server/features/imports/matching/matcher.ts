@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Caller } from '../../../db/viewer';
+import { refusalFromDatabase } from '../../../http/databaseErrors';
 import type { TmdbClient } from '../../../tmdb/client';
 import { matchBatch } from './matchBatch';
 
@@ -36,11 +37,13 @@ export class Matcher {
     try {
       while (!this.isStopping && (await matchBatch(searcher, id)));
     } catch (error) {
-      this.log.error({ stack: (error as Error).stack }, 'matching failed');
+      const refusal = refusalFromDatabase(error as Error);
+      const failure = refusal?.status === 413 ? refusal.message : null;
+      if (!failure) this.log.error({ stack: (error as Error).stack }, 'matching failed');
       await caller.database.transaction(caller.session, (db) =>
         db
           .updateTable('imports')
-          .set({ status: 'failed' })
+          .set({ status: 'failed', failure })
           .where('id', '=', id)
           .where('status', '=', 'matching')
           .execute(),

@@ -59,6 +59,11 @@ export function SignInScreen(): ReactElement {
         onPress={() => navigation.navigate('ResetPassword')}
       />
       {CAN_CHANGE_SERVER && <ServerChoice />}
+      <Button
+        kind="quiet"
+        label="Terms, privacy and contact"
+        onPress={() => navigation.navigate('Terms')}
+      />
     </Screen>
   );
 }

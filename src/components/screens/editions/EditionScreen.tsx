@@ -18,6 +18,7 @@ import { Comparison } from '../../tape/Comparison';
 import { EditionStatus } from '../../tape/EditionRow';
 import { KeptBarcode } from '../../tape/KeptBarcode';
 import { MovieHeading } from '../../tape/MovieHeading';
+import { ReportButton } from '../../tape/ReportButton';
 import { WantNotices } from '../../tape/Wants';
 import { Button } from '../../ui/Button';
 import { Card, Row, Section } from '../../ui/layout';
@@ -108,6 +109,15 @@ export function EditionScreen({ route: { params } }: ScreenProps<'Edition'>): Re
   return (
     <Screen
       title="Edition"
+      actions={
+        result.currentData?.status === 'approved' && (
+          <ReportButton
+            label="Report this edition"
+            target_type="edition"
+            target_id={result.currentData.id}
+          />
+        )
+      }
       toolbar={purpose.barcode && <KeptBarcode {...purpose} />}
       footer={result.currentData && <Actions edition={result.currentData} purpose={purpose} />}
     >

@@ -20,19 +20,23 @@ const ACTS: Partial<Record<string, string>> = {
   edition_retire: 'Edition retired',
   movie_merge: 'Films merged',
   movie_rename: 'Film renamed',
+  review_remove: 'Review removed',
+  user_suspend: 'Account suspended',
+  report_dismiss: 'Report dismissed',
 };
 
 export function DecisionRow({ decision, onTakeBack }: Props): ReactElement {
   const navigation = useNavigation();
   const { edition, verdict, proposal, taken_back_at, take_back_obstacle: obstacle } = decision;
   const act = ACTS[decision.action ?? ''];
+  const quote = proposal?.reason ?? decision.quote;
   const people = [
     (proposal ?? !act) && `Sent by ${nameOf(decision.author)}`,
-    `${act && !proposal ? 'Done' : verdict} by ${nameOf(decision.moderator)}, ${timeAgo(decision.created_at)}`,
+    `${act && !proposal ? 'Done' : verdict} by ${decision.by_operator ? 'the operator' : nameOf(decision.moderator)}, ${timeAgo(decision.created_at)}`,
   ];
   return (
     <ListRow
-      title={(edition?.movie ?? decision.before.movie)?.title ?? ''}
+      title={(edition?.movie ?? decision.before.movie)?.title ?? nameOf(decision.person)}
       detail={edition ? editionName(edition) : undefined}
       onPress={
         edition ? () => navigation.navigate('Edition', { editionId: edition.id }) : undefined
@@ -49,13 +53,14 @@ export function DecisionRow({ decision, onTakeBack }: Props): ReactElement {
         target_type={decision.action}
         {...(verdict === 'rejected' && proposal ? proposal : decision)}
       />
-      {proposal && <Text variant="small">“{proposal.reason}”</Text>}
+      {quote ? <Text variant="small">“{quote}”</Text> : null}
       <Text variant="caption" tone="muted">
         {joined(...people)}
       </Text>
       {taken_back_at && (
         <Text variant="label" tone="accentText">
-          Taken back by {nameOf(decision.taken_back_by)}, {timeAgo(taken_back_at)}
+          Taken back{decision.taken_back_by && ` by ${decision.taken_back_by.username}`},{' '}
+          {timeAgo(taken_back_at)}
         </Text>
       )}
       {obstacle && !taken_back_at && (

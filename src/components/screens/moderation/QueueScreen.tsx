@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { moderationApi, type Queue } from '../../../state/api/moderation';
+import { moderationApi } from '../../../state/api/moderation';
 import { useMe } from '../../../state/hooks';
 import type { UserRef } from '../../../utils/contract/account';
+import { mapTable } from '../../../utils/contract/fieldTable';
 import { joined } from '../../../utils/contract/phrases';
 import { timeAgo } from '../../../utils/dates';
 import { editionName } from '../../../utils/text/tapeText';
@@ -17,7 +18,9 @@ import { Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { nameOf, OWN_ITEM } from './Contributor';
+import { OpenReports } from './OpenReports';
 
+const TABS = { editions: 'Pending Editions', suggestions: 'Suggestions', reports: 'Reports' };
 const ALL_CLEAR = <Empty title="All clear" text="Nothing is waiting for review." />;
 
 function Byline({ user, at }: { user: UserRef | null; at: string }): ReactElement {
@@ -75,12 +78,11 @@ function PendingSuggestions(): ReactElement {
 
 export function QueueScreen(): ReactElement {
   const navigation = useNavigation();
-  const [queue, setQueue] = useState<Queue>('editions');
+  const [queue, setQueue] = useState<keyof typeof TABS>('editions');
   const counts = moderationApi.useQueueCountsQuery().data;
-  const tabs = {
-    editions: `Pending Editions${counts ? ` (${counts.editions})` : ''}`,
-    suggestions: `Suggestions${counts ? ` (${counts.suggestions})` : ''}`,
-  };
+  const tabs = mapTable(TABS, (name, tab) =>
+    counts?.[tab] === undefined ? name : `${name} (${counts[tab]})`,
+  );
   return (
     <Screen
       fixed
@@ -97,7 +99,9 @@ export function QueueScreen(): ReactElement {
       }
       toolbar={<Segments label="Queue" options={tabs} value={queue} onChange={setQueue} />}
     >
-      {queue === 'editions' ? <PendingEditions /> : <PendingSuggestions />}
+      {queue === 'editions' && <PendingEditions />}
+      {queue === 'suggestions' && <PendingSuggestions />}
+      {queue === 'reports' && <OpenReports empty={ALL_CLEAR} />}
     </Screen>
   );
 }

@@ -7,19 +7,16 @@ import { useAppSelector } from '../../../state/hooks';
 import { useWants } from '../../../state/wants/useWants';
 import type { MovieDetail } from '../../../utils/contract/movieSearch';
 import { counted } from '../../../utils/contract/phrases';
-import type { Review } from '../../../utils/contract/review';
-import { timeAgo } from '../../../utils/dates';
 import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
 import { copiesOfFilm } from '../../../utils/shelf/ownership';
 import { wantsOfFilm } from '../../../utils/shelf/wanted';
 import { KeptBarcode } from '../../tape/KeptBarcode';
 import { MovieHeading } from '../../tape/MovieHeading';
+import { ReportButton } from '../../tape/ReportButton';
 import { WantNotices } from '../../tape/Wants';
-import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
 import { Row, Section } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
 import { FailureNotice, Notice } from '../../ui/Notice';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
@@ -27,32 +24,7 @@ import { Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { Editions } from './Editions';
-
-function ReviewRow({
-  review,
-  title,
-  onPress,
-}: {
-  review: Review;
-  title: string;
-  onPress: () => void;
-}): ReactElement {
-  return (
-    <ListRow
-      title={title}
-      detail={timeAgo(review.created_at)}
-      leading={<Avatar username={review.user.username} />}
-      trailing={
-        <Text variant="osd" tone="accentText">
-          {review.rating}/10
-        </Text>
-      }
-      onPress={onPress}
-    >
-      {review.body ? <Text>{review.body}</Text> : null}
-    </ListRow>
-  );
-}
+import { ReviewRow } from './ReviewRow';
 
 function MovieBody({
   movie,
@@ -121,7 +93,7 @@ function MovieBody({
         title="Reviews"
         action={!movie.anothers && <Button kind="quiet" label="Rate/Review" onPress={rate} />}
       >
-        {own && <ReviewRow review={own} title="Your review" onPress={rate} />}
+        {own && <ReviewRow review={own} />}
       </Section>
     </>
   );
@@ -130,15 +102,7 @@ function MovieBody({
       result={reviews}
       keyOf={byId}
       header={header}
-      row={(review) =>
-        review.id === own?.id ? null : (
-          <ReviewRow
-            review={review}
-            title={review.user.username}
-            onPress={() => navigation.navigate('Profile', { userId: review.user.id })}
-          />
-        )
-      }
+      row={(review) => (review.id === own?.id ? null : <ReviewRow review={review} />)}
       empty={<Text tone="muted">Nobody has reviewed this film yet.</Text>}
     />
   );
@@ -152,6 +116,13 @@ export function MovieScreen({ route: { params } }: ScreenProps<'Movie'>): ReactE
     <Screen
       fixed
       title={purpose.copyId ? 'Choose the edition' : 'Movie'}
+      actions={
+        movie &&
+        !movie.editable &&
+        !result.isPartial && (
+          <ReportButton label="Report this title" target_type="movie" target_id={movie.id} />
+        )
+      }
       toolbar={purpose.barcode && <KeptBarcode {...purpose} />}
     >
       {movie ? (

@@ -25,6 +25,7 @@ import { Empty, Loaded, Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useOnReturn } from '../../ui/useOnReturn';
 import { ProfileHeader } from './ProfileHeader';
+import { SafetyButtons } from './SafetyButtons';
 import { TopTenDisplay } from './TopTenDisplay';
 import { useOpenCopy } from './useOpenCopy';
 import { VcrRow } from './VcrRow';
@@ -154,7 +155,7 @@ function useProfileContent(userId: string): ReactElement {
 
 export function ProfileScreen({ route: { params } }: ScreenProps<'Profile'>): ReactElement {
   return (
-    <Screen fixed title="Collector">
+    <Screen fixed title="Collector" actions={<SafetyButtons userId={params.userId} />}>
       {useProfileContent(params.userId)}
     </Screen>
   );

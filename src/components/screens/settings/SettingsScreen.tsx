@@ -54,12 +54,17 @@ export function SettingsScreen(): ReactElement {
       />
       <Stack gap={0}>
         {me.is_moderator && (
-          <ListRow title="Moderation" onPress={() => navigation.navigate('Moderation')} />
+          <>
+            <ListRow title="Moderation" onPress={() => navigation.navigate('Moderation')} />
+            <ListRow title="Invite a collector" onPress={() => navigation.navigate('Invite')} />
+          </>
         )}
         <ListRow title="My contributions" onPress={() => navigation.navigate('Contributions')} />
         <ListRow title="Titles added by hand" onPress={() => navigation.navigate('MyTitles')} />
         <ListRow title="Import and export" onPress={() => navigation.navigate('Import')} />
         <ListRow title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
+        <ListRow title="Blocked collectors" onPress={() => navigation.navigate('Blocks')} />
+        <ListRow title="Terms, privacy and contact" onPress={() => navigation.navigate('Terms')} />
         <ListRow title="About" onPress={() => navigation.navigate('About')} />
       </Stack>
       <SignOutButton />

@@ -5,7 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { useAppSelector } from '../../../state/hooks';
+import { useAppSelector, useMe } from '../../../state/hooks';
 import { useArrangedShelf } from '../../../state/shelf/useArrangedShelf';
 import { useShelf } from '../../../state/shelf/useShelf';
 import { useDebounced } from '../../../state/useDebounced';
@@ -20,6 +20,7 @@ import { Row } from '../../ui/layout';
 import { FailureNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Empty, Pending } from '../../ui/states';
+import { Text } from '../../ui/Text';
 import { useOnReturn } from '../../ui/useOnReturn';
 import { ArrangeSheet } from './ArrangeSheet';
 import { PrivacyToggle } from './PrivacyToggle';
@@ -35,6 +36,7 @@ import { AddButton, EmptyShelf } from './waysToAdd';
 export function ShelfScreen(): ReactElement {
   const navigation = useNavigation();
   const shelf = useShelf();
+  const { suspension_note } = useMe();
   const [preferences, prefer] = usePreferences();
   const online = useAppSelector((state) => state.session.online);
   const [query, setQuery] = useState('');
@@ -95,6 +97,13 @@ export function ShelfScreen(): ReactElement {
           <ShelfSummary shown={shown} isSearched={searched.trim() !== ''} />
         </>
       )}
+      {suspension_note ? (
+        <Notice kind="problem" text={`Your account is suspended: ${suspension_note}`}>
+          <Text variant="small">
+            Others cannot see you. You can still read your shelf, export it, or delete the account.
+          </Text>
+        </Notice>
+      ) : null}
       {undoing && <UndoNotice undoing={undoing} onClose={() => setUndoing(undefined)} />}
       {filteredOut > 0 && (
         <Notice

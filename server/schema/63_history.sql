@@ -58,6 +58,12 @@ begin
     select 409, 'already_decided', 'This has already been taken back.' into status, code, message;
   elsif author_of_item(made) = viewer_id() then
     select 403, 'own_item', 'You submitted this, so another moderator is needed.' into status, code, message;
+  elsif made.person_id = viewer_id() then
+    select 403, 'own_item', 'This is about you, so another moderator is needed.' into status, code, message;
+  elsif made.by_operator then
+    select 403, 'forbidden', 'Only the operator can restore this account.' into status, code, message;
+  elsif made.action = 'review_remove' and made.review_id is null then
+    select 409, 'changed', 'Its author has deleted the review.' into status, code, message;
   elsif private.is_repair(made.action) then
     select 409, 'changed', private.repair_obstacle(made) into status, code, message;
   elsif made.action in ('edition', 'suggestion') then
@@ -72,9 +78,14 @@ create function private.undo(made decisions) returns void language plpgsql as $$
 begin
   if private.is_repair(made.action) then
     perform private.undo_repair(made);
+  elsif made.action = 'review_remove' then
+    update reviews set removal_note = null where id = made.review_id;
+  elsif made.action = 'user_suspend' then
+    update users set suspension_note = null where id = made.person_id;
   elsif made.before <> '{}' then
     perform private.apply_changes(made.edition_id, made.before);
   end if;
+  update reports set decision_id = null where decision_id = made.id;
   update decisions set taken_back_at = now(), taken_back_by = viewer_id() where id = made.id;
   if made.action = 'edition' then
     perform private.set_verdict(made.edition_id, null, null, null);
@@ -112,7 +123,8 @@ create view decision_documents with (security_invoker) as
 select d.id, d.edition_id, d.created_at, to_json(document) as document
 from decisions d, lateral (
   select d.id, d.action, d.suggestion_id, d.verdict, d.note, iso(d.created_at) as created_at,
-    iso(d.taken_back_at) as taken_back_at,
+    iso(d.taken_back_at) as taken_back_at, d.quote, d.by_operator,
+    (select document from user_documents where id = d.person_id) as person,
     with_movie_named(d.before - 'status') as before, with_movie_named(d.after - 'status') as after,
     (
       select json_build_object(

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { accountApi } from '../../../state/api/account';
+import { namesOf } from '../../../utils/contract/fieldTable';
+import { Section } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { Loaded } from '../../ui/states';
+import { Text } from '../../ui/Text';
+
+const PARTS = { contact: 'Contact', rules: 'Community rules', terms: 'Terms', privacy: 'Privacy' };
+
+export function TermsScreen(): ReactElement {
+  return (
+    <Screen title="Terms and privacy">
+      <Loaded result={accountApi.useNoticesQuery()}>
+        {(texts) =>
+          namesOf(PARTS).map((part) => (
+            <Section key={part} title={PARTS[part]}>
+              <Text selectable>{texts[part] ?? 'Whoever runs this server has given none.'}</Text>
+            </Section>
+          ))
+        }
+      </Loaded>
+    </Screen>
+  );
+}
