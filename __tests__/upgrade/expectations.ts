@@ -19,7 +19,8 @@ export function assertEveryRowKept(then, now, { borrowed }) {
     for (const { movie_id, ...row } of rows) {
       // What was built on another's title has a title of its own, as `assertStillWorks` checks.
       const kept = movie_id && movie_id !== borrowed.id ? { movie_id, ...row } : row;
-      if (kept.state === 'matched' && !movie_id) kept.state = 'new_title';
+      // An import row with no film has a state of its own now, which that checks too.
+      if (kept.state === 'matched' && !movie_id) delete kept.state;
       assert(
         now[table].some((each) => contains(each, kept)),
         `${table} lost ${JSON.stringify(kept)}`,
