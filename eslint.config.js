@@ -97,6 +97,10 @@ export default defineConfig(
           message: 'No barrel files: import from the file that defines it.',
         },
         {
+          selector: 'JSXAttribute[name.name="role"] Literal[value=/^(alert|status)$/]',
+          message: 'A phone does not speak this role. Use LiveText or useLiveRegion.',
+        },
+        {
           selector: 'CallExpression[callee.property.name=/^(selectAll|returningAll)$/]',
           message: 'Name the columns: a prepared `select *` fails once an upgrade adds one.',
         },

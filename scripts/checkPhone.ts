@@ -2,6 +2,7 @@
 import assert from 'node:assert';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { checkNativeProjects } from './checkNativeProjects';
 import manifest from '../package.json' with { type: 'json' };
 
 const OUT = '.cache/phone';
@@ -22,6 +23,8 @@ const nativeLibraries = Object.keys(manifest.devDependencies).filter((name) =>
     (file) => file.endsWith('.podspec') && name !== 'react-native',
   ),
 );
+
+checkNativeProjects(nativeLibraries);
 
 for (const platform of PLATFORMS) {
   const unlinked = nativeLibraries.filter((name) => !dependencies[name]?.platforms[platform]);

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { refreshMovies } from '../../server/jobs/refreshMovies';
+import { filmReply, findReply, searchReply } from '../../server/tmdb/replies';
 import { apiClient, approvedEdition, signUp } from '../support/collectors';
 import { startTestServer } from '../support/server';
 import { API_KEY, FAULTS, startTmdbStandIn } from '../support/tmdbStandIn';
@@ -157,4 +158,18 @@ test('through a long outage, TMDB’s details are still dropped at six months', 
   expect(
     await server.operator.query('select title, overview from movies where tmdb_id = 107'),
   ).toEqual([{ title: 'The Thing', overview: '' }]);
+});
+test('an adult film is kept without its poster, however it is found', () => {
+  const rows = [true, false].map((adult) => ({
+    id: 1,
+    title: 'A film',
+    poster_path: '/a1.jpg',
+    adult,
+  }));
+  for (const films of [
+    rows.map((row) => filmReply.parse(row)),
+    searchReply.parse({ results: rows }).films,
+    findReply.parse({ movie_results: rows }),
+  ])
+    expect(films.map((film) => film.poster_path)).toEqual([null, '/a1.jpg']);
 });

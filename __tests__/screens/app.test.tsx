@@ -1,22 +1,9 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, PermissionsAndroid, Platform, TextInput } from 'react-native';
 import { App } from '../../App';
 import { addCopies, newBarcode, signUp, submitEdition } from '../support/collectors';
 import { phoneStorage } from '../support/phoneStorage';
-
-const server = { url: process.env.TEST_SERVER_URL };
-const PATIENT = { timeout: 30_000 };
-const see = (text) => screen.findByText(text, {}, PATIENT);
-const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }, PATIENT));
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENT), text);
-
-async function signIn({ email, password }) {
-  await type('E-mail', email);
-  await type('Password', password);
-  await tap('Sign in');
-}
+import { install, PATIENT, see, server, signIn, tap, type, until } from '../support/phoneApp';
 
 /** Holds a UPC-A in front of the camera for a few frames, in the form that this platform delivers. */
 async function holdUp(code) {
@@ -48,11 +35,10 @@ async function holdUp(code) {
 test('a tape is scanned with one tick, graded, and is still there after a restart', async () => {
   const collector = await signUp(server);
   const { barcode } = await submitEdition(collector, { barcode: newBarcode() });
-  const app = await render(<App />);
-  await signIn(collector);
+  const app = await install(collector);
   await tap('Scan');
   await tap('Turn the torch on');
-  expect(phone.camera.torchMode).toBe('on');
+  expect(phone.torch).toBe('on');
   await holdUp(barcode);
   await tap('Box 8', 'radio');
   expect([phone.ticks, phone.camera.isActive]).toEqual([['notificationSuccess'], false]);
@@ -74,8 +60,7 @@ test('a tape is scanned with one tick, graded, and is still there after a restar
 test('a Bluetooth scanner works with no tap, and raises no keyboard', async () => {
   const collector = await signUp(server);
   const { barcode } = await submitEdition(collector, { barcode: newBarcode() });
-  await render(<App />);
-  await signIn(collector);
+  await install(collector);
   await tap('Scan');
   const keys = await screen.findByTestId('hand scanner', { includeHiddenElements: true });
   expect(keys.props).toMatchObject({ autoFocus: true, showSoftInputOnFocus: false });
@@ -83,33 +68,55 @@ test('a Bluetooth scanner works with no tap, and raises no keyboard', async () =
   await see('Add Copy');
 });
 
+test('a camera that fails says so, and the torch is lit again after a sheet, whose field waits for it', async () => {
+  phone.isCameraBroken = true;
+  await install(await signUp(server));
+  await tap('Scan');
+  await see(/could not be started/);
+  phone.isCameraBroken = false;
+  await tap('Try again');
+  await tap('Turn the torch on');
+  await tap('Type the code');
+  await until(() => expect(phone.torch).toBe('off'));
+  expect(TextInput.prototype.focus).not.toHaveBeenCalled();
+  await fireEvent(screen.getByRole('button', { name: 'Close' }), 'show');
+  expect(TextInput.prototype.focus).toHaveBeenCalled();
+  await tap('Close');
+  await until(() => expect(phone.torch).toBe('on'));
+});
+
 test('a denied camera leads to the phone’s settings', async () => {
   phone.permission = 'denied';
-  await render(<App />);
-  await signIn(await signUp(server));
+  await install(await signUp(server));
   await tap('Scan');
   await tap('Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
 test('Sign in shows a wrong password, and no connection to a changed server', async () => {
-  await render(<App />);
-  await signIn({ ...(await signUp(server)), password: 'not the password' });
+  await install({ ...(await signUp(server)), password: 'not the password' });
   await see(/Wrong password/);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.join()).toContain(
+    'Wrong password',
+  );
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(37);
+  const ask = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
   await tap(/^Server/);
   await type('Server address', 'http://127.0.0.1:9/app/');
   await tap('Use this server');
   await see('http://127.0.0.1:9');
   await tap('Sign in');
-  expect(await see(/No connection/)).toBeOnTheScreen();
+  await see(/No connection/);
+  expect(ask.mock.calls).toEqual(
+    Platform.OS === 'android' ? [['android.permission.ACCESS_LOCAL_NETWORK']] : [],
+  );
 });
 
 test('a screen reader reorders the Top 10', async () => {
   const collector = await signUp(server);
   const [first, second] = await addCopies(collector, ['Krull', 'Alien']);
   await collector.put('/top10', { copy_ids: [first.id] });
-  await render(<App />);
-  await signIn(collector);
+  await install(collector);
   await tap(/Alien/);
   await tap('Add to Top 10');
   const row = await screen.findByLabelText(/^2\. Alien/, {}, PATIENT);
@@ -128,8 +135,7 @@ test('a screen reader reorders the Top 10', async () => {
 test('what was typed outlives an ended session', async () => {
   const collector = await signUp(server);
   await addCopies(collector, ['Krull']);
-  await render(<App />);
-  await signIn(collector);
+  await install(collector);
   await tap(/Krull/);
   await type('Notes', 'Half a thought');
   const password = 'another password';

@@ -2,12 +2,22 @@
 import '@shopify/flash-list/jestSetup';
 
 global.phone = {};
+afterAll(require('./phoneFiles').removeCache);
 beforeEach(() => {
-  Object.assign(phone, { permission: 'authorized', keychain: new Map(), camera: null, ticks: [] });
+  Object.assign(phone, {
+    permission: 'authorized',
+    keychain: new Map(),
+    camera: null,
+    isCameraBroken: false,
+    torch: 'off',
+    ticks: [],
+    fileToPick: null,
+    shared: [],
+  });
+  jest.clearAllMocks();
   require('./phoneStorage').phoneStorage.values.clear();
 });
 
-jest.mock('../../app.json', () => ({ serverUrl: process.env.TEST_SERVER_URL }));
 jest.mock('@react-native-async-storage/async-storage', () => require('./phoneStorage'));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -20,8 +30,9 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 jest.mock('react-native-haptic-feedback', () => ({
   trigger: (kind) => global.phone.ticks.push(kind),
 }));
-jest.mock('@react-native-documents/picker', () => ({}));
-jest.mock('react-native-share', () => ({}));
+jest.mock('@react-native-documents/picker', () => require('./phoneFiles').picker);
+jest.mock('react-native-file-access', () => require('./phoneFiles').fileAccess);
+jest.mock('react-native-share', () => require('./phoneFiles').shareSheet);
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
@@ -46,7 +57,25 @@ jest.mock('react-native-vision-camera', () => {
       return options;
     },
     Camera(props) {
-      global.phone.camera = props;
+      const { useEffect, useRef } = require('react');
+      const { phone } = global;
+      phone.camera = props;
+      const isRunning = useRef(false);
+      useEffect(() => {
+        const timer = setTimeout(() => {
+          isRunning.current = props.isActive && !phone.isCameraBroken;
+          phone.torch = 'off';
+          if (isRunning.current) phone.camera.onStarted?.();
+          else if (props.isActive) phone.camera.onError?.(new Error('The camera failed'));
+          else phone.camera.onStopped?.();
+        }, 20);
+        return () => clearTimeout(timer);
+      }, [props.isActive]);
+      // Like the real one, it tries once for each change.
+      useEffect(() => {
+        if (props.torchMode && isRunning.current) phone.torch = props.torchMode;
+        else if (props.torchMode) phone.camera.onError?.(new Error('The camera is not running'));
+      }, [props.torchMode]);
       return null;
     },
   };

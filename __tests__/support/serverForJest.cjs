@@ -5,6 +5,7 @@ const { once } = require('node:events');
 // It ends when Jest does, which closes its input.
 const SERVE = `
   const server = await (await import('./__tests__/support/server.ts')).startTestServer();
+  await (await import('./server/commands/demoSeed.ts')).seedDemo(server.url, server.operator);
   console.log(server.url);
   process.stdin.resume().on('end', () => process.exit());`;
 

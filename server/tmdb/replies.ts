@@ -40,6 +40,7 @@ export const filmReply: z.ZodType<Film> = z
       .regex(/^tt\d+$/)
       .nullable()
       .catch(null),
+    adult: z.unknown().optional(),
     release_date: z.string().catch(''),
     poster_path: z.string().catch(''),
     overview: cutTo(LIMITS.notes).catch(''),
@@ -55,7 +56,8 @@ export const filmReply: z.ZodType<Film> = z
         .filter((other): other is string => other !== null && other !== row.title)
         .slice(0, MAX_OTHER_TITLES),
       release_year: year.safeParse(Number(row.release_date.slice(0, 4))).data ?? null,
-      poster_path: POSTER_FILE.test(row.poster_path.slice(1)) ? row.poster_path : null,
+      poster_path:
+        !row.adult && POSTER_FILE.test(row.poster_path.slice(1)) ? row.poster_path : null,
       overview: row.overview,
     };
   });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { me } from '../utils/contract/account';
 import { type Copy, copy } from '../utils/contract/copy';
 import { type Want, want } from '../utils/contract/want';
+import { eraseFiles } from '../utils/device/files';
 import { readToken, writeToken } from '../utils/device/keychain';
 import { readStored, storage } from '../utils/device/storage';
 import { handleDeviceError } from '../utils/failure';
@@ -27,6 +28,7 @@ async function wipeAllBut(userId: string | undefined): Promise<void> {
   const isKept = (key: string): boolean =>
     key === DEVICE_KEY || (userId !== undefined && key.startsWith(prefixFor(userId)));
   await storage.removeMany((await storage.getAllKeys()).filter((key) => !isKept(key)));
+  await eraseFiles().catch(handleDeviceError);
 }
 
 interface Caches {

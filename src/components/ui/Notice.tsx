@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, use } from 'react';
 import { asFailure, refusalCode, SESSION_ENDED } from '../../utils/failure';
 import { Button } from './Button';
 import { Row, Stack } from './layout';
+import { useLiveRegion } from './LiveText';
 import { IsOnline } from './surroundings';
 import { Text } from './Text';
 import { RADIUS, themedStyles } from './theme';
@@ -16,7 +17,7 @@ interface Props {
 export function Notice({ text, kind = 'info', action, children }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Row role={kind === 'problem' ? 'alert' : 'status'} style={[styles.notice, styles[kind]]}>
+    <Row {...useLiveRegion(text, kind === 'problem')} style={[styles.notice, styles[kind]]}>
       <Stack fill gap={6} style={styles.text}>
         <Text variant={children ? 'label' : 'small'}>{text}</Text>
         {children}

@@ -1,10 +1,18 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Row } from './layout';
-import { IsLocked } from './surroundings';
+import { IsLocked, IsShown } from './surroundings';
 import { raiseShield, TapShield } from './TapShield';
 import { Text } from './Text';
 import { GUTTER, themedStyles, WIDTHS } from './theme';
@@ -22,44 +30,51 @@ interface Props {
 export function Sheet({ title, onClose, fixed, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const [isShown, setShown] = useState(Platform.OS === 'web');
   return (
-    <Modal
-      visible={!use(IsLocked)}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={(event) => {
-            raiseShield(event);
-            onClose();
-          }}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={[styles.sheet, fixed && styles.fill, { paddingBottom: bottom }]}>
-          <Row style={styles.header}>
-            <Text role="heading" variant="title" style={styles.fill}>
-              {title}
-            </Text>
-            <IconButton label="Close" icon={X} onPress={onClose} />
-          </Row>
-          {fixed ? (
-            <View style={styles.fill}>{children}</View>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
-      </KeyboardAvoidingView>
-      <TapShield />
-    </Modal>
+    <IsShown value={isShown}>
+      <Modal
+        onShow={() => setShown(true)}
+        visible={!use(IsLocked)}
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={title}
+        onRequestClose={onClose}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={(event) => {
+              raiseShield(event);
+              onClose();
+            }}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={[styles.sheet, fixed && styles.fill, { paddingBottom: bottom }]}>
+            <Row style={styles.header}>
+              <Text role="heading" variant="title" style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton label="Close" icon={X} onPress={onClose} />
+            </Row>
+            {fixed ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </KeyboardAvoidingView>
+        <TapShield />
+      </Modal>
+    </IsShown>
   );
 }
 

@@ -1,8 +1,10 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type * as z from 'zod';
 import { API_LEVEL_HEADER } from '../../utils/contract/apiLevel';
+import { askForLocalNetwork } from '../../utils/device/network';
 import {
   FailureError,
+  handleDeviceError,
   OFFLINE,
   refusalCode,
   SESSION_ENDED,
@@ -68,6 +70,8 @@ async function send({ server, current }: SessionState, call: Call): Promise<Answ
     const levelHeader = response.headers.get(API_LEVEL_HEADER);
     return { status: response.status, levelHeader, body: await bodyOf(response, call) };
   } catch {
+    // An address does not say whether it is local. Once signed in, a weak signal is the likelier cause.
+    if (!current) askForLocalNetwork().catch(handleDeviceError);
     throw new FailureError(UNREACHABLE);
   } finally {
     clearTimeout(timer);

@@ -2,5 +2,5 @@ import { AccessibilityInfo } from 'react-native';
 
 /** Tells a screen reader. */
 export function announce(message: string): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }

@@ -13,3 +13,5 @@ export const saveFile: typeof Native.saveFile = (name, extension, content) => {
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
   return Promise.resolve();
 };
+/** A browser keeps no copy of its own. */
+export const eraseFiles: typeof Native.eraseFiles = () => Promise.resolve();

@@ -15,3 +15,4 @@ export const watchNetwork: typeof Native.watchNetwork = (report) => {
   check();
   return () => stop.abort();
 };
+export const askForLocalNetwork: typeof Native.askForLocalNetwork = () => Promise.resolve();

@@ -5,10 +5,14 @@ export const serverForm = z.object({
     .string()
     .trim()
     .overwrite((address) =>
-      (address.includes('://') ? address : `https://${address}`).replace(/(\/app)?\/*$/, ''),
+      (address.includes('://') ? address : `https://${address}`).replace(
+        /(\b\/app(\/.*)?|\/+)$/,
+        '',
+      ),
     )
     .regex(
       /^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i,
       'Enter an address like https://tapes.example.org',
-    ),
+    )
+    .refine((address) => __DEV__ || /^https:/i.test(address), 'The app needs an https:// address.'),
 });

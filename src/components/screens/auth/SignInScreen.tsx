@@ -15,7 +15,15 @@ import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { useSubmit } from '../../ui/useAction';
 import { AccountFields } from './AccountFields';
-import { ServerChoice } from './ServerChoice';
+import { ServerChoice, ServerForm } from './ServerChoice';
+
+const WELCOME = (
+  <Empty
+    picture={<SleeveFan />}
+    title="VHS Collection Tracker"
+    text={'Every tape you own, down to the edition.\nNo ads, no tracking.'}
+  />
+);
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
@@ -27,6 +35,14 @@ export function SignInScreen(): ReactElement {
     defaultValues: { email: ended?.email ?? '', password: '' },
   });
   const submit = useSubmit(form, (values) => signIn(values).unwrap());
+  const server = useAppSelector(({ session }) => session.server);
+  if (!server)
+    return (
+      <Screen title="Choose a server" place="first">
+        {WELCOME}
+        <ServerForm />
+      </Screen>
+    );
   return (
     <Screen
       title="Sign in"
@@ -46,11 +62,7 @@ export function SignInScreen(): ReactElement {
           </Text>
         </Notice>
       ) : (
-        <Empty
-          picture={<SleeveFan />}
-          title="VHS Collection Tracker"
-          text={'Every tape you own, down to the edition.\nNo ads, no tracking.'}
-        />
+        WELCOME
       )}
       <AccountFields control={form.control} onDone={submit.run} />
       <Button
@@ -58,7 +70,7 @@ export function SignInScreen(): ReactElement {
         label="Forgot your password?"
         onPress={() => navigation.navigate('ResetPassword')}
       />
-      {CAN_CHANGE_SERVER && <ServerChoice />}
+      {CAN_CHANGE_SERVER && <ServerChoice server={server} />}
       <Button
         kind="quiet"
         label="Terms, privacy and contact"

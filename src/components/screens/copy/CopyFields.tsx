@@ -16,6 +16,7 @@ import { IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
 import { Fold } from '../../ui/Fold';
 import { Row, Section, Stack } from '../../ui/layout';
+import { useLiveRegion } from '../../ui/LiveText';
 import { Text } from '../../ui/Text';
 
 export type CopyForm = UseFormReturn<Typed<typeof COPY_FIELDS>, unknown, Values>;
@@ -29,12 +30,13 @@ export function useCopyForm(start: Partial<Values>): CopyForm {
 /** Sits beside Save, so that it stays in view while the grades are tapped. */
 export function OverallGrade({ form }: { form: CopyForm }): ReactElement {
   const values = useWatch({ control: form.control }) as Grades & { mold: boolean };
+  const grade = overallGrade(values);
   return (
-    <Row role="status">
+    <Row {...useLiveRegion(`Overall grade ${grade ?? 'not given'}`)}>
       <Text variant="osd" tone="muted">
         Overall grade
       </Text>
-      <GradeBadge grade={overallGrade(values)} mold={values.mold} />
+      <GradeBadge grade={grade} mold={values.mold} />
     </Row>
   );
 }

@@ -6,18 +6,18 @@ import { moviesApi } from '../../../state/api/movies';
 import { reviewsApi } from '../../../state/api/reviews';
 import { useMovie } from '../../../state/catalogHooks';
 import type { MovieDetail } from '../../../utils/contract/movieSearch';
+import { joined } from '../../../utils/contract/phrases';
 import { type Review, type ReviewInput, reviewInput } from '../../../utils/contract/review';
 import type { ScreenProps } from '../../../utils/routes';
-import { joined } from '../../../utils/contract/phrases';
 import { GradeInput } from '../../tape/GradeInput';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
+import { LiveText } from '../../ui/LiveText';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { ScreenFor } from '../../ui/ScreenFor';
 import { SubmitButton } from '../../ui/SubmitButton';
-import { Text } from '../../ui/Text';
 import { useAction, useSubmit } from '../../ui/useAction';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { useReplace } from '../../ui/useReplace';
@@ -86,10 +86,10 @@ function ReviewForm({ movie }: { movie: MovieDetail }): ReactElement {
           />
         )}
       />
-      {ratingError && (
-        <Text role="alert" variant="small" tone="danger">
+      {ratingError?.message && (
+        <LiveText variant="small" tone="danger">
           {ratingError.message}
-        </Text>
+        </LiveText>
       )}
       <Field
         control={form.control}

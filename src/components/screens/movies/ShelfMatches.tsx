@@ -2,13 +2,13 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useAppSelector } from '../../../state/hooks';
 import { uncheckedText, useShelf } from '../../../state/shelf/useShelf';
 import type { Copy } from '../../../utils/contract/copy';
-import { searchShelf } from '../../../utils/shelf/search';
 import { counted } from '../../../utils/contract/phrases';
+import { searchShelf } from '../../../utils/shelf/search';
 import { NearMisses } from '../../tape/NearMisses';
 import { TapeRow } from '../../tape/TapeRow';
 import { Button } from '../../ui/Button';
 import { Section, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { LiveText } from '../../ui/LiveText';
 
 const AT_FIRST = 2;
 const MORE_EACH_TIME = 20;
@@ -29,9 +29,9 @@ export function ShelfMatches({ query, onOpen }: Props): ReactElement {
   if (matches.length === 0) {
     return (
       <Stack gap={0}>
-        <Text role="status" variant="label" tone="muted">
+        <LiveText variant="label" tone="muted">
           {shelf.currentData ? 'Nothing on your shelf matches' : uncheckedText(shelf)}
-        </Text>
+        </LiveText>
         <NearMisses copies={nearMisses.slice(0, AT_FIRST)} onOpen={onOpen} />
       </Stack>
     );

@@ -12,6 +12,7 @@ import { TapeRow } from '../../tape/TapeRow';
 import { WantNotices } from '../../tape/Wants';
 import { Button, IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
+import { LiveText } from '../../ui/LiveText';
 import { FailureNotice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { HintedFilms } from './HintedFilms';
@@ -41,9 +42,9 @@ function Ownership({ scan, onChoose }: Pick<Props, 'scan' | 'onChoose'>): ReactE
   const [same] = unlisted;
   return (
     <>
-      <Text role="status" variant="title" tone={line ? 'good' : 'text'}>
+      <LiveText variant="title" tone={line ? 'good' : 'text'}>
         {line ?? 'Not on your shelf by this barcode'}
-      </Text>
+      </LiveText>
       {otherCopyLines(copies ?? [], films, owned).map((text) => (
         <Text key={text}>{text}</Text>
       ))}

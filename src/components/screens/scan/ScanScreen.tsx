@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, use, useEffect, useState } from 'react';
+import { type ReactElement, use, useCallback, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { haulChanged } from '../../../state/haul';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
@@ -47,6 +47,8 @@ export function ScanScreen({ route: { params } }: ScreenProps<'Scan'>): ReactEle
   const hasScans = useAppSelector((state) => state.recentScans.length > 0);
   const [status, setStatus] = useState<CameraStatus>('starting');
   const [torch, setTorch] = useState(false);
+  const onTorchFailed = useCallback(() => setTorch(false), []);
+  const [tries, setTries] = useState(0);
   const [sheet, setSheet] = useState<'typing' | 'recent'>();
   const [directions, setDirections] = useState<string | null>(null);
 
@@ -60,6 +62,11 @@ export function ScanScreen({ route: { params } }: ScreenProps<'Scan'>): ReactEle
     const { data: code, error } = barcode.safeParse(readTypedBarcode(typed));
     if (error) toast(`“${typed}” is not a barcode.`);
     else scanner.lookUp(code);
+  }
+
+  function restartCamera(): void {
+    setStatus('starting');
+    setTries(tries + 1);
   }
 
   const { scan } = scanner;
@@ -103,6 +110,8 @@ export function ScanScreen({ route: { params } }: ScreenProps<'Scan'>): ReactEle
     >
       <View style={[styles.view, problem && styles.hidden]}>
         <BarcodeCamera
+          key={tries}
+          onTorchFailed={onTorchFailed}
           active={isListening}
           torch={torch}
           onRead={scanner.onRead}
@@ -122,6 +131,7 @@ export function ScanScreen({ route: { params } }: ScreenProps<'Scan'>): ReactEle
               onPress={() => setDirections(openCameraSettings())}
             />
           )}
+          {status === 'unavailable' && <Button label="Try again" onPress={restartCamera} />}
           <Button label="Search" onPress={search} />
         </Empty>
       )}

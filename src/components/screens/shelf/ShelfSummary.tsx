@@ -9,7 +9,7 @@ import { orderName } from '../../../utils/shelf/sorts';
 import { spentOn } from '../../../utils/shelf/statistics';
 import { Chip } from '../../ui/choices';
 import { Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { LiveText } from '../../ui/LiveText';
 
 /** How many tapes show, what they cost, and what narrows them. */
 export function ShelfSummary({
@@ -29,13 +29,13 @@ export function ShelfSummary({
       : `${shown.length < total ? `${numeral(shown.length)} of ` : ''}${counted(total, 'tape')}`;
   return (
     <>
-      <Text role="status" variant="osd" tone="muted" numberOfLines={1}>
+      <LiveText variant="osd" tone="muted" numberOfLines={1}>
         {joined(
           count,
           total && spent && `Paid ${spent}`,
           isSearched ? 'Best match first' : orderName(preferences.sort, preferences.reversed),
         )}
-      </Text>
+      </LiveText>
       {conditions.length > 0 && (
         <ScrollView
           horizontal

@@ -11,6 +11,7 @@ export function BarcodeCamera({
   torch,
   onRead,
   onStatus,
+  onTorchFailed,
 }: CameraProps): ReactElement | null {
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   const device = useCameraDevice('back');
@@ -29,16 +30,24 @@ export function BarcodeCamera({
     else onStatus('denied');
   }, [hasPermission, canRequestPermission, requestPermission, onStatus]);
 
+  const isActive = active && isInFront;
+  const [isRunning, setRunning] = useState(false);
+  // A torch's errors arrive with the camera's own. Only those stop it, before or after they are told.
+  const [hasError, setHasError] = useState(false);
+  useEffect(() => setHasError(false), [isActive]);
+  useEffect(() => {
+    if (hasError && isActive && !isRunning) onStatus('unavailable');
+  }, [hasError, isActive, isRunning, onStatus]);
+
   useEffect(() => {
     if (!hasPermission) return;
-    if (device) return onStatus(device.hasTorch ? 'ready with torch' : 'ready');
+    if (device) return onStatus('starting');
     // The list of cameras is empty for a moment at first.
     const timer = setTimeout(() => onStatus('unavailable'), DEVICE_WAIT_MS);
     return () => clearTimeout(timer);
   }, [hasPermission, device, onStatus]);
 
   if (!hasPermission || !device) return null;
-  const isActive = active && isInFront;
   const torchMode = torch ? 'on' : 'off';
   return (
     <Camera
@@ -46,7 +55,20 @@ export function BarcodeCamera({
       outputs={[output]}
       isActive={isActive}
       // Setting the torch fails on a camera that has none, or that is not running.
-      torchMode={device.hasTorch && isActive ? torchMode : undefined}
+      torchMode={device.hasTorch && isActive && isRunning ? torchMode : undefined}
+      onStarted={() => {
+        setRunning(true);
+        setHasError(false);
+        onStatus(device.hasTorch ? 'ready with torch' : 'ready');
+      }}
+      onStopped={() => setRunning(false)}
+      onError={() => {
+        if (!isActive) return;
+        setHasError(true);
+        onTorchFailed();
+      }}
+      // Another app has the camera. Android tries again by itself.
+      onInterruptionStarted={() => setHasError(isActive)}
       enableNativeTapToFocusGesture
       style={StyleSheet.absoluteFill}
     />

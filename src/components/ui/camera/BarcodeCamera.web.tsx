@@ -27,7 +27,13 @@ async function readFrames(
   }
 }
 
-export function BarcodeCamera({ active, torch, onRead, onStatus }: CameraProps): ReactElement {
+export function BarcodeCamera({
+  active,
+  torch,
+  onRead,
+  onStatus,
+  onTorchFailed,
+}: CameraProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
   const [lamp, setLamp] = useState<MediaStreamTrack>();
 
@@ -60,11 +66,10 @@ export function BarcodeCamera({ active, torch, onRead, onStatus }: CameraProps):
   }, [active, onRead, onStatus]);
 
   useEffect(() => {
-    // It fails only once the camera has stopped, when the torch is off anyway.
     lamp
       ?.applyConstraints({ advanced: [{ torch } as MediaTrackConstraintSet] })
-      .catch(() => undefined);
-  }, [lamp, torch]);
+      .catch(() => lamp.readyState === 'live' && onTorchFailed());
+  }, [lamp, torch, onTorchFailed]);
 
   return <video ref={video} autoPlay muted playsInline aria-hidden style={FILL} />;
 }

@@ -4,7 +4,8 @@ export type CameraStatus = 'starting' | 'ready' | 'ready with torch' | 'denied' 
 export interface CameraProps {
   active: boolean;
   torch: boolean;
-  /** Every read, however many times and however doubtful. Keep both callbacks stable. */
+  /** Every read, however many times and however doubtful. Keep the callbacks stable. */
   onRead: (value: string) => void;
   onStatus: (status: CameraStatus) => void;
+  onTorchFailed: () => void;
 }
