@@ -6,11 +6,9 @@ import { AppBoundary } from './src/components/navigation/boundaries';
 import { Root } from './src/components/navigation/Root';
 import { Palette, PALETTES } from './src/components/ui/theme';
 import { startStore } from './src/state/start';
-import { createStore } from './src/state/store';
+import { type AppStore, createStore } from './src/state/store';
 
-export function App(): ReactElement {
-  const [store] = useState(createStore);
-  useEffect(() => startStore(store), [store]);
+export function AppOn({ store }: { store: AppStore }): ReactElement {
   const colors = useColorScheme() === 'light' ? PALETTES.light : PALETTES.dark;
   return (
     <Provider store={store}>
@@ -23,4 +21,9 @@ export function App(): ReactElement {
       </SafeAreaProvider>
     </Provider>
   );
+}
+export function App(): ReactElement {
+  const [store] = useState(createStore);
+  useEffect(() => startStore(store), [store]);
+  return <AppOn store={store} />;
 }

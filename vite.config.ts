@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
@@ -42,9 +42,9 @@ const offlineAndCompressed: Plugin = {
 
     for (const file of assets.filter((name) => /\.(js|css|wasm)$/.test(name))) {
       const content = readFileSync(`${OUT}/${file}`);
-      const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+
       writeFileSync(`${OUT}/${file}.gz`, gzipSync(content, { level: 9 }));
-      writeFileSync(`${OUT}/${file}.br`, brotliCompressSync(content, { params }));
+      writeFileSync(`${OUT}/${file}.br`, brotliCompressSync(content));
     }
   },
 };

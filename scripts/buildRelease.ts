@@ -31,3 +31,11 @@ export async function buildRelease(commit: string): Promise<string> {
   });
   return program;
 }
+/** The same with its browser app, which is built with this checkout's packages. */
+export async function buildReleaseWithApp(commit: string): Promise<string> {
+  const program = await buildRelease(commit);
+  const cwd = join(program, '../..');
+  if (!existsSync(join(cwd, 'dist/web')))
+    execFileSync(resolve('node_modules/.bin/vite'), ['build'], { cwd });
+  return program;
+}

@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
@@ -64,11 +65,12 @@ export async function registerGuards(app: FastifyInstance, config: Config): Prom
     strictTransportSecurity: { includeSubDomains: false },
   });
   await limitRates(app, config);
-  // Small replies fit a packet or two as they are, and the fastest level does most of the good.
+  // Small replies fit a packet or two as they are. Above these levels, a shelf barely shrinks.
   await app.register(compress, {
     threshold: 2048,
-    encodings: ['gzip'],
-    zlibOptions: { level: 1 },
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } },
+    zlibOptions: { level: 6 },
     globalDecompression: false,
   });
 }

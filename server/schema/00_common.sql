@@ -17,17 +17,18 @@ end $$;
 create function iso(instant timestamptz) returns text language sql stable
 return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
+create function cursor_after(instant timestamptz, id uuid) returns text language sql stable
+return (extract(epoch from instant) * 1000)::bigint::text || '_' || id::text;
+
 -- Builds {items, next_cursor} from rows that were fetched with a limit of page_size + 1.
 create function page_document(documents json[], times timestamptz[], ids uuid[], page_size int)
 returns json language sql stable
 return json_build_object(
   'items', coalesce(documents[:page_size], '{}'),
-  'next_cursor', case when cardinality(ids) > page_size
-    then (extract(epoch from times[page_size]) * 1000)::bigint::text || '_' || ids[page_size]::text
-  end
+  'next_cursor', case when cardinality(ids) > page_size then cursor_after(times[page_size], ids[page_size]) end
 );
 
-grant execute on function refuse, iso, page_document, viewer_id, match_key to vhs_app;
+grant execute on function refuse, iso, cursor_after, page_document, viewer_id, match_key to vhs_app;
 
 -- `changed_xid` names the transaction that last changed what a shelf shows of a row. Comparing it
 -- with a snapshot finds every change since, in whatever order the transactions committed.

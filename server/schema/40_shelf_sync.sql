@@ -49,6 +49,19 @@ begin
     || substr(shelf_page(viewer_id(), before_time, before_id, page_size)::text, 2);
 end $$;
 
+create function shelf_plan(first_size int, page_size int) returns json language sql stable
+return (
+  select json_build_object('total', count(*), 'cursors', coalesce(
+    array_agg(cursor_after(created_at, id) order by place)
+      filter (where place >= first_size and (place - first_size) % page_size = 0 and not is_last),
+    '{}'
+  ))
+  from (
+    select created_at, id, row_number() over newest as place, lead(id) over newest is null as is_last
+    from copies where owner_id = (select viewer_id()) window newest as (order by created_at desc, id desc)
+  ) shelf
+);
+
 create function shelf_changes(since text, most int) returns json language plpgsql stable as $$
 declare
   issuer text := split_part(since, '_', 1);
@@ -95,4 +108,4 @@ begin
     'sync_token', token
   );
 end $$;
-grant execute on function sync_token, sync_horizon, own_shelf_page, shelf_changes to vhs_app;
+grant execute on function sync_token, sync_horizon, own_shelf_page, shelf_plan, shelf_changes to vhs_app;

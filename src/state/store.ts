@@ -7,6 +7,7 @@ import {
 import { api } from './api/api';
 import { dropDenied } from './api/dropDenied';
 import { reportEndpointBugs } from './api/reportEndpointBugs';
+import { chosenMovieSlice } from './chosenMovie';
 import { haulSlice } from './haul';
 import { ownProfileSlice } from './ownProfile';
 import { preferencesSlice } from './preferences';
@@ -25,6 +26,7 @@ const slices = combineReducers({
   recent: recentSlice.reducer,
   recentScans: recentScansSlice.reducer,
   haul: haulSlice.reducer,
+  chosenMovie: chosenMovieSlice.reducer,
   ownProfile: ownProfileSlice.reducer,
   api: api.reducer,
 });

@@ -7,6 +7,8 @@ import {
   shelfChanges,
   shelfChangesQuery,
   shelfPage,
+  shelfPlan,
+  shelfPlanQuery,
   shelfQuery,
 } from '../../../src/utils/contract/shelf';
 import type { Feature } from '../../http/feature';
@@ -32,6 +34,20 @@ export const shelfRoutes: Feature = async (app, { database }) => {
         await database.call(session, 'own_shelf_page', [...placeOf(query.cursor), query.limit]),
       );
     },
+  );
+
+  app.get(
+    '/shelf/pages',
+    {
+      config: { singleTrip: true },
+      schema: {
+        summary: 'The cursors of your shelf’s pages, for fetching several at once',
+        querystring: shelfPlanQuery,
+        response: { 200: shelfPlan },
+      },
+    },
+    async ({ session, query }, reply) =>
+      sendJson(reply, await database.call(session, 'shelf_plan', [query.first, query.limit])),
   );
 
   app.get(

@@ -12,8 +12,7 @@ import { PALETTES, useColors } from '../ui/theme';
 import { screenBoundary } from './boundaries';
 import { linkingFor } from './linking';
 import { onlyTopScreenCloses } from './onlyTopScreenCloses';
-import { SIGNED_IN, SIGNED_OUT } from './screens';
-import { Tabs } from './Tabs';
+import { SIGNED_IN, SIGNED_OUT, Tabs } from './screens';
 
 const Stack = createNativeStackNavigator();
 const formatter = (options?: { title?: string }): string =>

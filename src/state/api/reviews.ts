@@ -1,13 +1,14 @@
 import type { Page } from '../../utils/contract/paging';
 import { type Review, reviewPage, type ReviewSave } from '../../utils/contract/review';
 import { api, byCursor, type Cursor } from './api';
+import { segment } from './request';
 
 export const reviewsApi = api.injectEndpoints({
   endpoints: (build) => ({
     reviews: build.infiniteQuery<Page<Review>, string, Cursor>({
       infiniteQueryOptions: byCursor,
       query: ({ queryArg: id, pageParam: cursor }) => ({
-        path: `/movies/${id}/reviews`,
+        path: `/movies/${segment(id)}/reviews`,
         query: { cursor, limit: 20 },
         reply: reviewPage,
       }),

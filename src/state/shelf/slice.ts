@@ -6,8 +6,10 @@ import { applyChanges } from '../../utils/shelf/applyChanges';
 export interface ShelfState {
   /** Newest first. */
   copies: Copy[];
-  /** Set once `copies` is the whole shelf. Until then it is only the newest few. */
+  /** Set once `copies` is the whole shelf. Until then it is only the newest. */
   syncToken: string | null;
+  /** How far the first fetch has come. */
+  arriving?: { cursor: string; syncToken: string; total?: number };
   /** Cached by an app that knew other fields or choices. It shows until it has been fetched again. */
   isOutdated?: boolean;
   /** How many edits this device has made, so that a refresh can tell that it was overtaken. */
@@ -19,6 +21,12 @@ export interface ShelfState {
 
 export const shelfLoaded =
   createAction<Pick<ShelfState, 'copies' | 'syncToken' | 'isOutdated'>>('shelf/loaded');
+export const pageArrived = createAction<{
+  items: Copy[];
+  cursor: string | null;
+  syncToken: string;
+  total?: number;
+}>('shelf/pageArrived');
 export const shelfFailed = createAction<Failure>('shelf/failed');
 export const shelfEdited = createAction<{ saved?: Copy[]; deletedIds?: string[] }>('shelf/edited');
 
@@ -28,6 +36,13 @@ const EMPTY: ShelfState = { copies: [], syncToken: null, edits: 0, failure: null
 export function shelfReducer(state: ShelfState = EMPTY, action: UnknownAction): ShelfState {
   if (shelfLoaded.match(action))
     return { ...state, isOutdated: false, ...action.payload, failure: null };
+  if (pageArrived.match(action)) {
+    const { items, cursor, syncToken, total } = action.payload;
+    const grown = { ...state, copies: applyChanges(state.copies, items, []), failure: null };
+    return cursor
+      ? { ...grown, arriving: { cursor, syncToken, total } }
+      : { ...grown, arriving: undefined, syncToken };
+  }
   if (shelfFailed.match(action)) return { ...state, failure: action.payload };
   if (!shelfEdited.match(action)) return state;
   const { saved = [], deletedIds = [] } = action.payload;

@@ -20,6 +20,14 @@ export const copyPage = pageOf(copy);
 export const shelfPage = copyPage.extend({ sync_token: z.string() });
 export type ShelfPage = z.infer<typeof shelfPage>;
 
+export const shelfPlanQuery = z.object({
+  first: shelfQuery.shape.limit,
+  limit: shelfQuery.shape.limit,
+});
+
+/** Where each page after the first starts at present. */
+export const shelfPlan = z.object({ total: z.number(), cursors: z.array(z.string()) });
+
 export const shelfChangesQuery = z.object({
   since: z
     .string()

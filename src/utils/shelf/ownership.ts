@@ -1,6 +1,7 @@
 import { isSameBarcode, keysInTurn } from '../contract/barcode';
 import type { Copy } from '../contract/copy';
-import { groupedBy } from '../contract/groups';
+import type { Edition } from '../contract/edition';
+import { groupedBy, uniqueBy } from '../contract/groups';
 import { readLoosely } from '../contract/looseTitle';
 import { type Movie, standsFor } from '../contract/movie';
 import { counted } from '../contract/phrases';
@@ -22,6 +23,16 @@ export function copiesWithBarcode(copies: Copy[], barcode: string): Copy[] {
     ...new Set(wanted.flatMap((key) => index.get(key) ?? [])),
   ]);
   return found.find((some) => some.length > 0) ?? [];
+}
+
+/** The editions on the shelf that the server would give for this code. */
+export function ownedEditionsWith(copies: Copy[], code: string): Edition[] {
+  const editions = copiesWithBarcode(copies, code).flatMap(({ edition }) =>
+    edition?.barcode && edition.status !== 'rejected' && isSameBarcode(edition.barcode, code)
+      ? [edition]
+      : [],
+  );
+  return uniqueBy(editions, ({ id }) => id);
 }
 
 export function ownedLine(copies: Copy[], what: string): string[] {

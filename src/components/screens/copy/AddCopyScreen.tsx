@@ -1,7 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { copiesApi } from '../../../state/api/copies';
+import { editionsApi } from '../../../state/api/editions';
 import type { Subject } from '../../../state/catalogHooks';
 import { HAUL_FIELDS, haulChanged } from '../../../state/haul';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
@@ -14,7 +16,7 @@ import type { ScreenProps } from '../../../utils/routes';
 import { Button } from '../../ui/Button';
 import { Toggle } from '../../ui/choices';
 import { Row } from '../../ui/layout';
-import { FailureNotice } from '../../ui/Notice';
+import { FailureNotice, Notice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { Pending } from '../../ui/states';
@@ -40,6 +42,10 @@ function AddCopyForm({ barcode, ...subject }: Subject & { barcode?: string }): R
   const [scansNext, setScansNext] = useState(false);
   const { movie, edition } = subject;
   const crossOff = useCrossOff(subject);
+  // A tape that is on the shelf opens before the server has said what else has its code.
+  const alike =
+    editionsApi.endpoints.editionsByBarcode.useQueryState(barcode ?? skipToken).currentData
+      ?.items ?? [];
 
   function leave(thenScan: boolean): void {
     allowLeaving();
@@ -92,6 +98,15 @@ function AddCopyForm({ barcode, ...subject }: Subject & { barcode?: string }): R
       }
     >
       <CopyHeading {...subject} />
+      {alike.length > 1 && cameFromScan && (
+        <Notice
+          text={`${alike.length} editions have this barcode.`}
+          action={{
+            label: 'Compare',
+            onPress: () => navigation.dispatch(StackActions.popTo('Scan', { barcode })),
+          }}
+        />
+      )}
       <AlreadyOwned {...subject} form={form} onIdentified={() => leave(cameFromScan)} />
       {crossOff.offer}
       {movie.tmdb_id === null && !edition && (

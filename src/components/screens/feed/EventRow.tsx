@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useOpenMovie } from '../../../state/useOpenMovie';
 import { COPY_FIELDS } from '../../../utils/contract/copyFields';
 import type { FeedEvent } from '../../../utils/contract/feed';
 import type { Movie } from '../../../utils/contract/movie';
@@ -59,14 +60,14 @@ function storyOf(event: FeedEvent): Story {
 
 export function EventRow({ event }: { event: FeedEvent }): ReactElement {
   const navigation = useNavigation();
+  const openMovie = useOpenMovie();
   const { did, detail, movie, score } = storyOf(event);
   const { id: userId, username } = event.actor;
   const copy = event.type === 'copy_added' ? event.copy : null;
 
   function open(): void {
     if (copy?.edition) navigation.navigate('Edition', { editionId: copy.edition.id });
-    else if (movie && event.type !== 'top10_changed')
-      navigation.navigate('Movie', { movieId: movie.id });
+    else if (movie && event.type !== 'top10_changed') openMovie(movie);
     else navigation.navigate('Profile', { userId });
   }
   return (

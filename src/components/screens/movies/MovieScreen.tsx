@@ -7,6 +7,8 @@ import { useAppSelector } from '../../../state/hooks';
 import { useWants } from '../../../state/wants/useWants';
 import type { MovieDetail } from '../../../utils/contract/movieSearch';
 import { counted } from '../../../utils/contract/phrases';
+import type { Review } from '../../../utils/contract/review';
+import type { LoadablePages } from '../../../utils/loadable';
 import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
 import { copiesOfFilm } from '../../../utils/shelf/ownership';
 import { wantsOfFilm } from '../../../utils/shelf/wanted';
@@ -16,12 +18,13 @@ import { ReportButton } from '../../tape/ReportButton';
 import { WantNotices } from '../../tape/Wants';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
-import { Row, Section } from '../../ui/layout';
+import { Row, Section, Stack } from '../../ui/layout';
 import { FailureNotice, Notice } from '../../ui/Notice';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { GUTTER } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
 import { Editions } from './Editions';
 import { ReviewRow } from './ReviewRow';
@@ -31,7 +34,9 @@ function MovieBody({
   purpose,
   notice,
   isPartial,
+  reviews,
 }: {
+  reviews: LoadablePages<Review>;
   /** Only what the device knew of it is here so far. */
   isPartial: boolean;
   movie: MovieDetail;
@@ -39,7 +44,7 @@ function MovieBody({
   notice: ReactElement | null;
 }): ReactElement {
   const navigation = useNavigation();
-  const reviews = reviewsApi.useReviewsInfiniteQuery(movie.id);
+
   const copies = useAppSelector((state) => state.shelf.copies);
   const owned = useMemo(() => copiesOfFilm(copies, movie).length, [copies, movie]);
   const { id: movieId, my_review: own, average_rating: average } = movie;
@@ -111,6 +116,8 @@ function MovieBody({
 export function MovieScreen({ route: { params } }: ScreenProps<'Movie'>): ReactElement {
   const { movieId, ...purpose } = params;
   const result = useMovieAtOnce(movieId);
+  const reviews = reviewsApi.useReviewsInfiniteQuery(movieId);
+  const chosen = useAppSelector(({ chosenMovie }) => chosenMovie);
   const movie = result.currentData;
   return (
     <Screen
@@ -129,11 +136,15 @@ export function MovieScreen({ route: { params } }: ScreenProps<'Movie'>): ReactE
         <MovieBody
           movie={movie}
           purpose={purpose}
+          reviews={reviews}
           isPartial={result.isPartial}
           notice={<FailureNotice error={result.error} retry={result.refetch} />}
         />
       ) : (
-        <Pending result={result} />
+        <Stack style={{ paddingHorizontal: GUTTER }}>
+          {chosen?.id === movieId && <MovieHeading large movie={chosen} />}
+          <Pending result={result} />
+        </Stack>
       )}
     </Screen>
   );

@@ -5,12 +5,12 @@ import { editionsApi } from '../../../state/api/editions';
 import { useAddTitle } from '../../../state/useAddTitle';
 import { useDebounced } from '../../../state/useDebounced';
 import { useMovieSearch } from '../../../state/useMovieSearch';
+import { useOpenMovie } from '../../../state/useOpenMovie';
 import { useWants } from '../../../state/wants/useWants';
 import type { Copy } from '../../../utils/contract/copy';
 import { LIMITS } from '../../../utils/contract/limits';
 import { plainest, readLoosely } from '../../../utils/contract/looseTitle';
 import { itemsOf } from '../../../utils/loadable';
-import { rowKey } from '../../../utils/movieResults';
 import type { ScreenProps } from '../../../utils/routes';
 import { searchWants } from '../../../utils/shelf/wanted';
 import { titleWithYear } from '../../../utils/text/tapeText';
@@ -33,6 +33,7 @@ export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>):
   const [text, setText] = useState(query);
   const results = useMovieSearch(text);
   const wants = useWants();
+  const openMovie = useOpenMovie();
   const q = useDebounced(text.trim().slice(0, LIMITS.searchQuery.max));
   const editions = itemsOf(
     editionsApi.useSearchEditionsInfiniteQuery(q.length > 2 ? { q, limit: 10 } : skipToken),
@@ -87,9 +88,7 @@ export function SearchScreen({ route: { params = {} } }: ScreenProps<'Search'>):
         // Below the films, where its arrival moves no row.
         footer={<EditionMatches query={q} editions={editions} purpose={purpose} />}
         empty={editions.length > 0 ? <Text tone="muted">No film has that title.</Text> : undefined}
-        onChoose={(movie) =>
-          navigation.navigate('Movie', { ...purpose, movieId: movie.id ?? rowKey(movie) })
-        }
+        onChoose={(movie) => openMovie(movie, purpose)}
       />
     </Screen>
   );

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useAppSelector } from '../../../state/hooks';
 import { useAddTitle } from '../../../state/useAddTitle';
 import { useMovieSearch } from '../../../state/useMovieSearch';
+import { useOpenMovie } from '../../../state/useOpenMovie';
 import type { BarcodeHint } from '../../../utils/contract/edition';
 import { itemsOf } from '../../../utils/loadable';
 import { rowKey } from '../../../utils/movieResults';
@@ -25,7 +25,7 @@ export function HintedFilms({
   hint: BarcodeHint;
   barcode: string;
 }): ReactElement {
-  const navigation = useNavigation();
+  const openMovie = useOpenMovie();
   const fields = { title: hint.title, release_year: hint.year ?? null };
   const results = useMovieSearch(titleWithYear(fields));
   const copies = useAppSelector((state) => state.shelf.copies);
@@ -52,9 +52,7 @@ export function HintedFilms({
                 <MovieRow
                   key={rowKey(movie)}
                   movie={movie}
-                  onPress={() =>
-                    navigation.navigate('Movie', { barcode, movieId: movie.id ?? rowKey(movie) })
-                  }
+                  onPress={() => openMovie(movie, { barcode })}
                 />
               ))}
             <Button

@@ -1,15 +1,17 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useRef, useState } from 'react';
+import { useStore } from 'react-redux';
 import { editionsApi } from '../../../state/api/editions';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { codeScanned } from '../../../state/recentScans';
+import type { RootState } from '../../../state/store';
 import type { Copy } from '../../../utils/contract/copy';
 import type { BarcodeHint, EditionWithMovie } from '../../../utils/contract/edition';
 import { tick } from '../../../utils/device/haptics';
 import type { Choice } from '../../../utils/routes';
 import { createConfirmer } from '../../../utils/scan/confirmer';
-import { copiesWithBarcode } from '../../../utils/shelf/ownership';
+import { copiesWithBarcode, ownedEditionsWith } from '../../../utils/shelf/ownership';
 import { useOnReturn } from '../../ui/useOnReturn';
 
 export interface Scan {
@@ -35,6 +37,7 @@ interface Scanner {
 export function useScanner(start: string | undefined): Scanner {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const [code, setCode] = useState(start);
   const latest = useRef({});
   const found = editionsApi.useEditionsByBarcodeQuery(code ?? skipToken, {
@@ -65,13 +68,18 @@ export function useScanner(start: string | undefined): Scanner {
       setCode(code);
       keep(code);
       dispatch(codeScanned({ code, at: new Date().toISOString() }));
-      const { data, error } = await finding;
-      const [only, another] = data?.items ?? [];
+      // With no signal nothing can be added, so the answer stays on this screen.
+      const { shelf, session } = store.getState();
+      const owned = session.online ? ownedEditionsWith(shelf.copies, code) : [];
+      const [only, another] =
+        owned.length === 1
+          ? owned
+          : await finding.then(({ data, error }) => (error ? [] : (data?.items ?? [])));
       const isStillWanted = latest.current === started && navigation.isFocused();
-      if (only && !another && !error && isStillWanted)
+      if (only && !another && isStillWanted)
         addCopy({ movieId: only.movie_id, editionId: only.id, barcode: code });
     },
-    [findEditions, keep, dispatch, navigation, addCopy],
+    [findEditions, keep, dispatch, navigation, addCopy, store],
   );
 
   const onRead = useCallback(

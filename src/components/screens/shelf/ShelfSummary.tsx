@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { ScrollView } from 'react-native';
+import { useAppSelector } from '../../../state/hooks';
 import { useShelf } from '../../../state/shelf/useShelf';
 import { usePreferences } from '../../../state/usePreferences';
 import type { Copy } from '../../../utils/contract/copy';
@@ -23,9 +24,12 @@ export function ShelfSummary({
   const total = useShelf().currentData?.length;
   const spent = useMemo(() => spentOn(shown), [shown]);
   const conditions = conditionsOf(preferences);
+  const progress = useAppSelector(({ shelf: { copies, arriving } }) =>
+    arriving?.total ? `Loading ${numeral(copies.length)} of ${numeral(arriving.total)}` : 'Loading',
+  );
   const count =
     total === undefined
-      ? 'Loading'
+      ? progress
       : `${shown.length < total ? `${numeral(shown.length)} of ` : ''}${counted(total, 'tape')}`;
   return (
     <>

@@ -12,7 +12,8 @@ async function readFrames(
   stop: AbortSignal,
 ): Promise<void> {
   const { loadReader, readPicture } = await import('../../../utils/scan/browserReader');
-  await loadReader(OWN_WASM);
+  // Frames are read without it until it arrives, or if it never does.
+  loadReader(OWN_WASM).catch(console.error);
   const canvas = document.createElement('canvas');
   const context = canvas.getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D;
   for (let frame = 0; !stop.aborted; frame++) {
