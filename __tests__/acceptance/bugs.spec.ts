@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { button, see, tap, tapes, test } from '../support/browser';
+import { button, see, seeOneTape, tap, test } from '../support/browser';
 import { addCopies, signUp, submitEdition } from '../support/collectors';
 import { playServer } from './otherServer';
 
@@ -66,7 +66,7 @@ test('an error outside every screen is reported, and the app starts again', asyn
   expect(await reported(page)).toContain('No titles today');
   await page.evaluate(() => delete document.title);
   await tap(page, 'Start again');
-  await expect(tapes(page)).toHaveAccessibleName(/^Krull/);
+  await seeOneTape(page, /^Krull/);
 });
 
 test('a bug in an action is a plain message, and is reported', async ({ page, server, open }) => {

@@ -8,8 +8,8 @@ import {
   handScan,
   openAs,
   see,
+  seeOneTape,
   tap,
-  tapes,
   test,
 } from '../support/browser';
 import { approvedEdition, newBarcode, signUp, signUpModerator } from '../support/collectors';
@@ -39,7 +39,7 @@ test('an unknown barcode becomes a graded copy in ten taps, typing only its titl
   await tap(page, 'Submit edition');
   for (const name of ['Box 8', 'Label 7', 'Playback 9']) await choose(page, name);
   await tap(page, 'Save');
-  await expect(tapes(page)).toHaveAccessibleName(/Death Race 2000 Prism · Clamshell.*8\.0/);
+  await seeOneTape(page, /Death Race 2000 Prism · Clamshell.*8\.0/);
   expect(await page.evaluate('taps')).toBe(10);
 });
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, choose, field, fill, see, tap, tapes, test } from '../support/browser';
+import { button, choose, field, fill, see, seeOneTape, tap, test } from '../support/browser';
 import { addCopies, signUp } from '../support/collectors';
 
 test('acceptance check 7: a private shelf opens to a friend', async ({ page, server, open }) => {
@@ -20,7 +20,7 @@ test('acceptance check 7: a private shelf opens to a friend', async ({ page, ser
   await tap(page, 'Accept');
   await see(page, 'No requests');
   await open(visitor, `users/${owner.id}`);
-  await expect(tapes(page)).toHaveAccessibleName(/^Phantasm/);
+  await seeOneTape(page, /^Phantasm/);
   await tap(page, 'Unfriend');
   await page.getByRole('dialog').getByRole('button', { name: 'Unfriend' }).click();
   await see(page, 'This shelf is private');

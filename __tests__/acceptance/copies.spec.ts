@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, choose, field, fill, see, tap, tapes, test } from '../support/browser';
+import { button, choose, field, fill, see, seeOneTape, tap, tapes, test } from '../support/browser';
 import { addCopies, approvedEdition, signUp } from '../support/collectors';
 
 test('acceptance check 3: a third copy is a third entry, and only one', async ({
@@ -70,7 +70,7 @@ test('a copy keeps its grades through a change of film, asks before losing edits
   await expect(field(page, 'Price paid')).toHaveValue('1,299');
   await fill(page, { 'Price paid': '16,55' });
   await tap(page, 'Save');
-  await expect(tapes(page)).toHaveAccessibleName(/^Alien.*pending edition grade 7.0/);
+  await seeOneTape(page, /^Alien.*pending edition grade 7.0/);
   expect(await collector.all('/shelf')).toMatchObject([{ price_paid: '16.55' }]);
 
   await tapes(page).click();
@@ -85,7 +85,7 @@ test('the shelf searches, sorts and filters, and remembers how', async ({ page, 
   await addCopies(collector, ['Alien'], { notes: 'Sun-faded spine' });
   await open(collector);
   await field(page, 'Search your shelf').fill('leon');
-  await expect(tapes(page)).toHaveAccessibleName(/^Léon/);
+  await seeOneTape(page, /^Léon/);
   await field(page, 'Search your shelf').fill('sun faded');
   await see(page, '1 of 3 tapes');
 

@@ -6,6 +6,7 @@ import {
   fill,
   openAs,
   see,
+  seeOneTape,
   signIn,
   signOut,
   tap,
@@ -68,10 +69,10 @@ test('a failing server leaves the cached shelf with Retry, which brings changes'
   );
   await page.reload();
   await expect(button(page, 'Retry')).toBeVisible();
-  await expect(tapes(page)).toHaveAccessibleName(/^Krull/);
+  await seeOneTape(page, /^Krull/);
   await page.unrouteAll();
   await tap(page, 'Retry');
-  await expect(tapes(page)).toHaveAccessibleName(/^Tremors/);
+  await seeOneTape(page, /^Tremors/);
 });
 
 test('a slow reply for somebody who signed out leaves nothing behind', async ({
@@ -143,7 +144,7 @@ test.describe('once it has been visited', () => {
 
     await own.close();
     await page.reload();
-    await expect(tapes(page)).toHaveAccessibleName(/^Krull/);
+    await seeOneTape(page, /^Krull/);
   });
 });
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, field, see, shown, tap, tapes, test } from '../support/browser';
+import { button, field, see, seeOneTape, shown, tap, tapes, test } from '../support/browser';
 import { addCopies, signUp } from '../support/collectors';
 import { FAULTS } from '../support/tmdbStandIn';
 
@@ -16,7 +16,7 @@ test('a part that is not owned is said not to be, above its near misses', async 
   await see(page, 'Close, but not a match');
   await expect(tapes(page)).toHaveCount(0);
   await field(page, 'Search your shelf').fill('rocky 5');
-  await expect(tapes(page)).toHaveAccessibleName(/^Rocky V/);
+  await seeOneTape(page, /^Rocky V/);
 });
 
 test('a filter says what it hides from a search, and never hides a new tape', async ({

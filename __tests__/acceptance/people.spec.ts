@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, choose, field, see, tap, tapes, test } from '../support/browser';
+import { button, choose, field, see, seeOneTape, tap, tapes, test } from '../support/browser';
 import { addCopies, befriend, signUp } from '../support/collectors';
 import { stored } from './deviceStorage';
 
@@ -57,7 +57,7 @@ test('the grid shows what is known of a copy with no edition', async ({ page, se
     edition_hint: { distributor: 'Vestron Video', release_year: 1985 },
   });
   await open(me);
-  await expect(tapes(page)).toHaveAccessibleName(/1985 · Vestron Not identified/);
+  await seeOneTape(page, /1985 · Vestron Not identified/);
 });
 
 test.describe('with the service worker', () => {

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, choose, field, fill, see, tap, tapes, test } from '../support/browser';
+import { button, choose, field, fill, see, seeOneTape, tap, tapes, test } from '../support/browser';
 import { approvedEdition, newBarcode, signUp } from '../support/collectors';
 
 test.describe('with the camera allowed', () => {
@@ -28,9 +28,7 @@ test.describe('with the camera allowed', () => {
     await choose(page, 'Box 8');
     await choose(page, 'Label 6');
     await tap(page, 'Save');
-    await expect(tapes(page)).toHaveAccessibleName(
-      'Deathstalker 1985 · Vestron · Big box grade 7.0',
-    );
+    await seeOneTape(page, 'Deathstalker 1985 · Vestron · Big box grade 7.0');
   });
 
   test('acceptance check 4: an unknown barcode becomes a pending edition', async ({

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, field, fill, see, tap, tapes, test } from '../support/browser';
+import { button, field, fill, see, seeOneTape, tap, test } from '../support/browser';
 import { addCopies, signUp } from '../support/collectors';
 import { FAULTS } from '../support/tmdbStandIn';
 
@@ -72,5 +72,5 @@ test('a hand-added title is checked first, corrected, and matched later', async 
   await page.getByRole('dialog').getByRole('button', { name: 'Match' }).click();
   await expect(button(page, 'Match')).toHaveCount(1);
   await tap(page, 'Back');
-  await expect(tapes(page)).toHaveAccessibleName(/^The Terminator.*8.0/);
+  await seeOneTape(page, /^The Terminator.*8.0/);
 });

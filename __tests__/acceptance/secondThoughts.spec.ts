@@ -1,5 +1,15 @@
 import { expect, type Page } from '@playwright/test';
-import { button, doubleTap, field, fill, see, tap, tapes, test } from '../support/browser';
+import {
+  button,
+  doubleTap,
+  field,
+  fill,
+  see,
+  seeOneTape,
+  tap,
+  tapes,
+  test,
+} from '../support/browser';
 import {
   addCopies,
   approvedEdition,
@@ -126,7 +136,7 @@ test('a rejection that comes while its owner edits is read first, and the editio
   await fill(page, { 'Search by title': 'Right Film' });
   await tap(page, 'Add “Right Film” by hand');
   await tap(page, 'Send again');
-  await expect(tapes(page)).toHaveAccessibleName(/^Right Film/);
+  await seeOneTape(page, /^Right Film/);
   await open(moderator, `moderation/editions/${id}`);
   await see(page, 'The note was: Wrong movie');
   await see(page, 'Typed first');

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, field, fill, see, shown, tap, tapes, test } from '../support/browser';
+import { button, field, fill, see, seeOneTape, shown, tap, tapes, test } from '../support/browser';
 import { addCopies, signUp, signUpModerator, submitEdition } from '../support/collectors';
 import { store, stored } from './deviceStorage';
 import { NEWER, playServer } from './otherServer';
@@ -37,7 +37,7 @@ test.describe('with a newer server', () => {
     await collector.post('/copies', { edition_id: edition.id });
     await playServer(page, { level: NEWER, fields: { case_type: 'digipak', market: 'promo' } });
     await open(collector);
-    await expect(tapes(page)).toHaveAccessibleName(/^Deathstalker/);
+    await seeOneTape(page, /^Deathstalker/);
 
     await page.goto(`${server.url}/app/editions/${edition.id}/edit`);
     await fill(page, { Variant: 'Widescreen' });
@@ -162,7 +162,7 @@ test('a shelf that an older app cached shows with no server, and is then fetched
     await page.goto(`${server.url}/app/`);
     await see(page, /^No connection/);
     await see(page, /^1 tape/);
-    await expect(tapes(page)).toHaveAccessibleName(/^Krull/);
+    await seeOneTape(page, /^Krull/);
   }
 
   await page.unrouteAll();

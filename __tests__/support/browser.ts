@@ -24,6 +24,11 @@ export const shown = (page: Page, text: string | RegExp) =>
 export const see = (page: Page, text: string | RegExp) => expect(shown(page, text)).toBeVisible();
 export const tapes = (page: Page) => page.getByTestId('tape').filter({ visible: true });
 
+export async function seeOneTape(page: Page, name: string | RegExp) {
+  await expect(tapes(page)).toHaveCount(1);
+  await expect(tapes(page)).toHaveAccessibleName(name);
+}
+
 export async function fill(page: Page, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
 }

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { accountApi } from '../../../state/api/account';
 import { namesOf } from '../../../utils/contract/fieldTable';
+import { Button } from '../../ui/Button';
 import { Section } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Loaded } from '../../ui/states';
@@ -9,6 +11,7 @@ import { Text } from '../../ui/Text';
 const PARTS = { contact: 'Contact', rules: 'Community rules', terms: 'Terms', privacy: 'Privacy' };
 
 export function TermsScreen(): ReactElement {
+  const navigation = useNavigation();
   return (
     <Screen title="Terms and privacy">
       <Loaded result={accountApi.useNoticesQuery()}>
@@ -20,6 +23,7 @@ export function TermsScreen(): ReactElement {
           ))
         }
       </Loaded>
+      <Button label="Done" onPress={() => navigation.goBack()} />
     </Screen>
   );
 }
