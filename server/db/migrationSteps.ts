@@ -28,4 +28,4 @@ export const rebuildTitleKeys: Step = async (query) => {
 };
 
 /** By the name of the migration that each belongs to. */
-export const MIGRATION_STEPS: Record<string, Step> = { '012_title_keys.sql': rebuildTitleKeys };
+export const MIGRATION_STEPS: Record<string, Step> = { '010_upgrades.sql': rebuildTitleKeys };

@@ -9,3 +9,9 @@ create table schema_code (
 alter table schema_code enable row level security;
 
 create index on deleted_copies (owner_id, changed_xid);
+
+-- How many runs in a row have started and not succeeded.
+alter table private.job_runs add column unfinished_runs int not null default 0;
+
+-- This migration's step builds private.title_keys again, so that initials fold into one word, and a
+-- script without spaces is found from any character.

@@ -66,7 +66,3 @@ create table private.usage (
   bytes bigint not null
 );
 alter table private.usage enable row level security;
-
-alter table import_updates add column owner_id uuid not null default viewer_id();
--- Why matching failed, where the owner can do something about it.
-alter table imports add column failure text;

@@ -1,2 +1,0 @@
--- Initials now fold into one word, and a script without spaces is found from any character.
--- This migration's step builds private.title_keys again.
