@@ -1,7 +1,8 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
+
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from '../config';
 import { limitRates } from './rates';
 import { Refusal } from './refusal';
@@ -46,7 +47,8 @@ function parseJsonBodies(app: FastifyInstance): void {
 
 export async function registerGuards(app: FastifyInstance, config: Config): Promise<void> {
   parseJsonBodies(app);
-  await app.register(helmet, {
+  // Not Fastify's plugin for it, which works these headers out again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -64,6 +66,9 @@ export async function registerGuards(app: FastifyInstance, config: Config): Prom
     },
     strictTransportSecurity: { includeSubDomains: false },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   await limitRates(app, config);
   // Small replies fit a packet or two as they are. Above these levels, a shelf barely shrinks.
   await app.register(compress, {

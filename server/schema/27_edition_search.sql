@@ -39,18 +39,25 @@ create function search_editions(words text, company text, skipped int, most int)
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
   return (
-    with found as materialized (select id, distributor, number_key from private.editions_found(words, company))
+    with found as materialized (select id, distributor, number_key from private.editions_found(words, company)),
+    -- Numbers are costly to put in order, so only the distributors that reach the page are sorted.
+    reaching as (
+      select distributor from (
+        select distributor, sum(count(*)) over (order by match_key(distributor) collate "C" groups unbounded preceding exclude group) as before
+        from found group by distributor
+      ) counted
+      where coalesce(before, 0) < skipped + most
+    )
     select json_build_object(
       'ids', array(
-        select id from found
+        select id from found where distributor in (table reaching)
         order by match_key(distributor) collate "C", substring(number_key from '^\D*'),
           substring(number_key from '[0-9]+')::numeric, number_key, id
         offset skipped limit most
       ),
       'total', (select count(*) from found),
       'owned', (
-        select count(*) from found
-        where (select true from copies where edition_id = found.id and owner_id = viewer_id() limit 1)
+        select count(*) from (select id from found intersect select edition_id from copies where owner_id = viewer_id()) held
       )
     )
   );

@@ -6,9 +6,9 @@ import {
   someCopies,
 } from '../../../src/utils/contract/bulk';
 import type { Feature } from '../../http/feature';
+import { everyPage } from '../../http/paging';
 import { deleteMany, editMany, setMany } from './bulkEdits';
-import { findFitting, submitEditionsOf } from './identifying';
-import { wholeShelf } from './wholeShelf';
+import { findFitting, submitEditionsOf, unidentifiedCopies } from './identifying';
 
 // Room for the most copies that one call takes, each with a few fields.
 const bodyLimit = 8 * 2 ** 20;
@@ -51,9 +51,12 @@ export const bulkRoutes: Feature = async (app, { database }) => {
         response: { 200: fittingPage },
       },
     },
-    async ({ session }) => {
+    async ({ session, viewerId }) => {
       const items = [];
-      for await (const copies of wholeShelf({ database, session }))
+      const pages = everyPage((query) =>
+        database.transaction(session, (db) => unidentifiedCopies(db, viewerId, query)),
+      );
+      for await (const copies of pages)
         items.push(...(await database.transaction(session, (db) => findFitting(db, copies))));
       return { items, next_cursor: null };
     },

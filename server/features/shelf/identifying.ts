@@ -8,13 +8,14 @@ import { columnOf } from '../../../src/utils/contract/fieldTable';
 import { groupedBy, uniqueBy } from '../../../src/utils/contract/groups';
 import { LIMITS } from '../../../src/utils/contract/limits';
 import { standsFor } from '../../../src/utils/contract/movie';
-import { newestFirst } from '../../../src/utils/contract/paging';
+import { newestFirst, type Page, type PageQuery } from '../../../src/utils/contract/paging';
 import {
   detailsOfCopy,
   editionsDescribedBy,
   sharedMark,
 } from '../../../src/utils/contract/sameEdition';
 import type { Transaction } from '../../db/viewer';
+import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { Refusal } from '../../http/refusal';
 import { isAmong } from '../../http/sqlFunctions';
 import { usableEditions } from '../editions/readEdition';
@@ -22,6 +23,18 @@ import { setMany } from './bulkEdits';
 import { lockOwnCopies, ownCopies } from './copies';
 
 const MOST_FITTING = 5;
+
+export function unidentifiedCopies(
+  db: Transaction,
+  owner: string,
+  query: PageQuery,
+): Promise<Page<Copy>> {
+  const copies = db
+    .selectFrom('copy_documents')
+    .select(PAGED_DOCUMENT)
+    .where('owner_id', '=', owner);
+  return fetchPage(copies.where('edition_id', 'is', null), query, (row) => row.document);
+}
 
 /** The catalog's editions that these copies could be, for each that has any. */
 export async function findFitting(db: Transaction, copies: Copy[]): Promise<FittingEditions[]> {
