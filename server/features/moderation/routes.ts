@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
 import { editionDetail } from '../../../src/utils/contract/edition';
-import { idParams, noContent } from '../../../src/utils/contract/fields';
+import { idParams } from '../../../src/utils/contract/fields';
 import {
   approval,
   type ContributorRecord,
   decided,
   type DecisionInput,
-  decisionPage,
   editionApproval,
   editionRejection,
   editionReview,
@@ -24,6 +23,7 @@ import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
 import { readEdition, selectSubmissions, toSubmission } from '../editions/readEdition';
 import { conductRoutes } from './conductRoutes';
+import { historyRoutes } from './historyRoutes';
 import { readSuggestion } from './readSuggestion';
 import { repairRoutes } from './repairRoutes';
 import { twinsGained, twinsOf } from './twins';
@@ -51,6 +51,7 @@ export const moderationRoutes: Feature = async (app, services) => {
 
   await app.register(repairRoutes, services);
   await app.register(conductRoutes, services);
+  await app.register(historyRoutes, services);
 
   app.get(
     '/moderation/counts',
@@ -194,38 +195,4 @@ export const moderationRoutes: Feature = async (app, services) => {
         }),
     );
   }
-
-  app.get(
-    '/moderation/decisions',
-    {
-      schema: {
-        summary: 'Past decisions, newest first',
-        querystring,
-        response: { 200: decisionPage },
-      },
-    },
-    ({ session, query }) =>
-      database.transaction(session, (db) =>
-        fetchPage(
-          db.selectFrom('decision_documents').select(PAGED_DOCUMENT),
-          query,
-          (row) => row.document,
-        ),
-      ),
-  );
-
-  app.post(
-    '/moderation/decisions/:id/take-back',
-    {
-      schema: {
-        summary: 'Undo a decision, which returns its item to the queue',
-        params,
-        response: { 204: noContent },
-      },
-    },
-    async ({ session, params: { id } }, reply) => {
-      await database.call(session, 'take_back', [id]);
-      return reply.code(204).send();
-    },
-  );
 };

@@ -108,8 +108,13 @@ const useStyles = themedStyles((colors) => {
     borderColor: 'transparent',
   } as const;
   return {
-    segments: { flexDirection: 'row', borderRadius: RADIUS, backgroundColor: colors.raised },
-    segment: { ...option, flex: 1, paddingHorizontal: 6 },
+    segments: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      borderRadius: RADIUS,
+      backgroundColor: colors.raised,
+    },
+    segment: { ...option, flexGrow: 1, flexShrink: 1, minWidth: TARGET, paddingHorizontal: 6 },
     chip: { ...option, flexShrink: 1, paddingHorizontal: 14, backgroundColor: colors.raised },
     chosen: { borderColor: colors.accentText, backgroundColor: colors.accentWash },
     centered: { textAlign: 'center' },

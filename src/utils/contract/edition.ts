@@ -9,7 +9,6 @@ import { movie } from './movie';
 import { countedPageQuery, pageOf } from './paging';
 
 export const reviewStatus = z.enum(['pending', 'approved', 'rejected']);
-export type ReviewStatus = z.infer<typeof reviewStatus>;
 
 /** Only its creator and moderators ever see an edition that has left the catalog. */
 export const editionStatus = z.enum([...reviewStatus.options, 'merged', 'retired']);

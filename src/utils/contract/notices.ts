@@ -3,9 +3,9 @@ import * as z from 'zod';
 /** An operator can replace each of these. */
 export const DEFAULT_TEXTS = {
   rules: [
-    'Be civil. Harassment, hate and threats are not tolerated.',
-    'Post no adverts, spam, explicit or illegal material, and nobody’s private details.',
-    'Put only true details in the catalog.',
+    '• Be civil. Harassment, hate and threats are not tolerated.',
+    '• Post no adverts, spam, explicit or illegal material, and nobody’s private details.',
+    '• Put only true details in the catalog.',
   ].join('\n'),
   terms: [
     'By having an account here, you agree to the community rules. Moderators remove what breaks them, and can suspend the account. Use Report to tell them, and Block to stop seeing somebody.',

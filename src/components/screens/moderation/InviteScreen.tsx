@@ -29,7 +29,7 @@ export function InviteScreen(): ReactElement {
       {isOpen && <Notice text="Sign-up on this server is open at present, so nobody needs one." />}
       {link && (
         <Card>
-          <Text selectable variant="number" tone="accentText">
+          <Text selectable variant="title" tone="accentText">
             {data.code}
           </Text>
           <Text selectable variant="small">

@@ -5,6 +5,7 @@ import type { Review } from '../../../utils/contract/review';
 import { timeAgo } from '../../../utils/dates';
 import { ReportButton } from '../../tape/ReportButton';
 import { Avatar } from '../../ui/Avatar';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 
@@ -15,13 +16,9 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
   return (
     <ListRow
       title={isOwn ? 'Your review' : user.username}
-      detail={timeAgo(review.created_at)}
+
       leading={<Avatar username={user.username} />}
-      trailing={
-        <Text variant="osd" tone="accentText">
-          {review.rating}/10
-        </Text>
-      }
+
       actions={
         !isOwn && <ReportButton label="Report this review" target_type="review" target_id={id} />
       }
@@ -31,6 +28,14 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
           : navigation.navigate('Profile', { userId: user.id })
       }
     >
+      <Row wrap>
+        <Text variant="osd" tone="accentText">
+          {review.rating}/10
+        </Text>
+        <Text variant="small" tone="muted">
+          {timeAgo(review.created_at)}
+        </Text>
+      </Row>
       {review.body ? <Text>{review.body}</Text> : null}
       {removal_note ? (
         <Text variant="label" tone="danger">
