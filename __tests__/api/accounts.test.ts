@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { perform } from '../../server/commands/operations';
+import { DEFAULT_TEXTS } from '../../src/utils/contract/notices';
 import {
   addCopies,
   apiClient,
@@ -10,8 +11,8 @@ import {
   signUpModerator,
   submitEdition,
 } from '../support/collectors';
-import { serverForFile } from '../support/serverForFile';
 import { startTestServer } from '../support/server';
+import { serverForFile } from '../support/serverForFile';
 
 const { server } = await serverForFile();
 const anybody = apiClient(server.url);
@@ -172,5 +173,15 @@ test('an account is exported whole, and deleting it leaves nothing of the user i
   expect(await other.all('/shelf')).toEqual([othersCopy]);
   expect(await other.get(`/editions/${edition.id}/activity`)).toMatchObject({
     suggestions: [{ reason: 'It is a big box.' }],
+  });
+});
+test('the operator’s own text replaces the standard one, for somebody who is signed out', async () => {
+  const TERMS_FILE = '__tests__/fixtures/terms.txt';
+  const club = await startTestServer({ TERMS_FILE, CONTACT: 'club@example.com' }, server);
+  onTestFinished(club.close);
+  expect(await apiClient(club.url).get('/auth/signup')).toMatchObject({
+    terms: 'Be kind, rewind.',
+    rules: DEFAULT_TEXTS.rules,
+    contact: 'club@example.com',
   });
 });

@@ -79,7 +79,10 @@ test('a camera that fails says so, and the torch is lit again after a sheet, who
   await tap('Type the code');
   await until(() => expect(phone.torch).toBe('off'));
   expect(TextInput.prototype.focus).not.toHaveBeenCalled();
-  await fireEvent(screen.getByRole('button', { name: 'Close' }), 'show');
+  await fireEvent(
+    screen.getAllByLabelText('Type the code').find(({ type }) => type === 'Modal'),
+    'show',
+  );
   expect(TextInput.prototype.focus).toHaveBeenCalled();
   await tap('Close');
   await until(() => expect(phone.torch).toBe('on'));

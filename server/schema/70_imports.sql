@@ -72,7 +72,7 @@ declare
     from unnest(taken) r
   );
 begin
-  insert into import_updates
+  insert into import_updates (import_id, copy_id, before, edited_before, edited_after)
   select made.id, id, (
     select coalesce(jsonb_object_agg(key, stored -> key), '{}') from jsonb_object_keys(changes -> id::text) key
   ), updated_at, now()
