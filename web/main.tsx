@@ -1,7 +1,7 @@
 import './noEval';
 import { createRoot } from 'react-dom/client';
 import { AppOn } from '../App';
-import { loadGroup } from '../src/components/navigation/groups/screenIn';
+import { loadGroup } from '../src/components/navigation/groups/screenIn.web';
 import { startStore } from '../src/state/start';
 import { createStore } from '../src/state/store';
 import { readToken } from '../src/utils/device/keychain';

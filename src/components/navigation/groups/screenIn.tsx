@@ -9,5 +9,3 @@ const GROUPS = { everyday: EVERYDAY, rare: RARE, topTen: TOP_TEN };
 
 export const screenIn = (group: GroupName, name: keyof ScreenParams): ComponentType<object> =>
   GROUPS[group][name] as ComponentType<object>;
-/** False if it could not be fetched. A phone has every group in its bundle. */
-export const loadGroup = (group: GroupName): Promise<boolean> => Promise.resolve(group in GROUPS);

@@ -12,6 +12,7 @@ const FETCH: Record<GroupName, () => Promise<Group>> = {
 };
 const loaded: Partial<Record<GroupName, Group>> = {};
 
+/** False if it could not be fetched. */
 export async function loadGroup(group: GroupName): Promise<boolean> {
   // A lost connection and a module that threw both end here.
   loaded[group] ??= await FETCH[group]().catch((reason: unknown) => void console.error(reason));

@@ -10,11 +10,10 @@ import { detailsSummary, titleWithYear } from '../../../utils/text/tapeText';
 import { EditionRow } from '../../tape/EditionRow';
 import { useOverlays } from '../../ui/Overlays';
 import { PagedList } from '../../ui/PagedList';
-import { Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/states';
-import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { IdentifyFrame } from './IdentifyFrame';
 
 interface Props {
   fits: (FittingEditions & { copy: Copy })[];
@@ -41,14 +40,13 @@ export function FittingList({ fits, tabs }: Props): ReactElement {
   );
 
   return (
-    <Screen
-      fixed
-      title="Identify many"
-      toolbar={tabs}
-      footer={
-        chosen.length > 0 && (
-          <SubmitButton label={`Identify ${counted(chosen.length, 'tape')}`} action={identify} />
-        )
+    <IdentifyFrame
+      tabs={tabs}
+      submit={
+        chosen.length > 0 && {
+          label: `Identify ${counted(chosen.length, 'tape')}`,
+          action: identify,
+        }
       }
     >
       <PagedList
@@ -83,6 +81,6 @@ export function FittingList({ fits, tabs }: Props): ReactElement {
           );
         }}
       />
-    </Screen>
+    </IdentifyFrame>
   );
 }

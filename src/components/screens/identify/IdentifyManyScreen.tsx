@@ -9,6 +9,7 @@ import { Segments } from '../../ui/choices';
 import { Screen } from '../../ui/Screen';
 import { Pending } from '../../ui/states';
 import { FittingList } from './FittingList';
+import { TITLE } from './IdentifyFrame';
 import { SubmissionList } from './SubmissionList';
 
 function Lists({ copies, fitting }: { copies: Copy[]; fitting: FittingEditions[] }): ReactElement {
@@ -40,7 +41,7 @@ export function IdentifyManyScreen(): ReactElement {
   if (shelf.currentData && fitting.currentData)
     return <Lists copies={shelf.currentData} fitting={fitting.currentData.items} />;
   return (
-    <Screen title="Identify many">
+    <Screen title={TITLE}>
       <Pending result={shelf.currentData ? fitting : shelf} />
     </Screen>
   );

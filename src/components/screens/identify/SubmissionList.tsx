@@ -12,11 +12,10 @@ import { fieldsOf, labelOf, textOf } from '../../tape/Comparison';
 import { ListRow } from '../../ui/ListRow';
 import { useOverlays } from '../../ui/Overlays';
 import { PagedList } from '../../ui/PagedList';
-import { Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/states';
-import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { IdentifyFrame } from './IdentifyFrame';
 
 interface Props {
   submissions: Submission<Copy>[];
@@ -48,14 +47,13 @@ export function SubmissionList({ submissions, tabs }: Props): ReactElement {
   }, true);
 
   return (
-    <Screen
-      fixed
-      title="Identify many"
-      toolbar={tabs}
-      footer={
-        chosen.length > 0 && (
-          <SubmitButton label={`Submit ${counted(chosen.length, 'edition')}`} action={submit} />
-        )
+    <IdentifyFrame
+      tabs={tabs}
+      submit={
+        chosen.length > 0 && {
+          label: `Submit ${counted(chosen.length, 'edition')}`,
+          action: submit,
+        }
       }
     >
       <PagedList
@@ -96,6 +94,6 @@ export function SubmissionList({ submissions, tabs }: Props): ReactElement {
           );
         }}
       />
-    </Screen>
+    </IdentifyFrame>
   );
 }
