@@ -12,8 +12,13 @@ import { runCommand } from '../support/serverProcess';
 import { startTmdbStandIn } from '../support/tmdbStandIn';
 import { writeFixture } from './fixture';
 import { assertEveryRowKept, assertStillWorks } from './expectations';
+import * as format1 from './format1';
+import * as format2 from './format2';
 
-const RELEASES = { '0.1.0': { commit: '0bc73e3', tables: 21 } };
+const RELEASES = {
+  '0.1.0': { commit: '0bc73e3', tables: 21, format: format1 },
+  '0.2.0': { commit: '7301d22', tables: 28, format: format2 },
+};
 
 const scratch = mkdtempSync(join(tmpdir(), 'vhs-upgrade-'));
 const tmdb = await startTmdbStandIn();
@@ -53,15 +58,18 @@ after(async () => {
   rmSync(scratch, { recursive: true });
 });
 
-for (const [version, { commit, tables }] of Object.entries(RELEASES)) {
+for (const [version, { commit, tables, format }] of Object.entries(RELEASES)) {
   test(`what ${version} stored`, async (context) => {
     const program = await buildRelease(commit);
     const [folder, backup] = [embedded(), join(scratch, `${version}.vhsbackup`)];
     const old = commandsOn(folder, program);
     const oldServer = old.start('serve');
-    const fixture = await writeFixture(await oldServer.ready, old.run);
-    await old.run('backup', backup);
+    const [url, kill] = [await oldServer.ready, () => oldServer.stop('SIGKILL')];
+    const own = await format.write(url, old.run, scratch);
+    const fixture = await writeFixture(url, old.run);
+    if ('interrupt' in format) Object.assign(own, await format.interrupt(url, kill));
     await oldServer.stop();
+    await old.run('backup', backup);
     const stored = rowsIn(backup);
     assert.equal(Object.keys(stored).length, tables, 'every table is filled');
 
@@ -70,15 +78,16 @@ for (const [version, { commit, tables }] of Object.entries(RELEASES)) {
       const server = now.start('serve');
       const url = await server.ready;
       await now.run('backup', join(scratch, 'now'));
-      assertEveryRowKept(stored, rowsIn(join(scratch, 'now')), fixture);
+      assertEveryRowKept(stored, rowsIn(join(scratch, 'now')), own.borrowedId);
       await assertStillWorks(url, fixture);
+      await format.check(url, own);
       await server.stop();
     }
 
     await context.test('opens whole from its data folder, which is backed up first', async () => {
       await opensWhole(folder);
       const [taken] = readdirSync(join(folder.DATA_DIR, 'backups'));
-      assertEveryRowKept(stored, rowsIn(join(folder.DATA_DIR, 'backups', taken)), fixture);
+      assertEveryRowKept(stored, rowsIn(join(folder.DATA_DIR, 'backups', taken)), own.borrowedId);
     });
 
     await context.test('opens whole from its backup, on the embedded engine', async () => {
