@@ -118,7 +118,7 @@ export default defineConfig(
   },
   {
     files: ['src/utils/contract/**'],
-    rules: forbidImports('^(?!zod$|\\./)', 'The contract imports only zod and itself.'),
+    rules: forbidImports('^(?!zod$|\\.\\.?/)', 'The contract imports only zod and itself.'),
   },
   {
     files: ['server/features/**', 'server/http/**'],

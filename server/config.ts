@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import * as z from 'zod';
-import type { DEFAULT_TEXTS } from '../src/utils/contract/notices';
+import type { DEFAULT_TEXTS } from '../src/utils/contract/api/notices';
 import { OperatorError } from './operatorError';
 
 export interface Config {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { API_LEVEL, API_LEVEL_HEADER } from '../../src/utils/contract/apiLevel';
+import { API_LEVEL, API_LEVEL_HEADER } from '../../src/utils/contract/api/apiLevel';
 
 interface Differences {
   /** Null sends no header, as 0.1.0 does. */

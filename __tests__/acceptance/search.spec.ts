@@ -13,7 +13,8 @@ test('with TMDB down, search says so and a cached movie still opens', async ({
   await collector.get('/movies/110');
   await open(collector, 'search');
   tmdb.fault = FAULTS[503];
-  await field(page, 'Search by title').fill('childs play');
+  // No other test asks this, so the server has no reply of TMDB's to reuse.
+  await field(page, 'Search by title').fill('childs pla');
   await see(page, 'The movie database is unreachable');
   tmdb.fault = null;
   await tap(page, /^Child's Play/);

@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { perform } from '../../server/commands/operations';
-import { DEFAULT_TEXTS } from '../../src/utils/contract/notices';
+import { DEFAULT_TEXTS } from '../../src/utils/contract/api/notices';
 import {
   addCopies,
   apiClient,

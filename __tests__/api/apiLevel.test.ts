@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { API_LEVEL, API_LEVEL_HEADER, NO_SUCH_ROUTE } from '../../src/utils/contract/apiLevel';
+import { API_LEVEL, API_LEVEL_HEADER, NO_SUCH_ROUTE } from '../../src/utils/contract/api/apiLevel';
 import { apiClient, signUp } from '../support/collectors';
 import { serverForFile } from '../support/serverForFile';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { feedPage } from '../../src/utils/contract/feed';
+import { feedPage } from '../../src/utils/contract/api/feed';
 import { addCopies, signUp } from '../support/collectors';
 import { SEEDED, serverForFile } from '../support/serverForFile';
 

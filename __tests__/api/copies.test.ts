@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { copy as copySchema } from '../../src/utils/contract/copy';
-import { GRADE_FIELDS, overallGrade } from '../../src/utils/contract/grade';
+import { copy as copySchema } from '../../src/utils/contract/api/copy';
+import { GRADE_FIELDS, overallGrade } from '../../src/utils/contract/tapes/grade';
 import { addCopies, approvedEdition, signUp, submitEdition } from '../support/collectors';
 import { SEEDED, serverForFile } from '../support/serverForFile';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { checkDigit } from '../../src/utils/contract/barcode';
+import { checkDigit } from '../../src/utils/contract/tapes/barcode';
 import {
   addCopies,
   approvedEdition,

@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { perform } from '../../server/commands/operations';
 import { thisRelease } from '../../server/db/release';
 import { applyCode, removeCode } from '../../server/db/schemaCode';
-import { LIMITS } from '../../src/utils/contract/limits';
+import { LIMITS } from '../../src/utils/contract/fields/limits';
 import {
   addCopies,
   approvedEdition,

@@ -3,9 +3,9 @@ import {
   COPY_FIELDS,
   PRIVATE_COPY_FIELDS,
   SHARED_COPY_FIELDS,
-} from '../../src/utils/contract/copyFields';
-import { EDITION_FIELDS } from '../../src/utils/contract/editionFields';
-import { columnOf, type Field, mapTable, pick } from '../../src/utils/contract/fieldTable';
+} from '../../src/utils/contract/fields/copyFields';
+import { EDITION_FIELDS } from '../../src/utils/contract/fields/editionFields';
+import { columnOf, type Field, mapTable, pick } from '../../src/utils/contract/fields/fieldTable';
 import { addCopies, approvedEdition, signUp, signUpModerator } from '../support/collectors';
 import { previewOf } from '../support/importing';
 import { serverForFile } from '../support/serverForFile';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { FastifyInstance } from 'fastify';
-import { errorReply } from '../../src/utils/contract/errors';
+import { errorReply } from '../../src/utils/contract/api/errors';
 
 /**
  * Holds every JSON reply to its route's schema, with no field missing and none to spare. That covers

@@ -1,5 +1,5 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { checkDigit } from '../../src/utils/contract/barcode';
+import { checkDigit } from '../../src/utils/contract/tapes/barcode';
 
 export const PASSWORD = 'be kind rewind';
 

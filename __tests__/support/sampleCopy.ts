@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Copy } from '../../src/utils/contract/copy';
-import { COPY_FIELDS } from '../../src/utils/contract/copyFields';
-import { columnOf } from '../../src/utils/contract/fieldTable';
+import type { Copy } from '../../src/utils/contract/api/copy';
+import { COPY_FIELDS } from '../../src/utils/contract/fields/copyFields';
+import { columnOf } from '../../src/utils/contract/fields/fieldTable';
 
 export function sampleCopy(title: string, fields: Partial<Copy> = {}): Copy {
   const time = '2026-01-01T00:00:00.000Z';

@@ -1,12 +1,12 @@
 import { expect, test, vi } from 'vitest';
 import * as z from 'zod';
 import { api } from '../../src/state/api/api';
-import { COPY_FIELDS } from '../../src/utils/contract/copyFields';
-import { EDITION_FIELDS } from '../../src/utils/contract/editionFields';
-import { feedPage } from '../../src/utils/contract/feed';
-import { importPreview } from '../../src/utils/contract/imports';
-import { shelfChanges, shelfPage } from '../../src/utils/contract/shelf';
-import { change } from '../../src/utils/contract/suggestion';
+import { COPY_FIELDS } from '../../src/utils/contract/fields/copyFields';
+import { EDITION_FIELDS } from '../../src/utils/contract/fields/editionFields';
+import { feedPage } from '../../src/utils/contract/api/feed';
+import { importPreview } from '../../src/utils/contract/api/imports';
+import { shelfChanges, shelfPage } from '../../src/utils/contract/api/shelf';
+import { change } from '../../src/utils/contract/api/suggestion';
 import { parseAcrossVersions } from '../../src/utils/versions/parseAcrossVersions';
 
 vi.mock('../../src/utils/device/network', () => ({ DEFAULT_SERVER: '' }));

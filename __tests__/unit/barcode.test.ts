@@ -9,7 +9,7 @@ import {
   hasValidCheckDigit,
   isSameBarcode,
   readTypedBarcode,
-} from '../../src/utils/contract/barcode';
+} from '../../src/utils/contract/tapes/barcode';
 import { createConfirmer } from '../../src/utils/scan/confirmer';
 
 const digits = (length: number) =>

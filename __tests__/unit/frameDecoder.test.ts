@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { barcodeKey } from '../../src/utils/contract/barcode';
+import { barcodeKey } from '../../src/utils/contract/tapes/barcode';
 import { decodeLines } from '../../src/utils/scan/decodeLines';
 import { FRAMES_PER_SWEEP, type Plane, scanLines } from '../../src/utils/scan/scanLines';
 import { barcodePicture, planeOf } from '../support/fakeCamera';

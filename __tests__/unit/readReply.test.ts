@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { readReply, requireSuccess } from '../../src/state/api/readReply';
-import { API_LEVEL, NO_SUCH_ROUTE } from '../../src/utils/contract/apiLevel';
-import { copy } from '../../src/utils/contract/copy';
+import { API_LEVEL, NO_SUCH_ROUTE } from '../../src/utils/contract/api/apiLevel';
+import { copy } from '../../src/utils/contract/api/copy';
 import { FAULT, handleDeviceError, handleError, OFFLINE, refusal } from '../../src/utils/failure';
 import { sampleCopy } from '../support/sampleCopy';
 

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
-import { ListCache } from '../../src/state/listCache';
-import { copy } from '../../src/utils/contract/copy';
+import { ListCache } from '../../src/state/storage/listCache';
+import { copy } from '../../src/utils/contract/api/copy';
 import { applyChanges } from '../../src/utils/shelf/applyChanges';
 import { keysOf } from '../../src/utils/shelf/copyKeys';
 import { phoneStorage } from '../support/phoneStorage';

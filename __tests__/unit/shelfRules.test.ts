@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { GRADE_FIELDS } from '../../src/utils/contract/grade';
-import { readPrice } from '../../src/utils/contract/price';
-import { joinTags, splitTags } from '../../src/utils/contract/tags';
+import { GRADE_FIELDS } from '../../src/utils/contract/tapes/grade';
+import { readPrice } from '../../src/utils/contract/tapes/price';
+import { joinTags, splitTags } from '../../src/utils/contract/tapes/tags';
 import { moved } from '../../src/utils/reorder';
 import { filterCopies, NO_FILTER } from '../../src/utils/shelf/filters';
 import { sortCopies } from '../../src/utils/shelf/sorts';

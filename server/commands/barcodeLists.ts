@@ -1,12 +1,15 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { barcodeKey } from '../../src/utils/contract/barcode';
-import type { BarcodeHint } from '../../src/utils/contract/edition';
-import { type Details, filledFields } from '../../src/utils/contract/editionDetails';
-import { EDITION_FIELD_NAMES, type EditionField } from '../../src/utils/contract/editionFields';
-import { pick } from '../../src/utils/contract/fieldTable';
-import { plainest } from '../../src/utils/contract/looseTitle';
-import { counted, numeral } from '../../src/utils/contract/phrases';
-import type { Column } from '../../src/utils/contract/sheetColumns';
+import { barcodeKey } from '../../src/utils/contract/tapes/barcode';
+import type { BarcodeHint } from '../../src/utils/contract/api/edition';
+import { type Details, filledFields } from '../../src/utils/contract/tapes/editionDetails';
+import {
+  EDITION_FIELD_NAMES,
+  type EditionField,
+} from '../../src/utils/contract/fields/editionFields';
+import { pick } from '../../src/utils/contract/fields/fieldTable';
+import { plainest } from '../../src/utils/contract/titles/looseTitle';
+import { counted, numeral } from '../../src/utils/contract/common/phrases';
+import type { Column } from '../../src/utils/contract/fields/sheetColumns';
 import { withFieldLists } from '../db/fieldLists';
 import type { Operator } from '../db/operator';
 import { newTitleOf } from '../features/imports/rowCopy';

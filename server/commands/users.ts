@@ -1,4 +1,4 @@
-import { invitationPath, type UserRef } from '../../src/utils/contract/account';
+import { invitationPath, type UserRef } from '../../src/utils/contract/api/account';
 import type { Operator } from '../db/operator';
 import { emailKey } from '../features/accounts/passwords';
 import { newCode } from '../features/accounts/tokens';

@@ -3,9 +3,12 @@ import {
   COPY_FIELDS,
   PRIVATE_COPY_FIELDS,
   SHARED_COPY_FIELDS,
-} from '../../src/utils/contract/copyFields';
-import { EDITION_FIELD_NAMES, EDITION_TEXT_FIELDS } from '../../src/utils/contract/editionFields';
-import { columnOf } from '../../src/utils/contract/fieldTable';
+} from '../../src/utils/contract/fields/copyFields';
+import {
+  EDITION_FIELD_NAMES,
+  EDITION_TEXT_FIELDS,
+} from '../../src/utils/contract/fields/editionFields';
+import { columnOf } from '../../src/utils/contract/fields/fieldTable';
 
 type List = (prefix: string) => string;
 

@@ -1,15 +1,15 @@
-import type { Me, UserRef } from '../../src/utils/contract/account';
-import type { Copy } from '../../src/utils/contract/copy';
-import type { Edition, EditionWithMovie } from '../../src/utils/contract/edition';
-import type { Layout } from '../../src/utils/contract/imports';
-import type { ContributorRecord, Decision } from '../../src/utils/contract/moderation';
-import type { Movie } from '../../src/utils/contract/movie';
-import type { Profile } from '../../src/utils/contract/people';
-import type { SentReport } from '../../src/utils/contract/report';
-import type { Review } from '../../src/utils/contract/review';
-import type { Suggestion } from '../../src/utils/contract/suggestion';
-import type { TopTen } from '../../src/utils/contract/topTen';
-import type { Want } from '../../src/utils/contract/want';
+import type { Me, UserRef } from '../../src/utils/contract/api/account';
+import type { Copy } from '../../src/utils/contract/api/copy';
+import type { Edition, EditionWithMovie } from '../../src/utils/contract/api/edition';
+import type { Layout } from '../../src/utils/contract/api/imports';
+import type { ContributorRecord, Decision } from '../../src/utils/contract/api/moderation';
+import type { Movie } from '../../src/utils/contract/api/movie';
+import type { Profile } from '../../src/utils/contract/api/people';
+import type { SentReport } from '../../src/utils/contract/api/report';
+import type { Review } from '../../src/utils/contract/api/review';
+import type { Suggestion } from '../../src/utils/contract/api/suggestion';
+import type { TopTen } from '../../src/utils/contract/api/topTen';
+import type { Want } from '../../src/utils/contract/api/want';
 
 /** What the database cannot say of itself: the shape of a JSON column, or of a function's JSON. */
 interface JsonTypes {

@@ -2,7 +2,7 @@ import { OperatorError } from '../operatorError';
 import { RESTRICTED_ROLE } from './engine';
 import type { Query } from './operator';
 import { checksumOf, type Migration, type Release, thisRelease } from './release';
-import { applyCode, compareCode, isOurs, removeCode } from './schemaCode';
+import { applyCode, compareCode, isInAppSchema, removeCode } from './schemaCode';
 
 const MIGRATION_LOCK = 1976;
 
@@ -109,7 +109,7 @@ export async function rebuildTables(
   if ((await lockedState(query, release)) !== 'empty') {
     await removeCode(query);
     const tables = await query<{ name: string }>(
-      `select oid::regclass as name from pg_class it where relkind = 'r' and ${isOurs('rel')}`,
+      `select oid::regclass as name from pg_class it where relkind = 'r' and ${isInAppSchema('rel')}`,
     );
     await query(`drop table ${tables.map(({ name }) => name).join(', ')}; drop schema private`);
   }

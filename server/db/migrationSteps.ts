@@ -1,4 +1,4 @@
-import { storedKeys } from '../../src/utils/contract/titleKeys';
+import { storedKeys } from '../../src/utils/contract/titles/titleKeys';
 import type { Query } from './operator';
 
 /** It runs on the tables as its migration left them, with no SQL code and so no triggers in place. */

@@ -3,7 +3,7 @@ import type { Query } from './operator';
 import { checksumOf, type Release } from './release';
 
 /** A test on a row of pg_class or pg_proc that is named `it`. The prefix is that of its columns. */
-export const isOurs = (prefix: 'rel' | 'pro'): string => `
+export const isInAppSchema = (prefix: 'rel' | 'pro'): string => `
   ${prefix}namespace::regnamespace::text in ('public', 'private') and pg_has_role(${prefix}owner, 'usage')
   and not exists (select from pg_depend where objid = it.oid and deptype = 'e')`;
 
@@ -15,7 +15,7 @@ const REMOVE_CODE = `
     dropped_any boolean := true;
   begin
     for statement in
-      with tables as (select oid::regclass as name from pg_class it where relkind = 'r' and ${isOurs('rel')})
+      with tables as (select oid::regclass as name from pg_class it where relkind = 'r' and ${isInAppSchema('rel')})
       select format('drop trigger %I on %s', tgname, name) from tables
         join pg_trigger on tgrelid = name and not tgisinternal
       union all select format('drop policy %I on %s', polname, name) from tables
@@ -28,9 +28,9 @@ const REMOVE_CODE = `
     while dropped_any loop
       dropped_any := false;
       for statement in
-        select format('drop view %s', oid::regclass) from pg_class it where relkind = 'v' and ${isOurs('rel')}
+        select format('drop view %s', oid::regclass) from pg_class it where relkind = 'v' and ${isInAppSchema('rel')}
         union all
-        select format('drop function %s', oid::regprocedure) from pg_proc it where prokind = 'f' and ${isOurs('pro')}
+        select format('drop function %s', oid::regprocedure) from pg_proc it where prokind = 'f' and ${isInAppSchema('pro')}
       loop
         begin
           execute statement;

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import { API_LEVEL, API_LEVEL_HEADER } from '../../src/utils/contract/apiLevel';
+import { API_LEVEL, API_LEVEL_HEADER } from '../../src/utils/contract/api/apiLevel';
 
 export const withApiLevel = (reply: FastifyReply): FastifyReply =>
   reply.header(API_LEVEL_HEADER, API_LEVEL);

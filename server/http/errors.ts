@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { NO_SUCH_ROUTE } from '../../src/utils/contract/apiLevel';
-import type { ErrorReply } from '../../src/utils/contract/errors';
+import { NO_SUCH_ROUTE } from '../../src/utils/contract/api/apiLevel';
+import type { ErrorReply } from '../../src/utils/contract/api/errors';
 import { refusalFromDatabase } from './databaseErrors';
 import { Refusal } from './refusal';
 

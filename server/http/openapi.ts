@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { VERSION } from '../version';
-import { errorReply } from '../../src/utils/contract/errors';
+import { errorReply } from '../../src/utils/contract/api/errors';
 
 /** Publishes `/openapi.json`, made from the schemas of the routes that are registered after it. */
 export async function describeApi(app: FastifyInstance): Promise<void> {

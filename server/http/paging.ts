@@ -1,6 +1,6 @@
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
-import { LIMITS } from '../../src/utils/contract/limits';
-import type { CountedPageQuery, Page, PageQuery } from '../../src/utils/contract/paging';
+import { LIMITS } from '../../src/utils/contract/fields/limits';
+import type { CountedPageQuery, Page, PageQuery } from '../../src/utils/contract/api/paging';
 
 export type Order = 'newest first' | 'oldest first';
 type Place = [time: string, id: string];

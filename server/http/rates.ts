@@ -1,8 +1,8 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { mapTable } from '../../src/utils/contract/fieldTable';
-import { LIMITS } from '../../src/utils/contract/limits';
-import { counted, numeral } from '../../src/utils/contract/phrases';
+import { mapTable } from '../../src/utils/contract/fields/fieldTable';
+import { LIMITS } from '../../src/utils/contract/fields/limits';
+import { counted, numeral } from '../../src/utils/contract/common/phrases';
 import type { Config } from '../config';
 import { Refusal } from './refusal';
 
@@ -15,7 +15,7 @@ declare module 'fastify' {
     hourly?: Kind;
   }
   interface FastifyInstance {
-    /** The same, for a request that counts as several. */
+    /** Counts one request several times towards an hourly limit. */
     countHourly: CountHourly;
   }
 }

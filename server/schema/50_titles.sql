@@ -32,7 +32,7 @@ begin
   update movies set merged_into = new_movie where merged_into = old_movie;
 end $$;
 
--- The same for good: the old movie goes, unless something still needs it.
+-- Moves them for good: the old movie goes, unless something still needs it.
 create function private.move_to_movie(old_movie uuid, new_movie uuid, whose uuid) returns void
 language plpgsql as $$
 begin
@@ -99,7 +99,7 @@ language sql stable security definer set search_path = public, pg_temp as $$
   select id, cached_at from movies where created_by = viewer_id() and not is_public
 $$;
 
--- The same, with all that helps to find their films, by the names of a sheet's columns.
+-- Those titles, with all that helps to find their films, by the names of a sheet's columns.
 create function titles_to_match(most int) returns json
 language sql stable security definer set search_path = public, pg_temp as $$
   select coalesce(json_agg(listed), '[]') from (

@@ -105,7 +105,7 @@ create policy suggest on suggestions for insert with check (
 grant select, insert (id, target_type, target_id, proposed_changes, reason) on suggestions to vhs_app;
 
 -- The suggestion as it is stored: with only what would change, and with how the edition is now.
-create function private.checked(item suggestions) returns suggestions language plpgsql as $$
+create function private.suggestion_to_store(item suggestions) returns suggestions language plpgsql as $$
 declare
   target editions;
 begin
@@ -148,7 +148,7 @@ begin
   if exists (select from suggestions where id = new.id) then
     return null;
   end if;
-  return private.checked(new);
+  return private.suggestion_to_store(new);
 end $$;
 create trigger check_suggestion before insert on suggestions for each row
 execute function private.check_suggestion();
@@ -167,7 +167,7 @@ begin
     perform refuse(409, 'already_decided', 'Your first version has already been decided. See My contributions.');
   end if;
   item.proposed_changes := coalesce(changes, item.proposed_changes);
-  item := private.checked(item);
+  item := private.suggestion_to_store(item);
   update suggestions set (proposed_changes, base_values, edition_then, reason, version) =
     (item.proposed_changes, item.base_values, item.edition_then, coalesce(new_reason, reason), version + 1)
   where id = suggestion;

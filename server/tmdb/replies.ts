@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { year } from '../../src/utils/contract/fields';
-import { LIMITS } from '../../src/utils/contract/limits';
-import { POSTER_FILE } from '../../src/utils/contract/movieSearch';
+import { year } from '../../src/utils/contract/fields/values';
+import { LIMITS } from '../../src/utils/contract/fields/limits';
+import { POSTER_FILE } from '../../src/utils/contract/api/movieSearch';
 import { storable } from '../storableText';
 
 export interface Film {

@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
-import type { Me } from '../utils/contract/account';
-import { accountOf } from './session';
+import type { Me } from '../utils/contract/api/account';
+import { accountOf } from './account/session';
 import type { AppStore, RootState } from './store';
-import { useLastKnown } from './useLastKnown';
+import { useLastKnown } from './forms/useLastKnown';
 
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -3,8 +3,8 @@ import { watchNetwork } from '../utils/device/network';
 import { handleDeviceError } from '../utils/failure';
 import { accountApi } from './api/account';
 import { api } from './api/api';
-import { Persistence } from './persistence';
-import { accountId, networkReported } from './session';
+import { Persistence } from './storage/persistence';
+import { accountId, networkReported } from './account/session';
 import { refreshShelf } from './shelf/refresh';
 import type { AppStore } from './store';
 

@@ -7,14 +7,14 @@ import {
 import { api } from './api/api';
 import { dropDenied } from './api/dropDenied';
 import { reportEndpointBugs } from './api/reportEndpointBugs';
-import { chosenMovieSlice } from './chosenMovie';
-import { haulSlice } from './haul';
-import { ownProfileSlice } from './ownProfile';
-import { preferencesSlice } from './preferences';
-import { recentSlice } from './recent';
-import { recentScansSlice } from './recentScans';
-import { SerialQueue } from './serialQueue';
-import { accountId, sessionSlice } from './session';
+import { chosenMovieSlice } from './catalog/chosenMovie';
+import { haulSlice } from './scan/haul';
+import { ownProfileSlice } from './profile/ownProfile';
+import { preferencesSlice } from './shelf/preferences';
+import { recentSlice } from './catalog/recent';
+import { recentScansSlice } from './scan/recentScans';
+import { SerialQueue } from './storage/serialQueue';
+import { accountId, sessionSlice } from './account/session';
 import { shelfReducer } from './shelf/slice';
 import { wantsSlice } from './wants/slice';
 

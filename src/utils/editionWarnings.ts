@@ -1,10 +1,10 @@
-import { hasValidCheckDigit } from './contract/barcode';
-import { filledFields } from './contract/editionDetails';
-import type { EditionFields } from './contract/editionFields';
-import { VHS_ERA } from './contract/limits';
-import type { Twin } from './contract/moderation';
-import type { Movie } from './contract/movie';
-import { joined } from './contract/phrases';
+import { hasValidCheckDigit } from './contract/tapes/barcode';
+import { filledFields } from './contract/tapes/editionDetails';
+import type { EditionFields } from './contract/fields/editionFields';
+import { VHS_ERA } from './contract/fields/limits';
+import type { Twin } from './contract/api/moderation';
+import type { Movie } from './contract/api/movie';
+import { joined } from './contract/common/phrases';
 import { editionName } from './text/tapeText';
 
 export const BLANK_EDITION = 'Nothing is filled in, so this edition cannot be told from any other.';
@@ -35,7 +35,7 @@ export function valueWarnings(
   ].filter((warning) => warning !== false);
 }
 
-/** The same, for an edition that is complete. */
+/** The warnings about an edition that has been submitted. */
 export function editionWarnings(values: EditionFields, movie: Movie): string[] {
   return isBlankEdition(values) ? [BLANK_EDITION] : valueWarnings(values, movie);
 }

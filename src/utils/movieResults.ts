@@ -1,4 +1,4 @@
-import type { FoundMovie, MovieSearch } from './contract/movieSearch';
+import type { FoundMovie, MovieSearch } from './contract/api/movieSearch';
 import { itemsOf, type LoadablePages } from './loadable';
 
 export interface MovieResults extends LoadablePages<FoundMovie> {
@@ -7,7 +7,7 @@ export interface MovieResults extends LoadablePages<FoundMovie> {
   provider?: MovieSearch['provider'];
 }
 
-/** The same before and after a film is cached, and good as an id for `/movies/:id`. */
+/** A key that caching the film does not change, and that is good as an id for `/movies/:id`. */
 export const rowKey = (movie: FoundMovie): string => `${movie.tmdb_id ?? movie.id}`;
 
 export function onlyRows(

@@ -1,7 +1,7 @@
 import type { RouteProp } from '@react-navigation/native';
-import type { FollowState } from './contract/people';
-import type { NewReport } from './contract/report';
-import type { RepairKind } from './contract/suggestion';
+import type { FollowState } from './contract/api/people';
+import type { NewReport } from './contract/api/report';
+import type { RepairKind } from './contract/api/suggestion';
 
 /** What a collector is in the middle of while they look for a film and its edition. */
 export interface SearchPurpose {

@@ -1,5 +1,5 @@
 import type { Query } from '../operator';
-import { isOurs } from '../schemaCode';
+import { isInAppSchema } from '../schemaCode';
 
 /**
  * A backup is gzipped lines: a header, then for each batch of rows the table's name, a tab and a
@@ -32,7 +32,7 @@ export async function tablesToCopy(query: Query): Promise<Table[]> {
         and atttypid <> 'xid8'::regtype
     ) as columns
     from pg_class it
-    where relkind = 'r' and ${isOurs('rel')}
+    where relkind = 'r' and ${isInAppSchema('rel')}
       and relname not in ('migrations', 'schema_code', 'instance', 'job_runs', 'usage')
     order by name`);
 }

@@ -5,7 +5,7 @@ import { OperatorError } from '../../operatorError';
 import { migrate, rebuildTables, requireKnown } from '../migrate';
 import type { Operator, Query } from '../operator';
 import { type Release, thisRelease } from '../release';
-import { isOurs } from '../schemaCode';
+import { isInAppSchema } from '../schemaCode';
 import { FORMAT, type Header, LAST_LINE, tablesToCopy } from './format';
 
 const damaged = (): OperatorError =>
@@ -52,7 +52,7 @@ async function withoutForeignKeys(query: Query, load: () => Promise<void>): Prom
   const keys = await query<Record<'relation' | 'name' | 'definition', string>>(`
     select conrelid::regclass as relation, quote_ident(conname) as name,
       pg_get_constraintdef(key.oid) as definition
-    from pg_constraint key join pg_class it on it.oid = conrelid where contype = 'f' and ${isOurs('rel')}`);
+    from pg_constraint key join pg_class it on it.oid = conrelid where contype = 'f' and ${isInAppSchema('rel')}`);
   for (const { relation, name } of keys)
     await query(`alter table ${relation} drop constraint ${name}`);
   await load();

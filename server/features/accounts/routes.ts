@@ -6,8 +6,8 @@ import {
   passwordChange,
   type Session,
   session,
-} from '../../../src/utils/contract/account';
-import { noContent } from '../../../src/utils/contract/fields';
+} from '../../../src/utils/contract/api/account';
+import { noContent } from '../../../src/utils/contract/fields/values';
 import { sendDownload } from '../../http/download';
 import type { Feature } from '../../http/feature';
 import { clientOf } from '../../http/rates';

@@ -1,4 +1,4 @@
-import type { Me, Session } from '../../../src/utils/contract/account';
+import type { Me, Session } from '../../../src/utils/contract/api/account';
 import { newSessionToken } from './tokens';
 
 /**

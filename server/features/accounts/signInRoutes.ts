@@ -1,5 +1,5 @@
-import { resetInput, session, signInInput } from '../../../src/utils/contract/account';
-import { noContent } from '../../../src/utils/contract/fields';
+import { resetInput, session, signInInput } from '../../../src/utils/contract/api/account';
+import { noContent } from '../../../src/utils/contract/fields/values';
 import type { Feature } from '../../http/feature';
 import { clientOf } from '../../http/rates';
 import { fieldRefusal, Refusal } from '../../http/refusal';

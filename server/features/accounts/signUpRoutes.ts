@@ -4,9 +4,9 @@ import {
   type Session,
   session,
   signUpInput,
-} from '../../../src/utils/contract/account';
-import { namesOf } from '../../../src/utils/contract/fieldTable';
-import { DEFAULT_TEXTS, notices } from '../../../src/utils/contract/notices';
+} from '../../../src/utils/contract/api/account';
+import { namesOf } from '../../../src/utils/contract/fields/fieldTable';
+import { DEFAULT_TEXTS, notices } from '../../../src/utils/contract/api/notices';
 import type { Feature } from '../../http/feature';
 import { emailKey, hashPassword } from './passwords';
 import { openSession } from './sessions';

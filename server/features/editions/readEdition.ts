@@ -1,8 +1,12 @@
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
-import type { UserRef } from '../../../src/utils/contract/account';
-import type { Edition, EditionDetail, EditionWithMovie } from '../../../src/utils/contract/edition';
-import type { SubmittedEdition } from '../../../src/utils/contract/moderation';
-import type { CountedPageQuery, Page } from '../../../src/utils/contract/paging';
+import type { UserRef } from '../../../src/utils/contract/api/account';
+import type {
+  Edition,
+  EditionDetail,
+  EditionWithMovie,
+} from '../../../src/utils/contract/api/edition';
+import type { SubmittedEdition } from '../../../src/utils/contract/api/moderation';
+import type { CountedPageQuery, Page } from '../../../src/utils/contract/api/paging';
 import type { Tables } from '../../db/generated';
 import type { Transaction } from '../../db/viewer';
 import { countedPage } from '../../http/paging';

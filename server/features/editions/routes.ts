@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { keysInTurn, spellingsOf } from '../../../src/utils/contract/barcode';
+import { keysInTurn, spellingsOf } from '../../../src/utils/contract/tapes/barcode';
 import {
   barcodeLookup,
   type BarcodeLookup,
@@ -8,9 +8,9 @@ import {
   editionSearch,
   editionSearchQuery,
   newEdition,
-} from '../../../src/utils/contract/edition';
-import { idParams } from '../../../src/utils/contract/fields';
-import { countedPageQuery } from '../../../src/utils/contract/paging';
+} from '../../../src/utils/contract/api/edition';
+import { idParams } from '../../../src/utils/contract/fields/values';
+import { countedPageQuery } from '../../../src/utils/contract/api/paging';
 import type { Feature } from '../../http/feature';
 import { idTaken } from '../../http/refusal';
 import { callFunction, sendJson } from '../../http/sqlFunctions';

@@ -1,5 +1,5 @@
-import type { EditionSearch, EditionSearchQuery } from '../../../src/utils/contract/edition';
-import { foldText } from '../../../src/utils/contract/fold';
+import type { EditionSearch, EditionSearchQuery } from '../../../src/utils/contract/api/edition';
+import { foldText } from '../../../src/utils/contract/titles/fold';
 import type { Transaction } from '../../db/viewer';
 import { countedPage } from '../../http/paging';
 import { callFunction, isAmong } from '../../http/sqlFunctions';

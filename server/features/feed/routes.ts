@@ -1,4 +1,4 @@
-import { feedPage, feedQuery } from '../../../src/utils/contract/feed';
+import { feedPage, feedQuery } from '../../../src/utils/contract/api/feed';
 import type { Feature } from '../../http/feature';
 import { placeOf } from '../../http/paging';
 import { sendJson } from '../../http/sqlFunctions';

@@ -1,4 +1,4 @@
-import { LIMITS } from '../../../src/utils/contract/limits';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
 import type { Caller } from '../../db/viewer';
 import { markOwned } from './owned/markOwned';
 

@@ -1,9 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { KindName } from '../../../src/utils/contract/fieldTable';
-import type { ImportSummary, Layout } from '../../../src/utils/contract/imports';
-import { currencyOf, price } from '../../../src/utils/contract/price';
-import { COLUMNS } from '../../../src/utils/contract/sheetColumns';
+import type { KindName } from '../../../src/utils/contract/fields/fieldTable';
+import type { ImportSummary, Layout } from '../../../src/utils/contract/api/imports';
+import { currencyOf, price } from '../../../src/utils/contract/tapes/price';
+import { COLUMNS } from '../../../src/utils/contract/fields/sheetColumns';
 import type { Caller } from '../../db/viewer';
 import { dateOrderOf } from './sheet/dates';
 import { columnFor } from './sheet/headers';

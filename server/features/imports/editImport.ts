@@ -4,7 +4,7 @@ import type {
   Layout,
   LayoutChanges,
   RowChoice,
-} from '../../../src/utils/contract/imports';
+} from '../../../src/utils/contract/api/imports';
 import type { Transaction } from '../../db/viewer';
 import { fieldRefusal, orNotFound, Refusal } from '../../http/refusal';
 import { ownCopies } from '../shelf/copies';

@@ -1,6 +1,6 @@
-import type { Edition, EditionWithMovie } from '../../../src/utils/contract/edition';
-import type { RowOption, RowState } from '../../../src/utils/contract/imports';
-import type { Movie } from '../../../src/utils/contract/movie';
+import type { Edition, EditionWithMovie } from '../../../src/utils/contract/api/edition';
+import type { RowOption, RowState } from '../../../src/utils/contract/api/imports';
+import type { Movie } from '../../../src/utils/contract/api/movie';
 import type { Candidate } from '../movies/search/ranking';
 
 /** A film in the catalog, with what is known of its other names. */

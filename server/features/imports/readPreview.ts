@@ -1,16 +1,16 @@
 import { sql } from 'kysely';
 import type * as z from 'zod';
-import { sumOf } from '../../../src/utils/contract/groups';
-import type { previewQuery } from '../../../src/utils/contract/imports';
+import { sumOf } from '../../../src/utils/contract/common/groups';
+import type { previewQuery } from '../../../src/utils/contract/api/imports';
 import {
   type ImportPreview,
   type ImportRow,
   type RowGroup,
   rowGroup,
   rowState,
-} from '../../../src/utils/contract/imports';
-import { LIMITS } from '../../../src/utils/contract/limits';
-import { numeral } from '../../../src/utils/contract/phrases';
+} from '../../../src/utils/contract/api/imports';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import { numeral } from '../../../src/utils/contract/common/phrases';
 import type { Transaction } from '../../db/viewer';
 import { orNotFound } from '../../http/refusal';
 import { excerpt } from '../../storableText';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idParams } from '../../../src/utils/contract/fields';
+import { idParams } from '../../../src/utils/contract/fields/values';
 import {
   FILE_TOO_LARGE,
   importPage,
@@ -10,9 +10,9 @@ import {
   rowChoice,
   rowParams,
   undoResult,
-} from '../../../src/utils/contract/imports';
-import { LIMITS } from '../../../src/utils/contract/limits';
-import { pageQuery } from '../../../src/utils/contract/paging';
+} from '../../../src/utils/contract/api/imports';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import { pageQuery } from '../../../src/utils/contract/api/paging';
 import type { SessionHash } from '../../db/viewer';
 import { sendDownload } from '../../http/download';
 import type { Feature } from '../../http/feature';

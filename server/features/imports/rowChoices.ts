@@ -1,4 +1,4 @@
-import type { RowChoice } from '../../../src/utils/contract/imports';
+import type { RowChoice } from '../../../src/utils/contract/api/imports';
 import type { Transaction } from '../../db/viewer';
 import { readEdition } from '../editions/readEdition';
 import { titleToBuildOn } from '../movies/titleToBuildOn';

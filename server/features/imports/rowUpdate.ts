@@ -1,16 +1,19 @@
-import { isSameBarcode } from '../../../src/utils/contract/barcode';
-import type { Copy } from '../../../src/utils/contract/copy';
-import { COPY_FIELDS } from '../../../src/utils/contract/copyFields';
-import { EDITION_FIELD_NAMES, EDITION_FIELDS } from '../../../src/utils/contract/editionFields';
-import { columnOf, namesOf, pick } from '../../../src/utils/contract/fieldTable';
-import type { ImportRow, Layout } from '../../../src/utils/contract/imports';
+import { isSameBarcode } from '../../../src/utils/contract/tapes/barcode';
+import type { Copy } from '../../../src/utils/contract/api/copy';
+import { COPY_FIELDS } from '../../../src/utils/contract/fields/copyFields';
+import {
+  EDITION_FIELD_NAMES,
+  EDITION_FIELDS,
+} from '../../../src/utils/contract/fields/editionFields';
+import { columnOf, namesOf, pick } from '../../../src/utils/contract/fields/fieldTable';
+import type { ImportRow, Layout } from '../../../src/utils/contract/api/imports';
 import {
   type Column,
   COLUMN_NAMES,
   COLUMNS,
   headerOf,
-} from '../../../src/utils/contract/sheetColumns';
-import { areSameTitle, titleKeys } from '../../../src/utils/contract/titleKeys';
+} from '../../../src/utils/contract/fields/sheetColumns';
+import { areSameTitle, titleKeys } from '../../../src/utils/contract/titles/titleKeys';
 import { excerpt } from '../../storableText';
 import type { Outcome } from './outcome';
 import { copyOfRow, newTitleOf } from './rowCopy';

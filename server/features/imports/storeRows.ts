@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
-import type { Copy } from '../../../src/utils/contract/copy';
-import type { Layout } from '../../../src/utils/contract/imports';
-import { LIMITS } from '../../../src/utils/contract/limits';
-import { storedKeys } from '../../../src/utils/contract/titleKeys';
+import type { Copy } from '../../../src/utils/contract/api/copy';
+import type { Layout } from '../../../src/utils/contract/api/imports';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import { storedKeys } from '../../../src/utils/contract/titles/titleKeys';
 import type { Transaction } from '../../db/viewer';
 import { leftOut, type Outcome } from './outcome';
 import { copyOfRow, newTitleOf, wantNoteOf } from './rowCopy';

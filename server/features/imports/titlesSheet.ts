@@ -1,5 +1,5 @@
-import { LIMITS } from '../../../src/utils/contract/limits';
-import { type Column, headerOf } from '../../../src/utils/contract/sheetColumns';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import { type Column, headerOf } from '../../../src/utils/contract/fields/sheetColumns';
 import type { Caller } from '../../db/viewer';
 import { Refusal } from '../../http/refusal';
 import { cellText, type SheetValues } from './sheet/exportShelf';

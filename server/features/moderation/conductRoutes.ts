@@ -1,7 +1,7 @@
-import { idParams } from '../../../src/utils/contract/fields';
-import { decided, explained } from '../../../src/utils/contract/moderation';
-import { pageQuery } from '../../../src/utils/contract/paging';
-import { openReportPage } from '../../../src/utils/contract/report';
+import { idParams } from '../../../src/utils/contract/fields/values';
+import { decided, explained } from '../../../src/utils/contract/api/moderation';
+import { pageQuery } from '../../../src/utils/contract/api/paging';
+import { openReportPage } from '../../../src/utils/contract/api/report';
 import type { Feature } from '../../http/feature';
 import { placeOf } from '../../http/paging';
 import { sendJson } from '../../http/sqlFunctions';

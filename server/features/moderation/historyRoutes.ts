@@ -1,6 +1,6 @@
-import { idParams, noContent } from '../../../src/utils/contract/fields';
-import { decisionPage } from '../../../src/utils/contract/moderation';
-import { pageQuery } from '../../../src/utils/contract/paging';
+import { idParams, noContent } from '../../../src/utils/contract/fields/values';
+import { decisionPage } from '../../../src/utils/contract/api/moderation';
+import { pageQuery } from '../../../src/utils/contract/api/paging';
 import type { Feature } from '../../http/feature';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 

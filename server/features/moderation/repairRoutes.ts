@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { id, idParams } from '../../../src/utils/contract/fields';
+import { id, idParams } from '../../../src/utils/contract/fields/values';
 import {
   catalogTitlePage,
   decided,
@@ -8,15 +8,15 @@ import {
   explained,
   merging,
   repairImpact,
-} from '../../../src/utils/contract/moderation';
-import { type Movie, movieParams } from '../../../src/utils/contract/movie';
-import { pageLimit, pageQuery } from '../../../src/utils/contract/paging';
+} from '../../../src/utils/contract/api/moderation';
+import { type Movie, movieParams } from '../../../src/utils/contract/api/movie';
+import { pageLimit, pageQuery } from '../../../src/utils/contract/api/paging';
 import type { SqlFunctions } from '../../db/generated';
 import type { SessionHash } from '../../db/viewer';
 import type { Feature } from '../../http/feature';
 import { fetchPage } from '../../http/paging';
 import { sendJson } from '../../http/sqlFunctions';
-import { type Known, lookUpInCatalog } from '../imports/matching/catalogLookup';
+import { type CatalogFinds, lookUpInCatalog } from '../imports/matching/catalogLookup';
 import { matchRow } from '../imports/matching/matchRow';
 import { readRow } from '../imports/sheet/readRow';
 import { resolveMovieId } from '../movies/resolveMovie';
@@ -34,8 +34,8 @@ async function likelyFilm(
     fields: ['title', 'year'],
     date_order: null,
   });
-  const [known] = await lookUpInCatalog(searcher, [row], true);
-  const { movie, options } = await matchRow(searcher, row, known as Known);
+  const [finds] = await lookUpInCatalog(searcher, [row], true);
+  const { movie, options } = await matchRow(searcher, row, finds as CatalogFinds);
   return movie ?? options?.[0]?.movie ?? null;
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { newReport, report } from '../../../src/utils/contract/report';
+import { newReport, report } from '../../../src/utils/contract/api/report';
 import type { Feature } from '../../http/feature';
 import { idTaken } from '../../http/refusal';
 

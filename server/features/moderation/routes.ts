@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { editionDetail } from '../../../src/utils/contract/edition';
-import { idParams } from '../../../src/utils/contract/fields';
+import { editionDetail } from '../../../src/utils/contract/api/edition';
+import { idParams } from '../../../src/utils/contract/fields/values';
 import {
   approval,
   type ContributorRecord,
@@ -14,9 +14,9 @@ import {
   rejection,
   submittedEditionPage,
   suggestionReview,
-} from '../../../src/utils/contract/moderation';
-import { pageQuery } from '../../../src/utils/contract/paging';
-import { suggestion, suggestionPage } from '../../../src/utils/contract/suggestion';
+} from '../../../src/utils/contract/api/moderation';
+import { pageQuery } from '../../../src/utils/contract/api/paging';
+import { suggestion, suggestionPage } from '../../../src/utils/contract/api/suggestion';
 import type { Transaction } from '../../db/viewer';
 import type { Feature } from '../../http/feature';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
@@ -24,9 +24,9 @@ import { callFunction, sendJson } from '../../http/sqlFunctions';
 import { readEdition, selectSubmissions, toSubmission } from '../editions/readEdition';
 import { conductRoutes } from './conductRoutes';
 import { historyRoutes } from './historyRoutes';
-import { readSuggestion } from './readSuggestion';
+import { readSuggestion } from '../editions/readSuggestion';
 import { repairRoutes } from './repairRoutes';
-import { twinsGained, twinsOf } from './twins';
+import { twinsGained, twinsOf } from '../editions/twins';
 
 const ACTIONS = [
   { action: 'approve', verdict: 'approved', ofEdition: editionApproval, ofSuggestion: approval },

@@ -1,5 +1,5 @@
-import type { Movie } from '../../../src/utils/contract/movie';
-import { storedKeys } from '../../../src/utils/contract/titleKeys';
+import type { Movie } from '../../../src/utils/contract/api/movie';
+import { storedKeys } from '../../../src/utils/contract/titles/titleKeys';
 import type { CallSql } from '../../db/viewer';
 import type { FilmSource } from '../../tmdb/client';
 import type { Film } from '../../tmdb/replies';
@@ -16,7 +16,7 @@ export async function cacheFilm(
   return (await call('cache_tmdb_movie', [film, keys, formerId])) as string;
 }
 
-/** The same for a row of a search, which must not replace the fuller record of a cached film. */
+/** Caches a film from a row of a search, which must not replace the fuller record of a cached film. */
 export async function cacheFoundFilm(call: CallSql, film: Film): Promise<string> {
   const [cached] = JSON.parse(
     (await call('find_movies', [[], [film.tmdb_id], []])) as string,

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 import { VERSION } from '../../version';
-import { about, POSTER_FILE, POSTER_SIZES } from '../../../src/utils/contract/movieSearch';
+import { about, POSTER_FILE, POSTER_SIZES } from '../../../src/utils/contract/api/movieSearch';
 import type { Feature } from '../../http/feature';
 import { notFound, Refusal } from '../../http/refusal';
 

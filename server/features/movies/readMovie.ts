@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { LIMITS } from '../../../src/utils/contract/limits';
-import type { MovieDetail } from '../../../src/utils/contract/movieSearch';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import type { MovieDetail } from '../../../src/utils/contract/api/movieSearch';
 import type { Transaction } from '../../db/viewer';
 import { orNotFound } from '../../http/refusal';
 import { editionsOfMovie } from '../editions/readEdition';
@@ -21,7 +21,7 @@ export async function readMovie(db: Transaction, id: string): Promise<MovieDetai
         'my_review',
       ),
       sql<boolean>`is_editable_title(m.id)`.as('editable'),
-      sql<boolean>`not can_build_on(m.id)`.as('anothers'),
+      sql<boolean>`not can_build_on(m.id)`.as('added_by_another'),
     ])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(orNotFound('movie'));
@@ -29,5 +29,10 @@ export async function readMovie(db: Transaction, id: string): Promise<MovieDetai
     cursor: 0,
     limit: LIMITS.page.max,
   });
-  return { ...movie, editions: items, editions_cursor: next_cursor };
+  return {
+    ...movie,
+    anothers: movie.added_by_another,
+    editions: items,
+    editions_cursor: next_cursor,
+  };
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { editionPage } from '../../../src/utils/contract/edition';
-import { noContent } from '../../../src/utils/contract/fields';
-import { type Movie, movieParams } from '../../../src/utils/contract/movie';
+import { editionPage } from '../../../src/utils/contract/api/edition';
+import { noContent } from '../../../src/utils/contract/fields/values';
+import { type Movie, movieParams } from '../../../src/utils/contract/api/movie';
 import {
   movieDetail,
   movieSearch,
@@ -11,9 +11,9 @@ import {
   titleFields,
   titleMatch,
   titlePage,
-} from '../../../src/utils/contract/movieSearch';
-import { countedPageQuery, pageQuery } from '../../../src/utils/contract/paging';
-import { storedKeys } from '../../../src/utils/contract/titleKeys';
+} from '../../../src/utils/contract/api/movieSearch';
+import { countedPageQuery, pageQuery } from '../../../src/utils/contract/api/paging';
+import { storedKeys } from '../../../src/utils/contract/titles/titleKeys';
 import type { Feature } from '../../http/feature';
 import { fetchPage } from '../../http/paging';
 import { callFunction } from '../../http/sqlFunctions';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { TitleFields } from '../../../src/utils/contract/movieSearch';
-import { storedKeys } from '../../../src/utils/contract/titleKeys';
+import type { TitleFields } from '../../../src/utils/contract/api/movieSearch';
+import { storedKeys } from '../../../src/utils/contract/titles/titleKeys';
 import type { Transaction } from '../../db/viewer';
 import { orNotFound } from '../../http/refusal';
 import { callFunction } from '../../http/sqlFunctions';
@@ -30,7 +30,7 @@ export async function titleToBuildOn(db: Transaction, movieId: string): Promise<
   return own || addTitle(db, randomUUID(), words);
 }
 
-/** The same, for changes that may name a movie. */
+/** These changes, with any movie that they name replaced by one that the viewer may build on. */
 export async function withOwnTitle<Changes extends object>(
   db: Transaction,
   changes: Changes & { movie_id?: string },

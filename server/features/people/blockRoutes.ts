@@ -1,6 +1,6 @@
-import { noContent } from '../../../src/utils/contract/fields';
-import { pageQuery } from '../../../src/utils/contract/paging';
-import { otherUser, otherUserParams, userPage } from '../../../src/utils/contract/people';
+import { noContent } from '../../../src/utils/contract/fields/values';
+import { pageQuery } from '../../../src/utils/contract/api/paging';
+import { otherUser, otherUserParams, userPage } from '../../../src/utils/contract/api/people';
 import type { Feature } from '../../http/feature';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import type { UserRef } from '../../../src/utils/contract/account';
-import { idParams } from '../../../src/utils/contract/fields';
-import { LIMITS } from '../../../src/utils/contract/limits';
-import type { Page, PageQuery } from '../../../src/utils/contract/paging';
+import type { UserRef } from '../../../src/utils/contract/api/account';
+import { idParams } from '../../../src/utils/contract/fields/values';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import type { Page, PageQuery } from '../../../src/utils/contract/api/paging';
 import {
   followsQuery,
   friendRequest,
@@ -14,7 +14,7 @@ import {
   profile,
   seenFriendship,
   userPage,
-} from '../../../src/utils/contract/people';
+} from '../../../src/utils/contract/api/people';
 import type { SessionHash, Transaction } from '../../db/viewer';
 import type { Feature } from '../../http/feature';
 import { fetchPage } from '../../http/paging';

@@ -1,13 +1,13 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
-import { noContent } from '../../../src/utils/contract/fields';
-import { movieParams } from '../../../src/utils/contract/movie';
-import { pageQuery } from '../../../src/utils/contract/paging';
+import { noContent } from '../../../src/utils/contract/fields/values';
+import { movieParams } from '../../../src/utils/contract/api/movie';
+import { pageQuery } from '../../../src/utils/contract/api/paging';
 import {
   review,
   type ReviewInput,
   reviewPage,
   reviewSave,
-} from '../../../src/utils/contract/review';
+} from '../../../src/utils/contract/api/review';
 import type { Feature } from '../../http/feature';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { changedSinceSeen, Refusal } from '../../http/refusal';

@@ -3,9 +3,9 @@ import {
   type BulkResult,
   changesFor,
   type OwnChanges,
-} from '../../../src/utils/contract/bulk';
-import { type Details, detailsBeyond } from '../../../src/utils/contract/editionDetails';
-import { LIMITS } from '../../../src/utils/contract/limits';
+} from '../../../src/utils/contract/api/bulk';
+import { type Details, detailsBeyond } from '../../../src/utils/contract/tapes/editionDetails';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
 import type { Transaction } from '../../db/viewer';
 import { fieldRefusal, notFound } from '../../http/refusal';
 import { callFunction, isAmong } from '../../http/sqlFunctions';

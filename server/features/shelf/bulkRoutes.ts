@@ -4,7 +4,7 @@ import {
   bulkSet,
   fittingPage,
   someCopies,
-} from '../../../src/utils/contract/bulk';
+} from '../../../src/utils/contract/api/bulk';
 import type { Feature } from '../../http/feature';
 import { everyPage } from '../../http/paging';
 import { deleteMany, editMany, setMany } from './bulkEdits';

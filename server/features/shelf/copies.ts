@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type * as z from 'zod';
-import type { Copy, copyChanges, newCopy } from '../../../src/utils/contract/copy';
-import { PRIVATE_COPY_FIELDS, SHARED_COPY_FIELDS } from '../../../src/utils/contract/copyFields';
-import { detailsBeyond } from '../../../src/utils/contract/editionDetails';
-import { pick } from '../../../src/utils/contract/fieldTable';
+import type { Copy, copyChanges, newCopy } from '../../../src/utils/contract/api/copy';
+import {
+  PRIVATE_COPY_FIELDS,
+  SHARED_COPY_FIELDS,
+} from '../../../src/utils/contract/fields/copyFields';
+import { detailsBeyond } from '../../../src/utils/contract/tapes/editionDetails';
+import { pick } from '../../../src/utils/contract/fields/fieldTable';
 import type { Transaction } from '../../db/viewer';
 import { idTaken, orNotFound, Refusal } from '../../http/refusal';
 import { isAmong } from '../../http/sqlFunctions';

@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { barcodeSpellings } from '../../../src/utils/contract/barcode';
-import type { BulkResult, FittingEditions } from '../../../src/utils/contract/bulk';
-import type { Copy } from '../../../src/utils/contract/copy';
-import { EDITION_FIELDS } from '../../../src/utils/contract/editionFields';
-import { columnOf } from '../../../src/utils/contract/fieldTable';
-import { groupedBy, uniqueBy } from '../../../src/utils/contract/groups';
-import { LIMITS } from '../../../src/utils/contract/limits';
-import { standsFor } from '../../../src/utils/contract/movie';
-import { newestFirst, type Page, type PageQuery } from '../../../src/utils/contract/paging';
+import { barcodeSpellings } from '../../../src/utils/contract/tapes/barcode';
+import type { BulkResult, FittingEditions } from '../../../src/utils/contract/api/bulk';
+import type { Copy } from '../../../src/utils/contract/api/copy';
+import { EDITION_FIELDS } from '../../../src/utils/contract/fields/editionFields';
+import { columnOf } from '../../../src/utils/contract/fields/fieldTable';
+import { groupedBy, uniqueBy } from '../../../src/utils/contract/common/groups';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import { standsFor } from '../../../src/utils/contract/api/movie';
+import { newestFirst, type Page, type PageQuery } from '../../../src/utils/contract/api/paging';
 import {
   detailsOfCopy,
   editionsDescribedBy,
   sharedMark,
-} from '../../../src/utils/contract/sameEdition';
+} from '../../../src/utils/contract/tapes/sameEdition';
 import type { Transaction } from '../../db/viewer';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { Refusal } from '../../http/refusal';

@@ -1,6 +1,6 @@
-import { copy, copyChanges, newCopy } from '../../../src/utils/contract/copy';
-import { idParams, noContent } from '../../../src/utils/contract/fields';
-import { LIMITS } from '../../../src/utils/contract/limits';
+import { copy, copyChanges, newCopy } from '../../../src/utils/contract/api/copy';
+import { idParams, noContent } from '../../../src/utils/contract/fields/values';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
 import {
   copyPage,
   otherShelfQuery,
@@ -10,7 +10,7 @@ import {
   shelfPlan,
   shelfPlanQuery,
   shelfQuery,
-} from '../../../src/utils/contract/shelf';
+} from '../../../src/utils/contract/api/shelf';
 import type { Feature } from '../../http/feature';
 import { placeOf } from '../../http/paging';
 import { sendJson } from '../../http/sqlFunctions';

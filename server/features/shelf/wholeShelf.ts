@@ -1,5 +1,5 @@
-import type { Copy } from '../../../src/utils/contract/copy';
-import type { ShelfPage } from '../../../src/utils/contract/shelf';
+import type { Copy } from '../../../src/utils/contract/api/copy';
+import type { ShelfPage } from '../../../src/utils/contract/api/shelf';
 import type { Caller } from '../../db/viewer';
 import { everyPage, placeOf } from '../../http/paging';
 

@@ -1,5 +1,5 @@
-import { idParams } from '../../../src/utils/contract/fields';
-import { topTen, topTenInput } from '../../../src/utils/contract/topTen';
+import { idParams } from '../../../src/utils/contract/fields/values';
+import { topTen, topTenInput } from '../../../src/utils/contract/api/topTen';
 import type { Feature } from '../../http/feature';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { idParams, noContent } from '../../../src/utils/contract/fields';
-import { pageQuery } from '../../../src/utils/contract/paging';
+import { idParams, noContent } from '../../../src/utils/contract/fields/values';
+import { pageQuery } from '../../../src/utils/contract/api/paging';
 import {
   newVcr,
   type Vcr,
@@ -8,7 +8,7 @@ import {
   vcrChanges,
   type VcrFields,
   vcrPage,
-} from '../../../src/utils/contract/vcr';
+} from '../../../src/utils/contract/api/vcr';
 import type { Transaction } from '../../db/viewer';
 import type { Feature } from '../../http/feature';
 import { fetchPage } from '../../http/paging';

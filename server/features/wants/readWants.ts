@@ -1,5 +1,5 @@
-import type { Page, PageQuery } from '../../../src/utils/contract/paging';
-import type { Want } from '../../../src/utils/contract/want';
+import type { Page, PageQuery } from '../../../src/utils/contract/api/paging';
+import type { Want } from '../../../src/utils/contract/api/want';
 import type { Caller, Transaction } from '../../db/viewer';
 import { everyPage, fetchPage, PAGED_DOCUMENT } from '../../http/paging';
 import { orNotFound } from '../../http/refusal';

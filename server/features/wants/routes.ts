@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { idParams, noContent } from '../../../src/utils/contract/fields';
-import { newWant, want, wantNote, wantPage, wantsQuery } from '../../../src/utils/contract/want';
+import { idParams, noContent } from '../../../src/utils/contract/fields/values';
+import {
+  newWant,
+  want,
+  wantNote,
+  wantPage,
+  wantsQuery,
+} from '../../../src/utils/contract/api/want';
 import type { Feature } from '../../http/feature';
 import { idTaken, orNotFound } from '../../http/refusal';
 import { callFunction } from '../../http/sqlFunctions';

@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../state/hooks';
-import { accountId } from '../../state/session';
+import { accountId } from '../../state/account/session';
 import { PosterServer } from '../tape/Poster';
 import { IsOnline } from '../ui/surroundings';
 import { PALETTES, useColors } from '../ui/theme';

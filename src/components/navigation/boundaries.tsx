@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { forgetFetched } from '../../state/forgetFetched';
+import { forgetFetched } from '../../state/api/forgetFetched';
 import { useAppDispatch } from '../../state/hooks';
 import { Button } from '../ui/Button';
 import { ErrorBoundary } from '../ui/ErrorBoundary';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { joined } from '../../utils/contract/phrases';
-import type { RepairKind, SomeValues } from '../../utils/contract/suggestion';
+import { joined } from '../../utils/contract/common/phrases';
+import type { RepairKind, SomeValues } from '../../utils/contract/api/suggestion';
 import { editionName, titleWithYear } from '../../utils/text/tapeText';
 import { Text } from '../ui/Text';
 import { fieldsOf, labelOf, textOf } from './Comparison';

@@ -4,8 +4,8 @@ import {
   EDITION_FIELD_NAMES,
   EDITION_FIELDS,
   type EditionField,
-} from '../../utils/contract/editionFields';
-import type { SomeValues } from '../../utils/contract/suggestion';
+} from '../../utils/contract/fields/editionFields';
+import type { SomeValues } from '../../utils/contract/api/suggestion';
 import { fieldText } from '../../utils/text/fieldText';
 import { titleWithYear } from '../../utils/text/tapeText';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import { foldText } from '../../utils/contract/fold';
-import { joinTags, splitTags } from '../../utils/contract/tags';
+import { foldText } from '../../utils/contract/titles/fold';
+import { joinTags, splitTags } from '../../utils/contract/tapes/tags';
 import { Chip } from '../ui/choices';
 import { Row } from '../ui/layout';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Copy } from '../../utils/contract/copy';
-import { COPY_FIELDS } from '../../utils/contract/copyFields';
-import { joined } from '../../utils/contract/phrases';
+import type { Copy } from '../../utils/contract/api/copy';
+import { COPY_FIELDS } from '../../utils/contract/fields/copyFields';
+import { joined } from '../../utils/contract/common/phrases';
 import { Text } from '../ui/Text';
 
 /** The marks that are words. Mold is a sticker, beside the grade. */

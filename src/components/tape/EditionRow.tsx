@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import type { Edition, EditionWithMovie } from '../../utils/contract/edition';
-import { joined } from '../../utils/contract/phrases';
+import type { Edition, EditionWithMovie } from '../../utils/contract/api/edition';
+import { joined } from '../../utils/contract/common/phrases';
 import type { SearchPurpose } from '../../utils/routes';
 import { editionName, editionTraits, STATUS_WORDS, titleWithYear } from '../../utils/text/tapeText';
 import { ListRow } from '../ui/ListRow';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { Movie } from '../../utils/contract/movie';
+import type { Movie } from '../../utils/contract/api/movie';
 import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Poster } from './Poster';

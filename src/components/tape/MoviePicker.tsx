@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { FoundMovie } from '../../utils/contract/movieSearch';
+import type { FoundMovie } from '../../utils/contract/api/movieSearch';
 import type { MovieResults } from '../../utils/movieResults';
 import { SearchField } from '../ui/Field';
 import { Row } from '../ui/layout';

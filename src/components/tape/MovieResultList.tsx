@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { FoundMovie } from '../../utils/contract/movieSearch';
+import type { FoundMovie } from '../../utils/contract/api/movieSearch';
 import { type MovieResults, rowKey } from '../../utils/movieResults';
-import { counted, joined } from '../../utils/contract/phrases';
+import { counted, joined } from '../../utils/contract/common/phrases';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { PagedList } from '../ui/PagedList';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Copy } from '../../utils/contract/copy';
+import type { Copy } from '../../utils/contract/api/copy';
 import { Section, Stack } from '../ui/layout';
 import { TapeRow } from './TapeRow';
 

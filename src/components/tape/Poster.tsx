@@ -1,7 +1,7 @@
 import { createContext, type ReactElement, use } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
-import type { Movie } from '../../utils/contract/movie';
-import { POSTER_SIZES } from '../../utils/contract/movieSearch';
+import type { Movie } from '../../utils/contract/api/movie';
+import { POSTER_SIZES } from '../../utils/contract/api/movieSearch';
 import { Sleeve } from './Sleeve';
 
 /** The API's address, which posters come from. */

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
-import type { Field as Declared, KindName } from '../../utils/contract/fieldTable';
-import type { GradeField } from '../../utils/contract/grade';
-import { LIMITS } from '../../utils/contract/limits';
+import type { Field as Declared, KindName } from '../../utils/contract/fields/fieldTable';
+import type { GradeField } from '../../utils/contract/tapes/grade';
+import { LIMITS } from '../../utils/contract/fields/limits';
 import { gradeMeaning } from '../../utils/text/gradeScale';
 import { Chip, Segments } from '../ui/choices';
 import { Field } from '../ui/Field';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { joined } from '../../utils/contract/phrases';
+import { joined } from '../../utils/contract/common/phrases';
 import { copySummary } from '../../utils/text/tapeText';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { joined } from '../../utils/contract/phrases';
-import type { Want } from '../../utils/contract/want';
+import { joined } from '../../utils/contract/common/phrases';
+import type { Want } from '../../utils/contract/api/want';
 import { ON_WANT_LIST, wantDetail } from '../../utils/shelf/wanted';
 import { titleWithYear } from '../../utils/text/tapeText';
 import { ListRow } from '../ui/ListRow';

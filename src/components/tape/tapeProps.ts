@@ -1,4 +1,4 @@
-import type { Copy } from '../../utils/contract/copy';
+import type { Copy } from '../../utils/contract/api/copy';
 
 /** What a card, a row and a table's row have in common. */
 export interface TapeProps {

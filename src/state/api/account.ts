@@ -11,10 +11,10 @@ import {
   session,
   type SignInInput,
   type SignUpInput,
-} from '../../utils/contract/account';
-import { type Notices, notices } from '../../utils/contract/notices';
+} from '../../utils/contract/api/account';
+import { type Notices, notices } from '../../utils/contract/api/notices';
 import { handleError } from '../../utils/failure';
-import { accountDeleted, signedIn, signedOut, userChanged } from '../session';
+import { accountDeleted, signedIn, signedOut, userChanged } from '../account/session';
 import type { Thunk } from '../store';
 import { api, onReply } from './api';
 import { type Call, request } from './request';

@@ -1,5 +1,5 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import type { Page } from '../../utils/contract/paging';
+import type { Page } from '../../utils/contract/api/paging';
 import { type Failure, handleError } from '../../utils/failure';
 import { type Call, request, type Store } from './request';
 

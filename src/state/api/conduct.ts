@@ -1,7 +1,7 @@
-import type { UserRef } from '../../utils/contract/account';
-import type { Page } from '../../utils/contract/paging';
-import { userPage } from '../../utils/contract/people';
-import { type NewReport, type OpenReport, openReportPage } from '../../utils/contract/report';
+import type { UserRef } from '../../utils/contract/api/account';
+import type { Page } from '../../utils/contract/api/paging';
+import { userPage } from '../../utils/contract/api/people';
+import { type NewReport, type OpenReport, openReportPage } from '../../utils/contract/api/report';
 import { api, byCursor, type Cursor } from './api';
 import { segment } from './request';
 

@@ -6,11 +6,11 @@ import {
   type FittingEditions,
   fittingPage,
   type OwnChanges,
-} from '../../utils/contract/bulk';
-import { type Copy, copy, type CopyChanges, type NewCopy } from '../../utils/contract/copy';
-import type { CopyValues } from '../../utils/contract/copyFields';
-import { overallGrade } from '../../utils/contract/grade';
-import type { Page } from '../../utils/contract/paging';
+} from '../../utils/contract/api/bulk';
+import { type Copy, copy, type CopyChanges, type NewCopy } from '../../utils/contract/api/copy';
+import type { CopyValues } from '../../utils/contract/fields/copyFields';
+import { overallGrade } from '../../utils/contract/tapes/grade';
+import type { Page } from '../../utils/contract/api/paging';
 import { refreshShelf } from '../shelf/refresh';
 import { shelfEdited } from '../shelf/slice';
 import type { Thunk } from '../store';

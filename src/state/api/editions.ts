@@ -9,7 +9,7 @@ import {
   editionSearch,
   type EditionSearchQuery,
   type NewEdition,
-} from '../../utils/contract/edition';
+} from '../../utils/contract/api/edition';
 import {
   companyPage,
   type CompanyQuery,
@@ -18,8 +18,8 @@ import {
   type Twin,
   twinPage,
   type TwinQuery,
-} from '../../utils/contract/moderation';
-import type { Page } from '../../utils/contract/paging';
+} from '../../utils/contract/api/moderation';
+import type { Page } from '../../utils/contract/api/paging';
 import {
   type EditionActivity,
   editionActivity,
@@ -29,8 +29,8 @@ import {
   suggestion,
   type SuggestionEdit,
   suggestionPage,
-} from '../../utils/contract/suggestion';
-import { viewed } from '../recent';
+} from '../../utils/contract/api/suggestion';
+import { viewed } from '../catalog/recent';
 import { refreshShelf } from '../shelf/refresh';
 import { api, byCursor, type Cursor, onReply } from './api';
 import { segment } from './request';

@@ -10,8 +10,8 @@ import {
   type RowGroup,
   type UndoResult,
   undoResult,
-} from '../../utils/contract/imports';
-import type { Page } from '../../utils/contract/paging';
+} from '../../utils/contract/api/imports';
+import type { Page } from '../../utils/contract/api/paging';
 import { refreshShelf } from '../shelf/refresh';
 import { api, byCursor, type Cursor, onReply } from './api';
 import { segment } from './request';

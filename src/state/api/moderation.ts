@@ -18,9 +18,9 @@ import {
   submittedEditionPage,
   type SuggestionReview,
   suggestionReview,
-} from '../../utils/contract/moderation';
-import type { Page } from '../../utils/contract/paging';
-import { type Suggestion, suggestionPage } from '../../utils/contract/suggestion';
+} from '../../utils/contract/api/moderation';
+import type { Page } from '../../utils/contract/api/paging';
+import { type Suggestion, suggestionPage } from '../../utils/contract/api/suggestion';
 import { refreshShelf } from '../shelf/refresh';
 import { api, byCursor, type Cursor, onReply } from './api';
 import { segment } from './request';

@@ -1,4 +1,4 @@
-import type { Movie } from '../../utils/contract/movie';
+import type { Movie } from '../../utils/contract/api/movie';
 import {
   type About,
   about,
@@ -9,9 +9,9 @@ import {
   movieSearch,
   type TitleFields,
   titlePage,
-} from '../../utils/contract/movieSearch';
-import type { Page } from '../../utils/contract/paging';
-import { viewed } from '../recent';
+} from '../../utils/contract/api/movieSearch';
+import type { Page } from '../../utils/contract/api/paging';
+import { viewed } from '../catalog/recent';
 import { refreshShelf } from '../shelf/refresh';
 import { api, byCursor, type Cursor, onReply } from './api';
 import { segment } from './request';

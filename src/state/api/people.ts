@@ -1,16 +1,16 @@
-import type { UserRef } from '../../utils/contract/account';
-import type { Copy } from '../../utils/contract/copy';
-import { type FeedEvent, feedPage } from '../../utils/contract/feed';
-import type { Page } from '../../utils/contract/paging';
+import type { UserRef } from '../../utils/contract/api/account';
+import type { Copy } from '../../utils/contract/api/copy';
+import { type FeedEvent, feedPage } from '../../utils/contract/api/feed';
+import type { Page } from '../../utils/contract/api/paging';
 import {
   type FollowState,
   type Friendship,
   type Profile,
   profile,
   userPage,
-} from '../../utils/contract/people';
-import { copyPage, type ShelfNarrowing } from '../../utils/contract/shelf';
-import { keepIfOwn } from '../ownProfile';
+} from '../../utils/contract/api/people';
+import { copyPage, type ShelfNarrowing } from '../../utils/contract/api/shelf';
+import { keepIfOwn } from '../profile/ownProfile';
 import { api, byCursor, type Cursor, onReply } from './api';
 import { segment } from './request';
 

@@ -1,6 +1,6 @@
 import type * as z from 'zod';
-import { API_LEVEL, FIRST_API_LEVEL, NO_SUCH_ROUTE } from '../../utils/contract/apiLevel';
-import { errorReply } from '../../utils/contract/errors';
+import { API_LEVEL, FIRST_API_LEVEL, NO_SUCH_ROUTE } from '../../utils/contract/api/apiLevel';
+import { errorReply } from '../../utils/contract/api/errors';
 import { type Failure, FailureError, FAULT, UNREACHABLE } from '../../utils/failure';
 import { isObject } from '../../utils/json';
 import { parseAcrossVersions } from '../../utils/versions/parseAcrossVersions';

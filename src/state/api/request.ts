@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type * as z from 'zod';
-import { API_LEVEL_HEADER } from '../../utils/contract/apiLevel';
+import { API_LEVEL_HEADER } from '../../utils/contract/api/apiLevel';
 import { askForLocalNetwork } from '../../utils/device/network';
 import {
   FailureError,
@@ -11,7 +11,12 @@ import {
   UNREACHABLE,
 } from '../../utils/failure';
 import { parseJson } from '../../utils/json';
-import { rememberAccount, serverAnswered, sessionEnded, type SessionState } from '../session';
+import {
+  rememberAccount,
+  serverAnswered,
+  sessionEnded,
+  type SessionState,
+} from '../account/session';
 import type { ShelfState } from '../shelf/slice';
 import type { WantsState } from '../wants/slice';
 import { type Answer, readReply, requireSuccess, serverLevelOf } from './readReply';

@@ -1,5 +1,5 @@
-import type { Page } from '../../utils/contract/paging';
-import { type Review, reviewPage, type ReviewSave } from '../../utils/contract/review';
+import type { Page } from '../../utils/contract/api/paging';
+import { type Review, reviewPage, type ReviewSave } from '../../utils/contract/api/review';
 import { api, byCursor, type Cursor } from './api';
 import { segment } from './request';
 

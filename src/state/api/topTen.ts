@@ -1,5 +1,5 @@
-import { type TopTen, topTen, type TopTenInput } from '../../utils/contract/topTen';
-import { keepIfOwn } from '../ownProfile';
+import { type TopTen, topTen, type TopTenInput } from '../../utils/contract/api/topTen';
+import { keepIfOwn } from '../profile/ownProfile';
 import { api, onReply } from './api';
 import { segment } from './request';
 

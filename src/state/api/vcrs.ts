@@ -1,7 +1,7 @@
-import type { Page } from '../../utils/contract/paging';
-import { type Vcr, vcr, type VcrChanges, vcrPage } from '../../utils/contract/vcr';
+import type { Page } from '../../utils/contract/api/paging';
+import { type Vcr, vcr, type VcrChanges, vcrPage } from '../../utils/contract/api/vcr';
 import type { Failure } from '../../utils/failure';
-import { keepIfOwn } from '../ownProfile';
+import { keepIfOwn } from '../profile/ownProfile';
 import { api, byCursor, type Cursor, onReply } from './api';
 import { type Call, segment } from './request';
 

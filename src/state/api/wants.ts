@@ -1,4 +1,4 @@
-import { type NewWant, type Want, want } from '../../utils/contract/want';
+import { type NewWant, type Want, want } from '../../utils/contract/api/want';
 import { wantDeleted, wantSaved } from '../wants/slice';
 import { api, onReply } from './api';
 

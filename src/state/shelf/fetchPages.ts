@@ -1,4 +1,4 @@
-import { type ShelfPage, shelfPage, shelfPlan } from '../../utils/contract/shelf';
+import { type ShelfPage, shelfPage, shelfPlan } from '../../utils/contract/api/shelf';
 import { request, type Store } from '../api/request';
 
 // The first page only has to fill the screen. The others are as large as a phone reads without a stall.

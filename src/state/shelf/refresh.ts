@@ -1,10 +1,10 @@
-import type { Copy } from '../../utils/contract/copy';
-import { shelfChanges } from '../../utils/contract/shelf';
+import type { Copy } from '../../utils/contract/api/copy';
+import { shelfChanges } from '../../utils/contract/api/shelf';
 import { handleError } from '../../utils/failure';
 import { applyChanges } from '../../utils/shelf/applyChanges';
 import { keysOf } from '../../utils/shelf/copyKeys';
 import { request, type Store } from '../api/request';
-import { rememberAccount } from '../session';
+import { rememberAccount } from '../account/session';
 import type { Thunk } from '../store';
 import { refreshWants } from '../wants/refresh';
 import { fetchPages, PAGE_SIZES } from './fetchPages';

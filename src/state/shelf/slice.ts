@@ -1,5 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Copy } from '../../utils/contract/copy';
+import type { Copy } from '../../utils/contract/api/copy';
 import type { Failure } from '../../utils/failure';
 import { applyChanges } from '../../utils/shelf/applyChanges';
 

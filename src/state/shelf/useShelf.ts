@@ -1,4 +1,4 @@
-import type { Copy } from '../../utils/contract/copy';
+import type { Copy } from '../../utils/contract/api/copy';
 import type { Loadable } from '../../utils/loadable';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { refreshShelf } from './refresh';

@@ -1,9 +1,9 @@
 import type * as z from 'zod';
-import { LIMITS } from '../../utils/contract/limits';
-import { wantPage } from '../../utils/contract/want';
+import { LIMITS } from '../../utils/contract/fields/limits';
+import { wantPage } from '../../utils/contract/api/want';
 import { handleError } from '../../utils/failure';
 import { type Call, request, type Store } from '../api/request';
-import { rememberAccount } from '../session';
+import { rememberAccount } from '../account/session';
 import { wantsChecked, wantsLoaded } from './slice';
 
 /** Fetches the want list if it has changed. */

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { newestFirst } from '../../utils/contract/paging';
-import type { Want } from '../../utils/contract/want';
+import { newestFirst } from '../../utils/contract/api/paging';
+import type { Want } from '../../utils/contract/api/want';
 import type { Failure } from '../../utils/failure';
-import type { WholeList } from '../listCache';
+import type { WholeList } from '../storage/listCache';
 
 /** `syncToken` is the server's stamp, and is empty until the list is here. */
 export interface WantsState extends WholeList<Want> {

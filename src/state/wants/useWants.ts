@@ -1,11 +1,11 @@
-import type { Want } from '../../utils/contract/want';
+import type { Want } from '../../utils/contract/api/want';
 import type { Loadable } from '../../utils/loadable';
 import { useAppSelector } from '../hooks';
 import { useShelf } from '../shelf/useShelf';
 
 export const useWants = (): Want[] => useAppSelector((state) => state.wants.items);
 
-/** The same, for a screen that must tell an empty list from one that is not here yet. */
+/** The want list, for a screen that must tell an empty one from one that is not here yet. */
 export function useWantList(): Loadable<Want[]> {
   const { items, syncToken, failure } = useAppSelector((state) => state.wants);
   return {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { year } from '../contract/fields';
-import { titleFields } from '../contract/movieSearch';
+import { year } from '../contract/fields/values';
+import { titleFields } from '../contract/api/movieSearch';
 import { readTypedYear } from './typedFields';
 
 export const titleForm = titleFields.extend({

@@ -1,7 +1,12 @@
 import * as z from 'zod';
-import { readTypedBarcode } from '../contract/barcode';
-import { type FieldTable, type KindName, mapTable, type ValuesOf } from '../contract/fieldTable';
-import { joinTags, splitTags } from '../contract/tags';
+import { readTypedBarcode } from '../contract/tapes/barcode';
+import {
+  type FieldTable,
+  type KindName,
+  mapTable,
+  type ValuesOf,
+} from '../contract/fields/fieldTable';
+import { joinTags, splitTags } from '../contract/tapes/tags';
 import { readTypedDate } from '../dates';
 
 // The contract's rules, behind the step from what is typed into a field to what is sent.

@@ -1,4 +1,4 @@
-import { barcodeKey, hasValidCheckDigit } from '../contract/barcode';
+import { barcodeKey, hasValidCheckDigit } from '../contract/tapes/barcode';
 
 const READS_APART_MS = 2000;
 const OUT_OF_SIGHT_MS = 2500;

@@ -1,4 +1,4 @@
-import { checkDigit, expandUpcE } from '../contract/barcode';
+import { checkDigit, expandUpcE } from '../contract/tapes/barcode';
 
 /** Each digit is four runs that add up to seven modules. Even parity is the same runs backwards. */
 const ODD = ['3211', '2221', '2122', '1411', '1132', '1231', '1114', '1312', '1213', '3112'].map(

@@ -1,5 +1,5 @@
-import type { Copy } from '../contract/copy';
-import { newestFirst } from '../contract/paging';
+import type { Copy } from '../contract/api/copy';
+import { newestFirst } from '../contract/api/paging';
 
 /** Returns the same list when there is nothing to apply, so that nothing is drawn or saved again. */
 export function applyChanges(copies: Copy[], changed: Copy[], deletedIds: string[]): Copy[] {

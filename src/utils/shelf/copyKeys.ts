@@ -1,12 +1,12 @@
-import { barcodeKeys } from '../contract/barcode';
-import type { Copy } from '../contract/copy';
-import { COPY_FIELDS } from '../contract/copyFields';
-import { containedTitles, type Details } from '../contract/editionDetails';
-import { EDITION_FIELDS } from '../contract/editionFields';
-import type { FieldTable } from '../contract/fieldTable';
-import { foldText, squeeze } from '../contract/fold';
-import { titleKeys } from '../contract/titleKeys';
-import { type SearchedTitle, searchedTitle } from '../contract/titleMatch';
+import { barcodeKeys } from '../contract/tapes/barcode';
+import type { Copy } from '../contract/api/copy';
+import { COPY_FIELDS } from '../contract/fields/copyFields';
+import { containedTitles, type Details } from '../contract/tapes/editionDetails';
+import { EDITION_FIELDS } from '../contract/fields/editionFields';
+import type { FieldTable } from '../contract/fields/fieldTable';
+import { foldText, squeeze } from '../contract/titles/fold';
+import { titleKeys } from '../contract/titles/titleKeys';
+import { type SearchedTitle, searchedTitle } from '../contract/titles/titleMatch';
 import { fieldText } from '../text/fieldText';
 import { gradeText, NOT_IDENTIFIED, STATUS_WORDS } from '../text/tapeText';
 
@@ -127,7 +127,7 @@ export function keysOf(copy: Copy): CopyKeys {
 
 const listed = new WeakMap<Copy[], CopyKeys[]>();
 
-/** The same for a whole list, which is searched again at every keystroke. */
+/** The keys of a whole list, kept because it is searched again at every keystroke. */
 export function keysOfAll(copies: Copy[]): CopyKeys[] {
   const keys = listed.get(copies) ?? copies.map(keysOf);
   listed.set(copies, keys);

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import type { Copy } from '../contract/copy';
-import type { EditionField, EditionFields } from '../contract/editionFields';
-import { namesOf } from '../contract/fieldTable';
-import { groupedBy } from '../contract/groups';
+import type { Copy } from '../contract/api/copy';
+import type { EditionField, EditionFields } from '../contract/fields/editionFields';
+import { namesOf } from '../contract/fields/fieldTable';
+import { groupedBy } from '../contract/common/groups';
 import { monthOf } from '../dates';
 import { filingKey, shownDetails } from './copyKeys';
 

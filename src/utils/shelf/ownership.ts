@@ -1,11 +1,11 @@
-import { isSameBarcode, keysInTurn } from '../contract/barcode';
-import type { Copy } from '../contract/copy';
-import type { Edition } from '../contract/edition';
-import { groupedBy, uniqueBy } from '../contract/groups';
-import { readLoosely } from '../contract/looseTitle';
-import { type Movie, standsFor } from '../contract/movie';
-import { counted } from '../contract/phrases';
-import { areSameTitle, titleKeys } from '../contract/titleKeys';
+import { isSameBarcode, keysInTurn } from '../contract/tapes/barcode';
+import type { Copy } from '../contract/api/copy';
+import type { Edition } from '../contract/api/edition';
+import { groupedBy, uniqueBy } from '../contract/common/groups';
+import { readLoosely } from '../contract/titles/looseTitle';
+import { type Movie, standsFor } from '../contract/api/movie';
+import { counted } from '../contract/common/phrases';
+import { areSameTitle, titleKeys } from '../contract/titles/titleKeys';
 import { gradeText } from '../text/tapeText';
 import { keysOf, ownBarcode } from './copyKeys';
 

@@ -1,10 +1,10 @@
-import { barcode } from '../contract/barcode';
-import type { Copy } from '../contract/copy';
-import { year } from '../contract/fields';
-import { foldText } from '../contract/fold';
-import { isUnspaced, neededWords, standardWord, titleKeys } from '../contract/titleKeys';
-import { MATCH, TitleMatcher, wordPattern } from '../contract/titleMatch';
-import { splitYear } from '../contract/titleQuery';
+import { barcode } from '../contract/tapes/barcode';
+import type { Copy } from '../contract/api/copy';
+import { year } from '../contract/fields/values';
+import { foldText } from '../contract/titles/fold';
+import { isUnspaced, neededWords, standardWord, titleKeys } from '../contract/titles/titleKeys';
+import { MATCH, TitleMatcher, wordPattern } from '../contract/titles/titleMatch';
+import { splitYear } from '../contract/titles/titleQuery';
 import { type CopyKeys, keysOfAll, letterSet, splitAtDigits } from './copyKeys';
 import { copiesWithBarcode } from './ownership';
 

@@ -1,8 +1,8 @@
-import type { Copy } from '../contract/copy';
-import { COPY_FIELDS } from '../contract/copyFields';
-import { mapTable, pick } from '../contract/fieldTable';
-import { GRADE_FIELDS, type GradeField } from '../contract/grade';
-import { groupedBy } from '../contract/groups';
+import type { Copy } from '../contract/api/copy';
+import { COPY_FIELDS } from '../contract/fields/copyFields';
+import { mapTable, pick } from '../contract/fields/fieldTable';
+import { GRADE_FIELDS, type GradeField } from '../contract/tapes/grade';
+import { groupedBy } from '../contract/common/groups';
 import { filingKey, keysOf, shownDetails } from './copyKeys';
 
 interface SortRule {

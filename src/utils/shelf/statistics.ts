@@ -1,6 +1,6 @@
-import type { Copy } from '../contract/copy';
-import { groupedBy, sumOf } from '../contract/groups';
-import { numeral } from '../contract/phrases';
+import type { Copy } from '../contract/api/copy';
+import { groupedBy, sumOf } from '../contract/common/groups';
+import { numeral } from '../contract/common/phrases';
 import { type Facet, type ShelfFilter, tallyOf } from './filters';
 
 export interface Bar {

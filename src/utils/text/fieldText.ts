@@ -1,4 +1,4 @@
-import type { Field } from '../contract/fieldTable';
+import type { Field } from '../contract/fields/fieldTable';
 
 /** A field's value, as a table of details shows it. */
 export function fieldText(

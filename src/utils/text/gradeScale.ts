@@ -1,5 +1,5 @@
-import type { GradeField } from '../contract/grade';
-import { LIMITS } from '../contract/limits';
+import type { GradeField } from '../contract/tapes/grade';
+import { LIMITS } from '../contract/fields/limits';
 
 /** What each number means for each part, from 10 down to 1. */
 const SCALE: Record<GradeField, string[]> = {

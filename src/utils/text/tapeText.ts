@@ -1,9 +1,9 @@
-import type { Copy } from '../contract/copy';
-import type { Edition } from '../contract/edition';
-import { containedTitles } from '../contract/editionDetails';
-import { EDITION_FIELDS, type EditionFields } from '../contract/editionFields';
-import type { Movie } from '../contract/movie';
-import { joined } from '../contract/phrases';
+import type { Copy } from '../contract/api/copy';
+import type { Edition } from '../contract/api/edition';
+import { containedTitles } from '../contract/tapes/editionDetails';
+import { EDITION_FIELDS, type EditionFields } from '../contract/fields/editionFields';
+import type { Movie } from '../contract/api/movie';
+import { joined } from '../contract/common/phrases';
 
 export const NOT_IDENTIFIED = 'Edition not identified';
 export const STATUS_WORDS = {

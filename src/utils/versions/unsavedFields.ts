@@ -1,6 +1,6 @@
-import { COPY_FIELDS } from '../contract/copyFields';
-import { EDITION_FIELDS } from '../contract/editionFields';
-import type { FieldTable } from '../contract/fieldTable';
+import { COPY_FIELDS } from '../contract/fields/copyFields';
+import { EDITION_FIELDS } from '../contract/fields/editionFields';
+import type { FieldTable } from '../contract/fields/fieldTable';
 import { isObject } from '../json';
 
 function missingFrom(table: FieldTable, sent: unknown, saved: unknown): string[] {

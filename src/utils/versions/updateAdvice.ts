@@ -1,4 +1,4 @@
-import { API_LEVEL } from '../contract/apiLevel';
+import { API_LEVEL } from '../contract/api/apiLevel';
 
 export const UPDATE_APP = 'This app is older than its server. Update the app.';
 export const UPDATE_SERVER = 'The server is older than this app. Ask whoever runs it to update it.';

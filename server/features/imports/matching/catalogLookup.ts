@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { barcodeSpellings } from '../../../../src/utils/contract/barcode';
-import type { EditionWithMovie } from '../../../../src/utils/contract/edition';
-import { groupedBy, uniqueBy } from '../../../../src/utils/contract/groups';
+import { barcodeSpellings } from '../../../../src/utils/contract/tapes/barcode';
+import type { EditionWithMovie } from '../../../../src/utils/contract/api/edition';
+import { groupedBy, uniqueBy } from '../../../../src/utils/contract/common/groups';
 import { isAmong } from '../../../http/sqlFunctions';
 import { usableEditions } from '../../editions/readEdition';
 import type { Candidate } from '../../movies/search/ranking';
@@ -10,7 +10,7 @@ import { findInCatalog, type Searcher } from '../../movies/search/sources';
 import type { SheetRow } from '../sheet/readRow';
 
 /** What the catalog has for a row. */
-export interface Known {
+export interface CatalogFinds {
   edition?: EditionWithMovie;
   byId?: Candidate;
   byBarcode: EditionWithMovie[];
@@ -32,7 +32,7 @@ export async function lookUpInCatalog(
   searcher: Searcher,
   rows: SheetRow[],
   filmsOnly: boolean,
-): Promise<Known[]> {
+): Promise<CatalogFinds[]> {
   const titles = rows.map((row) => row.readings.flatMap((each) => each.whole));
   const spellings = rows.map(({ copy }) => (copy.barcode ? barcodeSpellings(copy.barcode) : []));
   const links = rows.map((row) => ({ tmdbId: row.tmdb_id, imdbId: row.imdb_id }));

@@ -1,14 +1,22 @@
-import { VHS_ERA } from '../../../../src/utils/contract/limits';
-import { afterName, type LooseReading, plainest } from '../../../../src/utils/contract/looseTitle';
+import { VHS_ERA } from '../../../../src/utils/contract/fields/limits';
+import {
+  afterName,
+  type LooseReading,
+  plainest,
+} from '../../../../src/utils/contract/titles/looseTitle';
 import {
   areSameTitle,
   isNumber,
   keyOf,
   titleKeys,
   type TitleKeys,
-} from '../../../../src/utils/contract/titleKeys';
-import { ALIKE, numbersIn, tellingWords } from '../../../../src/utils/contract/titleLikeness';
-import { isOneSlipApart } from '../../../../src/utils/contract/titleMatch';
+} from '../../../../src/utils/contract/titles/titleKeys';
+import {
+  ALIKE,
+  numbersIn,
+  tellingWords,
+} from '../../../../src/utils/contract/titles/titleLikeness';
+import { isOneSlipApart } from '../../../../src/utils/contract/titles/titleMatch';
 import type { Candidate } from '../../movies/search/ranking';
 import { resemblanceTo, titlesOf } from '../../movies/search/resemblance';
 import type { SheetRow } from '../sheet/readRow';

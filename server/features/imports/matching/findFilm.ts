@@ -1,12 +1,12 @@
-import { plainest } from '../../../../src/utils/contract/looseTitle';
-import { titleKeys } from '../../../../src/utils/contract/titleKeys';
-import { numbersIn } from '../../../../src/utils/contract/titleLikeness';
+import { plainest } from '../../../../src/utils/contract/titles/looseTitle';
+import { titleKeys } from '../../../../src/utils/contract/titles/titleKeys';
+import { numbersIn } from '../../../../src/utils/contract/titles/titleLikeness';
 import type { FilmPage } from '../../../tmdb/replies';
 import { asQuery, otherQueries } from '../../movies/search/otherQueries';
 import { type Candidate, isStrong } from '../../movies/search/ranking';
 import { asCandidate, searchCatalog, type Searcher } from '../../movies/search/sources';
 import type { SheetRow } from '../sheet/readRow';
-import type { Known } from './catalogLookup';
+import type { CatalogFinds } from './catalogLookup';
 import { filmsFitting, filmsToOffer, type Fit } from './chooseFilm';
 
 export interface Finding extends Fit {
@@ -60,8 +60,12 @@ async function askTmdb(
 }
 
 /** Looks for a row's film by its title and years, in the catalog and then at TMDB. */
-export async function findFilm(searcher: Searcher, row: SheetRow, known: Known): Promise<Finding> {
-  const found = [...known.byTitle];
+export async function findFilm(
+  searcher: Searcher,
+  row: SheetRow,
+  finds: CatalogFinds,
+): Promise<Finding> {
+  const found = [...finds.byTitle];
   const vouchedFor = new Set();
   // The catalog's only film of that name need not be the only one there is.
   if (!filmsFitting(found, row).isCertain && searcher.tmdb.isConfigured) {
@@ -74,7 +78,7 @@ export async function findFilm(searcher: Searcher, row: SheetRow, known: Known):
     // A collector's own "Wrestlemania 5" is no reason to ask about "Wrestlemania 6".
     const mayBeMeant = (movie: Candidate): boolean =>
       !!movie.tmdb_id ||
-      (!known.filmsOnly && numbersIn(titleKeys(movie.title)) === numbersIn(plainest(row.readings)));
+      (!finds.filmsOnly && numbersIn(titleKeys(movie.title)) === numbersIn(plainest(row.readings)));
     found.push(
       ...close.map(({ movie }) => movie).filter((movie) => isNew(movie) && mayBeMeant(movie)),
     );

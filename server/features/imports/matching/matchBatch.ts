@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { Copy } from '../../../../src/utils/contract/copy';
-import type { ImportSummary, Layout } from '../../../../src/utils/contract/imports';
+import type { Copy } from '../../../../src/utils/contract/api/copy';
+import type { ImportSummary, Layout } from '../../../../src/utils/contract/api/imports';
 import type { Transaction } from '../../../db/viewer';
 import { isAmong } from '../../../http/sqlFunctions';
 import type { Searcher } from '../../movies/search/sources';
@@ -11,7 +11,7 @@ import { KEEPS_ITS_TITLE, outcomeOfChoice } from '../rowChoices';
 import { sameSubject } from '../rowUpdate';
 import { readRow } from '../sheet/readRow';
 import { type SettledRow, storeRows } from '../storeRows';
-import { type Known, lookUpInCatalog } from './catalogLookup';
+import { type CatalogFinds, lookUpInCatalog } from './catalogLookup';
 import { matchRow } from './matchRow';
 
 const BATCH_ROWS = 500;
@@ -92,7 +92,7 @@ async function matchSome(
 ): Promise<SettledRow[]> {
   const settled = batch.filter((each): each is SettledRow => !!each.outcome);
   const open = batch.filter(({ outcome }) => !outcome);
-  const known = await lookUpInCatalog(
+  const finds = await lookUpInCatalog(
     searcher,
     open.map(({ row }) => row),
     source === 'titles',
@@ -102,7 +102,7 @@ async function matchSome(
 
   async function work(): Promise<void> {
     for (const [index, unread] of queue) {
-      const outcome = await matchRow(searcher, unread.row, known[index] as Known);
+      const outcome = await matchRow(searcher, unread.row, finds[index] as CatalogFinds);
       const staysAsItIs = source === 'titles' && outcome === NEW_TITLE;
       settled.push({ ...unread, outcome: staysAsItIs ? KEEPS_ITS_TITLE : outcome });
       if (Date.now() > deadline) return;

@@ -1,8 +1,8 @@
-import type { EditionWithMovie } from '../../../../src/utils/contract/edition';
-import { groupedBy } from '../../../../src/utils/contract/groups';
-import type { RowOption } from '../../../../src/utils/contract/imports';
-import { plainest } from '../../../../src/utils/contract/looseTitle';
-import type { Movie } from '../../../../src/utils/contract/movie';
+import type { EditionWithMovie } from '../../../../src/utils/contract/api/edition';
+import { groupedBy } from '../../../../src/utils/contract/common/groups';
+import type { RowOption } from '../../../../src/utils/contract/api/imports';
+import { plainest } from '../../../../src/utils/contract/titles/looseTitle';
+import type { Movie } from '../../../../src/utils/contract/api/movie';
 import type { CallSql } from '../../../db/viewer';
 import type { Film } from '../../../tmdb/replies';
 import { TmdbUnavailable } from '../../../tmdb/throttle';
@@ -19,7 +19,7 @@ import {
 } from '../outcome';
 import { readingOf } from '../rowCopy';
 import type { SheetRow } from '../sheet/readRow';
-import type { Known } from './catalogLookup';
+import type { CatalogFinds } from './catalogLookup';
 import { hasTitle, isOldEnough } from './chooseFilm';
 import { findFilm } from './findFilm';
 
@@ -51,23 +51,23 @@ async function inCatalog({ database, session }: Searcher, film: Candidate): Prom
 async function filmWithId(
   { tmdb }: Searcher,
   row: SheetRow,
-  known: Known,
+  finds: CatalogFinds,
 ): Promise<Candidate | undefined> {
-  if (known.byId || !tmdb.isConfigured || !(row.tmdb_id ?? row.imdb_id)) return known.byId;
+  if (finds.byId || !tmdb.isConfigured || !(row.tmdb_id ?? row.imdb_id)) return finds.byId;
   const film = await followLink(tmdb, { tmdbId: row.tmdb_id, imdbId: row.imdb_id });
   if (!film) return undefined;
   return asCandidate(row.tmdb_id ? film : { ...film, imdb_id: row.imdb_id ?? null });
 }
 
-async function leadsOf(searcher: Searcher, row: SheetRow, known: Known): Promise<Lead[]> {
+async function leadsOf(searcher: Searcher, row: SheetRow, finds: CatalogFinds): Promise<Lead[]> {
   const filmOf = ({ movie }: EditionWithMovie): Candidate =>
-    known.byTitle.find(({ id }) => id === movie.id) ?? candidateOf(movie);
-  if (known.edition)
-    return [{ by: 'edition id', film: filmOf(known.edition), editions: [known.edition] }];
+    finds.byTitle.find(({ id }) => id === movie.id) ?? candidateOf(movie);
+  if (finds.edition)
+    return [{ by: 'edition id', film: filmOf(finds.edition), editions: [finds.edition] }];
 
   // An exported row that names no edition is a copy that was not identified.
-  const byFilm = groupedBy(row.isExported ? [] : known.byBarcode, ({ movie_id }) => [movie_id]);
-  const film = await filmWithId(searcher, row, known);
+  const byFilm = groupedBy(row.isExported ? [] : finds.byBarcode, ({ movie_id }) => [movie_id]);
+  const film = await filmWithId(searcher, row, finds);
   if (film) return [{ by: 'id', film, editions: byFilm.get(film.id ?? '') ?? [] }];
   return [...byFilm.values()].map((editions) => ({
     by: 'barcode',
@@ -90,7 +90,7 @@ async function follow(searcher: Searcher, leads: Lead[]): Promise<Outcome> {
 async function byLeads(
   searcher: Searcher,
   row: SheetRow,
-  known: Known,
+  finds: CatalogFinds,
   leads: Lead[],
 ): Promise<Outcome> {
   const possible = leads.filter(({ film }) => row.isExported || isOldEnough(film, row));
@@ -99,7 +99,7 @@ async function byLeads(
   const agreeing = named.filter(({ film }) => [null, film.release_year].includes(year));
   if (agreeing.length > 0) return follow(searcher, agreeing);
 
-  const { films, isCertain, offers } = await findFilm(searcher, row, known);
+  const { films, isCertain, offers } = await findFilm(searcher, row, finds);
   const isOther = (movie: Candidate): boolean =>
     !leads.some(({ film }) =>
       movie.tmdb_id ? film.tmdb_id === movie.tmdb_id : film.id === movie.id,
@@ -118,8 +118,8 @@ async function byLeads(
   ]);
 }
 
-async function byTitle(searcher: Searcher, row: SheetRow, known: Known): Promise<Outcome> {
-  const { films, isSure, isCertain, offers } = await findFilm(searcher, row, known);
+async function byTitle(searcher: Searcher, row: SheetRow, finds: CatalogFinds): Promise<Outcome> {
+  const { films, isSure, isCertain, offers } = await findFilm(searcher, row, finds);
   const [film, another] = films;
   const isContradicted =
     (row.imdb_id && (!isCertain || (film?.imdb_id ?? row.imdb_id) !== row.imdb_id)) ||
@@ -135,19 +135,23 @@ async function byTitle(searcher: Searcher, row: SheetRow, known: Known): Promise
 }
 
 /** A title that this app exported is exact, so nothing is guessed for it. */
-function asExported(row: SheetRow, known: Known): Outcome {
-  const same = known.byTitle.find(
+function asExported(row: SheetRow, finds: CatalogFinds): Outcome {
+  const same = finds.byTitle.find(
     (movie) => !movie.tmdb_id && movie.title === row.title && movie.release_year === row.year,
   );
   return same ? { state: 'matched', movie: same as KnownFilm } : NEW_TITLE;
 }
 
 /** By our edition id, TMDB id, IMDb id or barcode, and then by title and year. */
-export async function matchRow(searcher: Searcher, row: SheetRow, known: Known): Promise<Outcome> {
+export async function matchRow(
+  searcher: Searcher,
+  row: SheetRow,
+  finds: CatalogFinds,
+): Promise<Outcome> {
   try {
-    const leads = await leadsOf(searcher, row, known);
-    if (leads.length > 0) return await byLeads(searcher, row, known, leads);
-    return row.isExported ? asExported(row, known) : await byTitle(searcher, row, known);
+    const leads = await leadsOf(searcher, row, finds);
+    if (leads.length > 0) return await byLeads(searcher, row, finds, leads);
+    return row.isExported ? asExported(row, finds) : await byTitle(searcher, row, finds);
   } catch (error) {
     if (error instanceof TmdbUnavailable) return WAITING;
     throw error;

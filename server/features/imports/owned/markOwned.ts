@@ -1,7 +1,7 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
-import type { Copy } from '../../../../src/utils/contract/copy';
-import type { Edition } from '../../../../src/utils/contract/edition';
-import { groupedBy } from '../../../../src/utils/contract/groups';
+import type { Copy } from '../../../../src/utils/contract/api/copy';
+import type { Edition } from '../../../../src/utils/contract/api/edition';
+import { groupedBy } from '../../../../src/utils/contract/common/groups';
 import type { Caller, Transaction } from '../../../db/viewer';
 import { isAmong } from '../../../http/sqlFunctions';
 import { ownCopies } from '../../shelf/copies';

@@ -1,11 +1,11 @@
-import { isSameBarcode } from '../../../../src/utils/contract/barcode';
-import { COPY_FIELDS } from '../../../../src/utils/contract/copyFields';
-import { isSaidBy } from '../../../../src/utils/contract/editionDetails';
-import { EDITION_FIELDS } from '../../../../src/utils/contract/editionFields';
-import { namesOf } from '../../../../src/utils/contract/fieldTable';
-import { squeeze } from '../../../../src/utils/contract/fold';
-import { groupedBy } from '../../../../src/utils/contract/groups';
-import { type Column, COLUMNS } from '../../../../src/utils/contract/sheetColumns';
+import { isSameBarcode } from '../../../../src/utils/contract/tapes/barcode';
+import { COPY_FIELDS } from '../../../../src/utils/contract/fields/copyFields';
+import { isSaidBy } from '../../../../src/utils/contract/tapes/editionDetails';
+import { EDITION_FIELDS } from '../../../../src/utils/contract/fields/editionFields';
+import { namesOf } from '../../../../src/utils/contract/fields/fieldTable';
+import { squeeze } from '../../../../src/utils/contract/titles/fold';
+import { groupedBy } from '../../../../src/utils/contract/common/groups';
+import { type Column, COLUMNS } from '../../../../src/utils/contract/fields/sheetColumns';
 import { cellText, type SheetValues } from '../sheet/exportShelf';
 
 /** What a row or a copy says of a tape. A blank or a default says nothing. */

@@ -3,16 +3,16 @@ import {
   barcode,
   hasValidCheckDigit,
   readTypedBarcode,
-} from '../../../../src/utils/contract/barcode';
-import { countKind } from '../../../../src/utils/contract/fieldKinds';
-import { id, oneToTen, year } from '../../../../src/utils/contract/fields';
-import { type KindName, namesOf } from '../../../../src/utils/contract/fieldTable';
-import { squeeze } from '../../../../src/utils/contract/fold';
-import type { Layout } from '../../../../src/utils/contract/imports';
-import { LIMITS } from '../../../../src/utils/contract/limits';
-import { price } from '../../../../src/utils/contract/price';
-import { type Column, COLUMNS } from '../../../../src/utils/contract/sheetColumns';
-import { splitTags, tags } from '../../../../src/utils/contract/tags';
+} from '../../../../src/utils/contract/tapes/barcode';
+import { countKind } from '../../../../src/utils/contract/fields/fieldKinds';
+import { id, oneToTen, year } from '../../../../src/utils/contract/fields/values';
+import { type KindName, namesOf } from '../../../../src/utils/contract/fields/fieldTable';
+import { squeeze } from '../../../../src/utils/contract/titles/fold';
+import type { Layout } from '../../../../src/utils/contract/api/imports';
+import { LIMITS } from '../../../../src/utils/contract/fields/limits';
+import { price } from '../../../../src/utils/contract/tapes/price';
+import { type Column, COLUMNS } from '../../../../src/utils/contract/fields/sheetColumns';
+import { splitTags, tags } from '../../../../src/utils/contract/tapes/tags';
 import { readLink } from '../../movies/search/links';
 import { isInTheFuture, readDates } from './dates';
 

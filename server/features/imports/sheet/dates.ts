@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
-import type { Layout } from '../../../../src/utils/contract/imports';
+import type { Layout } from '../../../../src/utils/contract/api/imports';
 
 type DateOrder = Layout['date_order'];
 

@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
-import type { Copy } from '../../../../src/utils/contract/copy';
-import { namesOf } from '../../../../src/utils/contract/fieldTable';
-import type { Layout } from '../../../../src/utils/contract/imports';
-import { type Column, COLUMNS, headerOf } from '../../../../src/utils/contract/sheetColumns';
-import { joinTags } from '../../../../src/utils/contract/tags';
-import type { Want } from '../../../../src/utils/contract/want';
+import type { Copy } from '../../../../src/utils/contract/api/copy';
+import { namesOf } from '../../../../src/utils/contract/fields/fieldTable';
+import type { Layout } from '../../../../src/utils/contract/api/imports';
+import { type Column, COLUMNS, headerOf } from '../../../../src/utils/contract/fields/sheetColumns';
+import { joinTags } from '../../../../src/utils/contract/tapes/tags';
+import type { Want } from '../../../../src/utils/contract/api/want';
 
 const EXPORTED = namesOf(COLUMNS, (column) => !column.isImportOnly);
 const NEVER_TEXT = namesOf(COLUMNS, ({ kind }) => kind === 'date' || kind === 'price');

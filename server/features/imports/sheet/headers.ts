@@ -1,11 +1,11 @@
-import { squeeze } from '../../../../src/utils/contract/fold';
-import { LIMITS } from '../../../../src/utils/contract/limits';
+import { squeeze } from '../../../../src/utils/contract/titles/fold';
+import { LIMITS } from '../../../../src/utils/contract/fields/limits';
 import {
   type Column,
   COLUMN_NAMES,
   COLUMNS,
   headerOf,
-} from '../../../../src/utils/contract/sheetColumns';
+} from '../../../../src/utils/contract/fields/sheetColumns';
 
 const BY_HEADER = new Map(
   COLUMN_NAMES.flatMap((column) =>

@@ -1,17 +1,17 @@
-import { isSameBarcode } from '../../../../src/utils/contract/barcode';
-import type { Copy } from '../../../../src/utils/contract/copy';
-import { COPY_FIELDS } from '../../../../src/utils/contract/copyFields';
-import { EDITION_FIELD_NAMES } from '../../../../src/utils/contract/editionFields';
-import { namesOf, pick } from '../../../../src/utils/contract/fieldTable';
-import { articleFirst, foldText } from '../../../../src/utils/contract/fold';
-import type { Layout } from '../../../../src/utils/contract/imports';
-import { LIMITS } from '../../../../src/utils/contract/limits';
+import { isSameBarcode } from '../../../../src/utils/contract/tapes/barcode';
+import type { Copy } from '../../../../src/utils/contract/api/copy';
+import { COPY_FIELDS } from '../../../../src/utils/contract/fields/copyFields';
+import { EDITION_FIELD_NAMES } from '../../../../src/utils/contract/fields/editionFields';
+import { namesOf, pick } from '../../../../src/utils/contract/fields/fieldTable';
+import { articleFirst, foldText } from '../../../../src/utils/contract/titles/fold';
+import type { Layout } from '../../../../src/utils/contract/api/imports';
+import { LIMITS } from '../../../../src/utils/contract/fields/limits';
 import {
   type LooseReading,
   readExactly,
   readLoosely,
-} from '../../../../src/utils/contract/looseTitle';
-import type { Column } from '../../../../src/utils/contract/sheetColumns';
+} from '../../../../src/utils/contract/titles/looseTitle';
+import type { Column } from '../../../../src/utils/contract/fields/sheetColumns';
 import { excerpt } from '../../../storableText';
 import { readCell, saysMore } from './cells';
 import { isOwnExport, unescapeCell } from './exportShelf';

@@ -1,4 +1,4 @@
-import { LIMITS } from '../../../../src/utils/contract/limits';
+import { LIMITS } from '../../../../src/utils/contract/fields/limits';
 import { withGuessedHeaders } from './plainList';
 import { readText } from './readText';
 import { isWorkbook, readWorkbook } from './readWorkbook';

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { LIMITS } from '../../../../src/utils/contract/limits';
+import { LIMITS } from '../../../../src/utils/contract/fields/limits';
 import type { Grid } from './grid';
 import { findHeaderRow, ROWS_TO_SEARCH } from './headers';
 import { tooLarge, unreadable } from './refusals';

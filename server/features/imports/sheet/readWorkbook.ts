@@ -1,6 +1,6 @@
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
-import { LIMITS } from '../../../../src/utils/contract/limits';
+import { LIMITS } from '../../../../src/utils/contract/fields/limits';
 import { Refusal } from '../../../http/refusal';
 import { excerpt, storable } from '../../../storableText';
 import type { Grid } from './grid';

@@ -1,12 +1,16 @@
-import { articleFirst } from '../../../../src/utils/contract/fold';
-import { type LooseReading, plainest, titleParts } from '../../../../src/utils/contract/looseTitle';
+import { articleFirst } from '../../../../src/utils/contract/titles/fold';
+import {
+  type LooseReading,
+  plainest,
+  titleParts,
+} from '../../../../src/utils/contract/titles/looseTitle';
 import {
   isNumber,
   neededWords,
   ROMAN_NUMERALS,
   standardWord,
-} from '../../../../src/utils/contract/titleKeys';
-import { tellingWords } from '../../../../src/utils/contract/titleLikeness';
+} from '../../../../src/utils/contract/titles/titleKeys';
+import { tellingWords } from '../../../../src/utils/contract/titles/titleLikeness';
 
 /** "3" becomes "iii", and "III" or "three" becomes "3". */
 const otherNumeral = (word: string): string =>

@@ -1,14 +1,14 @@
-import { VHS_ERA } from '../../../../src/utils/contract/limits';
-import type { Movie } from '../../../../src/utils/contract/movie';
-import { titleKeys } from '../../../../src/utils/contract/titleKeys';
-import { overlap } from '../../../../src/utils/contract/titleLikeness';
+import { VHS_ERA } from '../../../../src/utils/contract/fields/limits';
+import type { Movie } from '../../../../src/utils/contract/api/movie';
+import { titleKeys } from '../../../../src/utils/contract/titles/titleKeys';
+import { overlap } from '../../../../src/utils/contract/titles/titleLikeness';
 import {
   NEAR,
   type SearchedTitle,
   searchedTitle,
   TitleMatcher,
-} from '../../../../src/utils/contract/titleMatch';
-import type { Reading } from '../../../../src/utils/contract/titleQuery';
+} from '../../../../src/utils/contract/titles/titleMatch';
+import type { Reading } from '../../../../src/utils/contract/titles/titleQuery';
 
 export interface Candidate extends Omit<Movie, 'id'> {
   id: string | null;

@@ -1,6 +1,6 @@
-import { type LooseReading, titleParts } from '../../../../src/utils/contract/looseTitle';
-import { type TitleKeys, titleKeys } from '../../../../src/utils/contract/titleKeys';
-import { likeness } from '../../../../src/utils/contract/titleLikeness';
+import { type LooseReading, titleParts } from '../../../../src/utils/contract/titles/looseTitle';
+import { type TitleKeys, titleKeys } from '../../../../src/utils/contract/titles/titleKeys';
+import { likeness } from '../../../../src/utils/contract/titles/titleLikeness';
 import type { Candidate } from './ranking';
 
 type Titled = Pick<Candidate, 'title' | 'other_titles'>;

@@ -1,12 +1,12 @@
 import type * as z from 'zod';
-import { uniqueBy } from '../../../../src/utils/contract/groups';
-import { readLoosely } from '../../../../src/utils/contract/looseTitle';
+import { uniqueBy } from '../../../../src/utils/contract/common/groups';
+import { readLoosely } from '../../../../src/utils/contract/titles/looseTitle';
 import type {
   FoundMovie,
   MovieSearch,
   movieSearchQuery,
-} from '../../../../src/utils/contract/movieSearch';
-import type { Reading } from '../../../../src/utils/contract/titleQuery';
+} from '../../../../src/utils/contract/api/movieSearch';
+import type { Reading } from '../../../../src/utils/contract/titles/titleQuery';
 import type { FilmPage } from '../../../tmdb/replies';
 import { TmdbUnavailable } from '../../../tmdb/throttle';
 import { readLink } from './links';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Control, Path } from 'react-hook-form';
-import { LIMITS } from '../../../utils/contract/limits';
+import { LIMITS } from '../../../utils/contract/fields/limits';
 import { Field, VERBATIM } from '../../ui/Field';
 
 interface Props<Values extends { email: string; password: string }> {

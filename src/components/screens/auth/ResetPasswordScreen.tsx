@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useResetPassword } from '../../../state/accountHooks';
-import { resetInput } from '../../../utils/contract/account';
+import { useResetPassword } from '../../../state/account/accountHooks';
+import { resetInput } from '../../../utils/contract/api/account';
 import { Field } from '../../ui/Field';
 import { Screen } from '../../ui/Screen';
 import { SubmitButton } from '../../ui/SubmitButton';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { serverChanged } from '../../../state/session';
+import { serverChanged } from '../../../state/account/session';
 import { serverForm } from '../../../utils/forms/serverForm';
 import { Button } from '../../ui/Button';
 import { Field, VERBATIM } from '../../ui/Field';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { accountApi } from '../../../state/api/account';
 import { useAppSelector } from '../../../state/hooks';
-import { signInInput } from '../../../utils/contract/account';
+import { signInInput } from '../../../utils/contract/api/account';
 import { CAN_CHANGE_SERVER } from '../../../utils/device/network';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { Button } from '../../ui/Button';

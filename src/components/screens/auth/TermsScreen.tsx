@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { accountApi } from '../../../state/api/account';
-import { namesOf } from '../../../utils/contract/fieldTable';
+import { namesOf } from '../../../utils/contract/fields/fieldTable';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';

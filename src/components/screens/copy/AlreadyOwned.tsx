@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
-import type { Subject } from '../../../state/catalogHooks';
+import type { Subject } from '../../../state/catalog/catalogHooks';
 import { useAppSelector } from '../../../state/hooks';
-import type { Copy } from '../../../utils/contract/copy';
-import { joined } from '../../../utils/contract/phrases';
+import type { Copy } from '../../../utils/contract/api/copy';
+import { joined } from '../../../utils/contract/common/phrases';
 import { timeAgo } from '../../../utils/dates';
 import { ownBarcode } from '../../../utils/shelf/copyKeys';
 import { copiesItCouldBe, otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { editionsApi } from '../../../state/api/editions';
-import { useSuggestion } from '../../../state/useSuggestion';
-import type { Edition } from '../../../utils/contract/edition';
+import { useSuggestion } from '../../../state/catalog/useSuggestion';
+import type { Edition } from '../../../utils/contract/api/edition';
 import { Notice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { useAction } from '../../ui/useAction';

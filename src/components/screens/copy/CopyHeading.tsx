@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Subject } from '../../../state/catalogHooks';
-import type { Copy } from '../../../utils/contract/copy';
-import { joined } from '../../../utils/contract/phrases';
+import type { Subject } from '../../../state/catalog/catalogHooks';
+import type { Copy } from '../../../utils/contract/api/copy';
+import { joined } from '../../../utils/contract/common/phrases';
 import { editionName, editionTraits, NOT_IDENTIFIED } from '../../../utils/text/tapeText';
 import { EditionNumbers, EditionStatus } from '../../tape/EditionRow';
 import { MovieHeading } from '../../tape/MovieHeading';

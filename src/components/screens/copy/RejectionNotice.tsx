@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { editionsApi } from '../../../state/api/editions';
-import type { Edition } from '../../../utils/contract/edition';
+import type { Edition } from '../../../utils/contract/api/edition';
 import { editionName } from '../../../utils/text/tapeText';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

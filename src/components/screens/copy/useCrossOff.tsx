@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { wantsApi } from '../../../state/api/wants';
-import type { Subject } from '../../../state/catalogHooks';
+import type { Subject } from '../../../state/catalog/catalogHooks';
 import { useWants } from '../../../state/wants/useWants';
-import type { Want } from '../../../utils/contract/want';
+import type { Want } from '../../../utils/contract/api/want';
 import { isMetBy, wantDetail, wantsOfFilm } from '../../../utils/shelf/wanted';
 import { toggled } from '../../../utils/toggled';
 import { Toggle } from '../../ui/choices';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { editionsApi } from '../../../state/api/editions';
-import type { EditionStanding } from '../../../utils/contract/edition';
-import { joined } from '../../../utils/contract/phrases';
+import type { EditionStanding } from '../../../utils/contract/api/edition';
+import { joined } from '../../../utils/contract/common/phrases';
 import { timeAgo } from '../../../utils/dates';
 import { editionName, STATUS_WORDS } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { editionsApi } from '../../../state/api/editions';
-import { useOwnedOrWanted } from '../../../state/useOwnedOrWanted';
-import { numeral } from '../../../utils/contract/phrases';
+import { useOwnedOrWanted } from '../../../state/wants/useOwnedOrWanted';
+import { numeral } from '../../../utils/contract/common/phrases';
 import type { ScreenProps } from '../../../utils/routes';
 import { FoundEditionRow } from '../../tape/EditionRow';
 import { byId, PagedList } from '../../ui/PagedList';

@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { editionsApi } from '../../../state/api/editions';
-import { useEdition } from '../../../state/catalogHooks';
-import type { EditionDetail } from '../../../utils/contract/edition';
-import type { Movie } from '../../../utils/contract/movie';
+import { useEdition } from '../../../state/catalog/catalogHooks';
+import type { EditionDetail } from '../../../utils/contract/api/edition';
+import type { Movie } from '../../../utils/contract/api/movie';
 import type { ScreenProps } from '../../../utils/routes';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { Button } from '../../ui/Button';

@@ -3,12 +3,12 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { editionsApi } from '../../../state/api/editions';
-import { useDebounced } from '../../../state/useDebounced';
-import { barcode as validBarcode } from '../../../utils/contract/barcode';
+import { useDebounced } from '../../../state/forms/useDebounced';
+import { barcode as validBarcode } from '../../../utils/contract/tapes/barcode';
 import {
   EDITION_FIELDS,
   type EditionFields as Values,
-} from '../../../utils/contract/editionFields';
+} from '../../../utils/contract/fields/editionFields';
 import { asTyped, formSchema, type Typed } from '../../../utils/forms/typedFields';
 import { TableField } from '../../tape/TableField';
 import { Chip } from '../../ui/choices';

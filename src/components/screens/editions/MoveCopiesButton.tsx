@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { editionsApi } from '../../../state/api/editions';
 import { useAppSelector } from '../../../state/hooks';
-import type { Edition } from '../../../utils/contract/edition';
+import type { Edition } from '../../../utils/contract/api/edition';
 import { editionName } from '../../../utils/text/tapeText';
 import { Chip } from '../../ui/choices';
 import { useOverlays } from '../../ui/Overlays';

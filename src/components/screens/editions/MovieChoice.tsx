@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import type { Movie } from '../../../utils/contract/movie';
+import type { Movie } from '../../../utils/contract/api/movie';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

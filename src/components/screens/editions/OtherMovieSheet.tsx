@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { moviesApi } from '../../../state/api/movies';
-import { useMovieSearch } from '../../../state/useMovieSearch';
-import type { Movie } from '../../../utils/contract/movie';
-import { splitYear } from '../../../utils/contract/titleQuery';
+import { useMovieSearch } from '../../../state/catalog/useMovieSearch';
+import type { Movie } from '../../../utils/contract/api/movie';
+import { splitYear } from '../../../utils/contract/titles/titleQuery';
 import { onlyRows, rowKey } from '../../../utils/movieResults';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { MoviePicker } from '../../tape/MoviePicker';

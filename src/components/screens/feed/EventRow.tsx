@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useOpenMovie } from '../../../state/useOpenMovie';
-import { COPY_FIELDS } from '../../../utils/contract/copyFields';
-import type { FeedEvent } from '../../../utils/contract/feed';
-import type { Movie } from '../../../utils/contract/movie';
-import { counted, joined } from '../../../utils/contract/phrases';
+import { useOpenMovie } from '../../../state/catalog/useOpenMovie';
+import { COPY_FIELDS } from '../../../utils/contract/fields/copyFields';
+import type { FeedEvent } from '../../../utils/contract/api/feed';
+import type { Movie } from '../../../utils/contract/api/movie';
+import { counted, joined } from '../../../utils/contract/common/phrases';
 import { timeAgo } from '../../../utils/dates';
 import { editionSummary } from '../../../utils/text/tapeText';
 import { GradeBadge } from '../../tape/GradeBadge';

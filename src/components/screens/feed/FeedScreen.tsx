@@ -4,7 +4,7 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import type { ReactElement } from 'react';
 import { peopleApi } from '../../../state/api/people';
 import { itemsOf } from '../../../utils/loadable';
-import { counted } from '../../../utils/contract/phrases';
+import { counted } from '../../../utils/contract/common/phrases';
 import { Button, IconButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { byId, PagedList } from '../../ui/PagedList';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
 import { useShelf } from '../../../state/shelf/useShelf';
-import type { FittingEditions } from '../../../utils/contract/bulk';
-import type { Copy } from '../../../utils/contract/copy';
-import { counted, joined } from '../../../utils/contract/phrases';
-import { detailsOfCopy } from '../../../utils/contract/sameEdition';
+import type { FittingEditions } from '../../../utils/contract/api/bulk';
+import type { Copy } from '../../../utils/contract/api/copy';
+import { counted, joined } from '../../../utils/contract/common/phrases';
+import { detailsOfCopy } from '../../../utils/contract/tapes/sameEdition';
 import { onePage } from '../../../utils/loadable';
 import { detailsSummary, titleWithYear } from '../../../utils/text/tapeText';
 import { EditionRow } from '../../tape/EditionRow';

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
 import { useShelf } from '../../../state/shelf/useShelf';
-import type { FittingEditions } from '../../../utils/contract/bulk';
-import type { Copy } from '../../../utils/contract/copy';
-import { numeral } from '../../../utils/contract/phrases';
-import { editionsDescribedBy } from '../../../utils/contract/sameEdition';
+import type { FittingEditions } from '../../../utils/contract/api/bulk';
+import type { Copy } from '../../../utils/contract/api/copy';
+import { numeral } from '../../../utils/contract/common/phrases';
+import { editionsDescribedBy } from '../../../utils/contract/tapes/sameEdition';
 import { Segments } from '../../ui/choices';
 import { Screen } from '../../ui/Screen';
 import { Pending } from '../../ui/states';

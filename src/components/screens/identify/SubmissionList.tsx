@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
 import { useShelf } from '../../../state/shelf/useShelf';
-import type { Copy } from '../../../utils/contract/copy';
-import { LIMITS } from '../../../utils/contract/limits';
-import { counted, joined } from '../../../utils/contract/phrases';
-import type { Submission } from '../../../utils/contract/sameEdition';
+import type { Copy } from '../../../utils/contract/api/copy';
+import { LIMITS } from '../../../utils/contract/fields/limits';
+import { counted, joined } from '../../../utils/contract/common/phrases';
+import type { Submission } from '../../../utils/contract/tapes/sameEdition';
 import { onePage } from '../../../utils/loadable';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { toggled } from '../../../utils/toggled';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { importsApi } from '../../../state/api/imports';
-import type { Layout } from '../../../utils/contract/imports';
-import { type Column, COLUMN_NAMES, headerOf } from '../../../utils/contract/sheetColumns';
+import type { Layout } from '../../../utils/contract/api/imports';
+import { type Column, COLUMN_NAMES, headerOf } from '../../../utils/contract/fields/sheetColumns';
 import { Chip, Segments } from '../../ui/choices';
 import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';

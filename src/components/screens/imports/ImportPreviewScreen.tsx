@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { type ImportPreview, importsApi } from '../../../state/api/imports';
-import { counted, numeral } from '../../../utils/contract/phrases';
+import { counted, numeral } from '../../../utils/contract/common/phrases';
 import type { ScreenProps } from '../../../utils/routes';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { Button } from '../../ui/Button';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { importsApi } from '../../../state/api/imports';
-import { FILE_TOO_LARGE } from '../../../utils/contract/imports';
-import { LIMITS } from '../../../utils/contract/limits';
+import { FILE_TOO_LARGE } from '../../../utils/contract/api/imports';
+import { LIMITS } from '../../../utils/contract/fields/limits';
 import { timeAgo } from '../../../utils/dates';
 import { pickFile, saveFile } from '../../../utils/device/files';
 import { refusal } from '../../../utils/failure';

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type ImportPreview, importsApi } from '../../../state/api/imports';
-import { namesOf } from '../../../utils/contract/fieldTable';
-import type { ImportRow } from '../../../utils/contract/imports';
-import { counted, numeral } from '../../../utils/contract/phrases';
+import { namesOf } from '../../../utils/contract/fields/fieldTable';
+import type { ImportRow } from '../../../utils/contract/api/imports';
+import { counted, numeral } from '../../../utils/contract/common/phrases';
 import { itemsOf } from '../../../utils/loadable';
 import { UPDATE_APP } from '../../../utils/versions/updateAdvice';
 import { Button } from '../../ui/Button';

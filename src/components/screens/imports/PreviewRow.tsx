@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { COPY_FIELDS } from '../../../utils/contract/copyFields';
-import { GRADE_FIELDS } from '../../../utils/contract/grade';
-import type { ImportRow } from '../../../utils/contract/imports';
-import { joined } from '../../../utils/contract/phrases';
+import { COPY_FIELDS } from '../../../utils/contract/fields/copyFields';
+import { GRADE_FIELDS } from '../../../utils/contract/tapes/grade';
+import type { ImportRow } from '../../../utils/contract/api/imports';
+import { joined } from '../../../utils/contract/common/phrases';
 import { spellDate } from '../../../utils/dates';
 import { editionSummary, titleWithYear } from '../../../utils/text/tapeText';
 import { ListRow } from '../../ui/ListRow';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { type ImportPreview, importsApi } from '../../../state/api/imports';
-import { useMovieSearch } from '../../../state/useMovieSearch';
-import type { ImportRow, RowChoice } from '../../../utils/contract/imports';
-import { joined } from '../../../utils/contract/phrases';
+import { useMovieSearch } from '../../../state/catalog/useMovieSearch';
+import type { ImportRow, RowChoice } from '../../../utils/contract/api/imports';
+import { joined } from '../../../utils/contract/common/phrases';
 import { onlyRows, rowKey } from '../../../utils/movieResults';
 import { editionSummary, titleWithYear } from '../../../utils/text/tapeText';
 import { MoviePicker } from '../../tape/MoviePicker';

@@ -3,8 +3,8 @@ import type {
   ImportSummary,
   RowGroup,
   UndoResult,
-} from '../../../utils/contract/imports';
-import { counted, joined, numeral } from '../../../utils/contract/phrases';
+} from '../../../utils/contract/api/imports';
+import { counted, joined, numeral } from '../../../utils/contract/common/phrases';
 import { titleWithYear } from '../../../utils/text/tapeText';
 
 export const GROUP_NAMES = {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { UserRef } from '../../../utils/contract/account';
-import type { ContributorRecord } from '../../../utils/contract/moderation';
+import type { UserRef } from '../../../utils/contract/api/account';
+import type { ContributorRecord } from '../../../utils/contract/api/moderation';
 import { timeAgo } from '../../../utils/dates';
 import { Text } from '../../ui/Text';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Decision } from '../../../utils/contract/moderation';
+import type { Decision } from '../../../utils/contract/api/moderation';
 import { timeAgo } from '../../../utils/dates';
-import { joined } from '../../../utils/contract/phrases';
+import { joined } from '../../../utils/contract/common/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { Chip } from '../../ui/choices';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { moderationApi } from '../../../state/api/moderation';
-import type { Decision } from '../../../utils/contract/moderation';
+import type { Decision } from '../../../utils/contract/api/moderation';
 import { useOverlays } from '../../ui/Overlays';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';

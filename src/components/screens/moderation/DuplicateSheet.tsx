@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { editionsApi } from '../../../state/api/editions';
-import { useMovie } from '../../../state/catalogHooks';
-import type { Edition } from '../../../utils/contract/edition';
-import { twinQueryFor } from '../../../utils/contract/moderation';
+import { useMovie } from '../../../state/catalog/catalogHooks';
+import type { Edition } from '../../../utils/contract/api/edition';
+import { twinQueryFor } from '../../../utils/contract/api/moderation';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { EditionRow } from '../../tape/EditionRow';
 import { Sheet } from '../../ui/Sheet';

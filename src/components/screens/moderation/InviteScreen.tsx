@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, Share } from 'react-native';
 import { accountApi } from '../../../state/api/account';
 import { useAppSelector } from '../../../state/hooks';
-import { invitationPath } from '../../../utils/contract/account';
+import { invitationPath } from '../../../utils/contract/api/account';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useMovieSearch } from '../../../state/useMovieSearch';
-import type { Movie } from '../../../utils/contract/movie';
-import type { FoundMovie } from '../../../utils/contract/movieSearch';
+import { useMovieSearch } from '../../../state/catalog/useMovieSearch';
+import type { Movie } from '../../../utils/contract/api/movie';
+import type { FoundMovie } from '../../../utils/contract/api/movieSearch';
 import { onlyRows, rowKey } from '../../../utils/movieResults';
 import { MoviePicker } from '../../tape/MoviePicker';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { conductApi, type Sanction } from '../../../state/api/conduct';
-import { joined } from '../../../utils/contract/phrases';
-import type { OpenReport } from '../../../utils/contract/report';
+import { joined } from '../../../utils/contract/common/phrases';
+import type { OpenReport } from '../../../utils/contract/api/report';
 import { timeAgo } from '../../../utils/dates';
 import { Chip } from '../../ui/choices';
 import { Row, Stack } from '../../ui/layout';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { moderationApi } from '../../../state/api/moderation';
 import { useMe } from '../../../state/hooks';
-import type { EditionWithMovie } from '../../../utils/contract/edition';
-import type { Movie } from '../../../utils/contract/movie';
-import { counted, joined } from '../../../utils/contract/phrases';
-import type { RepairKind, SomeValues } from '../../../utils/contract/suggestion';
+import type { EditionWithMovie } from '../../../utils/contract/api/edition';
+import type { Movie } from '../../../utils/contract/api/movie';
+import { counted, joined } from '../../../utils/contract/common/phrases';
+import type { RepairKind, SomeValues } from '../../../utils/contract/api/suggestion';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { ALL_FIELDS, Comparison } from '../../tape/Comparison';

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { conductApi } from '../../../state/api/conduct';
 import { useMe } from '../../../state/hooks';
-import { newReport } from '../../../utils/contract/report';
+import { newReport } from '../../../utils/contract/api/report';
 import type { ScreenProps } from '../../../utils/routes';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/choices';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { moderationApi } from '../../../state/api/moderation';
-import type { Edition } from '../../../utils/contract/edition';
-import type { EditionReview } from '../../../utils/contract/moderation';
+import type { Edition } from '../../../utils/contract/api/edition';
+import type { EditionReview } from '../../../utils/contract/api/moderation';
 import { timeAgo } from '../../../utils/dates';
 import { editionWarnings, twinWarning } from '../../../utils/editionWarnings';
 import type { ScreenProps } from '../../../utils/routes';
-import { joined } from '../../../utils/contract/phrases';
+import { joined } from '../../../utils/contract/common/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { ALL_FIELDS, Comparison } from '../../tape/Comparison';
 import { MovieHeading } from '../../tape/MovieHeading';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { moderationApi } from '../../../state/api/moderation';
-import type { EditionWithMovie } from '../../../utils/contract/edition';
-import type { SuggestionReview } from '../../../utils/contract/moderation';
-import { repairKind } from '../../../utils/contract/suggestion';
+import type { EditionWithMovie } from '../../../utils/contract/api/edition';
+import type { SuggestionReview } from '../../../utils/contract/api/moderation';
+import { repairKind } from '../../../utils/contract/api/suggestion';
 import { editionWarnings, twinWarning } from '../../../utils/editionWarnings';
 import type { ScreenProps } from '../../../utils/routes';
 import { ALL_FIELDS, Comparison, differs, fieldsOf } from '../../tape/Comparison';

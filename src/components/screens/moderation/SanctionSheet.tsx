@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { conductApi, type Sanction } from '../../../state/api/conduct';
-import { explained } from '../../../utils/contract/moderation';
+import { explained } from '../../../utils/contract/api/moderation';
 import { Field } from '../../ui/Field';
 import { useOverlays } from '../../ui/Overlays';
 import { Sheet } from '../../ui/Sheet';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import type { Edition } from '../../../utils/contract/edition';
-import { EDITION_FIELDS, EDITION_TEXT_FIELDS } from '../../../utils/contract/editionFields';
+import type { Edition } from '../../../utils/contract/api/edition';
+import { EDITION_FIELDS, EDITION_TEXT_FIELDS } from '../../../utils/contract/fields/editionFields';
 import { TableField } from '../../tape/TableField';
 import { VERBATIM } from '../../ui/Field';
 import { Sheet } from '../../ui/Sheet';

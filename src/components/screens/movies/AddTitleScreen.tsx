@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { moviesApi } from '../../../state/api/movies';
-import { useCreation } from '../../../state/useCreation';
+import { useCreation } from '../../../state/forms/useCreation';
 import type {
   FoundMovie,
   MovieDetail,
   TitleFields as Title,
-} from '../../../utils/contract/movieSearch';
+} from '../../../utils/contract/api/movieSearch';
 import { rowKey } from '../../../utils/movieResults';
 import type { ScreenProps } from '../../../utils/routes';
 import { MovieRow } from '../../tape/MovieResultList';

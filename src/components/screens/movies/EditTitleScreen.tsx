@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { moviesApi } from '../../../state/api/movies';
-import { useMovie } from '../../../state/catalogHooks';
-import type { Movie } from '../../../utils/contract/movie';
+import { useMovie } from '../../../state/catalog/catalogHooks';
+import type { Movie } from '../../../utils/contract/api/movie';
 import type { ScreenProps } from '../../../utils/routes';
 import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useOwnedOrWanted } from '../../../state/useOwnedOrWanted';
-import type { EditionWithMovie } from '../../../utils/contract/edition';
-import { squeeze } from '../../../utils/contract/fold';
-import { uniqueBy } from '../../../utils/contract/groups';
+import { useOwnedOrWanted } from '../../../state/wants/useOwnedOrWanted';
+import type { EditionWithMovie } from '../../../utils/contract/api/edition';
+import { squeeze } from '../../../utils/contract/titles/fold';
+import { uniqueBy } from '../../../utils/contract/common/groups';
 import type { SearchPurpose } from '../../../utils/routes';
 import { FoundEditionRow } from '../../tape/EditionRow';
 import { Section, Stack } from '../../ui/layout';

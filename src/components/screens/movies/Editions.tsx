@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useChooseEdition } from '../../../state/useChooseEdition';
-import type { MovieDetail } from '../../../utils/contract/movieSearch';
+import { useChooseEdition } from '../../../state/catalog/useChooseEdition';
+import type { MovieDetail } from '../../../utils/contract/api/movieSearch';
 import type { SearchPurpose } from '../../../utils/routes';
 import { NOT_IDENTIFIED } from '../../../utils/text/tapeText';
 import { EditionRow } from '../../tape/EditionRow';

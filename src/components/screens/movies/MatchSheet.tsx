@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { moviesApi } from '../../../state/api/movies';
-import { useMovieSearch } from '../../../state/useMovieSearch';
-import type { Movie } from '../../../utils/contract/movie';
-import type { FoundMovie } from '../../../utils/contract/movieSearch';
+import { useMovieSearch } from '../../../state/catalog/useMovieSearch';
+import type { Movie } from '../../../utils/contract/api/movie';
+import type { FoundMovie } from '../../../utils/contract/api/movieSearch';
 import { onlyRows } from '../../../utils/movieResults';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { MoviePicker } from '../../tape/MoviePicker';

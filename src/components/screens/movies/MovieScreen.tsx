@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { reviewsApi } from '../../../state/api/reviews';
 import { wantsApi } from '../../../state/api/wants';
-import { useMovieAtOnce } from '../../../state/catalogHooks';
+import { useMovieAtOnce } from '../../../state/catalog/catalogHooks';
 import { useAppSelector } from '../../../state/hooks';
 import { useWants } from '../../../state/wants/useWants';
-import type { MovieDetail } from '../../../utils/contract/movieSearch';
-import { counted } from '../../../utils/contract/phrases';
-import type { Review } from '../../../utils/contract/review';
+import type { MovieDetail } from '../../../utils/contract/api/movieSearch';
+import { counted } from '../../../utils/contract/common/phrases';
+import type { Review } from '../../../utils/contract/api/review';
 import type { LoadablePages } from '../../../utils/loadable';
 import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
 import { copiesOfFilm } from '../../../utils/shelf/ownership';
@@ -90,13 +90,15 @@ function MovieBody({
           action={{ label: 'Edit', onPress: () => navigation.navigate('EditTitle', { movieId }) }}
         />
       )}
-      {movie.anothers && (
+      {movie.added_by_another && (
         <Notice text="Another collector added this title by hand. If you add a copy, you get a title of your own with the same words." />
       )}
       <Editions movie={movie} purpose={purpose} />
       <Section
         title="Reviews"
-        action={!movie.anothers && <Button kind="quiet" label="Rate/Review" onPress={rate} />}
+        action={
+          !movie.added_by_another && <Button kind="quiet" label="Rate/Review" onPress={rate} />
+        }
       >
         {own && <ReviewRow review={own} />}
       </Section>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { importsApi } from '../../../state/api/imports';
 import { moviesApi } from '../../../state/api/movies';
-import type { Movie } from '../../../utils/contract/movie';
+import type { Movie } from '../../../utils/contract/api/movie';
 import { itemsOf } from '../../../utils/loadable';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { Poster } from '../../tape/Poster';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useMe } from '../../../state/hooks';
-import type { Review } from '../../../utils/contract/review';
+import type { Review } from '../../../utils/contract/api/review';
 import { timeAgo } from '../../../utils/dates';
 import { ReportButton } from '../../tape/ReportButton';
 import { Avatar } from '../../ui/Avatar';

@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useAppSelector } from '../../../state/hooks';
 import { uncheckedText, useShelf } from '../../../state/shelf/useShelf';
-import type { Copy } from '../../../utils/contract/copy';
-import { counted } from '../../../utils/contract/phrases';
+import type { Copy } from '../../../utils/contract/api/copy';
+import { counted } from '../../../utils/contract/common/phrases';
 import { searchShelf } from '../../../utils/shelf/search';
 import { NearMisses } from '../../tape/NearMisses';
 import { TapeRow } from '../../tape/TapeRow';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import type * as z from 'zod';
-import { splitYear } from '../../../utils/contract/titleQuery';
+import { splitYear } from '../../../utils/contract/titles/titleQuery';
 import { titleForm } from '../../../utils/forms/titleForm';
 import { Chip } from '../../ui/choices';
 import { Field } from '../../ui/Field';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { conductApi } from '../../../state/api/conduct';
-import type { UserRef } from '../../../utils/contract/account';
+import type { UserRef } from '../../../utils/contract/api/account';
 import { Avatar } from '../../ui/Avatar';
 import { Chip } from '../../ui/choices';
 import { ListRow } from '../../ui/ListRow';

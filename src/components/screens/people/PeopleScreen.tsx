@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
 import { peopleApi } from '../../../state/api/people';
-import { useDebounced } from '../../../state/useDebounced';
-import { LIMITS } from '../../../utils/contract/limits';
+import { useDebounced } from '../../../state/forms/useDebounced';
+import { LIMITS } from '../../../utils/contract/fields/limits';
 import { SearchField } from '../../ui/Field';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';

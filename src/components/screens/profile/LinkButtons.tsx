@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { peopleApi } from '../../../state/api/people';
-import type { ShownProfile } from '../../../state/profileHooks';
-import type { Friendship } from '../../../utils/contract/people';
+import type { ShownProfile } from '../../../state/profile/profileHooks';
+import type { Friendship } from '../../../utils/contract/api/people';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { useOverlays } from '../../ui/Overlays';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useMe } from '../../../state/hooks';
-import type { ShownProfile } from '../../../state/profileHooks';
+import type { ShownProfile } from '../../../state/profile/profileHooks';
 import type { Connection } from '../../../utils/routes';
-import { numeral } from '../../../utils/contract/phrases';
+import { numeral } from '../../../utils/contract/common/phrases';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';

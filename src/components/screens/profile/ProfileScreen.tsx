@@ -10,9 +10,9 @@ import {
   useShelfOf,
   useTopTenOf,
   useVcrsOf,
-} from '../../../state/profileHooks';
+} from '../../../state/profile/profileHooks';
 import { refreshShelf } from '../../../state/shelf/refresh';
-import type { Copy } from '../../../utils/contract/copy';
+import type { Copy } from '../../../utils/contract/api/copy';
 import { itemsOf, type Loadable } from '../../../utils/loadable';
 import type { ScreenProps } from '../../../utils/routes';
 import { TapeCard, useTapeGrid } from '../../tape/TapeCard';

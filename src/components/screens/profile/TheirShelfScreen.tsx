@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { peopleApi } from '../../../state/api/people';
 import { useMe } from '../../../state/hooks';
-import { useDebounced } from '../../../state/useDebounced';
-import { LIMITS } from '../../../utils/contract/limits';
+import { useDebounced } from '../../../state/forms/useDebounced';
+import { LIMITS } from '../../../utils/contract/fields/limits';
 import type { ScreenProps } from '../../../utils/routes';
 import { ON_WANT_LIST } from '../../../utils/shelf/wanted';
 import { TapeCard, useTapeGrid } from '../../tape/TapeCard';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { Copy } from '../../../utils/contract/copy';
+import type { Copy } from '../../../utils/contract/api/copy';
 import { copySummary } from '../../../utils/text/tapeText';
 import { GradeBadge } from '../../tape/GradeBadge';
 import { Poster } from '../../tape/Poster';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Vcr } from '../../../utils/contract/vcr';
+import type { Vcr } from '../../../utils/contract/api/vcr';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useMe } from '../../../state/hooks';
-import { useVcrsOf } from '../../../state/profileHooks';
+import { useVcrsOf } from '../../../state/profile/profileHooks';
 import { Button } from '../../ui/Button';
 import { byId, PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';

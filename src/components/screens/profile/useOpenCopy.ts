@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useOpenMovie } from '../../../state/useOpenMovie';
-import type { Copy } from '../../../utils/contract/copy';
+import { useOpenMovie } from '../../../state/catalog/useOpenMovie';
+import type { Copy } from '../../../utils/contract/api/copy';
 
 /** Your own copy opens its form. Anybody else's opens its edition, or its film. */
 export function useOpenCopy(isOwn: boolean): (copy: Copy) => void {

@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
 import { useAppSelector } from '../../../state/hooks';
-import { useAddTitle } from '../../../state/useAddTitle';
-import { useMovieSearch } from '../../../state/useMovieSearch';
-import { useOpenMovie } from '../../../state/useOpenMovie';
-import type { BarcodeHint } from '../../../utils/contract/edition';
+import { useAddTitle } from '../../../state/catalog/useAddTitle';
+import { useMovieSearch } from '../../../state/catalog/useMovieSearch';
+import { useOpenMovie } from '../../../state/catalog/useOpenMovie';
+import type { BarcodeHint } from '../../../utils/contract/api/edition';
 import { itemsOf } from '../../../utils/loadable';
 import { rowKey } from '../../../utils/movieResults';
 import { copiesTitled, ownedLine } from '../../../utils/shelf/ownership';

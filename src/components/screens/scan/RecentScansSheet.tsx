@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { scansReplaced } from '../../../state/recentScans';
+import { scansReplaced } from '../../../state/scan/recentScans';
 import { uncheckedText, useShelf } from '../../../state/shelf/useShelf';
 import { timeAgo } from '../../../utils/dates';
 import { copiesWithBarcode } from '../../../utils/shelf/ownership';
-import { joined } from '../../../utils/contract/phrases';
+import { joined } from '../../../utils/contract/common/phrases';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';

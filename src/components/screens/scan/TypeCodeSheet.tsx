@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { hasValidCheckDigit, readTypedBarcode } from '../../../utils/contract/barcode';
-import { barcodeQuery } from '../../../utils/contract/edition';
+import { hasValidCheckDigit, readTypedBarcode } from '../../../utils/contract/tapes/barcode';
+import { barcodeQuery } from '../../../utils/contract/api/edition';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { Sheet } from '../../ui/Sheet';

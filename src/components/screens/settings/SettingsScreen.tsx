@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { accountApi } from '../../../state/api/account';
 import { useMe } from '../../../state/hooks';
-import { signUpInput } from '../../../utils/contract/account';
+import { signUpInput } from '../../../utils/contract/api/account';
 import { Button } from '../../ui/Button';
 import { Toggle } from '../../ui/choices';
 import { Field, VERBATIM } from '../../ui/Field';

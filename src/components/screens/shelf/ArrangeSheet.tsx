@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useAppSelector } from '../../../state/hooks';
-import { usePreferences } from '../../../state/usePreferences';
-import { mapTable, namesOf, pick } from '../../../utils/contract/fieldTable';
-import { foldText } from '../../../utils/contract/fold';
-import { LIMITS } from '../../../utils/contract/limits';
+import { usePreferences } from '../../../state/shelf/usePreferences';
+import { mapTable, namesOf, pick } from '../../../utils/contract/fields/fieldTable';
+import { foldText } from '../../../utils/contract/titles/fold';
+import { LIMITS } from '../../../utils/contract/fields/limits';
 import { filingKey } from '../../../utils/shelf/copyKeys';
 import { type Facet, FACETS, SWITCHES, tallyOf } from '../../../utils/shelf/filters';
 import { type Sort, SORTS } from '../../../utils/shelf/sorts';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
 import { useShelf } from '../../../state/shelf/useShelf';
-import { type BulkChanges, changesFor, type OwnChanges } from '../../../utils/contract/bulk';
-import type { Copy } from '../../../utils/contract/copy';
-import type { CopyValues } from '../../../utils/contract/copyFields';
-import { namesOf, pick } from '../../../utils/contract/fieldTable';
-import { counted } from '../../../utils/contract/phrases';
+import { type BulkChanges, changesFor, type OwnChanges } from '../../../utils/contract/api/bulk';
+import type { Copy } from '../../../utils/contract/api/copy';
+import type { CopyValues } from '../../../utils/contract/fields/copyFields';
+import { namesOf, pick } from '../../../utils/contract/fields/fieldTable';
+import { counted } from '../../../utils/contract/common/phrases';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { useOverlays } from '../../ui/Overlays';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { counted } from '../../../utils/contract/phrases';
+import { counted } from '../../../utils/contract/common/phrases';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { usePreferences } from '../../../state/usePreferences';
-import type { Copy } from '../../../utils/contract/copy';
-import { GRADE_FIELDS } from '../../../utils/contract/grade';
+import { usePreferences } from '../../../state/shelf/usePreferences';
+import type { Copy } from '../../../utils/contract/api/copy';
+import { GRADE_FIELDS } from '../../../utils/contract/tapes/grade';
 import { shownDetails } from '../../../utils/shelf/copyKeys';
 import { type Sort, SORTS } from '../../../utils/shelf/sorts';
 import { CopyMarks } from '../../tape/CopyMarks';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { preferred } from '../../../state/preferences';
+import { preferred } from '../../../state/shelf/preferences';
 import { filterCopies, NO_FILTER } from '../../../utils/shelf/filters';
 import { searchShelf } from '../../../utils/shelf/search';
 

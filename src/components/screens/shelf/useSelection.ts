@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import type { Copy } from '../../../utils/contract/copy';
+import type { Copy } from '../../../utils/contract/api/copy';
 import { toggled } from '../../../utils/toggled';
 
 export interface Selection {

@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShelf } from '../../../state/shelf/useShelf';
-import type { Copy } from '../../../utils/contract/copy';
-import { LIMITS } from '../../../utils/contract/limits';
-import { TOP_TEN_FULL } from '../../../utils/contract/topTen';
+import type { Copy } from '../../../utils/contract/api/copy';
+import { LIMITS } from '../../../utils/contract/fields/limits';
+import { TOP_TEN_FULL } from '../../../utils/contract/api/topTen';
 import { searchShelf } from '../../../utils/shelf/search';
 import { sortCopies } from '../../../utils/shelf/sorts';
 import { NearMisses } from '../../tape/NearMisses';

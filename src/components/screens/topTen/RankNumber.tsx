@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-import { LIMITS } from '../../../utils/contract/limits';
+import { LIMITS } from '../../../utils/contract/fields/limits';
 import { Text } from '../../ui/Text';
 
 const HEIGHT = 36;

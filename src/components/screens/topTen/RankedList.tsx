@@ -2,7 +2,7 @@ import { type ReactElement, useLayoutEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import type { Copy } from '../../../utils/contract/copy';
+import type { Copy } from '../../../utils/contract/api/copy';
 import { announce } from '../../../utils/device/announce';
 import { moved } from '../../../utils/reorder';
 import { useDrag } from './drag';

@@ -11,8 +11,8 @@ import Animated, {
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
-import type { Copy } from '../../../utils/contract/copy';
-import { joined } from '../../../utils/contract/phrases';
+import type { Copy } from '../../../utils/contract/api/copy';
+import { joined } from '../../../utils/contract/common/phrases';
 import { copySummary, describeCopy, gradeText } from '../../../utils/text/tapeText';
 import { Poster } from '../../tape/Poster';
 import { IconButton } from '../../ui/Button';

@@ -1,6 +1,6 @@
 import { topTenApi } from '../../../state/api/topTen';
 import { useMe } from '../../../state/hooks';
-import type { Copy } from '../../../utils/contract/copy';
+import type { Copy } from '../../../utils/contract/api/copy';
 import { useReplace } from '../../ui/useReplace';
 
 export const idsOf = (copies: Copy[]): string[] => copies.map((copy) => copy.id);

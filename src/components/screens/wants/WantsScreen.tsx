@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useWantList } from '../../../state/wants/useWants';
-import type { Want } from '../../../utils/contract/want';
+import type { Want } from '../../../utils/contract/api/want';
 import { onePage } from '../../../utils/loadable';
 import { searchWants } from '../../../utils/shelf/wanted';
 import { WantRow } from '../../tape/Wants';

@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { COPY_FIELDS } from '../fields/copyFields';
+import { edition, editionInput, editionValues } from './edition';
+import { id, timestamp } from '../fields/values';
+import { columnOf } from '../fields/fieldTable';
+import { movie } from './movie';
+
+/** Naming an edition also sets its movie. Naming only a movie leaves the edition not identified. */
+export const copyChanges = z
+  .object({
+    ...columnOf(COPY_FIELDS, 'input'),
+    /** Edition details that no edition of the copy holds. A `barcode` in it is the copy's own. */
+    edition_hint: editionInput.partial().nullable(),
+    edition_id: id.nullable(),
+    movie_id: id,
+  })
+  .partial();
+export type CopyChanges = z.input<typeof copyChanges>;
+
+export const newCopy = copyChanges
+  .extend({ id: id.optional() })
+  .refine((copy) => copy.edition_id ?? copy.movie_id, {
+    path: ['movie_id'],
+    error: 'Choose an edition or a movie.',
+  });
+export type NewCopy = z.input<typeof newCopy>;
+
+/** A copy in any reply. To anyone but the owner, `edition_hint` and the private fields are blank. */
+export const copy = z
+  .object({
+    ...columnOf(COPY_FIELDS, 'reply'),
+    id: z.string(),
+    movie,
+    /** Null when it is not identified, or when the viewer may not see it. */
+    edition: edition.nullable(),
+    overall_grade: z.number().nullable(),
+    created_at: timestamp,
+    updated_at: timestamp,
+    edition_hint: editionValues.partial().nullable(),
+  })
+  .meta({ id: 'Copy' });
+export type Copy = z.infer<typeof copy>;
