@@ -17,7 +17,7 @@ test.each([
   expect([status, headers.get(API_LEVEL_HEADER)]).toEqual([expected, `${API_LEVEL}`]);
 });
 
-test('a missing route answers with the message that apps know it by, also with no token', async () => {
+test('a missing route answers with the code that apps know it by, also with no token', async () => {
   const { body } = await apiClient(server.url).send('GET', '/not-written-yet');
-  expect(body.error.message).toBe(NO_SUCH_ROUTE);
+  expect(body.error.code).toBe(NO_SUCH_ROUTE);
 });

@@ -63,7 +63,9 @@ test('any unknown choice in any reply has a stand-in, apart from those that say 
         at(reply, holder)[path.at(-1)] = 'from_the_future';
         const { success, data } = parseAcrossVersions(schema, reply);
         tried++;
-        if (path.includes('layout') && success) continue;
+        const isEditionStatus = path.at(-1) === 'status' && 'movie_id' in at(reply, holder);
+        if (isEditionStatus) expect(at(data, path)).toBeUndefined();
+        if (isEditionStatus || (path.includes('layout') && success)) continue;
         if (!at(data, holder)) losses.add(`${name}.${path.at(-1)}: ${success ? 'row' : 'reply'}`);
       }
     }
@@ -108,10 +110,18 @@ test('a change gains no fields that it did not touch', () => {
   expect(parseAcrossVersions(change, sent).data.after).toStrictEqual({ case_type: 'other' });
 });
 
-test('counts of unknown kinds are left out, and missing ones are zero', () => {
-  const sent = { ...sample(importPreview), counts: { matched: 3, doubtful: 2 } };
-  const { counts } = parseAcrossVersions(importPreview, sent).data;
-  expect([counts.matched, counts.waiting, 'doubtful' in counts]).toEqual([3, 0, false]);
+test('counts of unknown kinds are left out', () => {
+  const preview = sample(importPreview);
+  const sent = { ...preview, counts: { ...preview.counts, doubtful: 2 } };
+  expect(parseAcrossVersions(importPreview, sent).data).toEqual(preview);
+});
+
+test('an edition of an unknown status is not read, and its tape stays on the shelf', () => {
+  const page = sample(shelfPage);
+  page.items[0].edition.status = 'disputed';
+  expect(parseAcrossVersions(shelfPage, page).data.items).toEqual([
+    { ...page.items[0], edition: null },
+  ]);
 });
 
 test('a union with no tag passes over unknown rows too', () => {

@@ -8,7 +8,7 @@ import { Refusal } from './refusal';
 const UNREADABLE = new Refusal(400, 'invalid', 'The request could not be read. Send valid JSON.');
 
 const BY_STATUS: Record<number, Refusal> = {
-  404: new Refusal(404, 'not_found', NO_SUCH_ROUTE),
+  404: new Refusal(404, NO_SUCH_ROUTE, 'There is nothing at that address.'),
   413: new Refusal(413, 'too_large', 'That is more than the server takes in one request.'),
   415: new Refusal(415, 'unsupported_type', 'This address does not take that kind of content.'),
   429: new Refusal(429, 'rate_limited', 'Too many requests. Wait a minute, then try again.'),

@@ -20,9 +20,6 @@ import { segment } from './request';
 const reply = importPreview.extend({ layout: layout.nullable() });
 export type ImportPreview = z.infer<typeof reply>;
 
-/** A server from before groups knows only states. */
-export type RowFilter = Partial<Record<'group' | 'state', RowGroup>>;
-
 const providesTags = ['Imports' as const];
 const invalidatesTags = providesTags;
 const onQueryStarted = onReply(refreshShelf);
@@ -42,11 +39,11 @@ export const importsApi = api.injectEndpoints({
       query: (id) => ({ path: `/imports/${segment(id)}`, query: { limit: 0 }, reply }),
       providesTags,
     }),
-    importRows: build.infiniteQuery<Page<ImportRow>, { id: string } & RowFilter, Cursor>({
+    importRows: build.infiniteQuery<Page<ImportRow>, { id: string; group: RowGroup }, Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg: { id, ...filter }, pageParam: cursor }) => ({
+      query: ({ queryArg: { id, group }, pageParam: cursor }) => ({
         path: `/imports/${id}`,
-        query: { ...filter, cursor, limit: 50 },
+        query: { group, cursor, limit: 50 },
         reply,
       }),
       transformResponse: ({ rows, next_cursor }: ImportPreview) => ({ items: rows, next_cursor }),

@@ -1,11 +1,10 @@
 import type * as z from 'zod';
-import { API_LEVEL, FIRST_API_LEVEL, NO_SUCH_ROUTE } from '../../utils/contract/api/apiLevel';
+import { API_LEVEL, NO_SUCH_ROUTE } from '../../utils/contract/api/apiLevel';
 import { errorReply } from '../../utils/contract/api/errors';
 import { type Failure, FailureError, FAULT, UNREACHABLE } from '../../utils/failure';
 import { isObject } from '../../utils/json';
 import { parseAcrossVersions } from '../../utils/versions/parseAcrossVersions';
-import { unsavedFields } from '../../utils/versions/unsavedFields';
-import { UPDATE_SERVER, updateAdvice } from '../../utils/versions/updateAdvice';
+import { UPDATE_APP, UPDATE_SERVER } from '../../utils/versions/updateAdvice';
 
 export interface Answer {
   status: number;
@@ -19,7 +18,8 @@ export function serverLevelOf({ status, levelHeader, body }: Answer): number | n
   const stated = Number(levelHeader);
   if (status >= 300 && !errorReply.safeParse(body).success) return null;
   if (stated > 0) return stated;
-  return isObject(body) || status === 204 ? FIRST_API_LEVEL : null;
+  // The first level had no header.
+  return isObject(body) || status === 204 ? 1 : null;
 }
 
 const outdated = (message: string): FailureError => new FailureError({ kind: 'outdated', message });
@@ -27,17 +27,8 @@ const outdated = (message: string): FailureError => new FailureError({ kind: 'ou
 function failureOf({ status, body }: Answer, level: number): Failure {
   const { error } = errorReply.parse(body);
   if (status >= 500) return { kind: 'fault', message: error.message };
-  const advice = updateAdvice(level);
-  if (advice && error.message === NO_SUCH_ROUTE) return { kind: 'outdated', message: advice };
-  // The app checked this input by its own rules, so the server may lack a field or a choice.
-  if (level < API_LEVEL && error.code === 'invalid') {
-    return {
-      kind: 'refused',
-      status,
-      code: error.code,
-      message: `${error.message} The cause may be that the server is older than this app.`,
-    };
-  }
+  if (level > API_LEVEL && error.code === NO_SUCH_ROUTE)
+    return { kind: 'outdated', message: UPDATE_APP };
   return { kind: 'refused', status, ...error };
 }
 
@@ -45,21 +36,15 @@ function failureOf({ status, body }: Answer, level: number): Failure {
 export function requireSuccess(answer: Answer): void {
   const level = serverLevelOf(answer);
   if (level === null) throw new FailureError(answer.status < 300 ? UNREACHABLE : FAULT);
+  if (level < API_LEVEL) throw outdated(UPDATE_SERVER);
   if (answer.status >= 300) throw new FailureError(failureOf(answer, level));
 }
 
-/** Reads a success, passing over what this app does not know. `sent` is the request's body. */
-export function readReply<Reply>(schema: z.ZodType<Reply>, answer: Answer, sent: unknown): Reply {
+/** Reads a success, passing over what this app does not know. */
+export function readReply<Reply>(schema: z.ZodType<Reply>, answer: Answer): Reply {
   const result = parseAcrossVersions(schema, answer.body);
-  if (!result.success) {
-    const advice = updateAdvice(serverLevelOf(answer));
-    // Between equals this is a bug, which whoever catches it reports.
-    throw advice
-      ? outdated(advice)
-      : new Error(`A reply broke the contract: ${result.error.message}`);
-  }
-  const unsaved = unsavedFields(sent, answer.body);
-  if (unsaved.length > 0)
-    throw outdated(`Saved, but without “${unsaved.join('”, “')}”. ${UPDATE_SERVER}`);
-  return result.data;
+  if (result.success) return result.data;
+  if (Number(answer.levelHeader) > API_LEVEL) throw outdated(UPDATE_APP);
+  // Between equals this is a bug, which whoever catches it reports.
+  throw new Error(`A reply broke the contract: ${result.error.message}`);
 }

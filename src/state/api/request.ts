@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type * as z from 'zod';
-import { API_LEVEL_HEADER } from '../../utils/contract/api/apiLevel';
+import { API_LEVEL, API_LEVEL_HEADER } from '../../utils/contract/api/apiLevel';
 import { askForLocalNetwork } from '../../utils/device/network';
 import {
   FailureError,
@@ -93,6 +93,9 @@ export async function request<Reply>(store: Store, call: Call<Reply>): Promise<R
   const { session } = store.getState();
   if (!session.online) throw new FailureError(session.current ? OFFLINE : UNREACHABLE);
   const isSameAccount = rememberAccount(store);
+  // An older server would save a write without the fields that it lacks, so ask if it still is one.
+  if ((call.body ?? call.file) && (session.serverLevel ?? API_LEVEL) < API_LEVEL)
+    await request(store, { path: '/health' });
   const answer = await send(session, call);
   // A slow reply for somebody who has since signed out must go nowhere.
   if (!isSameAccount()) throw new FailureError(UNREACHABLE);
@@ -110,7 +113,7 @@ export async function request<Reply>(store: Store, call: Call<Reply>): Promise<R
     throw error;
   }
   if (call.reply === 'file') return answer.body as Reply;
-  return call.reply ? readReply(call.reply, answer, call.body) : (null as Reply);
+  return call.reply ? readReply(call.reply, answer) : (null as Reply);
 }
 
 /** For an id that came from a link, which must stay one part of the path. */

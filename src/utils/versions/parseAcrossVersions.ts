@@ -33,11 +33,10 @@ function mendUnion(schema: z.ZodUnion, value: unknown): unknown {
   return UNKNOWN;
 }
 
-/** A count for each choice, say: unknown choices are left out, and missing ones are zero. */
+/** A count for each choice, say: unknown choices are left out. */
 function mendRecord({ keyType, valueType }: z.ZodRecord, value: JsonObject): unknown {
   const names = keyType instanceof z.ZodEnum ? keyType.options : Object.keys(value);
-  const blank = valueType instanceof z.ZodNumber ? 0 : undefined;
-  return Object.fromEntries(names.map((name) => [name, mend(valueType, value[name] ?? blank)]));
+  return Object.fromEntries(names.map((name) => [name, mend(valueType, value[name])]));
 }
 
 /** Changes only what another version would explain. Anything else is left for the schema to refuse. */
@@ -61,7 +60,7 @@ function mend(schema: z.core.$ZodType, value: unknown): unknown {
 }
 
 /**
- * Reads what a newer or an older version wrote. A missing field or an unknown choice reads as its
+ * Reads what a newer server sent, or an earlier app cached. A missing field or an unknown choice reads as its
  * stand-in. Where it has none, the nearest thing that may be null is null, or else the row that
  * holds it is left out of its list. The result always fits the contract's strict schema.
  */

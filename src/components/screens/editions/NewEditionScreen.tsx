@@ -2,13 +2,13 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { editionsApi } from '../../../state/api/editions';
 import { useMovie } from '../../../state/catalog/catalogHooks';
-import { useAppSelector } from '../../../state/hooks';
 import { useChooseEdition } from '../../../state/catalog/useChooseEdition';
 import { useCreation } from '../../../state/forms/useCreation';
-import { barcode, readTypedBarcode } from '../../../utils/contract/tapes/barcode';
+import { useAppSelector } from '../../../state/hooks';
 import type { Edition } from '../../../utils/contract/api/edition';
-import type { EditionFields as Values } from '../../../utils/contract/fields/editionFields';
 import type { MovieDetail } from '../../../utils/contract/api/movieSearch';
+import type { EditionFields as Values } from '../../../utils/contract/fields/editionFields';
+import { barcode, readTypedBarcode } from '../../../utils/contract/tapes/barcode';
 import { BLANK_EDITION, isBlankEdition } from '../../../utils/editionWarnings';
 import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
 import { ownBarcode } from '../../../utils/shelf/copyKeys';
@@ -43,7 +43,7 @@ function NewEditionForm({
   );
   const scan = editionsApi.endpoints.editionsByBarcode.useQueryState(purpose.barcode ?? skipToken);
   const form = useEditionForm({
-    ...scan.currentData?.hints?.[0]?.details,
+    ...scan.currentData?.hints[0]?.details,
     ...copy?.edition_hint,
     barcode: copy ? ownBarcode(copy) : purpose.barcode,
   });

@@ -88,7 +88,7 @@ export function ImportPreviewScreen({
   const hasRows = preview && Object.values(preview.counts).some((count) => count > 0);
   if (
     preview?.status === 'ready' ||
-    (preview?.status === 'done' && (hasRows || (preview.groups && preview.can_commit)))
+    (preview?.status === 'done' && (hasRows || preview.can_commit))
   ) {
     return <Preview preview={preview} wayOut={wayOut} />;
   }

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type ImportPreview, importsApi } from '../../../state/api/imports';
-import { namesOf } from '../../../utils/contract/fields/fieldTable';
 import type { ImportRow } from '../../../utils/contract/api/imports';
 import { counted, numeral } from '../../../utils/contract/common/phrases';
+import { namesOf } from '../../../utils/contract/fields/fieldTable';
 import { itemsOf } from '../../../utils/loadable';
 import { UPDATE_APP } from '../../../utils/versions/updateAdvice';
 import { Button } from '../../ui/Button';
@@ -29,16 +29,12 @@ interface Props {
 
 /** The rows by group: all of them before the commit, and the unsettled ones after it. */
 export function Preview({ preview, wayOut }: Props): ReactElement {
-  const { id, counts, warning, layout, source, status } = preview;
+  const { id, counts, groups: sizes, warning, layout, source, status } = preview;
   const { toast } = useOverlays();
-  const sizes = preview.groups ?? { ...counts, update: 0, want: 0, owned: 0 };
   const groups = namesOf(GROUP_NAMES).filter((name) => sizes[name] > 0);
   const [chosen, setChosen] = useState<ShownGroup>();
   const group = groups.find((name) => name === chosen) ?? groups[0] ?? 'matched';
-  const rows = importsApi.useImportRowsInfiniteQuery({
-    id,
-    [preview.groups ? 'group' : 'state']: group,
-  });
+  const rows = importsApi.useImportRowsInfiniteQuery({ id, group });
   const [sheet, setSheet] = useState<ImportRow | 'columns'>();
   const close = (): void => setSheet(undefined);
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Decision } from '../../../utils/contract/api/moderation';
-import { timeAgo } from '../../../utils/dates';
 import { joined } from '../../../utils/contract/common/phrases';
+import { timeAgo } from '../../../utils/dates';
 import { editionName } from '../../../utils/text/tapeText';
 import { ChangeLines } from '../../tape/ChangeLines';
 import { Chip } from '../../ui/choices';
@@ -28,7 +28,7 @@ const ACTS: Partial<Record<string, string>> = {
 export function DecisionRow({ decision, onTakeBack }: Props): ReactElement {
   const navigation = useNavigation();
   const { edition, verdict, proposal, taken_back_at, take_back_obstacle: obstacle } = decision;
-  const act = ACTS[decision.action ?? ''];
+  const act = ACTS[decision.action];
   const quote = proposal?.reason ?? decision.quote;
   const people = [
     (proposal ?? !act) && `Sent by ${nameOf(decision.author)}`,

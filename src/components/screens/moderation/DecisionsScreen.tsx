@@ -11,20 +11,17 @@ import { DecisionRow } from './DecisionRow';
 export function DecisionsScreen(): ReactElement {
   const { confirm, toast } = useOverlays();
   const [sendTakeBack] = moderationApi.useTakeBackMutation();
-  const takeBack = useAction(
-    async ({ id, suggestion_id, verdict, action = 'edition' }: Decision) => {
-      const returns = action === 'edition' || suggestion_id !== null;
-      const also =
-        !suggestion_id && verdict === 'approved'
-          ? ', with any that were rejected as its duplicates'
-          : '';
-      const text = `What it changed is undone${returns ? `, and the item returns to the queue${also}` : ''}.`;
-      if (!(await confirm({ title: 'Take this decision back?', text, action: 'Take back' })))
-        return;
-      await sendTakeBack(id).unwrap();
-      toast(returns ? 'It is back in the queue' : 'It is taken back');
-    },
-  );
+  const takeBack = useAction(async ({ id, suggestion_id, verdict, action }: Decision) => {
+    const returns = action === 'edition' || suggestion_id !== null;
+    const also =
+      !suggestion_id && verdict === 'approved'
+        ? ', with any that were rejected as its duplicates'
+        : '';
+    const text = `What it changed is undone${returns ? `, and the item returns to the queue${also}` : ''}.`;
+    if (!(await confirm({ title: 'Take this decision back?', text, action: 'Take back' }))) return;
+    await sendTakeBack(id).unwrap();
+    toast(returns ? 'It is back in the queue' : 'It is taken back');
+  });
   return (
     <Screen fixed title="History">
       <PagedList

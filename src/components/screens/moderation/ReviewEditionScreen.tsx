@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { moderationApi } from '../../../state/api/moderation';
 import type { Edition } from '../../../utils/contract/api/edition';
 import type { EditionReview } from '../../../utils/contract/api/moderation';
+import { joined } from '../../../utils/contract/common/phrases';
 import { timeAgo } from '../../../utils/dates';
 import { editionWarnings, twinWarning } from '../../../utils/editionWarnings';
 import type { ScreenProps } from '../../../utils/routes';
-import { joined } from '../../../utils/contract/common/phrases';
 import { editionName } from '../../../utils/text/tapeText';
 import { ALL_FIELDS, Comparison } from '../../tape/Comparison';
 import { MovieHeading } from '../../tape/MovieHeading';
@@ -45,7 +45,7 @@ function EditionUnderReview({
   const [sheet, setSheet] = useState<'tidy' | 'duplicate'>();
   const close = (): void => setSheet(undefined);
   const [twin] = edition.twins;
-  const rejections = edition.status === 'pending' ? (edition.earlier_rejections ?? []) : [];
+  const rejections = edition.status === 'pending' ? edition.earlier_rejections : [];
   const warnings = [
     ...rejections.map(
       ({ created_at, note }) =>

@@ -36,7 +36,7 @@ function SuggestionUnderReview({ suggestion, edition, reload }: Props): ReactEle
     { ...suggestion, name: `the suggestion for ${edition.movie.title}` },
     reload,
   );
-  const { after, status, author, edition_then: then = suggestion.before, twins = [] } = suggestion;
+  const { after, status, author, edition_then: then, twins } = suggestion;
   const repair = repairKind.safeParse(suggestion.target_type).data;
   const proposed = { ...edition, ...after };
   const changed = fieldsOf(after);

@@ -37,9 +37,9 @@ export function useDecision(
     const { data: next } = await findNext({ queue, after: id });
     if (next?.id) navigation.setParams({ id: next.id });
     else navigation.goBack();
-    toast(
-      `${verdict.action === 'approve' ? 'Approved' : 'Rejected'}: ${name}`,
-      decision_id ? { label: 'Undo', onPress: () => undo.run(decision_id) } : undefined,
-    );
+    toast(`${verdict.action === 'approve' ? 'Approved' : 'Rejected'}: ${name}`, {
+      label: 'Undo',
+      onPress: () => undo.run(decision_id),
+    });
   }, true);
 }

@@ -100,7 +100,7 @@ export function useScanner(start: string | undefined): Scanner {
 
   const { currentData, error, isFetching } = found;
   const editions = error || isFetching ? undefined : currentData?.items;
-  const hint = editions?.length === 0 ? currentData?.hints?.[0] : undefined;
+  const hint = editions?.length === 0 ? currentData?.hints[0] : undefined;
   const copies = useAppSelector((state) => state.shelf.copies);
   const scan = code
     ? {

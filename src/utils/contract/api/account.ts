@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { isStorableText, text, timestamp } from '../fields/values';
 import { LIMITS } from '../fields/limits';
+import { isStorableText, text, timestamp } from '../fields/values';
 
 export const username = z
   .string('Enter a username.')
@@ -71,7 +71,7 @@ export const me = userRef
     is_moderator: z.boolean(),
     shelf_public: z.boolean(),
     /** Why the account is suspended, if it is. */
-    suspension_note: z.string().nullable().optional(),
+    suspension_note: z.string().nullable(),
     created_at: timestamp,
   })
   .meta({ id: 'Me' });

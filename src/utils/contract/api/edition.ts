@@ -1,10 +1,10 @@
 import * as z from 'zod';
-import { userRef } from './account';
-import { barcode } from '../tapes/barcode';
 import { EDITION_FIELDS } from '../fields/editionFields';
-import { id, text, timestamp } from '../fields/values';
 import { columnOf } from '../fields/fieldTable';
 import { LIMITS } from '../fields/limits';
+import { id, text, timestamp } from '../fields/values';
+import { barcode } from '../tapes/barcode';
+import { userRef } from './account';
 import { movie } from './movie';
 import { countedPageQuery, pageOf } from './paging';
 
@@ -62,7 +62,7 @@ export const barcodeHint = z
 export type BarcodeHint = z.infer<typeof barcodeHint>;
 
 export const barcodeLookup = pageOf(editionWithMovie).extend({
-  hints: z.array(barcodeHint).optional(),
+  hints: z.array(barcodeHint),
 });
 export type BarcodeLookup = z.infer<typeof barcodeLookup>;
 

@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import { COPY_FIELDS } from '../fields/copyFields';
-import { edition } from './edition';
-import { id, timestamp } from '../fields/values';
 import { columnOf } from '../fields/fieldTable';
 import { LIMITS } from '../fields/limits';
+import { COLUMN_NAMES } from '../fields/sheetColumns';
+import { id, timestamp } from '../fields/values';
+import { edition } from './edition';
 import { movie, movieParams } from './movie';
 import { pageOf } from './paging';
-import { COLUMN_NAMES } from '../fields/sheetColumns';
 
 export const FILE_TOO_LARGE = `A file can be ${LIMITS.import.bytes / 2 ** 20} MB at most. Split it in two.`;
 
@@ -86,7 +86,7 @@ export const importPage = pageOf(importSummary);
 export const importPreview = importSummary.extend({
   layout,
   counts: z.record(rowState, z.number()),
-  groups: z.record(rowGroup, z.number()).nullable(),
+  groups: z.record(rowGroup, z.number()),
   /** What to know before the commit, or why the import failed. */
   warning: z.string().nullable(),
   /** False when there is nothing to commit, or too much. */

@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { userRef } from './account';
-import { barcode } from '../tapes/barcode';
-import { type Edition, editionDetail, editionInput, editionWithMovie } from './edition';
-import { id, optionalText, text, timestamp } from '../fields/values';
 import { LIMITS } from '../fields/limits';
+import { id, optionalText, text, timestamp } from '../fields/values';
+import { barcode } from '../tapes/barcode';
+import { userRef } from './account';
+import { type Edition, editionDetail, editionInput, editionWithMovie } from './edition';
 import { movie, movieParams } from './movie';
 import { pageOf } from './paging';
 import { change, repairKind, suggestion } from './suggestion';
@@ -67,54 +67,49 @@ export const editionReview = submittedEdition.extend({
   twins: z.array(twin),
   record,
   /** Those that its creator has answered by sending it again, newest first. */
-  earlier_rejections: z
-    .array(z.object({ note: z.string().nullable(), created_at: timestamp }))
-    .optional(),
+  earlier_rejections: z.array(z.object({ note: z.string().nullable(), created_at: timestamp })),
 });
 export type EditionReview = z.infer<typeof editionReview>;
 
 /** `twins` are those that the edition would gain. */
-export const suggestionReview = suggestion.extend({ record, twins: z.array(twin).optional() });
+export const suggestionReview = suggestion.extend({ record, twins: z.array(twin) });
 export type SuggestionReview = z.infer<typeof suggestionReview>;
 
 export const queueCounts = z.object({
   editions: z.number(),
   suggestions: z.number(),
-  reports: z.number().optional(),
+  reports: z.number(),
 });
 export type QueueCounts = z.infer<typeof queueCounts>;
 
 export const decision = change
   .extend({
-    action: z
-      .enum([
-        'edition',
-        'suggestion',
-        ...repairKind.options,
-        'review_remove',
-        'user_suspend',
-        'report_dismiss',
-      ])
-      .optional(),
+    action: z.enum([
+      'edition',
+      'suggestion',
+      ...repairKind.options,
+      'review_remove',
+      'user_suspend',
+      'report_dismiss',
+    ]),
     /** Whose conduct it was about, and the words in question. */
-    person: userRef.nullable().optional(),
-    quote: z.string().nullable().optional(),
-    by_operator: z.boolean().optional(),
+    person: userRef.nullable(),
+    quote: z.string().nullable(),
+    by_operator: z.boolean(),
     suggestion_id: z.string().nullable(),
     verdict: z.enum(['approved', 'rejected']),
     note: z.string().nullable(),
     taken_back_at: timestamp.nullable(),
     moderator: userRef.nullable(),
-    author: userRef.nullable().optional(),
-    taken_back_by: userRef.nullable().optional(),
+    author: userRef.nullable(),
+    taken_back_by: userRef.nullable(),
     /** What a suggestion asked for, whatever became of it. */
     proposal: change
       .pick({ before: true, after: true })
-      .extend({ reason: z.string(), target_type: z.string().optional() })
-      .nullable()
-      .optional(),
+      .extend({ reason: z.string(), target_type: z.string() })
+      .nullable(),
     /** Why the viewer cannot take it back. Null if they can. */
-    take_back_obstacle: z.string().nullable().optional(),
+    take_back_obstacle: z.string().nullable(),
     /** Null for an act that was not about an edition. */
     edition: editionWithMovie.nullable(),
   })
@@ -123,7 +118,7 @@ export type Decision = z.infer<typeof decision>;
 export const decisionPage = pageOf(decision);
 
 /** Comes with the item that was decided, for taking that back. */
-export const decided = z.object({ decision_id: z.string().optional() });
+export const decided = z.object({ decision_id: z.string() });
 export type Decided = z.infer<typeof decided>;
 
 export const nextItem = z.object({ id: z.string().nullable() });

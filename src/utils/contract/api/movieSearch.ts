@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { edition } from './edition';
-import { id, text, year } from '../fields/values';
 import { LIMITS } from '../fields/limits';
+import { id, text, year } from '../fields/values';
+import { edition } from './edition';
 import { movie } from './movie';
 import { pageOf } from './paging';
 import { review } from './review';
@@ -43,7 +43,7 @@ export const movieDetail = movie
     /** Approved editions, and the viewer's own. */
     editions: z.array(edition),
     /** Where `/movies/:id/editions` goes on, if there are more. */
-    editions_cursor: z.string().nullish(),
+    editions_cursor: z.string().nullable(),
     average_rating: z.number().nullable(),
     review_count: z.number(),
     my_review: review.nullable(),

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { userRef } from './account';
-import { oneToTen, optionalText, timestamp } from '../fields/values';
 import { LIMITS } from '../fields/limits';
+import { oneToTen, optionalText, timestamp } from '../fields/values';
+import { userRef } from './account';
 import { pageOf } from './paging';
 
 export const reviewInput = z.object({
@@ -25,7 +25,7 @@ export const review = z
     rating: z.number(),
     body: z.string().nullable(),
     /** Why a moderator removed it. Only its author then sees the review. */
-    removal_note: z.string().nullable().optional(),
+    removal_note: z.string().nullable(),
     created_at: timestamp,
     updated_at: timestamp,
   })

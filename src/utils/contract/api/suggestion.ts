@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { LIMITS } from '../fields/limits';
+import { id, text, timestamp, year } from '../fields/values';
 import { userRef } from './account';
 import { editionInput, editionValues, editionWithMovie, reviewStatus } from './edition';
-import { id, text, timestamp, year } from '../fields/values';
-import { LIMITS } from '../fields/limits';
 import { movie } from './movie';
 import { titleFields } from './movieSearch';
 import { pageOf } from './paging';
@@ -94,8 +94,8 @@ export const suggestion = change
     version: z.number(),
     author: userRef.nullable(),
     /** The whole target as it was when the suggestion was made, and whether any of it has changed. */
-    edition_then: someValues.optional(),
-    target_changed: z.boolean().optional(),
+    edition_then: someValues,
+    target_changed: z.boolean(),
     /** The target as it is now. */
     edition: editionWithMovie.nullable(),
   })
@@ -104,9 +104,7 @@ export type Suggestion = z.infer<typeof suggestion>;
 
 export const suggestionPage = pageOf(suggestion);
 
-const explainedChanges = z.array(
-  change.extend({ reason: z.string(), target_type: z.string().optional() }),
-);
+const explainedChanges = z.array(change.extend({ reason: z.string(), target_type: z.string() }));
 export const editionActivity = z.object({
   suggestions: explainedChanges,
   history: explainedChanges,
