@@ -3,14 +3,15 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { accountRoutes } from './features/accounts/routes';
 import { signInRoutes } from './features/accounts/signInRoutes';
 import { signUpRoutes } from './features/accounts/signUpRoutes';
+import { changeRoutes } from './features/changes/routes';
+import { contributionRoutes } from './features/editions/contributionRoutes';
 import { editionRoutes } from './features/editions/routes';
+import { suggestionRoutes } from './features/editions/suggestionRoutes';
 import { feedRoutes } from './features/feed/routes';
 import { healthRoutes } from './features/health/routes';
 import { importRoutes } from './features/imports/routes';
-import { contributionRoutes } from './features/editions/contributionRoutes';
 import { reportRoutes } from './features/moderation/reportRoutes';
 import { moderationRoutes } from './features/moderation/routes';
-import { suggestionRoutes } from './features/editions/suggestionRoutes';
 import { posterRoutes } from './features/movies/posterRoutes';
 import { movieRoutes } from './features/movies/routes';
 import { blockRoutes } from './features/people/blockRoutes';
@@ -46,6 +47,7 @@ const FEATURES: Feature[] = [
   editionRoutes,
   shelfRoutes,
   bulkRoutes,
+  changeRoutes,
   wantRoutes,
   contributionRoutes,
   suggestionRoutes,

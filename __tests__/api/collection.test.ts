@@ -34,7 +34,11 @@ test('a change to many is all or nothing, and reaches other devices', async () =
     expect(
       (await owner.send('POST', path, { copy_ids: idsOf([...copies, foreign]), changes })).status,
     ).toBe(403);
-  await sqlAs(server, other)`select edit_copies(${{ [copies[0].id]: changes }})`;
+  await sqlAs(
+    server,
+    other,
+  )`select edit_copies(gen_random_uuid(), 'edit', ${JSON.stringify([{ ids: idsOf(copies), patch: changes }])}),
+    delete_copies(gen_random_uuid(), ${idsOf(copies)})`;
   expect(await owner.all('/shelf')).toEqual(before.items);
 
   await owner.post('/copies/bulk-edit', { copy_ids: idsOf(copies), changes });
@@ -45,6 +49,7 @@ test('a change to many is all or nothing, and reaches other devices', async () =
   ]);
   expect(await owner.post('/copies/bulk-delete', { copy_ids: idsOf(copies) })).toEqual({
     count: 2,
+    change_id: expect.any(String),
   });
 });
 
@@ -56,8 +61,11 @@ test('many copies cannot be put on another’s pending edition, even by SQL', as
     (await owner.send('POST', '/copies/bulk-set', { copies: [{ id, edition_id }] })).status,
   ).toBe(404);
   await expect(
-    sqlAs(server, owner)`select edit_copies(${{ [id]: { edition_id, movie_id } }})`,
-  ).rejects.toMatchObject({ code: 'VH404' });
+    sqlAs(
+      server,
+      owner,
+    )`select edit_copies(gen_random_uuid(), 'edit', ${JSON.stringify([{ ids: [id], patch: { edition_id, movie_id } }])})`,
+  ).rejects.toMatchObject({ code: '42501' });
 });
 
 test('hiding copies takes away every trace of them, and showing them brings their events back', async () => {

@@ -70,17 +70,17 @@ test('a change touches only its fields, and a change of edition keeps the rest',
     grade_box: 5,
     price_paid: 0,
     found_on: '2025-12-10',
-    edition_hint: { barcode: '12345678' },
+    edition_hint: { studio: 'RCA' },
   });
   const kept = { grade_box: 5, price_paid: '0.00', found_on: '2025-12-10', notes: 'Later' };
   expect(await owner.patch(`/copies/${id}`, { notes: 'Later' })).toMatchObject({
     ...kept,
-    edition_hint: { barcode: '12345678' },
+    edition_hint: { studio: 'RCA' },
   });
   expect(await owner.patch(`/copies/${id}`, { edition_id: edition.id })).toMatchObject({
     ...kept,
     movie: edition.movie,
-    edition_hint: null,
+    edition_hint: { studio: 'RCA' },
   });
   expect(await owner.patch(`/copies/${id}`, { edition_id: null })).toMatchObject({
     ...kept,

@@ -12,18 +12,20 @@ import { serverForFile } from '../support/serverForFile';
 
 const { server } = await serverForFile();
 const [first, second] = [newBarcode(), newBarcode()];
-const both = (barcode) => ({ barcode, edition_hint: { barcode } });
+const alone = (barcode) => ({ barcode, edition_hint: null });
 
-test('a copy’s barcode and its hint’s stay equal, whichever is written', async () => {
+test('a barcode among a copy’s details is its own, and is stored once', async () => {
   const owner = await signUp(server);
   const [copy] = await addCopies(owner, ['Krull'], { edition_hint: { barcode: first } });
   const change = (fields) => owner.patch(`/copies/${copy.id}`, fields);
-  expect(copy).toMatchObject(both(first));
-  expect(await change({ barcode: second })).toMatchObject(both(second));
-  expect(await change({ barcode: null })).toMatchObject(both(null));
-  expect(await change({ edition_hint: { barcode: first } })).toMatchObject(both(first));
-  expect(await change({ edition_hint: { barcode: null } })).toMatchObject(both(null));
-  expect(await change({ ...both(first), barcode: second })).toMatchObject(both(second));
+  expect(copy).toMatchObject(alone(first));
+  expect(await change({ barcode: second })).toMatchObject(alone(second));
+  expect(await change({ barcode: null })).toMatchObject(alone(null));
+  expect(await change({ edition_hint: { barcode: first } })).toMatchObject(alone(first));
+  expect(await change({ edition_hint: { barcode: null } })).toMatchObject(alone(null));
+  expect(await change({ edition_hint: { barcode: first }, barcode: second })).toMatchObject(
+    alone(second),
+  );
   const { barcode, edition_hint } = await change({ edition_hint: { studio: 'RCA' } });
   expect([barcode, edition_hint]).toEqual([second, { studio: 'RCA' }]);
 });
@@ -48,7 +50,7 @@ test('a withdrawn edition leaves its barcode only to copies that have none', asy
   await owner.delete(`/editions/${edition_id}`);
   const shelf = await owner.all('/shelf');
   expect(added.map(({ id }) => shelf.find((copy) => copy.id === id))).toMatchObject(
-    [first, first, second].map(both),
+    [first, first, second].map((barcode) => ({ barcode })),
   );
 });
 
@@ -71,7 +73,7 @@ test('imported rows give copies their barcodes', async () => {
   await owner.post(`/imports/${id}/commit`);
   expect(await owner.all('/shelf')).toMatchObject([
     { barcode: known, edition: { id: edition.id } },
-    both(unknown),
+    alone(unknown),
   ]);
 });
 

@@ -64,7 +64,8 @@ test('excel-europe.csv gives four copies, and the tape’s year finds the film',
     {
       movie: { tmdb_id: 103 },
       notes: 'Condition: =great',
-      edition_hint: { barcode: '086112005539', big_box: true },
+      barcode: '086112005539',
+      edition_hint: { big_box: true },
     },
   ]);
   expect(preview.rows[1].messages).toEqual([expect.stringContaining('rounded this barcode')]);

@@ -36,14 +36,18 @@ describe.each([
   [
     'editions',
     EDITION_FIELDS,
-    'id movie_id status version created_at changed_xid number_key search_words merged_into',
+    'id movie_id status version created_at changed_xid number_key studio_key distributor_key search_words merged_into',
   ],
   [
     'copies',
     pick(COPY_FIELDS, SHARED_COPY_FIELDS),
     'id owner_id movie_id edition_id overall_grade import_id imported_at created_at updated_at changed_xid',
   ],
-  ['copy_details', pick(COPY_FIELDS, PRIVATE_COPY_FIELDS), 'copy_id owner_id edition_hint'],
+  [
+    'copy_details',
+    pick(COPY_FIELDS, PRIVATE_COPY_FIELDS),
+    'copy_id owner_id edition_hint confirmed_details',
+  ],
 ])('%s agrees with its field table', (table, fields: Record<string, Field>, bookkeeping) => {
   test('in its columns, their types and their defaults', async () => {
     const columns = await query<Record<string, string>>(
@@ -106,9 +110,10 @@ test('a suggestion can change every field of an edition, and be taken back', asy
 
 test('every field is saved, shown to the right people, exported and imported', async () => {
   const [owner, other] = [await signUp(server), await signUp(server)];
+  const { barcode, ...edition_hint } = mapTable(EDITION_FIELDS, sampleOf);
   const values = {
     ...mapTable(COPY_FIELDS, sampleOf),
-    edition_hint: mapTable(EDITION_FIELDS, sampleOf),
+    edition_hint,
   };
   expect(await addCopies(owner, ['Krull'], values)).toMatchObject([values]);
   const csv = await owner.get('/shelf/export.csv');

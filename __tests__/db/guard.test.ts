@@ -45,14 +45,23 @@ test('secrets and flags are out of reach', async () => {
 });
 
 test('another’s rows cannot be written, or pointed at when hidden', async () => {
-  const [copy] = await addCopies(owner, ['Krull']);
+  const [copy, deleted] = await addCopies(owner, ['Krull', 'Tron']);
+  await owner.delete(`/copies/${deleted.id}`);
   const pending = await submitEdition(owner);
   await owner.post('/vcrs', { brand: 'JVC' });
   await owner.put('/movies/111/review', { rating: 5 });
   const before = await owner.get('/account/export.json');
 
-  await as`update copies set grade_box = 1`;
-  await as`delete from copies`;
+  await expect(as`update copies set grade_box = 1`).rejects.toMatchObject(DENIED);
+  await expect(as`delete from copies`).rejects.toMatchObject(DENIED);
+  await as`select erase_deleted(${[deleted.id]}), restore_copy(${deleted.id})`;
+  await expect(as`select undo_step(${before.history[0].change_id})`).rejects.toMatchObject({
+    code: 'VH404',
+  });
+  expect(
+    await as`select id from changes union all select copy_id from copy_changes
+    union all select id from deleted_documents(${[deleted.id]})`,
+  ).toEqual([]);
   await as`update reviews set rating = 1`;
   await as`delete from vcrs`;
   await as`update users set shelf_public = false`;
@@ -63,7 +72,7 @@ test('another’s rows cannot be written, or pointed at when hidden', async () =
     as`insert into copies (owner_id, movie_id) values (${owner.id}, ${copy.movie.id})`,
   ).rejects.toMatchObject(DENIED);
   await expect(
-    as`insert into copies (movie_id, edition_id) values (${pending.movie_id}, ${pending.id})`,
+    as`select add_copy(gen_random_uuid(), ${{ movie_id: pending.movie_id, edition_id: pending.id }})`,
   ).rejects.toMatchObject(DENIED);
   await expect(
     as`insert into editions (movie_id) values (${pending.movie_id})`,

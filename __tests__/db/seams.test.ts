@@ -16,7 +16,7 @@ test('every function that is named in SQL exists', async () => {
   );
   const known = new Set(rows.map(({ name }) => (name as string).replace('public.', '')));
   const named = readdirSync('server', { recursive: true, encoding: 'utf8' })
-    .filter((file) => /\.(ts|sql)$/.test(file))
+    .filter((file) => /\.(ts|sql)$/.test(file) && !file.startsWith('migrations'))
     .flatMap((file) =>
       [
         ...readFileSync(`server/${file}`, 'utf8').matchAll(/(private\.\w+|\b[a-z]+_[a-z_]+)\(/g),

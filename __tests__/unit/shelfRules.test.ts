@@ -69,11 +69,11 @@ test('two values of one field mean either, and two fields mean both', () => {
     { case_type: 'other', market: 'rental' },
   ];
   const copies = hints.map((edition_hint) => sampleCopy('Krull', { edition_hint }));
-  expect(filterCopies(copies, { ...NO_FILTER, formats: ['Clamshell', 'Slipcase'] })).toEqual(
+  expect(filterCopies(copies, { ...NO_FILTER, formats: ['clamshell', 'slipcase'] })).toEqual(
     copies.slice(0, 2),
   );
   expect(
-    filterCopies(copies, { ...NO_FILTER, formats: ['Clamshell', 'Slipcase', 'Rental'] }),
+    filterCopies(copies, { ...NO_FILTER, formats: ['clamshell', 'slipcase', 'rental'] }),
   ).toEqual(copies.slice(0, 1));
 });
 
@@ -90,7 +90,7 @@ test('locations and prices sort as numbers, with blanks last both ways', () => {
     'Box 10',
     null,
   ]);
-  expect(sortCopies(copies, 'price', true).map(({ price_paid }) => price_paid)).toEqual([
+  expect(sortCopies(copies, 'price_paid', true).map(({ price_paid }) => price_paid)).toEqual([
     '0.00',
     '9.50',
     '100.00',

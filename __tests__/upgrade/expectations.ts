@@ -12,10 +12,18 @@ export function contains(now, then): boolean {
   return fields.every(([name, value]) => contains(now[name], value));
 }
 
+/** A copy's barcode is no longer repeated among its details. */
+const withBarcodeOnce = (stored) =>
+  JSON.parse(JSON.stringify(stored), (_, value) => {
+    if (!value?.edition_hint || !('barcode' in value.edition_hint)) return value;
+    const { barcode, ...rest } = value.edition_hint;
+    return { ...value, barcode, edition_hint: Object.keys(rest).length > 0 ? rest : null };
+  });
+
 export function assertEveryRowKept(then, now, borrowedId?: string) {
-  for (const [table, rows] of Object.entries<object[]>(then)) {
-    // Search keys are made from the titles.
-    if (table === 'private.title_keys') continue;
+  for (const [table, rows] of Object.entries<object[]>(withBarcodeOnce(then))) {
+    // Search keys are made from the titles, and format 2 checks that its imports can still be undone.
+    if (['private.title_keys', 'public.import_updates'].includes(table)) continue;
     for (const { movie_id, ...row } of rows) {
       // What was built on another's title has a title of its own, as format 1 checks.
       const kept = movie_id && movie_id !== borrowedId ? { movie_id, ...row } : row;
@@ -34,7 +42,7 @@ export async function assertStillWorks(url: string, fixture) {
     token,
     path,
     body: { sync_token, ...body },
-  } of fixture.replies) {
+  } of withBarcodeOnce(fixture.replies)) {
     const reply = await apiClient(url, token).get(path);
     // The changelog's step for a program that reads an import.
     if (reply.counts && !body.groups) reply.counts.matched += reply.counts.new_title;
@@ -51,7 +59,10 @@ export async function assertStillWorks(url: string, fixture) {
   const changes = await owner.get(`/shelf/changes?since=${fixture.synced.sync_token}`);
   if (!changes.reset)
     assert(
-      contains(shelf, applyChanges(fixture.synced.items, changes.changed, changes.deleted_ids)),
+      contains(
+        shelf,
+        applyChanges(withBarcodeOnce(fixture.synced.items), changes.changed, changes.deleted_ids),
+      ),
     );
   for (const [q, title] of [
     ['トトロ', 'となりのトトロ'],

@@ -137,6 +137,8 @@ async function checkRepairs(collector, moderator, { repairs, before, editions })
   ];
   assert(contains((await collector.all('/shelf')).map(held), before.shelf.map(held)));
   assert(contains((await collector.all('/wants')).map(held), before.wants.map(held)));
+  for (const q of ['a&e', 'nordisk'])
+    assert.equal((await collector.get(`/editions/search?q=${encodeURIComponent(q)}`)).total, 1);
   for (const [at, { movie_id }] of editions.entries())
     assert.equal((await collector.get(`/movies/${movie_id}`)).my_review.body, `Review ${at}`);
 }

@@ -17,6 +17,13 @@ end $$;
 create function iso(instant timestamptz) returns text language sql stable
 return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
+create function numeral(count jsonb) returns text language sql stable
+return to_char(count::bigint, 'FM999,999,999');
+
+-- An id that the same text always gives.
+create function private.id_from(source text) returns uuid language sql immutable
+return overlay(overlay(md5(source) placing '4' from 13) placing '8' from 17)::uuid;
+
 create function cursor_after(instant timestamptz, id uuid) returns text language sql stable
 return (extract(epoch from instant) * 1000)::bigint::text || '_' || id::text;
 
@@ -28,7 +35,7 @@ return json_build_object(
   'next_cursor', case when cardinality(ids) > page_size then cursor_after(times[page_size], ids[page_size]) end
 );
 
-grant execute on function refuse, iso, cursor_after, page_document, viewer_id, match_key to vhs_app;
+grant execute on function refuse, iso, numeral, cursor_after, page_document, viewer_id to vhs_app;
 
 -- `changed_xid` names the transaction that last changed what a shelf shows of a row. Comparing it
 -- with a snapshot finds every change since, in whatever order the transactions committed.

@@ -31,7 +31,7 @@ grant execute on function can_build_on to vhs_app;
 -- creator's that the viewer may see.
 create function can_see_use_of_movie(movie uuid) returns boolean language plpgsql stable as $$
 begin
-  return exists (select from copies where movie_id = movie)
+  return exists (select from shelved_copies where movie_id = movie)
     or exists (select from editions where movie_id = movie)
     or exists (select from reviews where movie_id = movie)
     or exists (select from suggestions where pending_movie_id = movie);

@@ -48,8 +48,9 @@ begin
   new.version := old.version + 1;
   return new;
 end $$;
+-- Storing its search keys is no change to an edition.
 create trigger next_version before update on editions for each row
-execute function private.next_version();
+when (old.search_words is not null or new.search_words is null) execute function private.next_version();
 create trigger stamp_change before update on editions for each row
 execute function private.stamp_change();
 
@@ -94,7 +95,7 @@ grant execute on function current_edition to vhs_app;
 -- Private shelves count too, which is why it is only ever a number.
 create function edition_owner_count(edition uuid) returns int
 language sql stable security definer set search_path = public, pg_temp as $$
-  select count(distinct owner_id)::int from copies
+  select count(distinct owner_id)::int from shelved_copies
   where edition_id = edition and (not hidden or owner_id = viewer_id()) and owner_id not in (select unseen_user_ids())
     and viewer_id() is not null and exists (
       select from editions e join edition_submissions s on s.edition_id = e.id

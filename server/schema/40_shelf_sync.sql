@@ -3,11 +3,13 @@
 create policy own_read on deleted_copies for select using (owner_id = (select viewer_id()));
 grant select on deleted_copies to vhs_app;
 
+-- For those that go with no way back. `delete_copies` has recorded the others.
 create function private.record_deletions() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   insert into deleted_copies (owner_id, copy_id)
   select removed.owner_id, removed.id from removed join users on users.id = removed.owner_id
+  where not exists (select from deleted_copies where copy_id = removed.id and contents is not null)
   on conflict (owner_id, copy_id) do update set deleted_at = default, changed_xid = default;
   return null;
 end $$;
@@ -58,7 +60,7 @@ return (
   ))
   from (
     select created_at, id, row_number() over newest as place, lead(id) over newest is null as is_last
-    from copies where owner_id = (select viewer_id()) window newest as (order by created_at desc, id desc)
+    from shelved_copies where owner_id = (select viewer_id()) window newest as (order by created_at desc, id desc)
   ) shelf
 );
 
@@ -80,21 +82,21 @@ begin
   end if;
 
   changed := array(
-    select id from copies
+    select id from shelved_copies
     where owner_id = viewer
       and changed_xid >= oldest_unseen and not pg_visible_in_snapshot(changed_xid, seen)
     union
-    select c.id from editions e join copies c on c.edition_id = e.id and c.owner_id = viewer
+    select c.id from editions e join shelved_copies c on c.edition_id = e.id and c.owner_id = viewer
     where e.changed_xid >= oldest_unseen and not pg_visible_in_snapshot(e.changed_xid, seen)
     union
-    select c.id from movies m join copies c on c.movie_id = m.id and c.owner_id = viewer
+    select c.id from movies m join shelved_copies c on c.movie_id = m.id and c.owner_id = viewer
     where m.changed_xid >= oldest_unseen and not pg_visible_in_snapshot(m.changed_xid, seen)
   );
   deleted := array(
     select copy_id from deleted_copies
     where owner_id = viewer
       and changed_xid >= oldest_unseen and not pg_visible_in_snapshot(changed_xid, seen)
-      and not exists (select from copies where id = copy_id and owner_id = viewer)
+      and not exists (select from shelved_copies where id = copy_id and owner_id = viewer)
   );
   if cardinality(changed) + cardinality(deleted) > most then
     return '{"reset":true}';
@@ -104,7 +106,7 @@ begin
     'reset', false,
     'changed', array(select document from copy_documents where id = any (changed)),
     'deleted_ids', deleted,
-    'total', (select count(*) from copies where owner_id = viewer),
+    'total', (select count(*) from shelved_copies where owner_id = viewer),
     'sync_token', token
   );
 end $$;

@@ -101,7 +101,7 @@ begin
   return (
     select coalesce(json_object_agg(id, json_build_object(
       'overview', overview,
-      'on_shelf', (select true from copies where movie_id = m.id and owner_id = viewer_id() limit 1) is true
+      'on_shelf', (select true from shelved_copies where movie_id = m.id and owner_id = viewer_id() limit 1) is true
     )), '{}')
     from movies m where id = any (ids)
   );
@@ -117,7 +117,7 @@ begin
     where viewer_id() is not null and id = any (array(
       select movie_id from unnest(keys) start, private.title_keys where key >= start and key < start || chr(1114111)
       intersect
-      select movie_id from copies where owner_id = shelf_owner and (not hidden or owner_id = viewer_id())
+      select movie_id from private.visible_copies(shelf_owner)
     ))
   );
 end $$;

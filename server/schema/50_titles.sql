@@ -3,15 +3,18 @@
 -- Moves what `whose` attached to one movie onto another, or what anybody did if `whose` is null.
 -- Somebody who reviewed both gets one review with both texts. If those are too long for one, or one
 -- of them was removed, they stay apart.
-create function private.move_contents(old_movie uuid, new_movie uuid, whose uuid) returns void
+create function private.move_contents(kind text, old_movie uuid, new_movie uuid, whose uuid, details jsonb) returns void
 language plpgsql as $$
 begin
-  update editions set movie_id = new_movie
-  where movie_id = old_movie and (
-    whose is null or id in (select edition_id from edition_submissions where created_by = whose)
+  perform private.move_to_film(
+    kind, new_movie,
+    array(
+      select id from editions where movie_id = old_movie
+        and (whose is null or id in (select edition_id from edition_submissions where created_by = whose))
+    ),
+    array(select id from copies where movie_id = old_movie and edition_id is null and owner_id = coalesce(whose, owner_id)),
+    details
   );
-  update copies set movie_id = new_movie
-  where movie_id = old_movie and edition_id is null and owner_id = coalesce(whose, owner_id);
   update wants set movie_id = new_movie
   where movie_id = old_movie and edition_id is null and owner_id = coalesce(whose, owner_id);
   with pairs as materialized (
@@ -32,14 +35,24 @@ begin
   update movies set merged_into = new_movie where merged_into = old_movie;
 end $$;
 
--- Moves them for good: the old movie goes, unless something still needs it.
-create function private.move_to_movie(old_movie uuid, new_movie uuid, whose uuid) returns void
+create function private.delete_unused_titles(ids uuid[]) returns void language sql
+begin atomic
+  delete from movies m where id = any (ids) and not exists (select from private.movie_references where movie_id = m.id);
+end;
+
+-- An import adds a title in the transaction that adds its first copy or want.
+create function private.came_with_import(movie uuid, imported_at timestamptz) returns boolean language sql stable as $$
+  select exists (select from public.movies where id = movie and created_by = public.viewer_id() and cached_at = imported_at)
+$$;
+
+-- Moves them for good: the old movie goes, unless something still needs it, and its id leads to the new.
+create function private.move_to_movie(old_movie uuid, new_movie uuid, whose uuid, details jsonb default '{}') returns void
 language plpgsql as $$
 begin
-  perform private.move_contents(old_movie, new_movie, whose);
+  perform private.move_contents(case when whose is null then 'merge' else 'match' end, old_movie, new_movie, whose, details);
   delete from reviews where movie_id = old_movie and is_appended;
-  delete from movies m
-  where id = old_movie and not exists (select from private.movie_references where movie_id = m.id);
+  perform private.keep_remains(old_movie, whose, new_movie, details);
+  perform private.delete_unused_titles(array[old_movie]);
 end $$;
 
 -- Stores a film as TMDB gave it. `former_id` is the id that TMDB dropped in its favour, if any.
@@ -104,7 +117,7 @@ create function titles_to_match(most int) returns json
 language sql stable security definer set search_path = public, pg_temp as $$
   select coalesce(json_agg(listed), '[]') from (
     select id, title, release_year as year, imdb_id, claimed_tmdb_id as tmdb_id, (
-      select min((edition_hint ->> 'release_year')::int) from copies c join copy_details on copy_id = c.id
+      select min((edition_hint ->> 'release_year')::int) from shelved_copies c join copy_details on copy_id = c.id
       where c.movie_id = m.id
     ) as release_year
     from movies m where created_by = viewer_id() and not is_public order by title limit most

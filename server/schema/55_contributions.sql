@@ -11,13 +11,15 @@ begin
   end if;
 end $$;
 
-create function private.apply_changes(edition uuid, changes jsonb) returns void language sql
-begin atomic
-  update editions e set (movie_id, status, {{edition_fields}}) = (
-    select movie_id, status, {{edition_fields}} from jsonb_populate_record(e, changes)
+create function private.apply_changes(edition uuid, changes jsonb) returns void language plpgsql as $$
+begin
+  perform private.move_to_film('move', (changes ->> 'movie_id')::uuid, array[id], '{}')
+  from editions where id = edition and movie_id <> (changes ->> 'movie_id')::uuid;
+  update editions e set (status, {{edition_fields}}) = (
+    select status, {{edition_fields}} from jsonb_populate_record(e, changes)
   )
   where e.id = edition;
-end;
+end $$;
 
 -- The edition's present values of the fields that `changes` names.
 create function private.values_of(edition editions, changes jsonb) returns jsonb language sql stable
@@ -75,25 +77,16 @@ begin
   perform private.set_verdict(edition, null, null, null);
 end $$;
 
--- Leaves the copies of an edition not identified, with its details for finding another.
-create function private.unidentify_copies(edition editions) returns void language plpgsql as $$
-declare
-  details jsonb := private.details_of(edition);
-begin
-  with freed as (
-    update copies set edition_id = null where edition_id = edition.id returning id, owner_id
-  )
-  insert into copy_details as kept (copy_id, owner_id, edition_hint, barcode)
-  select id, owner_id, details, edition.barcode from freed
-  on conflict (copy_id) do update set edition_hint = details || coalesce(kept.edition_hint, '{}'),
-    barcode = coalesce(kept.barcode, excluded.barcode);
-end $$;
-
+-- Its copies stay, not identified, with its details for finding another.
 create function withdraw_edition(edition uuid) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  target editions := private.lock_own_submission(edition);
 begin
-  perform private.unidentify_copies(private.lock_own_submission(edition));
+  set constraints copy_on_edition deferred;
   delete from editions where id = edition;
+  perform private.leave_edition('withdraw', target);
+  set constraints copy_on_edition immediate;
 end $$;
 
 create policy author_or_moderator_read on suggestions for select using (

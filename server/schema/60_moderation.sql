@@ -60,12 +60,6 @@ begin
   );
   perform private.require_only(tidied, '{ {{edition_text_fields}} }');
   tidied := private.without_unchanged(target, tidied);
-  if exists (
-    select from jsonb_each_text(tidied)
-    where match_key(coalesce(value, '')) <> match_key(coalesce(to_jsonb(target) ->> key, ''))
-  ) then
-    perform refuse(400, 'not_tidying', 'Tidying may change only letter case, spacing and punctuation.');
-  end if;
   if twin is not null and not exists (select from editions where id = twin and status = 'approved') then
     perform refuse(400, 'invalid', 'It can only be a duplicate of an approved edition.', 'duplicate_of');
   end if;

@@ -3,24 +3,28 @@
 create function private.is_repair(action text) returns boolean language sql immutable
 return action in ('edition_merge', 'edition_retire', 'movie_merge', 'movie_rename');
 
+create function private.is_repaired(movie uuid, edition uuid) returns boolean language plpgsql stable as $$
+begin
+  return exists (select from movies where id = movie and merged_into is not null)
+    or exists (select from editions where id = edition and status in ('merged', 'retired'));
+end $$;
+
 -- A write that waited for a repair's lock must not land on what the repair has just emptied. It fails
 -- as a serialization error, so the request runs again and finds what was kept.
 create function private.refuse_repaired() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  if exists (select from written w where (select merged_into from movies where id = w.movie_id) is not null) then
-    raise serialization_failure;
-  end if;
   if tg_table_name in ('copies', 'wants') then
-    if exists (select from written w where (select status from editions where id = w.edition_id) in ('merged', 'retired')) then
-      raise serialization_failure;
-    end if;
+    perform from (select distinct movie_id, edition_id from written) subject where private.is_repaired(movie_id, edition_id);
+  else
+    perform from written where private.is_repaired(movie_id, null);
+  end if;
+  if found then
+    raise serialization_failure;
   end if;
   return null;
 end $$;
 create trigger refuse_repaired after insert on copies referencing new table as written
-for each statement execute function private.refuse_repaired();
-create trigger refuse_repaired_edit after update on copies referencing new table as written
 for each statement execute function private.refuse_repaired();
 create trigger refuse_repaired after insert on editions referencing new table as written
 for each statement execute function private.refuse_repaired();
@@ -53,7 +57,7 @@ end $$;
 
 create function private.record_moves(made decisions) returns void language sql
 begin atomic
-  insert into private.repair_moves
+  insert into private.repair_moves (decision_id, row_id, owner_id)
   select made.id, id, owner_id from (
     select id, owner_id, movie_id, edition_id from copies
     union all select id, owner_id, movie_id, edition_id from wants
@@ -66,16 +70,10 @@ begin atomic
   union all select made.id, id, null from suggestions where target_id = made.edition_id and status = 'pending';
 end;
 
-create function private.remove_edition(removed editions, kept editions) returns void language plpgsql as $$
+create function private.remove_edition(decision uuid, removed editions, kept editions) returns void language plpgsql as $$
 begin
-  if kept.id is null then
-    perform private.unidentify_copies(removed);
-  else
-    update copies set (movie_id, edition_id) = (kept.movie_id, kept.id) where edition_id = removed.id;
-  end if;
   update wants set (movie_id, edition_id) = (coalesce(kept.movie_id, movie_id), kept.id) where edition_id = removed.id;
-  update import_rows set (movie_id, edition_id) = (coalesce(kept.movie_id, movie_id), kept.id)
-  where edition_id = removed.id;
+  update import_rows set movie_id = kept.movie_id where edition_id = removed.id and kept.id is not null;
   update editions set merged_into = kept.id where merged_into = removed.id and kept.id is not null;
   update suggestions
   set status = 'rejected', reviewer_id = viewer_id(), version = version + 1,
@@ -83,6 +81,13 @@ begin
   where target_id = removed.id and status = 'pending';
   update editions set status = case when kept.id is null then 'retired' else 'merged' end, merged_into = kept.id
   where id = removed.id;
+
+  perform private.lock_shelves(array(select owner_id from private.repair_moves where decision_id = decision));
+  update private.repair_moves set before = (select private.subject_of(s) from copy_states s where id = row_id)
+  where decision_id = decision;
+  perform private.leave_edition(case when kept.id is null then 'retire' else 'merge' end, removed);
+  update private.repair_moves set after = (select private.subject_of(s) from copy_states s where id = row_id)
+  where decision_id = decision;
 end $$;
 
 create function private.rename_movie(movie uuid, naming jsonb) returns void language sql
@@ -122,10 +127,10 @@ begin
   end if;
   perform private.record_moves(made);
   if action = 'movie_merge' then
-    perform private.move_contents(movie, kept, null);
+    perform private.move_contents('merge', movie, kept, null, '{}');
     update movies set merged_into = kept where id = movie;
   else
-    perform private.remove_edition(e, (select k from editions k where id = kept)) from editions e where id = edition;
+    perform private.remove_edition(made.id, e, (select k from editions k where id = kept)) from editions e where id = edition;
   end if;
   return made.id;
 end $$;
@@ -151,7 +156,7 @@ language sql stable security definer set search_path = public, pg_temp as $$
   select require_moderator();
   select json_build_object(
     'editions', (select count(*) from editions where movie_id = target and status = 'approved'),
-    'copies', (select count(*) from copies where target in (movie_id, edition_id) and not hidden),
+    'copies', (select count(*) from shelved_copies where target in (movie_id, edition_id) and not hidden),
     'wants', (
       select count(*) from wants
       where movie_id = coalesce((select movie_id from editions where id = target), target) and target in (movie_id, edition_id)
@@ -175,21 +180,27 @@ begin
 end $$;
 
 -- Only what is still where the repair put it goes back.
-create function private.restore_edition(edition uuid, moved uuid[]) returns void language plpgsql as $$
+create function private.restore_edition(edition uuid, moves private.repair_moves[]) returns void language plpgsql as $$
 declare
   former editions := (select e from editions e where id = edition for update);
   details jsonb := private.details_of(former);
+  moved uuid[] := array(select row_id from unnest(moves));
 begin
   update editions set status = 'approved', merged_into = null where id = edition;
   update editions set merged_into = edition where id = any (moved) and merged_into = former.merged_into;
-  update copies set (movie_id, edition_id) = (former.movie_id, edition)
-  where id = any (moved) and (edition_id = former.merged_into or (edition_id is null and movie_id = former.movie_id));
+  perform private.lock_shelves(array(select owner_id from unnest(moves)));
+  perform private.write_copies(null, 'take_back', array_agg(id), array_agg(
+    case when private.subject_of(s) - 'barcode' = after - 'barcode' then before - 'barcode' else jsonb_build_object(
+      'edition_hint', (select jsonb_object_agg(key, value) from jsonb_each(edition_hint) where value <> details -> key)
+    ) end || jsonb_build_object(
+      'movie_id', former.movie_id, 'edition_id', edition,
+      'barcode', case when barcode = after ->> 'barcode' then before ->> 'barcode' else barcode end
+    )
+  ))
+  from unnest(moves) join copy_states s on id = row_id
+  where edition_id = former.merged_into or (edition_id is null and movie_id = former.movie_id and former.merged_into is null);
   update wants set (movie_id, edition_id) = (former.movie_id, edition)
   where id = any (moved) and (edition_id = former.merged_into or (edition_id is null and movie_id = former.movie_id));
-  update copy_details set edition_hint = (
-    select jsonb_object_agg(key, value) from jsonb_each(edition_hint - 'barcode') where value <> details -> key
-  )
-  where copy_id = any (array(select id from copies where edition_id = edition)) and edition_hint is not null;
   update suggestions set status = 'pending', reviewer_id = null, review_note = null, version = version + 1
   where id = any (moved) and (suggested_movie_id is null or exists (select from movies where id = suggested_movie_id));
 end $$;
@@ -199,8 +210,10 @@ declare
   kept uuid := (select merged_into from movies where id = movie for update);
 begin
   update movies set merged_into = nullif(movie, id) where id = movie or (id = any (moved) and merged_into = kept);
-  update editions set movie_id = movie where id = any (moved) and movie_id = kept;
-  update copies set movie_id = movie where id = any (moved) and movie_id = kept and edition_id is null;
+  perform private.move_to_film(
+    'take_back', movie, array(select id from editions where id = any (moved) and movie_id = kept),
+    array(select id from copies where id = any (moved) and movie_id = kept and edition_id is null)
+  );
   update wants set movie_id = movie where id = any (moved) and movie_id = kept and edition_id is null;
   update reviews set movie_id = movie where id = any (moved) and movie_id = kept;
   update reviews joined set body = nullif(left(joined.body, -length(own.body) - 2), '')
@@ -212,14 +225,14 @@ end $$;
 
 create function private.undo_repair(made decisions) returns void language plpgsql as $$
 declare
-  moved uuid[];
+  moves private.repair_moves[];
 begin
-  with taken as (delete from private.repair_moves where decision_id = made.id returning row_id)
-  select array_agg(row_id) into moved from taken;
+  with taken as (delete from private.repair_moves m where decision_id = made.id returning m)
+  select array_agg(m) into moves from taken;
   case made.action
     when 'movie_rename' then perform private.rename_movie(made.former_movie_id, made.before);
-    when 'movie_merge' then perform private.restore_movie(made.former_movie_id, moved);
-    else perform private.restore_edition(made.edition_id, moved);
+    when 'movie_merge' then perform private.restore_movie(made.former_movie_id, array(select row_id from unnest(moves)));
+    else perform private.restore_edition(made.edition_id, moves);
   end case;
 end $$;
 

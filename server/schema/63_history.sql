@@ -35,7 +35,7 @@ end $$;
 -- What depends on an edition's approval.
 create function private.use_since(made decisions) returns text language plpgsql stable as $$
 begin
-  if exists (select from copies where edition_id = made.edition_id and owner_id is distinct from (select author_of_item(made))) then
+  if exists (select from shelved_copies where edition_id = made.edition_id and owner_id is distinct from (select author_of_item(made))) then
     return 'Other collectors own this edition now. Suggest a fix instead.';
   elsif exists (select from suggestions where target_id = made.edition_id and status = 'pending') then
     return 'A suggestion for this edition is waiting. Decide that first.';

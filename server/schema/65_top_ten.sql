@@ -1,22 +1,9 @@
 -- The Top 10. Nobody writes its table but the functions here.
 
 create policy visible_copy_read on top_ten_entries for select using (
-  (select true from copies where id = copy_id)
+  (select true from shelved_copies where id = copy_id)
 );
 grant select on top_ten_entries to vhs_app;
-
--- A save and a deletion both take this before any row lock, so they queue instead of deadlocking.
-create function private.lock_top_ten() returns void language sql
-return pg_advisory_xact_lock(hashtextextended('top ten ' || viewer_id()::text, 0));
-
-create function private.lock_top_ten_first() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  perform private.lock_top_ten();
-  return null;
-end $$;
-create trigger lock_top_ten before delete on copies
-for each statement execute function private.lock_top_ten_first();
 
 create function private.close_gaps() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -34,7 +21,7 @@ create trigger close_gaps after delete on top_ten_entries referencing old table 
 for each statement execute function private.close_gaps();
 
 create function private.without_hidden(copy_ids uuid[]) returns uuid[] language sql stable
-return array(select listed from unnest(copy_ids) listed where not (select hidden from copies where id = listed));
+return array(select listed from unnest(copy_ids) listed where not (select hidden from shelved_copies where id = listed));
 
 -- `seen` is the list that the edit started from, or null. A copy deleted since is no change to it.
 create function save_top_ten(copy_ids uuid[], seen uuid[] default null) returns void
@@ -42,25 +29,25 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   stored uuid[];
 begin
-  perform private.lock_top_ten();
+  perform lock_shelf();
   stored := array(select copy_id from top_ten_entries where user_id = viewer_id() order by position);
   if cardinality(copy_ids) > 10 then
     perform refuse(400, 'top_ten_full', 'Your Top 10 is full: the limit is 10.', 'copy_ids');
   elsif cardinality(copy_ids) <> (select count(distinct id) from unnest(copy_ids) id) then
     perform refuse(400, 'invalid', 'A copy can be in the Top 10 only once.', 'copy_ids');
   elsif exists (
-    select from copies c join shelves s using (owner_id)
-    where c.id = any (copy_ids) and owner_id <> viewer_id() and s.visible and not hidden
+    select from shelved_copies c, private.visible_copies(c.owner_id) shown
+    where c.id = any (copy_ids) and c.owner_id <> viewer_id() and shown.id = c.id
   ) then
     perform refuse(403, 'forbidden', 'Only your own copies can be in your Top 10.');
   elsif cardinality(copy_ids) <> (
-    select count(*) from copies where id = any (copy_ids) and owner_id = viewer_id()
+    select count(*) from shelved_copies where id = any (copy_ids) and owner_id = viewer_id()
   ) then
     perform refuse(404, 'copy_missing', 'One of those copies is no longer on your shelf.');
   elsif copy_ids = stored then
     return;
   elsif seen is not null and stored <> array(
-    select id from unnest(seen) with ordinality as listed (id, position) join copies using (id)
+    select id from unnest(seen) with ordinality as listed (id, position) join shelved_copies using (id)
     where owner_id = viewer_id() order by position
   ) then
     perform refuse(409, 'changed', 'Your Top 10 has changed since you opened it.');

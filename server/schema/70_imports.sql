@@ -36,61 +36,56 @@ begin
   return true;
 end $$;
 
-create function private.subject_of(r import_rows) returns jsonb language sql stable
-return private.usable_subject(coalesce(r.movie_id, (r.reading #>> '{new_title,id}')::uuid), r.edition_id);
+-- The copy that a row describes, with its film and edition.
+create function private.copy_of(reading jsonb, movie uuid, edition uuid) returns jsonb language sql stable
+return (reading -> 'copy') || jsonb_build_object(
+  'movie_id', coalesce(movie, (reading #>> '{new_title,id}')::uuid), 'edition_id', edition
+);
+
+create function private.copies_of(taken import_rows[]) returns jsonb[] language sql stable
+return array(select private.copy_of(reading, movie_id, edition_id) from unnest(taken));
 
 create function private.stage_copies(made imports, taken import_rows[]) returns void language plpgsql as $$
 declare
   -- Ids in a row after one random start are quicker to make and to index than random ones.
-  id_start text := left(overlay(overlay(md5(made.id::text || made.staging_since::text)
-    placing '4' from 13) placing '8' from 17), 24);
+  id_start text := left(private.id_from(made.id::text || made.staging_since::text)::text, 28);
+  described jsonb[] := private.copies_of(taken);
 begin
-  with wanted as materialized (
+  perform private.insert_copies(array_agg(jsonb_populate_record(
+    null::copy_states,
     -- A shelf is newest first, and then by falling id. Both follow the sheet where it has no dates.
-    select (id_start || to_hex(x'ffffffff'::bigint - r.line * 128 - nth))::uuid as new_id,
-      coalesce(c.created_at, made.staging_since - r.line * interval '1 millisecond') as created_at,
-      c.movie_id, c.edition_id, {{c.shared_copy_fields}}, d.edition_hint, {{d.private_copy_fields}}
-    from unnest(taken) r,
-      jsonb_populate_record(null::copies, {{copy_defaults}} || (r.reading -> 'copy') || private.subject_of(r)) c,
-      jsonb_populate_record(null::copy_details, {{copy_defaults}} || (r.reading -> 'copy')) d,
-      generate_series(1, r.copies_to_add) nth
-  ), added as (
-    insert into copies (id, import_id, imported_at, created_at, movie_id, edition_id, {{shared_copy_fields}})
-    select new_id, made.id, greatest(now(), made.staging_since), created_at, movie_id, edition_id,
-      {{shared_copy_fields}}
-    from wanted
-  )
-  insert into copy_details (copy_id, edition_hint, {{private_copy_fields}})
-  select new_id, edition_hint, {{private_copy_fields}} from wanted;
+    {{copy_defaults}} || jsonb_build_object('created_at', made.staging_since - line * interval '1 millisecond')
+      || jsonb_strip_nulls(copy) || subject || jsonb_build_object(
+        'id', id_start || to_hex(x'ffffffff'::bigint - line * 128 - nth), 'owner_id', made.owner_id,
+        'import_id', made.id, 'imported_at', greatest(now(), made.staging_since)
+      )
+  )))
+  from rows from (
+    unnest(array(select line from unnest(taken))), unnest(array(select copies_to_add from unnest(taken))),
+    unnest(described), unnest(private.followed(described, made.owner_id))
+  ) as listed (line, count, copy, subject),
+    generate_series(1, count) nth;
 end $$;
 
-create function private.update_copies(made imports, taken import_rows[]) returns int language plpgsql as $$
-declare
-  changes jsonb := (
-    select jsonb_object_agg(copy_id, (reading -> 'copy') || case when (reading -> 'moves')::boolean
-      then private.subject_of(r) else '{}' end)
-    from unnest(taken) r
-  );
-begin
-  insert into import_updates (import_id, copy_id, before, edited_before, edited_after)
-  select made.id, id, (
-    select coalesce(jsonb_object_agg(key, stored -> key), '{}') from jsonb_object_keys(changes -> id::text) key
-  ), updated_at, now()
-  from (
-    select id, updated_at, {{copy_defaults}} || to_jsonb(c)
-      || coalesce((select to_jsonb(d) from copy_details d where copy_id = id), '{}') as stored
-    from copies c where id = any (array(select copy_id from unnest(taken))) and owner_id = made.owner_id
-    order by id for no key update
-  ) copy
-  on conflict do nothing;
-  return cardinality(private.change_copies(changes));
-end $$;
+-- A field that its owner has edited since the preview stays. Returns how many copies had one.
+create function private.update_copies(change uuid, made imports) returns int language sql
+begin atomic
+  with taken as (
+    delete from import_rows where import_id = made.id and row_group = 'update'
+    returning copy_id, reading -> 'seen' as seen, case when reading -> 'copy' ? 'edition_hint'
+      then private.copy_of(reading, movie_id, edition_id) else reading -> 'copy' end as wanted
+  )
+  select private.write_where_held(change, 'import', array_agg(copy_id), array_agg(seen), array_agg(wanted), made.created_at)
+  from taken;
+end;
 
 create function private.add_wants(made imports, taken import_rows[]) returns int language sql
 begin atomic
   insert into wants (import_id, movie_id, edition_id, note)
   select made.id, w.movie_id, w.edition_id, left(string_agg(distinct reading #>> '{want,note}', E'\n'), 5000)
-  from unnest(taken) r, jsonb_populate_record(null::wants, private.subject_of(r)) w
+  from rows from (
+    unnest(array(select reading from unnest(taken))), unnest(private.followed(private.copies_of(taken), made.owner_id))
+  ) as listed (reading, subject), jsonb_populate_record(null::wants, subject) w
   group by w.movie_id, w.edition_id;
   select count(*) from wants where import_id = made.id;
 end;
@@ -104,15 +99,18 @@ begin
   foreach r in array taken loop
     continue when not is_editable_title(r.title_id)
       or not exists (select from movies where id = r.movie_id and tmdb_id is not null);
-    insert into copy_details as kept (copy_id, edition_hint)
-    select id, r.reading #> '{copy,edition_hint}' from copies
-    where movie_id = r.title_id and edition_id is null and r.reading #>> '{copy,edition_hint}' is not null
-    on conflict (copy_id) do update set edition_hint = excluded.edition_hint || coalesce(kept.edition_hint, '{}');
-    perform private.move_to_movie(r.title_id, r.movie_id, viewer_id());
+    perform private.move_to_movie(
+      r.title_id, r.movie_id, viewer_id(), coalesce(nullif(r.reading #> '{copy,edition_hint}', 'null'), '{}')
+    );
     matched := matched + 1;
   end loop;
   return matched;
 end $$;
+
+create function private.add_titles_of(some_rows import_rows[]) returns void language sql
+begin atomic
+  select add_titles(coalesce(jsonb_agg(distinct reading -> 'new_title'), '[]')) from unnest(some_rows) where state = 'new_title';
+end;
 
 -- Takes rows out of an import, with their new titles added.
 create function private.take_rows(import uuid, lines int[]) returns import_rows[] language plpgsql as $$
@@ -121,8 +119,7 @@ declare
 begin
   with gone as (delete from import_rows r where import_id = import and line = any (lines) returning r)
   select coalesce(array_agg(r), '{}') into taken from gone;
-  perform add_titles(coalesce(jsonb_agg(distinct reading -> 'new_title'), '[]'))
-  from unnest(taken) where state = 'new_title';
+  perform private.add_titles_of(taken);
   return taken;
 end $$;
 
@@ -135,6 +132,10 @@ begin
   elsif (select sum(copies_to_add) from import_rows where import_id = made.id) > most_copies then
     perform refuse(400, 'too_large', format('One import can add %s copies at most.', most_copies));
   end if;
+  perform require_small_change(
+    coalesce(array_agg(copy_id), '{}'), count(*) filter (where reading -> 'copy' ? 'edition_hint'),
+    coalesce(sum(octet_length((reading -> 'copy')::text)), 0)
+  ) from import_rows where import_id = made.id and row_group = 'update';
   -- A row's first copy takes the place of the row itself.
   perform private.require_room(
     coalesce(sum(copies_to_add), 0), coalesce(sum((copies_to_add - 1) * octet_length((reading -> 'copy')::text)), 0)
@@ -147,18 +148,32 @@ end $$;
 -- Shows the copies, and makes the updates. Only the rows that are still unsettled are kept.
 create function private.finish_commit(made imports) returns void language plpgsql as $$
 declare
-  updated int := private.update_copies(made, private.take_rows(
-    made.id, array(select line from import_rows where import_id = made.id and row_group = 'update')
-  ));
+  change uuid := gen_random_uuid();
+  added uuid[] := array(select id from copies where import_id = made.id and imported_at >= made.staging_since);
+  kept int;
+  updated int;
   wanted int := private.add_wants(made, private.take_rows(
     made.id, array(select line from import_rows where import_id = made.id and row_group = 'want')
   ));
 begin
+  perform private.add_titles_of(array_agg(r)) from import_rows r
+  where import_id = made.id and row_group = 'update' and state = 'new_title';
+  kept := coalesce(private.update_copies(change, made), 0);
+  updated := coalesce((select count from changes where id = change), 0);
+  -- An approval may have been taken back while its edition's copies were on nobody's shelf.
+  perform private.write_copies(null, 'take_back', array_agg(id), private.followed(array_agg(private.subject_of(s)), made.owner_id))
+  from copy_states s
+  where import_id = made.id and edition_id = any (array(
+    select id from editions
+    where id in (select edition_id from copies where import_id = made.id) and not is_usable(id, status)
+  ))
+  having count(*) > 0;
+  perform private.record(change, made.owner_id, 'import', added, null, array_fill('{}'::jsonb, array[cardinality(added)]));
+  update changes set import_id = made.id where id = change;
   delete from import_rows where import_id = made.id and state = 'left_out';
   update imports set status = 'done', committed_at = clock_timestamp(), staging_since = null, notice = null,
-    changed_count = changed_count + updated, want_count = wanted,
-    copy_count = coalesce(copy_count, 0)
-      + (select count(*) from copies where import_id = made.id and imported_at >= made.staging_since),
+    changed_count = changed_count + updated, kept_count = kept_count + kept, want_count = wanted,
+    copy_count = coalesce(copy_count, 0) + cardinality(added),
     layout = case when exists (select from import_rows where import_id = made.id) then layout
       else '{"headers": [], "fields": [], "date_order": null}' end
   where id = made.id;
@@ -172,13 +187,16 @@ declare
   made imports := private.lock_import(import);
   lines int[];
 begin
+  perform lock_shelf();
   if made.staging_since is null then
     made := private.begin_commit(made, most_copies);
+  elsif made.status = 'failed' then
+    perform refuse(409, 'incomplete', 'Discarding this import has begun. Discard it, and choose the file again.');
   end if;
   lines := array(
     select line from (
       -- A title costs several times what a copy does.
-      select line, sum(copies_to_add + 5 * (state = 'new_title' or title_id is not null)::int)
+      select line, sum(copies_to_add + 5 * (state = 'new_title')::int + 15 * (title_id is not null)::int)
         over (order by line) as work
       from import_rows where import_id = import and row_group in ('matched', 'new_title')
       order by line limit 800

@@ -1,4 +1,4 @@
--- Discarding and undoing an import.
+-- Discarding an import. `undo_step` takes back what it did to copies.
 
 create function private.discard_staged() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -9,53 +9,45 @@ end $$;
 create trigger discard_staged before delete on imports for each row
 when (old.staging_since is not null) execute function private.discard_staged();
 
--- A restored copy counts as unedited again, so that an earlier import can be undone after it.
-create function private.restore_copies(import uuid) returns int language plpgsql as $$
-declare
-  restored import_updates[] := array(
-    select u from import_updates u
-    where import_id = import and edited_after = (select updated_at from copies where id = copy_id)
-  );
+-- A want whose note has been edited is its owner's from then on.
+create function private.leave_import() returns trigger language plpgsql as $$
 begin
-  perform private.change_copies(jsonb_object_agg(
-    copy_id,
-    (before - '{movie_id, edition_id}'::text[])
-      || private.usable_subject((before ->> 'movie_id')::uuid, (before ->> 'edition_id')::uuid)
-  )) from unnest(restored);
-  update copies set updated_at = edited_before from unnest(restored) where id = copy_id;
-  return cardinality(restored);
+  new.import_id := null;
+  return new;
 end $$;
+create trigger leave_import before update of note on wants for each row
+when (old.note is distinct from new.note) execute function private.leave_import();
 
--- Removes or restores the copies that have not been edited since, and the titles that only they used.
-create function undo_import(import uuid) returns jsonb
+-- One short transaction of removing what an import leaves besides: the copies of a commit that was cut
+-- short, its wants, and itself. True while there is more to do.
+create function discard_step(import uuid) returns boolean
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  removed int;
-  restored int;
-  kept int;
+  made imports := private.lock_import(import);
   titles uuid[];
 begin
-  perform private.lock_top_ten();
-  perform private.lock_import(import);
-  restored := private.restore_copies(import);
+  perform lock_shelf();
+  perform private.unimport(array_agg(id))
+  from (select id from copies where import_id = import and imported_at >= made.staging_since limit 1000) staged
+  having count(*) > 0;
+  if found then
+    -- Its rows are gone, so it can no longer be finished.
+    update imports set status = 'failed' where id = import;
+    return true;
+  end if;
+
   with gone as (
-    delete from copies where import_id = import and updated_at <= imported_at
-      and id not in (select copy_id from top_ten_entries where user_id = viewer_id())
-    returning movie_id, imported_at
-  ), unwanted as (
-    delete from wants where import_id = import returning movie_id, created_at
+    delete from wants where id = any (array(select id from wants where import_id = import limit 1000))
+    returning movie_id, created_at
   )
-  select (select count(*) from gone), array_agg(movie_id) filter (where (
-    select created_by = viewer_id() and cached_at = imported_at from movies where id = movie_id
-  )) into removed, titles from (table gone union all table unwanted) uses;
-  kept := (select count(*) from copies where import_id = import)
-    + (select count(*) from import_updates where import_id = import) - restored;
+  select array_agg(case when private.came_with_import(movie_id, created_at) then movie_id end) into titles from gone;
+  if titles is not null then
+    perform private.delete_unused_titles(titles);
+    return true;
+  end if;
 
   delete from feed_events where subject_id = import;
   delete from imports where id = import;
-  delete from movies m
-  where id = any (titles) and not exists (select from private.movie_references where movie_id = m.id);
-  return jsonb_strip_nulls(jsonb_build_object('removed', removed, 'kept', kept, 'restored', nullif(restored, 0)));
+  return false;
 end $$;
-
-grant execute on function undo_import to vhs_app;
+grant execute on function discard_step to vhs_app;

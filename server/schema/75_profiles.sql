@@ -5,11 +5,7 @@ language plpgsql stable security definer set search_path = public, pg_temp set p
 begin
   return to_json(profile) from (
     select u.id, u.username, u.shelf_public, s.visible as shelf_visible,
-      case when s.visible then (
-        select count(*) from copies
-        where owner_id = u.id and (not hidden or u.id = viewer_id())
-          and is_shelved(import_id, imported_at, (select commits_under_way()))
-      ) end as copy_count,
+      case when s.visible then (select count(*) from private.visible_copies(u.id)) end as copy_count,
       (
         select count(*) from friendships
         where status = 'accepted' and (requester_id = u.id or addressee_id = u.id)

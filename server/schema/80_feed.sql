@@ -12,10 +12,8 @@ grant select on feed_events to vhs_app;
 create function private.recount_imports(ids uuid[]) returns void language plpgsql as $$
 begin
   insert into feed_events (actor_id, type, subject_id, created_at, copy_count)
-  select owner_id, 'copies_imported', id, committed_at, (
-    select count(*) from copies
-    where import_id = i.id and not hidden and (imported_at >= staging_since) is not true
-  )
+  select owner_id, 'copies_imported', id, committed_at,
+    (select count(*) from shelved_copies where import_id = i.id and not hidden)
   from imports i
   where id = any (ids) and committed_at is not null and exists (select from users where id = owner_id)
   on conflict (actor_id, subject_id) where type = 'copies_imported'
@@ -32,11 +30,13 @@ end $$;
 create trigger announce after update of committed_at on imports for each row
 execute function private.announce_import();
 
+-- A copy that is restored is no news.
 create function private.announce_copies() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   insert into feed_events (actor_id, type, subject_id)
-  select owner_id, 'copy_added', id from added where import_id is null and not hidden;
+  select owner_id, 'copy_added', id from added
+  where import_id is null and not hidden and not exists (select from deleted_copies where copy_id = id and contents is not null);
   return null;
 end $$;
 create trigger announce after insert on copies referencing new table as added
@@ -70,7 +70,7 @@ begin
   end if;
   delete from feed_events where subject_id = any (switched) and type = 'copy_added';
   insert into feed_events (actor_id, type, subject_id, created_at)
-  select owner_id, 'copy_added', id, created_at from copies
+  select owner_id, 'copy_added', id, created_at from shelved_copies
   where id = any (switched) and not hidden and imported_at is null;
   perform private.recount_imports(array_agg(distinct import_id)),
     private.retract_unseen_top_ten(array_agg(distinct owner_id))
@@ -112,7 +112,7 @@ for each statement execute function private.retract_empty_top_ten();
 create function top_movies_of(person uuid) returns json[] language plpgsql stable as $$
 begin
   return array(
-    select (select document from movie_documents where id = (select movie_id from copies where id = copy_id))
+    select (select document from movie_documents where id = (select movie_id from shelved_copies where id = copy_id))
     from top_ten_entries where user_id = person order by position limit 3
   );
 end $$;

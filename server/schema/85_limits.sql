@@ -10,7 +10,7 @@ begin
     perform refuse(413, 'too_many_copies', 'An account can hold 100,000 copies at most.');
   elsif more_bytes > 0 and coalesce(used.bytes, 0) + more_bytes > 200e6 then
     perform refuse(
-      413, 'too_much_text', 'An account can store 200 MB of text at most. Shorten some notes, or discard an unfinished import.'
+      413, 'too_much_text', 'An account can store 200 MB of text at most. Shorten some notes, erase deleted tapes, or discard an unfinished import.'
     );
   end if;
 end $$;
@@ -35,29 +35,29 @@ do $outer$
 declare
   counted record;
   tally text;
+  whole_row text := 'octet_length(r::text)';
 begin
   delete from private.usage;
   for counted in select * from (values
-    ('copies', 'owner_id', 1, 0),
-    ('copy_details', 'owner_id', 0, 1),
-    ('wants', 'owner_id', 0, 1),
-    ('vcrs', 'owner_id', 0, 1),
-    ('imports', 'owner_id', 0, 1),
-    ('import_rows', 'owner_id', 0, 1),
-    ('import_updates', 'owner_id', 0, 1),
-    ('reviews', 'user_id', 0, 1),
-    ('suggestions', 'author_id', 0, 1),
-    ('reports', 'reporter_id', 0, 1),
+    ('copies', 'owner_id', 1, '0'),
+    ('copy_details', 'owner_id', 0, '{{r.details_bytes}}'),
+    ('wants', 'owner_id', 0, whole_row),
+    ('vcrs', 'owner_id', 0, whole_row),
+    ('imports', 'owner_id', 0, whole_row),
+    ('import_rows', 'owner_id', 0, whole_row),
+    ('reviews', 'user_id', 0, whole_row),
+    ('suggestions', 'author_id', 0, whole_row),
+    ('reports', 'reporter_id', 0, whole_row),
     -- A title is stored again in each of its search keys.
-    ('movies', 'created_by', 0, 5),
+    ('movies', 'created_by', 0, '5 * ' || whole_row),
     -- An approved edition is the catalog's. One that is being added or withdrawn has no submission.
     ('editions', $$case when status in ('pending', 'rejected') then
       coalesce((select coalesce(created_by, r.id) from edition_submissions where edition_id = r.id), viewer_id())
-    end$$, 0, 1)
-  ) as listed (name, account, copies, weight) loop
+    end$$, 0, whole_row)
+  ) as listed (name, account, copies, bytes) loop
     tally := format(
       '%s as account, %s as copies, %s as bytes', counted.account, counted.copies,
-      case when counted.weight > 0 then counted.weight || ' * octet_length(r::text)' else '0' end
+      counted.bytes
     );
     execute format($code$
       select private.add_usage(account, sum(copies), sum(bytes)) from (select %2$s from %1$s r) rows group by account;
@@ -81,7 +81,43 @@ begin
       create trigger count_delete after delete on %1$s referencing old table as removed
       execute function private.count_%1$s();
       create trigger count_update after update on %1$s referencing old table as removed new table as added
-      when (%3$s > 0) execute function private.count_%1$s();
-    $code$, counted.name, tally, counted.weight);
+      when (%3$s) execute function private.count_%1$s();
+    $code$, counted.name, tally, (counted.bytes <> '0')::text);
   end loop;
 end $outer$;
+
+-- Deleting never fails for lack of room, but what can still be restored takes some. The record has a
+-- limit of its own.
+create function private.count_deleted_copies() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform private.add_usage(owner_id, 0, sum(octet_length(contents::text)), false) from added
+  where contents is not null group by owner_id;
+  if tg_op = 'UPDATE' then
+    perform private.add_usage(owner_id, 0, -sum(octet_length(contents::text))) from removed
+    where contents is not null group by owner_id;
+  end if;
+  return null;
+end $$;
+create trigger count_insert after insert on deleted_copies referencing new table as added
+execute function private.count_deleted_copies();
+create trigger count_update after update on deleted_copies referencing old table as removed new table as added
+execute function private.count_deleted_copies();
+select private.add_usage(owner_id, 0, sum(octet_length(contents::text))) from deleted_copies
+where contents is not null group by owner_id;
+
+create function private.add_record_bytes(account uuid, more bigint) returns void language sql
+begin atomic
+  insert into private.usage as used select id, 0, 0, more from users where id = account
+  on conflict (user_id) do update set record_bytes = used.record_bytes + more;
+end;
+
+create function private.count_changes() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform private.add_record_bytes(coalesce(new.owner_id, old.owner_id), coalesce(new.bytes + 100, 0) - coalesce(old.bytes + 100, 0));
+  return null;
+end $$;
+create trigger count_changes after insert or delete or update of bytes on changes for each row
+execute function private.count_changes();
+select private.add_record_bytes(owner_id, sum(bytes + 100)) from changes group by owner_id;

@@ -30,7 +30,8 @@ union all select 'reviews', id,
   from review_documents where user_id = (select viewer_id())
 union all select 'imports', id, (to_jsonb(i) - 'owner_id' - 'fingerprint')::json from imports i
 union all select 'vcrs', id, (to_jsonb(v) - 'owner_id')::json from vcrs v where owner_id = (select viewer_id())
-union all select 'reports', id, document from report_documents;
+union all select 'reports', id, document from report_documents
+union all select 'deleted_copies', id, document from deleted_copy_documents;
 grant select on account_items to vhs_app;
 
 -- The private titles of deleted accounts, once nothing uses them.

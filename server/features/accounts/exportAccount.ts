@@ -1,5 +1,6 @@
 import type { Caller } from '../../db/viewer';
 import { isAmong } from '../../http/sqlFunctions';
+import { wholeHistory } from '../changes/wholeHistory';
 import { wholeShelf } from '../shelf/wholeShelf';
 
 const LONG_PARTS = [
@@ -12,6 +13,7 @@ const LONG_PARTS = [
   'imports',
   'vcrs',
   'reports',
+  'deleted_copies',
 ];
 const BATCH = 500;
 
@@ -53,6 +55,7 @@ export async function* exportAccount(caller: Caller): AsyncGenerator<string> {
   const shortParts = (await caller.database.call(caller.session, 'account_document', [])) as string;
   yield shortParts.slice(0, -1);
   for (const part of LONG_PARTS) yield* arrayMember(part, itemsOf(caller, part));
+  yield* arrayMember('history', wholeHistory(caller));
   yield* arrayMember('copies', wholeShelf(caller));
   yield '}';
 }

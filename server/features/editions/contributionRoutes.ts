@@ -1,9 +1,6 @@
 import { sql } from 'kysely';
+import { copiesMoved } from '../../../src/utils/contract/api/bulk';
 import { editionDetail } from '../../../src/utils/contract/api/edition';
-import { idParams, noContent } from '../../../src/utils/contract/fields/values';
-import { squeeze } from '../../../src/utils/contract/titles/fold';
-import { uniqueBy } from '../../../src/utils/contract/common/groups';
-import { LIMITS } from '../../../src/utils/contract/fields/limits';
 import {
   companyPage,
   companyQuery,
@@ -17,12 +14,19 @@ import {
   editionActivity,
   editionEdit,
 } from '../../../src/utils/contract/api/suggestion';
+import { uniqueBy } from '../../../src/utils/contract/common/groups';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import { idParams, noContent } from '../../../src/utils/contract/fields/values';
+import { nameKey } from '../../../src/utils/contract/titles/editionKeys';
+import { squeeze } from '../../../src/utils/contract/titles/fold';
 import type { Feature } from '../../http/feature';
 import { fetchPage } from '../../http/paging';
 import { Refusal } from '../../http/refusal';
 import { callFunction } from '../../http/sqlFunctions';
-import { readEdition, selectSubmissions, toSubmission } from './readEdition';
 import { withOwnTitle } from '../movies/titleToBuildOn';
+import { moveCopies } from '../shelf/bulkEdits';
+import { foldEditions } from './foldEditions';
+import { readEdition, selectSubmissions, toSubmission } from './readEdition';
 import { findTwins } from './twins';
 
 type Activity = EditionActivity['history'][number] & { is_pending: boolean };
@@ -60,7 +64,7 @@ export const contributionRoutes: Feature = async (app, { database }) => {
       const names = await database.transaction(session, (db) =>
         q === undefined
           ? callFunction(db, 'likely_distributors', barcode)
-          : callFunction(db, 'company_names', field, q),
+          : callFunction(db, 'company_names', field, nameKey(q)),
       );
       return { items: uniqueBy(names, squeeze), next_cursor: null };
     },
@@ -80,6 +84,7 @@ export const contributionRoutes: Feature = async (app, { database }) => {
       database.transaction(session, async (db) => {
         await readEdition(db, id);
         await callFunction(db, 'edit_edition', id, await withOwnTitle(db, changes), version);
+        await foldEditions(db);
         return readEdition(db, id);
       }),
   );
@@ -108,17 +113,20 @@ export const contributionRoutes: Feature = async (app, { database }) => {
       schema: {
         summary: 'Move your copies of a duplicate to the approved edition that it repeats',
         params,
-        response: { 200: editionDetail },
+        response: { 200: copiesMoved },
       },
     },
     ({ session, params: { id } }) =>
       database.transaction(session, async (db) => {
-        const { duplicate_of } = await readEdition(db, id);
-        if (!duplicate_of) throw new Refusal(409, 'changed', 'This is not marked as a duplicate.');
-        const original = await readEdition(db, duplicate_of);
-        const moved = { edition_id: original.id, movie_id: original.movie_id };
-        await db.updateTable('copies').set(moved).where('edition_id', '=', id).execute();
-        return readEdition(db, duplicate_of);
+        const duplicate = await readEdition(db, id);
+        if (!duplicate.duplicate_of)
+          throw new Refusal(409, 'changed', 'This is not marked as a duplicate.');
+        const { change_id } = await moveCopies(
+          db,
+          duplicate,
+          await readEdition(db, duplicate.duplicate_of),
+        );
+        return { ...(await readEdition(db, duplicate.duplicate_of)), change_id };
       }),
   );
 

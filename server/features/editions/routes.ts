@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { keysInTurn, spellingsOf } from '../../../src/utils/contract/tapes/barcode';
 import {
   barcodeLookup,
   type BarcodeLookup,
@@ -9,12 +8,14 @@ import {
   editionSearchQuery,
   newEdition,
 } from '../../../src/utils/contract/api/edition';
-import { idParams } from '../../../src/utils/contract/fields/values';
 import { countedPageQuery } from '../../../src/utils/contract/api/paging';
+import { idParams } from '../../../src/utils/contract/fields/values';
+import { keysInTurn, spellingsOf } from '../../../src/utils/contract/tapes/barcode';
 import type { Feature } from '../../http/feature';
 import { idTaken } from '../../http/refusal';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
 import { withOwnTitle } from '../movies/titleToBuildOn';
+import { foldEditions } from './foldEditions';
 import { readEdition } from './readEdition';
 import { searchEditions } from './searchEditions';
 
@@ -80,6 +81,7 @@ export const editionRoutes: Feature = async (app, { database }) => {
           .onConflict((conflict) => conflict.doNothing())
           .execute();
         if (!(await callFunction(db, 'submitted_by_viewer', id))) throw idTaken();
+        await foldEditions(db);
         return readEdition(db, id);
       }),
   );

@@ -1,4 +1,5 @@
 import type { EditionSearch, EditionSearchQuery } from '../../../src/utils/contract/api/edition';
+import { cutKey, nameKey } from '../../../src/utils/contract/titles/editionKeys';
 import { foldText } from '../../../src/utils/contract/titles/fold';
 import type { Transaction } from '../../db/viewer';
 import { countedPage } from '../../http/paging';
@@ -9,7 +10,7 @@ import { usableEditions } from './readEdition';
 export function wordsQuery(words: string[]): string {
   // Folding leaves nothing that such a query treats specially.
   const starts = (some: string[]): string =>
-    some.map((word) => `'${[...word].slice(0, 100).join('') || '-'}':*`).join(' & ');
+    some.map((word) => `'${cutKey(word) || '-'}':*`).join(' & ');
   return `${starts(words)} | ${starts([words.join('')])}`;
 }
 
@@ -22,7 +23,7 @@ export async function searchEditions(
     db,
     'search_editions',
     words,
-    query.distributor ?? null,
+    query.distributor ? nameKey(query.distributor) : null,
     query.cursor,
     query.limit + 1,
   );

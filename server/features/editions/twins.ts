@@ -1,15 +1,16 @@
 import { sql } from 'kysely';
-import { barcodeSpellings } from '../../../src/utils/contract/tapes/barcode';
 import type { Edition, EditionWithMovie } from '../../../src/utils/contract/api/edition';
-import { isSameCompany } from '../../../src/utils/contract/tapes/editionDetails';
-import { squeeze } from '../../../src/utils/contract/titles/fold';
-import { uniqueBy } from '../../../src/utils/contract/common/groups';
 import {
   type Twin,
   type TwinQuery,
   twinQueryFor,
 } from '../../../src/utils/contract/api/moderation';
 import type { SomeValues } from '../../../src/utils/contract/api/suggestion';
+import { uniqueBy } from '../../../src/utils/contract/common/groups';
+import { barcodeSpellings } from '../../../src/utils/contract/tapes/barcode';
+import { isSameCompany } from '../../../src/utils/contract/tapes/editionDetails';
+import { nameKey } from '../../../src/utils/contract/titles/editionKeys';
+import { squeeze } from '../../../src/utils/contract/titles/fold';
 import type { Transaction } from '../../db/viewer';
 
 const MOST_TWINS = 10;
@@ -48,7 +49,7 @@ export async function findTwins(db: Transaction, wanted: TwinQuery): Promise<Twi
       sql<boolean>`(${sameBarcode}) is true`.as('same_barcode'),
     ])
     .where(
-      sql<boolean>`(${sameBarcode} or number_key = (select match_key(${wanted.catalog_number ?? ''}))
+      sql<boolean>`(${sameBarcode} or number_key = ${nameKey(wanted.catalog_number)}
       or (${sameFilm} and strpos(number_key, ${digitsOf(wanted.catalog_number) || null}) > 0))`,
     )
     .orderBy(sql`status, same_barcode desc, (${sameFilm}) desc, created_at`)

@@ -7,7 +7,7 @@ import type {
 } from '../../../src/utils/contract/api/imports';
 import type { Transaction } from '../../db/viewer';
 import { fieldRefusal, orNotFound, Refusal } from '../../http/refusal';
-import { ownCopies } from '../shelf/copies';
+import { ownCopies } from '../shelf/ownCopies';
 import { KEEPS_ITS_TITLE, outcomeOfChoice } from './rowChoices';
 import { readRow } from './sheet/readRow';
 import { storeRows } from './storeRows';
@@ -97,7 +97,7 @@ export async function chooseForRow(
 
   let outcome = await outcomeOfChoice(db, choice);
   if (open.source === 'titles' && !outcome.movie?.tmdb_id) outcome = KEEPS_ITS_TITLE;
-  const [own] = await ownCopies(db, 'id', stored.copy_id ? [stored.copy_id] : []);
+  const [own] = await ownCopies(db, stored.copy_id ? [stored.copy_id] : []);
   await update
     .set({ choice: outcome.state === 'left_out' ? 'leave_out' : choice.choice })
     .execute();

@@ -1,19 +1,20 @@
 import { sql } from 'kysely';
 import type * as z from 'zod';
-import { sumOf } from '../../../src/utils/contract/common/groups';
-import type { previewQuery } from '../../../src/utils/contract/api/imports';
 import {
   type ImportPreview,
   type ImportRow,
-  type RowGroup,
+  type previewQuery,
   rowGroup,
+  type RowGroup,
   rowState,
 } from '../../../src/utils/contract/api/imports';
-import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import { sumOf } from '../../../src/utils/contract/common/groups';
 import { numeral } from '../../../src/utils/contract/common/phrases';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
 import type { Transaction } from '../../db/viewer';
 import { orNotFound } from '../../http/refusal';
 import { excerpt } from '../../storableText';
+import { standingChanges } from '../changes/undo';
 
 export const SUMMARY = [
   'id',
@@ -22,6 +23,7 @@ export const SUMMARY = [
   'row_count',
   'copy_count',
   'changed_count',
+  'kept_count',
   'want_count',
   'created_at',
 ] as const;
@@ -46,14 +48,16 @@ async function readRows(
       'cells',
       'owned',
       sql<RowGroup>`row_group`.as('group'),
-      sql<Reading>`reading - 'copy' - 'new_title' - 'moves'`.as('reading'),
+      sql<Reading>`reading - 'copy' - 'new_title' - 'seen'`.as('reading'),
       sql<ImportRow['values']>`coalesce(reading -> 'copy', '{}') - 'notes'`.as('values'),
       sql<ImportRow['movie']>`(select document from movie_documents m where m.id = r.movie_id)`.as(
         'movie',
       ),
       sql<
         ImportRow['edition']
-      >`(select document from edition_documents e where e.id = r.edition_id)`.as('edition'),
+      >`(select document from edition_documents e where e.id = (select current_edition(r.edition_id)))`.as(
+        'edition',
+      ),
     ])
     .where('import_id', '=', id)
     .where('state', state ? '=' : '<>', state ?? 'unread')
@@ -129,6 +133,7 @@ export async function readPreview(
     groups: countsBy('row_group', rowGroup.options),
     warning: warnings.filter(Boolean).join('\n') || null,
     can_commit: staging_since !== null || (!isTooLarge && counts.matched + counts.new_title > 0),
+    can_undo: summary.want_count > 0 || (await standingChanges(db, id)).length > 0,
     rows: rows.slice(0, query.limit),
     next_cursor:
       rows.length > query.limit ? `${rows[query.limit - 1]?.line ?? query.cursor}` : null,

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { idParams } from '../../../src/utils/contract/fields/values';
 import {
   FILE_TOO_LARGE,
   importPage,
@@ -11,14 +10,15 @@ import {
   rowParams,
   undoResult,
 } from '../../../src/utils/contract/api/imports';
-import { LIMITS } from '../../../src/utils/contract/fields/limits';
 import { pageQuery } from '../../../src/utils/contract/api/paging';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import { idParams } from '../../../src/utils/contract/fields/values';
 import type { SessionHash } from '../../db/viewer';
 import { sendDownload } from '../../http/download';
 import type { Feature } from '../../http/feature';
 import { fetchPage } from '../../http/paging';
 import { Refusal } from '../../http/refusal';
-import { sendJson } from '../../http/sqlFunctions';
+import { undoImport } from '../changes/undo';
 import { resolveMovieId } from '../movies/resolveMovie';
 import { wholeShelf } from '../shelf/wholeShelf';
 import { allWants } from '../wants/readWants';
@@ -179,8 +179,7 @@ export const importRoutes: Feature = async (app, { database, tmdb }) => {
         response: { 200: undoResult },
       },
     },
-    async ({ session, params: { id } }, reply) =>
-      sendJson(reply, await database.call(session, 'undo_import', [id])),
+    ({ session, params: { id } }) => undoImport({ database, session }, id),
   );
 
   app.get(

@@ -1,13 +1,14 @@
 import type { Copy } from '../../../src/utils/contract/api/copy';
 import { editionInput } from '../../../src/utils/contract/api/edition';
-import { type Details, differingFields } from '../../../src/utils/contract/tapes/editionDetails';
-import type { EditionFields } from '../../../src/utils/contract/fields/editionFields';
-import { namesOf, pick } from '../../../src/utils/contract/fields/fieldTable';
-import { articleFirst } from '../../../src/utils/contract/titles/fold';
-import { VHS_ERA } from '../../../src/utils/contract/fields/limits';
-import { type LooseReading, plainest } from '../../../src/utils/contract/titles/looseTitle';
 import type { Movie } from '../../../src/utils/contract/api/movie';
+import type { EditionFields } from '../../../src/utils/contract/fields/editionFields';
+import { namesOf } from '../../../src/utils/contract/fields/fieldTable';
+import { VHS_ERA } from '../../../src/utils/contract/fields/limits';
 import { headerOf } from '../../../src/utils/contract/fields/sheetColumns';
+import { type Details, differingFields } from '../../../src/utils/contract/tapes/editionDetails';
+import { divideDetails, type OwnDetails } from '../../../src/utils/contract/tapes/ownDetails';
+import { articleFirst } from '../../../src/utils/contract/titles/fold';
+import { type LooseReading, plainest } from '../../../src/utils/contract/titles/looseTitle';
 import { areSameTitle, titleKeys } from '../../../src/utils/contract/titles/titleKeys';
 import { excerpt } from '../../storableText';
 import type { KnownFilm, Outcome } from './outcome';
@@ -17,7 +18,7 @@ import type { SheetRow } from './sheet/readRow';
 
 /** The copy that a row becomes, once its film and edition are known. */
 export interface RowCopy {
-  copy: Partial<Copy>;
+  copy: Partial<Copy & OwnDetails>;
   /** The headers of the cells that went into the notes. */
   noted: string[];
   messages: string[];
@@ -86,13 +87,16 @@ export function copyOfRow(row: SheetRow, { movie, edition }: Outcome): RowCopy {
     .map(({ header, cell }) => `${header}: ${cell}`)
     .filter((line) => !notes?.includes(line));
 
-  const kept = edition ? differingFields(details, edition) : namesOf(details as EditionFields);
+  const { edition_hint, confirmed_details } = divideDetails(details, edition);
+  const kept = namesOf((edition_hint ?? {}) as EditionFields);
   const differences = kept.map((name) => `${headerOf(name)} “${excerpt(cellText(details[name]))}”`);
   return {
     copy: {
       ...row.copy,
       notes: [notes, ...lines].filter(Boolean).join('\n') || null,
-      edition_hint: kept.length > 0 ? pick(details, kept) : null,
+      edition_hint,
+      // What an export has of an edition is the catalog's word, not the collector's.
+      confirmed_details: row.isExported ? null : confirmed_details,
     },
     noted: strays.map(({ header }) => header),
     messages:

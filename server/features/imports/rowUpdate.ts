@@ -1,20 +1,22 @@
-import { isSameBarcode } from '../../../src/utils/contract/tapes/barcode';
 import type { Copy } from '../../../src/utils/contract/api/copy';
-import { COPY_FIELDS } from '../../../src/utils/contract/fields/copyFields';
+import type { ImportRow, Layout } from '../../../src/utils/contract/api/imports';
+import { COPY_FIELDS, SUBJECT_FIELDS } from '../../../src/utils/contract/fields/copyFields';
 import {
   EDITION_FIELD_NAMES,
   EDITION_FIELDS,
 } from '../../../src/utils/contract/fields/editionFields';
 import { columnOf, namesOf, pick } from '../../../src/utils/contract/fields/fieldTable';
-import type { ImportRow, Layout } from '../../../src/utils/contract/api/imports';
 import {
   type Column,
   COLUMN_NAMES,
   COLUMNS,
   headerOf,
 } from '../../../src/utils/contract/fields/sheetColumns';
+import { isSameBarcode } from '../../../src/utils/contract/tapes/barcode';
 import { areSameTitle, titleKeys } from '../../../src/utils/contract/titles/titleKeys';
 import { excerpt } from '../../storableText';
+import type { OwnCopy } from '../shelf/ownCopies';
+import { moveTo } from '../shelf/subject';
 import type { Outcome } from './outcome';
 import { copyOfRow, newTitleOf } from './rowCopy';
 import { cellText, type SheetValues, sheetValuesOf } from './sheet/exportShelf';
@@ -40,16 +42,16 @@ export function sameSubject(
 const SHOWN = COLUMN_NAMES.filter((name) => name !== 'tmdb_id');
 
 export interface RowUpdate {
-  /** Only the fields that change. */
-  copy: Partial<Copy>;
-  /** It gives the copy another film or edition. */
-  moves: boolean;
+  /** Only the fields that change. With `edition_hint`, the row's film and edition are among them. */
+  copy: Partial<OwnCopy>;
+  /** What those held at the preview. One that holds something else by the commit is left alone. */
+  seen: object;
   changes: ImportRow['changes'];
 }
 
 /** A blank cell clears its field. One that cannot be read leaves it alone. */
 export function updateOf(
-  own: Copy,
+  own: OwnCopy,
   row: SheetRow,
   outcome: Outcome,
   { fields }: Layout,
@@ -68,30 +70,43 @@ export function updateOf(
   if (!isGiven('notes') && read.notes && !own.notes?.includes(read.notes)) {
     values.notes = [own.notes, read.notes].filter(Boolean).join('\n');
   }
+  const moves = outcome.movie?.id !== own.movie.id || outcome.edition?.id !== own.edition?.id;
   const unsaid = EDITION_FIELD_NAMES.filter((name) => !isGiven(name));
   const hint = { ...pick(own.edition_hint ?? {}, unsaid), ...read.edition_hint };
+  // The row speaks for the columns that it has, so nothing that the copy had in those comes back.
+  const stays = {
+    ...own,
+    confirmed_details: moves ? pick(own.confirmed_details ?? {}, unsaid) : own.confirmed_details,
+  };
+  const { edition_hint, confirmed_details } = moveTo(
+    { movie_id: own.movie.id, edition: outcome.edition ?? null },
+    { ...stays, edition: null },
+    hint,
+  );
 
   const movie = outcome.movie ?? { ...own.movie, ...newTitleOf(row) };
   const after = sheetValuesOf({
     ...own,
     ...values,
-    edition_hint: hint,
+    edition_hint,
     movie,
     edition: outcome.edition ?? null,
   });
   const text = (side: SheetValues, name: Column): string =>
     cellText(side[name] ?? (COLUMNS[name].default as null));
   const changed = SHOWN.filter((name) => text(before, name) !== text(after, name));
-  const changesDetails = changed.some((name) => name === 'edition_id' || name in EDITION_FIELDS);
+  const fieldNames = namesOf(COPY_FIELDS).filter((name) => changed.includes(name));
+  const changesSubject =
+    moves || changed.some((name) => name !== 'barcode' && name in EDITION_FIELDS);
   return {
     copy: {
-      ...pick(
-        values,
-        namesOf(COPY_FIELDS).filter((name) => changed.includes(name)),
-      ),
-      ...(changesDetails && { edition_hint: Object.keys(hint).length > 0 ? hint : null }),
+      ...pick(values, fieldNames),
+      ...(changesSubject && { edition_hint, confirmed_details }),
     },
-    moves: outcome.movie?.id !== own.movie.id || outcome.edition?.id !== own.edition?.id,
+    seen: pick({ ...own, movie_id: own.movie.id }, [
+      ...fieldNames,
+      ...(changesSubject ? SUBJECT_FIELDS : []),
+    ]),
     changes: changed.map((name) => ({
       label: headerOf(name),
       before: excerpt(text(before, name)),

@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
-import type { Copy } from '../../../src/utils/contract/api/copy';
+import { createHash } from 'node:crypto';
 import type { Layout } from '../../../src/utils/contract/api/imports';
 import { LIMITS } from '../../../src/utils/contract/fields/limits';
 import { storedKeys } from '../../../src/utils/contract/titles/titleKeys';
 import type { Transaction } from '../../db/viewer';
+import type { OwnCopy } from '../shelf/ownCopies';
 import { leftOut, type Outcome } from './outcome';
 import { copyOfRow, newTitleOf, wantNoteOf } from './rowCopy';
 import { updateOf } from './rowUpdate';
@@ -15,7 +15,7 @@ export interface SettledRow {
   row: SheetRow;
   outcome: Outcome;
   /** The copy that it updates. */
-  own?: Copy;
+  own?: OwnCopy;
 }
 
 interface OpenImport {

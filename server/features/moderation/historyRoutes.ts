@@ -1,8 +1,10 @@
-import { idParams, noContent } from '../../../src/utils/contract/fields/values';
 import { decisionPage } from '../../../src/utils/contract/api/moderation';
 import { pageQuery } from '../../../src/utils/contract/api/paging';
+import { idParams, noContent } from '../../../src/utils/contract/fields/values';
 import type { Feature } from '../../http/feature';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
+import { callFunction } from '../../http/sqlFunctions';
+import { foldEditions } from '../editions/foldEditions';
 
 export const historyRoutes: Feature = async (app, { database }) => {
   app.get(
@@ -34,7 +36,10 @@ export const historyRoutes: Feature = async (app, { database }) => {
       },
     },
     async ({ session, params: { id } }, reply) => {
-      await database.call(session, 'take_back', [id]);
+      await database.transaction(session, async (db) => {
+        await callFunction(db, 'take_back', id);
+        await foldEditions(db);
+      });
       return reply.code(204).send();
     },
   );

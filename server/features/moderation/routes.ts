@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import { editionDetail } from '../../../src/utils/contract/api/edition';
-import { idParams } from '../../../src/utils/contract/fields/values';
+import { type Edition, editionDetail } from '../../../src/utils/contract/api/edition';
 import {
   approval,
   type ContributorRecord,
@@ -17,16 +16,21 @@ import {
 } from '../../../src/utils/contract/api/moderation';
 import { pageQuery } from '../../../src/utils/contract/api/paging';
 import { suggestion, suggestionPage } from '../../../src/utils/contract/api/suggestion';
+import type { EditionField } from '../../../src/utils/contract/fields/editionFields';
+import { idParams } from '../../../src/utils/contract/fields/values';
+import { squeeze } from '../../../src/utils/contract/titles/fold';
 import type { Transaction } from '../../db/viewer';
 import type { Feature } from '../../http/feature';
 import { fetchPage, PAGED_DOCUMENT } from '../../http/paging';
+import { Refusal } from '../../http/refusal';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
+import { foldEditions } from '../editions/foldEditions';
 import { readEdition, selectSubmissions, toSubmission } from '../editions/readEdition';
+import { readSuggestion } from '../editions/readSuggestion';
+import { twinsGained, twinsOf } from '../editions/twins';
 import { conductRoutes } from './conductRoutes';
 import { historyRoutes } from './historyRoutes';
-import { readSuggestion } from '../editions/readSuggestion';
 import { repairRoutes } from './repairRoutes';
-import { twinsGained, twinsOf } from '../editions/twins';
 
 const ACTIONS = [
   { action: 'approve', verdict: 'approved', ofEdition: editionApproval, ofSuggestion: approval },
@@ -38,6 +42,20 @@ const IS_QUEUED = sql<boolean>`status = 'pending' and id not in (select withheld
 
 const recordOf = (db: Transaction, user: { id: string } | null): Promise<ContributorRecord> =>
   callFunction(db, 'contributor_record', user?.id ?? null);
+
+function requireTidying(submitted: Edition, tidied: NonNullable<DecisionInput['tidied']>): void {
+  const folded = (value: unknown): string => squeeze((value as string | null) ?? '');
+  if (
+    Object.entries(tidied).some(
+      ([name, value]) => folded(value) !== folded(submitted[name as EditionField]),
+    )
+  )
+    throw new Refusal(
+      400,
+      'not_tidying',
+      'Tidying may change only letter case, spacing and punctuation.',
+    );
+}
 
 export const moderationRoutes: Feature = async (app, services) => {
   const { database } = services;
@@ -171,8 +189,11 @@ export const moderationRoutes: Feature = async (app, services) => {
       ({ session, params: { id }, body }) =>
         database.transaction(session, async (db) => {
           const { version, note = null, tidied = {}, duplicate_of = null }: DecisionInput = body;
+          const submitted = await readEdition(db, id);
           const args = [id, verdict, version, note, tidied, duplicate_of] as const;
           const decision_id = await callFunction(db, 'decide_edition', ...args);
+          requireTidying(submitted, tidied);
+          await foldEditions(db);
           return { ...(await readEdition(db, id)), decision_id };
         }),
     );
@@ -191,6 +212,7 @@ export const moderationRoutes: Feature = async (app, services) => {
         database.transaction(session, async (db) => {
           const args = [id, verdict, version, note] as const;
           const decision_id = await callFunction(db, 'decide_suggestion', ...args);
+          await foldEditions(db);
           return { ...(await readSuggestion(db, id)), decision_id };
         }),
     );

@@ -1,102 +1,144 @@
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import {
   type BulkChanges,
   type BulkResult,
   changesFor,
   type OwnChanges,
 } from '../../../src/utils/contract/api/bulk';
-import { type Details, detailsBeyond } from '../../../src/utils/contract/tapes/editionDetails';
+import type { Edition } from '../../../src/utils/contract/api/edition';
 import { LIMITS } from '../../../src/utils/contract/fields/limits';
 import type { Transaction } from '../../db/viewer';
 import { fieldRefusal, notFound } from '../../http/refusal';
 import { callFunction, isAmong } from '../../http/sqlFunctions';
 import { usableEditions } from '../editions/readEdition';
-import { lockOwnCopies } from './copies';
+import { type SameEdit, writeCopies } from './copies';
+import { type Identifiable, IS_OWN, lockOwnCopies, ownDetailsOf } from './ownCopies';
+import { moveTo } from './subject';
 
-type ChangesById = [id: string, changes: object][];
-
-async function write(db: Transaction, changes: ChangesById): Promise<BulkResult> {
-  const byId = Object.fromEntries(changes);
-  await callFunction(db, 'edit_copies', byId);
-  return { count: Object.keys(byId).length };
+export interface ManyCopies {
+  change_id?: string;
+  copy_ids: string[];
 }
 
-export async function editMany(
+interface Size {
+  /** How many of the copies get another edition. */
+  moves?: number;
+  /** The bytes that it writes. */
+  written?: number;
+}
+
+const bytesOf = (value: unknown): number => Buffer.byteLength(JSON.stringify(value));
+
+async function isRecorded(db: Transaction, id: string): Promise<boolean> {
+  return !!(await db.selectFrom('changes').select('id').where('id', '=', id).executeTakeFirst());
+}
+
+/** Runs a change to many copies, once, and only if it is small enough. `work` may give its own count. */
+export async function changeMany(
+  db: Transaction,
+  { change_id = randomUUID(), copy_ids }: ManyCopies,
+  { moves = 0, written = 0 }: Size,
+  work: (ids: string[], changeId: string) => Promise<number | void>,
+): Promise<BulkResult> {
+  const ids = [...new Set(copy_ids)];
+  await callFunction(db, 'lock_shelf');
+  if (await isRecorded(db, change_id)) return { count: ids.length, change_id };
+  await callFunction(db, 'require_small_change', ids, moves, written);
+  await lockOwnCopies(db, ids);
+  const count = (await work(ids, change_id)) ?? ids.length;
+  return { count, change_id: (await isRecorded(db, change_id)) ? change_id : null };
+}
+
+/** Copies that have the same tags get the same change. */
+async function retaggings(
   db: Transaction,
   ids: string[],
   changes: BulkChanges,
+): Promise<SameEdit[]> {
+  const { rows } = await sql<{
+    tags: string[] | null;
+    ids: string[];
+  }>`select tags, json_agg(asked) as ids
+    from unnest(${ids}::uuid[]) asked left join copy_details on copy_id = asked group by tags`.execute(
+    db,
+  );
+  return rows.map(({ tags, ids }) => {
+    const patch = changesFor(tags ?? [], changes);
+    if ((patch.tags?.length ?? 0) > LIMITS.tags.count)
+      throw fieldRefusal(
+        400,
+        'invalid',
+        'add_tags',
+        `That would give a tape more than ${LIMITS.tags.count} tags.`,
+      );
+    return { ids, patch };
+  });
+}
+
+export function editMany(
+  db: Transaction,
+  { changes, ...copies }: ManyCopies & { changes: BulkChanges },
 ): Promise<BulkResult> {
-  await lockOwnCopies(db, ids);
-  const tagged = db
-    .selectFrom('copy_details')
-    .select(['copy_id', 'tags'])
-    .where(isAmong('copy_id', ids));
-  const rows = (changes.add_tags ?? changes.remove_tags) ? await tagged.execute() : [];
-  const tagsOf = new Map(rows.map((row) => [row.copy_id, row.tags]));
-  return write(
-    db,
-    ids.map((id) => {
-      const own = changesFor(tagsOf.get(id) ?? [], changes);
-      if ((own.tags?.length ?? 0) > LIMITS.tags.count)
-        throw fieldRefusal(
-          400,
-          'invalid',
-          'add_tags',
-          `That would give a tape more than ${LIMITS.tags.count} tags.`,
-        );
-      return [id, own];
-    }),
-  );
+  const written = bytesOf(changes) * copies.copy_ids.length;
+  return changeMany(db, copies, { written }, async (ids, changeId) => {
+    const isRetagging = changes.add_tags ?? changes.remove_tags;
+    const edits = isRetagging ? await retaggings(db, ids, changes) : [{ ids, patch: changes }];
+    await writeCopies(db, 'bulk_edit', edits, changeId);
+  });
 }
 
-export async function setMany(db: Transaction, copies: OwnChanges[]): Promise<BulkResult> {
-  await lockOwnCopies(
-    db,
-    copies.map(({ id }) => id),
-  );
-  const identified = copies.filter(({ edition_id }) => edition_id);
-  const hints = await db
-    .selectFrom('copy_details')
-    .select(['copy_id', 'edition_hint'])
-    .where(
-      isAmong(
-        'copy_id',
-        identified.map(({ id }) => id),
-      ),
-    )
-    .execute();
-  const editions = await usableEditions(
-    db,
-    isAmong(
-      'id',
-      identified.map(({ edition_id }) => edition_id as string),
-    ),
-  );
-  const hintOf = new Map(hints.map((row) => [row.copy_id, row.edition_hint as Details | null]));
-  const editionOf = new Map(editions.map(({ id, edition }) => [id, edition]));
+export function setMany(
+  db: Transaction,
+  { copies, change_id }: { copies: OwnChanges[]; change_id?: string },
+): Promise<BulkResult> {
+  const asked = new Map(copies.map(({ id, ...changes }) => [id, changes]));
+  const moving = copies.filter(({ edition_id }) => edition_id);
+  const size = { moves: moving.length, written: bytesOf([...asked.values()]) };
 
-  return write(
-    db,
-    copies.map(({ id, ...changes }) => {
-      if (!changes.edition_id) return [id, changes];
-      const edition = editionOf.get(changes.edition_id);
+  return changeMany(db, { copy_ids: [...asked.keys()], change_id }, size, async (_, changeId) => {
+    const named = [...new Set(moving.map(({ edition_id }) => edition_id as string))];
+    const editions = new Map(
+      (await usableEditions(db, isAmong('id', named))).map(({ id, edition }) => [id, edition]),
+    );
+    const owned = await ownDetailsOf(
+      db,
+      moving.map(({ id }) => id),
+    );
+
+    const edits = [...asked].map(([id, { edition_id, ...fields }]) => {
+      if (!edition_id) return { ids: [id], patch: fields };
+      const edition = editions.get(edition_id);
       if (!edition) throw notFound('edition');
-      return [
-        id,
-        {
-          ...changes,
-          movie_id: edition.movie_id,
-          edition_hint: detailsBeyond(hintOf.get(id) ?? {}, edition),
-        },
-      ];
-    }),
-  );
+      const subject = moveTo(
+        { movie_id: edition.movie_id, edition },
+        owned.get(id) as Identifiable,
+      );
+      return { ids: [id], patch: { ...subject, ...fields } };
+    });
+    await writeCopies(db, moving.length > 0 ? 'identify' : 'bulk_edit', edits, changeId);
+  });
 }
 
-export async function deleteMany(db: Transaction, ids: string[]): Promise<BulkResult> {
-  await lockOwnCopies(db, ids);
-  const { numDeletedRows } = await db
-    .deleteFrom('copies')
-    .where(isAmong('id', ids))
-    .executeTakeFirstOrThrow();
-  return { count: Number(numDeletedRows) };
+export const deleteMany = (db: Transaction, copies: ManyCopies): Promise<BulkResult> =>
+  changeMany(db, copies, {}, (ids, changeId) =>
+    callFunction(db, 'delete_copies', changeId, ids).then(() => undefined),
+  );
+
+/** Moves the viewer's copies of one edition to another. Each keeps the barcode that it had from the first. */
+export async function moveCopies(db: Transaction, from: Edition, to: Edition): Promise<BulkResult> {
+  await callFunction(db, 'lock_shelf');
+  const held = await db
+    .selectFrom('shelved_copies')
+    .select([
+      'id',
+      sql<string | null>`(select barcode from copy_details where copy_id = id)`.as('barcode'),
+    ])
+    .where('edition_id', '=', from.id)
+    .where(IS_OWN)
+    .execute();
+  const carried = from.barcode === to.barcode ? null : from.barcode;
+  return setMany(db, {
+    copies: held.map(({ id, barcode }) => ({ id, edition_id: to.id, barcode: barcode ?? carried })),
+  });
 }

@@ -3,12 +3,13 @@ import {
   bulkResult,
   bulkSet,
   fittingPage,
+  fittingQuery,
   someCopies,
 } from '../../../src/utils/contract/api/bulk';
 import type { Feature } from '../../http/feature';
-import { everyPage } from '../../http/paging';
 import { deleteMany, editMany, setMany } from './bulkEdits';
-import { findFitting, submitEditionsOf, unidentifiedCopies } from './identifying';
+import { pageOfFitting } from './fittingEditions';
+import { submitEditions } from './submitEditions';
 
 // Room for the most copies that one call takes, each with a few fields.
 const bodyLimit = 8 * 2 ** 20;
@@ -20,8 +21,7 @@ export const bulkRoutes: Feature = async (app, { database }) => {
   app.post(
     '/copies/bulk-edit',
     { bodyLimit, schema: { summary: 'Make one change to many copies', body: bulkEdit, response } },
-    ({ session, body }) =>
-      database.transaction(session, (db) => editMany(db, body.copy_ids, body.changes)),
+    ({ session, body }) => database.transaction(session, (db) => editMany(db, body)),
   );
 
   app.post(
@@ -34,13 +34,13 @@ export const bulkRoutes: Feature = async (app, { database }) => {
         response,
       },
     },
-    ({ session, body }) => database.transaction(session, (db) => setMany(db, body.copies)),
+    ({ session, body }) => database.transaction(session, (db) => setMany(db, body)),
   );
 
   app.post(
     '/copies/bulk-delete',
     { bodyLimit, schema: { summary: 'Delete many copies', body: someCopies, response } },
-    ({ session, body }) => database.transaction(session, (db) => deleteMany(db, body.copy_ids)),
+    ({ session, body }) => database.transaction(session, (db) => deleteMany(db, body)),
   );
 
   app.get(
@@ -48,18 +48,11 @@ export const bulkRoutes: Feature = async (app, { database }) => {
     {
       schema: {
         summary: 'Your unidentified copies that fit an edition in the catalog',
+        querystring: fittingQuery,
         response: { 200: fittingPage },
       },
     },
-    async ({ session, viewerId }) => {
-      const items = [];
-      const pages = everyPage((query) =>
-        database.transaction(session, (db) => unidentifiedCopies(db, viewerId, query)),
-      );
-      for await (const copies of pages)
-        items.push(...(await database.transaction(session, (db) => findFitting(db, copies))));
-      return { items, next_cursor: null };
-    },
+    ({ session, query }) => pageOfFitting({ database, session }, query),
   );
 
   app.post(
@@ -74,7 +67,7 @@ export const bulkRoutes: Feature = async (app, { database }) => {
     },
     ({ session, body }, reply) =>
       database.transaction(session, async (db) => {
-        const submitted = await submitEditionsOf(db, body.copy_ids);
+        const submitted = await submitEditions(db, body);
         await app.countHourly(reply, 'editions', submitted.count);
         return submitted;
       }),

@@ -1,135 +1,83 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { isDeepStrictEqual } from 'node:util';
 import type * as z from 'zod';
-import type { Copy, copyChanges, newCopy } from '../../../src/utils/contract/api/copy';
-import {
-  PRIVATE_COPY_FIELDS,
-  SHARED_COPY_FIELDS,
-} from '../../../src/utils/contract/fields/copyFields';
-import { detailsBeyond } from '../../../src/utils/contract/tapes/editionDetails';
-import { pick } from '../../../src/utils/contract/fields/fieldTable';
+import type { ChangeKind } from '../../../src/utils/contract/api/change';
+import { type Copy, copyChanges, copyEdit, newCopy } from '../../../src/utils/contract/api/copy';
+import { COPY_FIELDS, type CopyValues } from '../../../src/utils/contract/fields/copyFields';
+import { namesOf, pick } from '../../../src/utils/contract/fields/fieldTable';
 import type { Transaction } from '../../db/viewer';
-import { idTaken, orNotFound, Refusal } from '../../http/refusal';
-import { isAmong } from '../../http/sqlFunctions';
-import { currentEdition } from '../editions/readEdition';
-import { titleToBuildOn } from '../movies/titleToBuildOn';
+import { changedSinceSeen, idTaken } from '../../http/refusal';
+import { callFunction } from '../../http/sqlFunctions';
+import { lockOwnCopies, type OwnCopy, readOwnCopy } from './ownCopies';
+import { findSubject, moveTo, NEW_COPY, type Subject } from './subject';
 
 type Changes = z.output<typeof copyChanges>;
+type Edit = z.output<typeof copyEdit>;
 
-export interface Subject {
-  movie_id: string;
-  edition_id: string | null;
+export interface SameEdit {
+  ids: string[];
+  patch: object;
 }
 
-const hasValues = (fields: object): boolean => Object.keys(fields).length > 0;
-
-/** The movie and edition that a request names, or undefined if it names neither. */
-export async function findSubject(db: Transaction, changes: Changes): Promise<Subject | undefined> {
-  if (changes.edition_id) {
-    return db
-      .selectFrom('editions')
-      .select(['movie_id', 'id as edition_id'])
-      .where('id', '=', currentEdition(changes.edition_id))
-      .executeTakeFirstOrThrow(orNotFound('edition'));
-  }
-  if (!changes.movie_id) return undefined;
-  return { movie_id: await titleToBuildOn(db, changes.movie_id), edition_id: null };
-}
-
-async function saveDetails(db: Transaction, copyId: string, changes: Changes): Promise<void> {
-  const { barcode = changes.edition_hint?.barcode } = changes;
-  const details = pick({ ...changes, barcode }, [...PRIVATE_COPY_FIELDS, 'edition_hint']);
-  if (!hasValues(details)) return;
-  await db
-    .insertInto('copy_details')
-    .values({ copy_id: copyId, ...details })
-    .onConflict((conflict) => conflict.column('copy_id').doUpdateSet(details))
-    .execute();
-}
-
-async function readOwnCopy(
+/** Hands edits to the database's one writer. The caller has locked the copies. */
+export async function writeCopies(
   db: Transaction,
-  owner: string,
-  id: string,
-  whenMissing: () => Error = orNotFound('copy'),
-): Promise<Copy> {
-  const { document } = await db
-    .selectFrom('copy_documents')
-    .select('document')
-    .where('id', '=', id)
-    .where('owner_id', '=', owner)
-    .executeTakeFirstOrThrow(whenMissing);
-  return document;
+  kind: ChangeKind,
+  edits: SameEdit[],
+  changeId: string = randomUUID(),
+): Promise<void> {
+  await callFunction(db, 'edit_copies', changeId, kind, JSON.stringify(edits));
 }
 
-/** Refuses with 404 for a copy that the viewer cannot see, and with 403 for somebody else's. */
-async function refuseCopy(db: Transaction, id: string): Promise<never> {
-  const copy = db.selectFrom('copies').select('id').where('id', '=', id);
-  await copy.executeTakeFirstOrThrow(orNotFound('copy'));
-  throw new Refusal(403, 'forbidden', 'That copy is not yours.');
-}
-
-/** Every edit locks the copy before its details, so two at once queue instead of deadlocking. */
-export async function lockOwnCopies(db: Transaction, ids: string[]): Promise<void> {
-  const copies = db.selectFrom('copies').select('id').where(isAmong('id', ids)).orderBy('id');
-  const locked = new Set((await copies.forNoKeyUpdate().execute()).map(({ id }) => id));
-  const missing = ids.find((id) => !locked.has(id));
-  if (missing) await refuseCopy(db, missing);
-}
-
-/** The viewer's own copies among these. */
-export async function ownCopies(
-  db: Transaction,
-  column: 'id' | 'movie_id',
-  ids: string[],
-): Promise<Copy[]> {
-  const copies = db.selectFrom('copy_documents').select('document').where(isAmong(column, ids));
-  return (await copies.where(sql<boolean>`owner_id = (select viewer_id())`).execute()).map(
-    ({ document }) => document,
-  );
+/** A barcode among a request's details is the copy's own. */
+function fieldsOf({
+  edition_hint,
+  barcode = edition_hint?.barcode,
+  ...changes
+}: Changes): Partial<CopyValues> {
+  return pick({ ...changes, barcode }, namesOf(COPY_FIELDS));
 }
 
 /** Sending an id again returns the copy that it made the first time. */
-export async function addCopy(
-  db: Transaction,
-  owner: string,
-  input: z.output<typeof newCopy>,
-): Promise<Copy> {
+export async function addCopy(db: Transaction, input: z.output<typeof newCopy>): Promise<Copy> {
   const { id = randomUUID() } = input;
-  const subject = (await findSubject(db, input)) as Subject;
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('copies')
-    .values({ id, ...pick(input, SHARED_COPY_FIELDS), ...subject })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  if (numInsertedOrUpdatedRows) await saveDetails(db, id, input);
-  return readOwnCopy(db, owner, id, idTaken);
+  const subject = moveTo((await findSubject(db, input)) as Subject, NEW_COPY, input.edition_hint);
+  await callFunction(db, 'add_copy', id, { ...subject, ...fieldsOf(input) });
+  return readOwnCopy(db, id, idTaken);
+}
+
+/** Repeating an edit that succeeded is no conflict. */
+function requireAsSeen(own: OwnCopy, patch: object, seen: Edit['seen'] = {}): void {
+  const stored = { ...own, movie_id: own.movie.id };
+  for (const [name, value] of Object.entries(patch) as [keyof typeof seen, unknown][]) {
+    if (name in seen && ![seen[name], value].some((each) => isDeepStrictEqual(each, stored[name])))
+      throw changedSinceSeen('This tape');
+  }
 }
 
 export async function changeCopy(
   db: Transaction,
-  owner: string,
   id: string,
-  changes: Changes,
+  { seen, ...changes }: Edit,
 ): Promise<Copy> {
   await lockOwnCopies(db, [id]);
-  const columns = {
-    ...pick(changes, [...SHARED_COPY_FIELDS, 'edition_id']),
-    ...(await findSubject(db, changes)),
+  const own = await readOwnCopy(db, id);
+  const named = await findSubject(db, changes);
+  const subject = named ?? {
+    movie_id: own.movie.id,
+    edition: changes.edition_id === null ? null : own.edition,
   };
-  if (hasValues(columns))
-    await db.updateTable('copies').set(columns).where('id', '=', id).execute();
-
-  await saveDetails(db, id, changes);
-  const saved = await readOwnCopy(db, owner, id);
-  if (!changes.edition_id || !saved.edition || !saved.edition_hint) return saved;
-
-  const edition_hint = detailsBeyond(saved.edition_hint, saved.edition);
-  await saveDetails(db, id, { edition_hint });
-  return readOwnCopy(db, owner, id);
+  const isMoved = subject.movie_id !== own.movie.id || subject.edition?.id !== own.edition?.id;
+  const patch = {
+    ...((isMoved || 'edition_hint' in changes) && moveTo(subject, own, changes.edition_hint)),
+    ...fieldsOf(changes),
+  };
+  requireAsSeen(own, patch, seen);
+  await writeCopies(db, 'edit', [{ ids: [id], patch }]);
+  return readOwnCopy(db, id);
 }
 
 export async function deleteCopy(db: Transaction, id: string): Promise<void> {
-  const deletion = db.deleteFrom('copies').where('id', '=', id);
-  if (!(await deletion.executeTakeFirstOrThrow()).numDeletedRows) await refuseCopy(db, id);
+  await lockOwnCopies(db, [id]);
+  await callFunction(db, 'delete_copies', randomUUID(), [id]);
 }

@@ -1,6 +1,4 @@
-import { copy, copyChanges, newCopy } from '../../../src/utils/contract/api/copy';
-import { idParams, noContent } from '../../../src/utils/contract/fields/values';
-import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import { copy, copyEdit, newCopy } from '../../../src/utils/contract/api/copy';
 import {
   copyPage,
   otherShelfQuery,
@@ -11,6 +9,8 @@ import {
   shelfPlanQuery,
   shelfQuery,
 } from '../../../src/utils/contract/api/shelf';
+import { LIMITS } from '../../../src/utils/contract/fields/limits';
+import { idParams, noContent } from '../../../src/utils/contract/fields/values';
 import type { Feature } from '../../http/feature';
 import { placeOf } from '../../http/paging';
 import { sendJson } from '../../http/sqlFunctions';
@@ -96,8 +96,7 @@ export const shelfRoutes: Feature = async (app, { database }) => {
   app.post(
     '/copies',
     { schema: { summary: 'Add a copy', body: newCopy, response: { 200: copy } } },
-    ({ session, viewerId, body }) =>
-      database.transaction(session, (db) => addCopy(db, viewerId, body)),
+    ({ session, body }) => database.transaction(session, (db) => addCopy(db, body)),
   );
 
   app.patch(
@@ -106,12 +105,12 @@ export const shelfRoutes: Feature = async (app, { database }) => {
       schema: {
         summary: 'Change a copy',
         params: idParams,
-        body: copyChanges,
+        body: copyEdit,
         response: { 200: copy },
       },
     },
-    ({ session, viewerId, params, body }) =>
-      database.transaction(session, (db) => changeCopy(db, viewerId, params.id, body)),
+    ({ session, params, body }) =>
+      database.transaction(session, (db) => changeCopy(db, params.id, body)),
   );
 
   app.delete(

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { idParams, noContent } from '../../../src/utils/contract/fields/values';
 import {
   newWant,
   want,
@@ -7,10 +6,11 @@ import {
   wantPage,
   wantsQuery,
 } from '../../../src/utils/contract/api/want';
+import { idParams, noContent } from '../../../src/utils/contract/fields/values';
 import type { Feature } from '../../http/feature';
 import { idTaken, orNotFound } from '../../http/refusal';
 import { callFunction } from '../../http/sqlFunctions';
-import { findSubject, type Subject } from '../shelf/copies';
+import { findSubject, type Subject } from '../shelf/subject';
 import { pageOfWants, readWant } from './readWants';
 
 export const wantRoutes: Feature = async (app, { database }) => {
@@ -47,7 +47,8 @@ export const wantRoutes: Feature = async (app, { database }) => {
     },
     ({ session, body: { id = randomUUID(), note, ...named } }) =>
       database.transaction(session, async (db) => {
-        const subject = (await findSubject(db, named)) as Subject;
+        const { movie_id, edition } = (await findSubject(db, named)) as Subject;
+        const subject = { movie_id, edition_id: edition?.id ?? null };
         const earlier = await db
           .selectFrom('wants')
           .select('id')

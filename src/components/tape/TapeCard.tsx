@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { detailsSummary, editionSummary, NOT_IDENTIFIED } from '../../utils/text/tapeText';
+import { detailsOf } from '../../utils/contract/tapes/ownDetails';
+import { copySummary, detailsSummary, NOT_IDENTIFIED } from '../../utils/text/tapeText';
 import { asCheckbox, CheckMark } from '../ui/CheckMark';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
@@ -29,8 +30,8 @@ export const TapeCard = memo(function TapeCard({
   onHold,
   checked,
 }: Props): ReactElement {
-  const { edition, edition_hint } = copy;
-  const summary = edition ? editionSummary(edition) : detailsSummary(edition_hint ?? {});
+  const { edition } = copy;
+  const summary = edition ? copySummary(copy) : detailsSummary(detailsOf(copy));
   return (
     <Tappable
       testID="tape"

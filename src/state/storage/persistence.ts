@@ -7,16 +7,16 @@ import { readToken, writeToken } from '../../utils/device/keychain';
 import { readStored, storage } from '../../utils/device/storage';
 import { handleDeviceError } from '../../utils/failure';
 import { keysOf } from '../../utils/shelf/copyKeys';
-import { ListCache } from './listCache';
-import { ownProfile, ownProfileSeen } from '../profile/ownProfile';
-import { preferences, preferred } from '../shelf/preferences';
-import { recent, viewed } from '../catalog/recent';
-import { recentScans, scansReplaced } from '../scan/recentScans';
-import { SerialQueue } from './serialQueue';
 import { rememberAccount, restored } from '../account/session';
+import { recent, viewed } from '../catalog/recent';
+import { ownProfile, ownProfileSeen } from '../profile/ownProfile';
+import { recentScans, scansReplaced } from '../scan/recentScans';
+import { preferred, savedPreferences } from '../shelf/preferences';
 import { shelfLoaded } from '../shelf/slice';
 import type { AppStore, RootState } from '../store';
 import { wantsLoaded } from '../wants/slice';
+import { ListCache } from './listCache';
+import { SerialQueue } from './serialQueue';
 
 const DEVICE_KEY = 'device';
 const device = z.object({ server: z.string(), user: me.nullable() });
@@ -63,7 +63,7 @@ export class Persistence {
     const prefix = current && prefixFor(current.user.id);
     if (prefix) {
       const [chosen, opened, own, scans] = await Promise.all([
-        readStored(`${prefix}preferences`, preferences),
+        readStored(`${prefix}preferences`, savedPreferences),
         readStored(`${prefix}recent`, recent),
         readStored(`${prefix}ownProfile`, ownProfile),
         readStored(`${prefix}recentScans`, recentScans),

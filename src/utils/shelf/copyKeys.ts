@@ -1,9 +1,10 @@
-import { barcodeKeys } from '../contract/tapes/barcode';
 import type { Copy } from '../contract/api/copy';
 import { COPY_FIELDS } from '../contract/fields/copyFields';
-import { containedTitles, type Details } from '../contract/tapes/editionDetails';
 import { EDITION_FIELDS } from '../contract/fields/editionFields';
 import type { FieldTable } from '../contract/fields/fieldTable';
+import { barcodeKeys } from '../contract/tapes/barcode';
+import { containedTitles } from '../contract/tapes/editionDetails';
+import { detailsOf } from '../contract/tapes/ownDetails';
 import { foldText, squeeze } from '../contract/titles/fold';
 import { titleKeys } from '../contract/titles/titleKeys';
 import { type SearchedTitle, searchedTitle } from '../contract/titles/titleMatch';
@@ -31,14 +32,6 @@ const DIGITS = 10;
 const BETWEEN_FIELDS = ' \u0001 ';
 const UNIDENTIFIED = foldText(NOT_IDENTIFIED);
 const NEVER_SEARCHED = ['grade', 'price', 'date'];
-
-/** The code on its box. A server or a cache from 0.1.0 has it only in the hint. */
-export const ownBarcode = (copy: Copy): string | null =>
-  copy.barcode ?? copy.edition_hint?.barcode ?? null;
-
-/** A copy's edition, or what it says of one while it has none. */
-export const shownDetails = ({ edition, edition_hint }: Copy): Details =>
-  edition ?? edition_hint ?? {};
 
 const withNumbersPadded = (folded: string): string =>
   folded.replace(/\d+/g, (number) => number.padStart(DIGITS, '0'));
@@ -81,11 +74,11 @@ function wordsFor(table: FieldTable): (values: Values | null) => string[] {
 }
 const [editionWords, copyWords] = [wordsFor(EDITION_FIELDS), wordsFor(COPY_FIELDS)];
 
-function detailsOf(copy: Copy, codes: string[][]): string {
+function wordsOf(copy: Copy, codes: string[][]): string {
   const { movie, edition, edition_hint: hint } = copy;
   const fields = [...editionWords(edition ?? hint), ...copyWords(copy)];
   if (edition) fields.push(STATUS_WORDS[edition.status] ?? '', ...editionWords(hint));
-  const number = (edition ?? hint)?.catalog_number;
+  const number = detailsOf(copy).catalog_number;
   const joinedNumber = number ? squeeze(number) : '';
   const folded = [
     foldText(fields.join(BETWEEN_FIELDS)),
@@ -105,11 +98,11 @@ export function keysOf(copy: Copy): CopyKeys {
   if (!keys) {
     const title = titleKeys(copy.movie.title);
     const searched = searchedTitle(title);
-    for (const other of containedTitles(shownDetails(copy)).map(titleKeys).map(searchedTitle)) {
+    for (const other of containedTitles(detailsOf(copy)).map(titleKeys).map(searchedTitle)) {
       searched.whole = [...searched.whole, ...other.whole];
       searched.text += other.text;
     }
-    const codes = [ownBarcode(copy), copy.edition?.barcode].map((code) =>
+    const codes = [copy.barcode, copy.edition?.barcode].map((code) =>
       code ? barcodeKeys(code) : [],
     );
     keys = {
@@ -117,7 +110,7 @@ export function keysOf(copy: Copy): CopyKeys {
       filedAs: withNumbersPadded(title.bare.join(' ')),
       title: searched,
       letters: letterSet(searched.text),
-      details: detailsOf(copy, codes),
+      details: wordsOf(copy, codes),
       barcodes: codes.flat(),
     };
     known.set(copy, keys);

@@ -1,10 +1,17 @@
 import * as z from 'zod';
 import type { Copy } from '../contract/api/copy';
-import type { EditionField, EditionFields } from '../contract/fields/editionFields';
-import { namesOf } from '../contract/fields/fieldTable';
 import { groupedBy } from '../contract/common/groups';
+import { COPY_FIELDS, type CopyFieldWith } from '../contract/fields/copyFields';
+import {
+  EDITION_FIELDS,
+  type EditionField,
+  type EditionFields,
+} from '../contract/fields/editionFields';
+import { namesOf } from '../contract/fields/fieldTable';
+import { detailsOf } from '../contract/tapes/ownDetails';
 import { monthOf } from '../dates';
-import { filingKey, shownDetails } from './copyKeys';
+import { fieldText } from '../text/fieldText';
+import { filingKey } from './copyKeys';
 
 type Test = (copy: Copy, shelf: Copy[]) => boolean;
 
@@ -20,32 +27,58 @@ function doubledFilms(shelf: Copy[]): Set<string> {
   return twice;
 }
 
-const format = <Name extends EditionField>(
-  field: Name,
-  value: EditionFields[Name],
-): [string, Test] => [field, (copy) => shownDetails(copy)[field] === value];
+interface SwitchRule {
+  label: string;
+  /** Two that are about the same thing mean either. */
+  about: string;
+  test: Test;
+}
 
-/** Filters that are on or off. Two that are about the same thing mean either. */
+const mark = (name: CopyFieldWith<{ kind: 'flag' }>): SwitchRule => ({
+  label: COPY_FIELDS[name].label,
+  about: name,
+  test: (copy) => copy[name],
+});
+
+const format = <Name extends EditionField>(name: Name, value: EditionFields[Name]): SwitchRule => ({
+  label: value === true ? EDITION_FIELDS[name].label : fieldText(EDITION_FIELDS[name], value),
+  about: name,
+  test: (copy) => detailsOf(copy)[name] === value,
+});
+
+/** Filters that are on or off, by the ids under which they are saved. */
 export const SWITCHES = {
-  Ungraded: ['grade', (copy) => copy.overall_grade === null],
-  'Not identified': ['edition', (copy) => copy.edition === null],
-  Doubles: ['movie', (copy, shelf) => doubledFilms(shelf).has(copy.movie.id)],
-  Mold: ['mold', (copy) => copy.mold],
-  'For trade': ['for_trade', (copy) => copy.for_trade],
-  'Only me': ['hidden', (copy) => copy.hidden],
-  'Big box': format('big_box', true),
-  Clamshell: format('case_type', 'clamshell'),
-  Slipcase: format('case_type', 'slipcase'),
-  Rental: format('market', 'rental'),
-  'Sell-through': format('market', 'sell_through'),
-  'Hi-Fi Stereo': format('hifi_stereo', true),
-  Screener: format('screener', true),
-  NTSC: format('video_standard', 'ntsc'),
-  PAL: format('video_standard', 'pal'),
-  SECAM: format('video_standard', 'secam'),
-  'Several tapes': ['tape_count', (copy) => (shownDetails(copy).tape_count ?? 1) > 1],
-  'Several titles': ['also_contains', (copy) => !!shownDetails(copy).also_contains],
-} satisfies Record<string, [about: string, Test]>;
+  ungraded: { label: 'Ungraded', about: 'grade', test: (copy) => copy.overall_grade === null },
+  not_identified: { label: 'Not identified', about: 'edition', test: (copy) => !copy.edition },
+  doubles: {
+    label: 'Doubles',
+    about: 'movie',
+    test: (copy, shelf) => doubledFilms(shelf).has(copy.movie.id),
+  },
+  mold: mark('mold'),
+  for_trade: mark('for_trade'),
+  only_me: mark('hidden'),
+  big_box: format('big_box', true),
+  clamshell: format('case_type', 'clamshell'),
+  slipcase: format('case_type', 'slipcase'),
+  rental: format('market', 'rental'),
+  sell_through: format('market', 'sell_through'),
+  hi_fi_stereo: format('hifi_stereo', true),
+  screener: format('screener', true),
+  ntsc: format('video_standard', 'ntsc'),
+  pal: format('video_standard', 'pal'),
+  secam: format('video_standard', 'secam'),
+  several_tapes: {
+    label: 'Several tapes',
+    about: 'tape_count',
+    test: (copy) => (detailsOf(copy).tape_count ?? 1) > 1,
+  },
+  several_titles: {
+    label: 'Several titles',
+    about: 'also_contains',
+    test: (copy) => !!detailsOf(copy).also_contains,
+  },
+} satisfies Record<string, SwitchRule>;
 export type Switch = keyof typeof SWITCHES;
 
 interface FacetRule {
@@ -59,7 +92,7 @@ const ifAny = (value: string | null | undefined | 0): string[] => (value ? [valu
 export const FACETS = {
   location: { label: 'Location', valuesOf: (copy) => ifAny(copy.location) },
   tag: { label: 'Tag', valuesOf: (copy) => copy.tags },
-  distributor: { label: 'Distributor', valuesOf: (copy) => ifAny(shownDetails(copy).distributor) },
+  distributor: { label: 'Distributor', valuesOf: (copy) => ifAny(detailsOf(copy).distributor) },
   decade: {
     label: 'Decade',
     valuesOf: ({ movie: { release_year: year } }) => ifAny(year && `${year - (year % 10)}s`),
@@ -78,19 +111,16 @@ export type ShelfFilter = z.infer<typeof shelfFilter>;
 
 export const NO_FILTER: ShelfFilter = { formats: [], facets: [], grades: null };
 
-export interface Condition {
-  label: string;
-  about: string;
-  test: Test;
+export interface Condition extends SwitchRule {
   /** The change to the filter that takes it away. */
   removal: Partial<ShelfFilter>;
 }
 
 export function conditionsOf({ formats, facets, grades }: ShelfFilter): Condition[] {
-  const switched = formats.map((label): Condition => {
-    const [about, test] = SWITCHES[label];
-    return { label, about, test, removal: { formats: formats.filter((each) => each !== label) } };
-  });
+  const switched = formats.map((id): Condition => ({
+    ...SWITCHES[id],
+    removal: { formats: formats.filter((each) => each !== id) },
+  }));
   const chosen = facets.map((choice): Condition => {
     const [key, { valuesOf }] = [filingKey(choice.value), FACETS[choice.facet]];
     return {

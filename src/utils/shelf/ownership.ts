@@ -1,13 +1,13 @@
-import { isSameBarcode, keysInTurn } from '../contract/tapes/barcode';
 import type { Copy } from '../contract/api/copy';
 import type { Edition } from '../contract/api/edition';
-import { groupedBy, uniqueBy } from '../contract/common/groups';
-import { readLoosely } from '../contract/titles/looseTitle';
 import { type Movie, standsFor } from '../contract/api/movie';
+import { groupedBy, uniqueBy } from '../contract/common/groups';
 import { counted } from '../contract/common/phrases';
+import { isSameBarcode, keysInTurn } from '../contract/tapes/barcode';
+import { readLoosely } from '../contract/titles/looseTitle';
 import { areSameTitle, titleKeys } from '../contract/titles/titleKeys';
 import { gradeText } from '../text/tapeText';
-import { keysOf, ownBarcode } from './copyKeys';
+import { keysOf } from './copyKeys';
 
 const indexes = new WeakMap<Copy[], Map<string, Copy[]>>();
 
@@ -77,7 +77,7 @@ export function copiesItCouldBe(copies: Copy[], film: Movie, code: string | unde
   const ofFilm = new Set(copiesOfFilm(copies, film));
   return copies.filter((copy) => {
     if (copy.edition) return false;
-    const own = ownBarcode(copy);
+    const own = copy.barcode;
     return own && code ? isSameBarcode(own, code) : ofFilm.has(copy);
   });
 }

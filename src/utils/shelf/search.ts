@@ -1,6 +1,7 @@
-import { barcode } from '../contract/tapes/barcode';
 import type { Copy } from '../contract/api/copy';
 import { year } from '../contract/fields/values';
+import { barcode } from '../contract/tapes/barcode';
+import { detailsOf } from '../contract/tapes/ownDetails';
 import { foldText } from '../contract/titles/fold';
 import { isUnspaced, neededWords, standardWord, titleKeys } from '../contract/titles/titleKeys';
 import { MATCH, TitleMatcher, wordPattern } from '../contract/titles/titleMatch';
@@ -79,9 +80,10 @@ function detailRater(query: string): Rate {
 }
 
 /** A year may be the film's or the tape's. The film's counts for more, and neither for 0. */
-function yearFit({ movie, edition, edition_hint }: Copy, asked: number): number {
+function yearFit(copy: Copy, asked: number): number {
+  const { movie } = copy;
   if (movie.release_year === asked) return 0.2;
-  return (edition ?? edition_hint)?.release_year === asked ? 0.1 : 0;
+  return detailsOf(copy).release_year === asked ? 0.1 : 0;
 }
 
 function titleRaters(query: string): Record<'match' | 'nearMiss', Rate> {

@@ -1,9 +1,10 @@
 import type { Copy } from '../contract/api/copy';
-import { COPY_FIELDS } from '../contract/fields/copyFields';
-import { mapTable, pick } from '../contract/fields/fieldTable';
-import { GRADE_FIELDS, type GradeField } from '../contract/tapes/grade';
 import { groupedBy } from '../contract/common/groups';
-import { filingKey, keysOf, shownDetails } from './copyKeys';
+import { COPY_FIELDS } from '../contract/fields/copyFields';
+import { EDITION_FIELDS, type EditionField } from '../contract/fields/editionFields';
+import { type KindName, mapTable, namesOf, pick } from '../contract/fields/fieldTable';
+import { detailsOf } from '../contract/tapes/ownDetails';
+import { filingKey, keysOf } from './copyKeys';
 
 interface SortRule {
   label: string;
@@ -35,19 +36,43 @@ const byNumber = (
   },
 });
 
-const byGrade = (label: string, field: GradeField | 'overall_grade'): SortRule =>
-  byNumber(label, ['Best first', 'Worst first'], (copy) => copy[field]);
+const BEST_FIRST: [string, string] = ['Best first', 'Worst first'];
+const LATEST_FIRST: [string, string] = ['Latest first', 'Earliest first'];
+const DIRECTIONS: Partial<Record<KindName, [string, string]>> = {
+  grade: BEST_FIRST,
+  year: LATEST_FIRST,
+  price: ['Dearest first', 'Cheapest first'],
+  count: ['Most first', 'Fewest first'],
+};
+
+const FIELDS = { ...EDITION_FIELDS, ...COPY_FIELDS };
+export type SortedField = {
+  [Name in keyof typeof FIELDS]: (typeof FIELDS)[Name] extends { sortedAs: string } ? Name : never;
+}[keyof typeof FIELDS];
+export const SORTED_FIELDS = pick(
+  FIELDS,
+  namesOf(FIELDS, (field) => 'sortedAs' in field) as SortedField[],
+);
+
+/** A field of the copy, or else of the tape's edition. */
+export const sortedValue = (copy: Copy, name: SortedField): string | number | null =>
+  (name in COPY_FIELDS
+    ? copy[name as keyof Copy & SortedField]
+    : detailsOf(copy)[name as EditionField & SortedField]) ?? null;
+
+function byField({ kind, sortedAs }: (typeof FIELDS)[SortedField], name: SortedField): SortRule {
+  const directions = DIRECTIONS[kind];
+  return directions
+    ? byNumber(sortedAs, directions, (copy) => sortedValue(copy, name))
+    : byText(sortedAs, (copy) => sortedValue(copy, name) as string | null);
+}
 
 export const SORTS = {
   added: { label: 'Date added', directions: ['Newest first', 'Oldest first'], keyOf: () => '' },
   title: { ...byText('Title', () => null), keyOf: (copy) => keysOf(copy).filedAs },
-  grade: byGrade('Grade', 'overall_grade'),
-  year: byNumber('Year', ['Latest first', 'Earliest first'], ({ movie }) => movie.release_year),
-  price: byNumber('Price', ['Dearest first', 'Cheapest first'], (copy) => copy.price_paid),
-  location: byText('Location', (copy) => copy.location),
-  distributor: byText('Distributor', (copy) => shownDetails(copy).distributor),
-  catalog_number: byText('Catalog no.', (copy) => shownDetails(copy).catalog_number),
-  ...mapTable(pick(COPY_FIELDS, GRADE_FIELDS), ({ label }, field) => byGrade(label, field)),
+  grade: byNumber('Grade', BEST_FIRST, (copy) => copy.overall_grade),
+  year: byNumber('Year', LATEST_FIRST, ({ movie }) => movie.release_year),
+  ...mapTable(SORTED_FIELDS, byField),
 } satisfies Record<string, SortRule>;
 export type Sort = keyof typeof SORTS;
 

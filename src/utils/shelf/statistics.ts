@@ -25,7 +25,7 @@ function gradeBars(copies: Copy[]): Bar[] {
   return [10, 9, 8, 7, 6, 5, 4, 3, 2, 1, 0].map((grade) => ({
     label: grade ? `${grade}` : 'Ungraded',
     count: graded.get(grade)?.length ?? 0,
-    filter: grade ? { grades: { from: grade, to: grade } } : { formats: ['Ungraded'] },
+    filter: grade ? { grades: { from: grade, to: grade } } : { formats: ['ungraded'] },
   }));
 }
 

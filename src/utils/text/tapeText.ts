@@ -1,9 +1,11 @@
 import type { Copy } from '../contract/api/copy';
-import type { Edition } from '../contract/api/edition';
-import { containedTitles } from '../contract/tapes/editionDetails';
-import { EDITION_FIELDS, type EditionFields } from '../contract/fields/editionFields';
 import type { Movie } from '../contract/api/movie';
 import { joined } from '../contract/common/phrases';
+import { EDITION_FIELDS } from '../contract/fields/editionFields';
+import { namesOf } from '../contract/fields/fieldTable';
+import { type Details } from '../contract/tapes/editionDetails';
+import { type Described, detailsOf } from '../contract/tapes/ownDetails';
+import { fieldText } from './fieldText';
 
 export const NOT_IDENTIFIED = 'Edition not identified';
 export const STATUS_WORDS = {
@@ -22,28 +24,26 @@ export const titleWithYear = ({
 }: Pick<Movie, 'title' | 'release_year'>): string =>
   release_year ? `${title} (${release_year})` : title;
 
+const TRAITS = namesOf(EDITION_FIELDS, ({ listed }) => listed !== false).sort(
+  (a, b) => Number(EDITION_FIELDS[a].listed) - Number(EDITION_FIELDS[b].listed),
+);
+
 /** What sets an edition apart, most telling first. */
-export function editionTraits(edition: Partial<EditionFields>): string[] {
-  const { big_box, screener, case_type = 'other', market = 'unknown', hifi_stereo } = edition;
-  const { video_standard = 'unknown', tape_count = 1, also_contains } = edition;
-  return [
-    !!also_contains && `With ${containedTitles(edition).slice(0, 3).join(', ')}`,
-    big_box && EDITION_FIELDS.big_box.label,
-    screener && EDITION_FIELDS.screener.label,
-    case_type !== 'other' && EDITION_FIELDS.case_type.choices[case_type],
-    market !== 'unknown' && EDITION_FIELDS.market.choices[market],
-    hifi_stereo && 'Hi-Fi',
-    video_standard !== 'unknown' && EDITION_FIELDS.video_standard.choices[video_standard],
-    tape_count > 1 && `${tape_count} tapes`,
-  ].filter((trait) => trait !== false && trait !== undefined);
+export function editionTraits(details: Details): string[] {
+  return TRAITS.flatMap((name) => {
+    const [field, value] = [EDITION_FIELDS[name], details[name]];
+    if (!value || value === field.default) return [];
+    if ('listedAs' in field) return field.listedAs(`${value}`);
+    return value === true ? field.label : fieldText(field, value);
+  });
 }
 
-export const editionName = (edition: Edition): string =>
+export const editionName = (edition: Details): string =>
   joined(edition.release_year, edition.distributor || edition.studio, edition.variant_label) ||
   'Unnamed edition';
 
 /** One short line, which is empty when nothing is known. */
-export function detailsSummary(details: Partial<EditionFields>): string {
+export function detailsSummary(details: Details): string {
   const company = (details.distributor || details.studio)?.replace(
     / (home )?(video|entertainment)$/i,
     '',
@@ -51,13 +51,13 @@ export function detailsSummary(details: Partial<EditionFields>): string {
   return joined(details.release_year, company, details.variant_label ?? editionTraits(details)[0]);
 }
 
-export function editionSummary(edition: Edition | null): string {
+export function editionSummary(edition: Details | null): string {
   return edition ? detailsSummary(edition) || 'Unnamed edition' : NOT_IDENTIFIED;
 }
 
-/** A copy's edition, or the details that it came with while it has none. */
-export function copySummary({ edition, edition_hint }: Copy): string {
-  return joined(!edition && detailsSummary(edition_hint ?? {}), editionSummary(edition));
+export function copySummary(copy: Described): string {
+  const details = detailsOf(copy);
+  return copy.edition ? editionSummary(details) : joined(detailsSummary(details), NOT_IDENTIFIED);
 }
 
 export function describeCopy(copy: Copy): string {

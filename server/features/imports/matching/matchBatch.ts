@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
-import type { Copy } from '../../../../src/utils/contract/api/copy';
 import type { ImportSummary, Layout } from '../../../../src/utils/contract/api/imports';
 import type { Transaction } from '../../../db/viewer';
 import { isAmong } from '../../../http/sqlFunctions';
 import type { Searcher } from '../../movies/search/sources';
-import { ownCopies } from '../../shelf/copies';
+import { ownCopies, type OwnCopy } from '../../shelf/ownCopies';
 import { leftOut, NEW_TITLE, type Outcome } from '../outcome';
 import { markOwned } from '../owned/markOwned';
 import { KEEPS_ITS_TITLE, outcomeOfChoice } from '../rowChoices';
@@ -42,9 +41,9 @@ async function unclaimedCopies(
   db: Transaction,
   id: string,
   copyIds: string[],
-): Promise<Map<string | undefined, Copy>> {
+): Promise<Map<string | undefined, OwnCopy>> {
   if (copyIds.length === 0) return new Map();
-  const copies = new Map((await ownCopies(db, 'id', copyIds)).map((copy) => [copy.id, copy]));
+  const copies = new Map((await ownCopies(db, copyIds)).map((copy) => [copy.id, copy]));
   const claimed = db.selectFrom('import_rows').select('copy_id').where('import_id', '=', id);
   for (const { copy_id } of await claimed.where(isAmong('copy_id', copyIds)).execute())
     copies.delete(copy_id as string);

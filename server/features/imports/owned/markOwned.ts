@@ -3,8 +3,9 @@ import type { Copy } from '../../../../src/utils/contract/api/copy';
 import type { Edition } from '../../../../src/utils/contract/api/edition';
 import { groupedBy } from '../../../../src/utils/contract/common/groups';
 import type { Caller, Transaction } from '../../../db/viewer';
+import { everyPage, fetchPage, PAGED_DOCUMENT } from '../../../http/paging';
 import { isAmong } from '../../../http/sqlFunctions';
-import { ownCopies } from '../../shelf/copies';
+import { IS_OWN } from '../../shelf/ownCopies';
 import { tapeValuesOf } from '../sheet/exportShelf';
 import { type Facts, factsOf, pairUp } from './pairUp';
 
@@ -26,27 +27,28 @@ async function markWanted(db: Transaction, id: string): Promise<void> {
 }
 
 async function markFilms(
-  db: Transaction,
+  { database, session }: Caller,
   id: string,
   films: string[],
-  claimed: Set<string | null>,
+  shelved: Copy[],
 ): Promise<void> {
-  const rows = await db
-    .selectFrom('import_rows as r')
-    .select([
-      'line',
-      'movie_id',
-      'owned',
-      sql<number>`(reading ->> 'copies')::int`.as('copies'),
-      sql<Copy>`reading -> 'copy'`.as('copy'),
-      sql<Edition | null>`(select document from edition_documents e where e.id = r.edition_id)`.as(
-        'edition',
-      ),
-    ])
-    .where(mayBeOwned(id))
-    .where(isAmong('movie_id', films))
-    .execute();
-  const shelved = (await ownCopies(db, 'movie_id', films)).filter((copy) => !claimed.has(copy.id));
+  const rows = await database.transaction(session, (db) =>
+    db
+      .selectFrom('import_rows as r')
+      .select([
+        'line',
+        'movie_id',
+        'owned',
+        sql<number>`(reading ->> 'copies')::int`.as('copies'),
+        sql<Copy>`reading -> 'copy'`.as('copy'),
+        sql<Edition | null>`(select document from edition_documents e where e.id = (select current_edition(r.edition_id)))`.as(
+          'edition',
+        ),
+      ])
+      .where(mayBeOwned(id))
+      .where(isAmong('movie_id', films))
+      .execute(),
+  );
   const copiesOf = groupedBy(shelved, ({ movie }) => [movie.id]);
 
   const changed = [];
@@ -57,7 +59,7 @@ async function markFilms(
     const tapes = group.flatMap(({ copy, edition, copies }) =>
       Array<Facts>(copies).fill(factsOf(tapeValuesOf({ ...copy, edition }))),
     );
-    const paired = pairUp(
+    const paired = await pairUp(
       tapes,
       (copiesOf.get(film) ?? []).map((copy) => factsOf(tapeValuesOf(copy))),
     );
@@ -68,10 +70,11 @@ async function markFilms(
         changed.push({ line, owned, state: owned < copies ? 'matched' : 'left_out' });
     }
   }
-  await sql`
+  const marks = sql`
     update import_rows r set owned = given.owned, state = given.state
     from jsonb_to_recordset(${JSON.stringify(changed)}) as given (line int, owned int, state text)
-    where r.import_id = ${id} and r.line = given.line`.execute(db);
+    where r.import_id = ${id} and r.line = given.line`;
+  await database.transaction(session, (db) => marks.execute(db));
 }
 
 /** Counts, copy for copy, how much of each row is on the shelf already. It can keep to one film. */
@@ -92,7 +95,7 @@ export async function markOwned(
           .$if(onlyFilm !== undefined, (rows) => rows.where('movie_id', '=', onlyFilm as string))
           .where(
             sql<boolean>`(owned > 0 or (
-        select true from copies c where c.movie_id = r.movie_id and c.owner_id = r.owner_id limit 1))`,
+        select true from shelved_copies c where c.movie_id = r.movie_id and c.owner_id = r.owner_id limit 1))`,
           )
           .execute(),
         await db
@@ -107,6 +110,18 @@ export async function markOwned(
   const claimed = new Set(updated.map((copy) => copy.id));
   for (let start = 0; start < films.length; start += FILMS_AT_ONCE) {
     const some = films.slice(start, start + FILMS_AT_ONCE).map((film) => film.id as string);
-    await database.transaction(session, (db) => markFilms(db, id, some, claimed));
+    const shelved: Copy[] = [];
+    const pages = everyPage((query) =>
+      database.transaction(session, (db) => {
+        const copies = db
+          .selectFrom('copy_documents')
+          .select(PAGED_DOCUMENT)
+          .where(IS_OWN)
+          .where(isAmong('movie_id', some));
+        return fetchPage(copies, query, (row) => row.document);
+      }),
+    );
+    for await (const page of pages) shelved.push(...page.filter((copy) => !claimed.has(copy.id)));
+    await markFilms({ database, session }, id, some, shelved);
   }
 }

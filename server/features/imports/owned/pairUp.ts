@@ -1,11 +1,15 @@
-import { isSameBarcode } from '../../../../src/utils/contract/tapes/barcode';
+import { setImmediate } from 'node:timers/promises';
+import { groupedBy } from '../../../../src/utils/contract/common/groups';
 import { COPY_FIELDS } from '../../../../src/utils/contract/fields/copyFields';
-import { isSaidBy } from '../../../../src/utils/contract/tapes/editionDetails';
 import { EDITION_FIELDS } from '../../../../src/utils/contract/fields/editionFields';
 import { namesOf } from '../../../../src/utils/contract/fields/fieldTable';
-import { squeeze } from '../../../../src/utils/contract/titles/fold';
-import { groupedBy } from '../../../../src/utils/contract/common/groups';
 import { type Column, COLUMNS } from '../../../../src/utils/contract/fields/sheetColumns';
+import { isSameBarcode } from '../../../../src/utils/contract/tapes/barcode';
+import {
+  isWithin,
+  type Wording,
+  wordingOf,
+} from '../../../../src/utils/contract/tapes/editionDetails';
 import { cellText, type SheetValues } from '../sheet/exportShelf';
 
 /** What a row or a copy says of a tape. A blank or a default says nothing. */
@@ -14,6 +18,7 @@ export type Facts = Map<Column, string>;
 const COMPARED: Column[] = [...namesOf({ ...EDITION_FIELDS, ...COPY_FIELDS }), 'edition_id'];
 // Among the copies of one film, this many that are not the very same as a row are compared with it.
 const MOST_COMPARED = 500;
+const ROWS_IN_A_TURN = 100;
 
 export function factsOf(values: SheetValues): Facts {
   const said = COMPARED.filter(
@@ -22,28 +27,34 @@ export function factsOf(values: SheetValues): Facts {
   return new Map(said.map((name) => [name, cellText(values[name])]));
 }
 
-function isSameFact(name: Column, one: string, other: string): boolean {
-  if (one === other) return true;
-  if (name === 'barcode') return isSameBarcode(one, other);
-  if (COLUMNS[name].kind !== 'text') return false;
-  // Notes grow, and the catalog spells a company out.
-  const mayBeLonger = name === 'notes' || name === 'distributor' || name === 'studio';
-  return mayBeLonger
-    ? isSaidBy(one, other) || isSaidBy(other, one)
-    : squeeze(one) === squeeze(other);
-}
+/** Folding is slow, and each text is compared with many. */
+function comparer(): (row: Facts, copy: Facts) => boolean {
+  const wordings = new Map<string, Wording>();
+  const folded = (text: string): Wording =>
+    wordings.get(text) ?? (wordings.set(text, wordingOf(text)).get(text) as Wording);
 
-function agree(row: Facts, copy: Facts): boolean {
-  for (const [name, value] of row)
-    if (!isSameFact(name, value, copy.get(name) ?? value)) return false;
-  return true;
+  function isSameFact(name: Column, one: string, other: string): boolean {
+    if (one === other) return true;
+    if (name === 'barcode') return isSameBarcode(one, other);
+    if (COLUMNS[name].kind !== 'text') return false;
+    const [a, b] = [folded(one), folded(other)];
+    // Notes grow, and the catalog spells a company out.
+    const mayBeLonger = name === 'notes' || name === 'distributor' || name === 'studio';
+    return mayBeLonger ? isWithin(a, b) || isWithin(b, a) : a.squeezed === b.squeezed;
+  }
+  return (row, copy) => {
+    for (const [name, value] of row)
+      if (!isSameFact(name, value, copy.get(name) ?? value)) return false;
+    return true;
+  };
 }
 
 /**
  * Pairs as many rows as can be with copies that agree with them, one copy to a row. It answers for
  * each row whether it has one.
  */
-export function pairUp(rows: Facts[], copies: Facts[]): boolean[] {
+export async function pairUp(rows: Facts[], copies: Facts[]): Promise<boolean[]> {
+  const agree = comparer();
   const keyOf = (facts: Facts): string => JSON.stringify([...facts]);
   const unpaired = groupedBy(copies, (copy) => [keyOf(copy)]);
   const hasTwin = rows.map((row) => unpaired.get(keyOf(row))?.pop() !== undefined);
@@ -62,7 +73,7 @@ export function pairUp(rows: Facts[], copies: Facts[]): boolean[] {
     if (taken) holders.set(taken, choices);
     return taken !== undefined;
   }
-  return rows.map((row, index) => {
+  function pair(row: Facts, index: number): boolean {
     if (hasTwin[index]) return true;
     if (holders.size === rest.length) return false;
     const key = keyOf(row);
@@ -74,5 +85,11 @@ export function pairUp(rows: Facts[], copies: Facts[]): boolean[] {
     const isPaired = claim(fitting.get(key) as Facts[]);
     if (isPaired) tried.clear();
     return isPaired;
-  });
+  }
+  const paired = [];
+  for (const [index, row] of rows.entries()) {
+    if (index % ROWS_IN_A_TURN === ROWS_IN_A_TURN - 1) await setImmediate();
+    paired.push(pair(row, index));
+  }
+  return paired;
 }

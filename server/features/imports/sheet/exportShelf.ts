@@ -1,10 +1,11 @@
 import Papa from 'papaparse';
 import type { Copy } from '../../../../src/utils/contract/api/copy';
-import { namesOf } from '../../../../src/utils/contract/fields/fieldTable';
 import type { Layout } from '../../../../src/utils/contract/api/imports';
-import { type Column, COLUMNS, headerOf } from '../../../../src/utils/contract/fields/sheetColumns';
-import { joinTags } from '../../../../src/utils/contract/tapes/tags';
 import type { Want } from '../../../../src/utils/contract/api/want';
+import { namesOf } from '../../../../src/utils/contract/fields/fieldTable';
+import { type Column, COLUMNS, headerOf } from '../../../../src/utils/contract/fields/sheetColumns';
+import { detailsOf } from '../../../../src/utils/contract/tapes/ownDetails';
+import { joinTags } from '../../../../src/utils/contract/tapes/tags';
 
 const EXPORTED = namesOf(COLUMNS, (column) => !column.isImportOnly);
 const NEVER_TEXT = namesOf(COLUMNS, ({ kind }) => kind === 'date' || kind === 'price');
@@ -23,16 +24,9 @@ export const unescapeCell = (cell: string): string => cell.replace(/^'/, '');
 
 export type SheetValues = Partial<Record<Column, string | string[] | number | boolean | null>>;
 
-/** A copy's own word on a detail goes before its edition's. */
 export function tapeValuesOf(copy: Omit<Copy, 'movie'>): SheetValues {
-  const { edition, edition_hint, barcode } = copy;
-  return {
-    ...edition,
-    ...edition_hint,
-    ...copy,
-    edition_id: edition?.id,
-    barcode: barcode ?? edition?.barcode,
-  };
+  const details = detailsOf(copy);
+  return { ...details, ...copy, edition_id: copy.edition?.id, barcode: details.barcode };
 }
 
 export function sheetValuesOf(copy: Copy): SheetValues {

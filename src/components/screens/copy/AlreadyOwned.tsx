@@ -5,7 +5,6 @@ import { useAppSelector } from '../../../state/hooks';
 import type { Copy } from '../../../utils/contract/api/copy';
 import { joined } from '../../../utils/contract/common/phrases';
 import { timeAgo } from '../../../utils/dates';
-import { ownBarcode } from '../../../utils/shelf/copyKeys';
 import { copiesItCouldBe, otherCopyLines, ownedLine } from '../../../utils/shelf/ownership';
 import { detailsSummary, gradeText } from '../../../utils/text/tapeText';
 import { Notice, Warnings } from '../../ui/Notice';
@@ -65,7 +64,7 @@ export function AlreadyOwned({ movie, edition, form, onIdentified }: Props): Rea
     ...otherCopyLines(before.copies, [movie], same),
   ];
   const wouldLearn = (copy: Copy): boolean =>
-    edition !== null || copy.movie.id !== movie.id || (!!code && !ownBarcode(copy));
+    edition !== null || copy.movie.id !== movie.id || (!!code && !copy.barcode);
   const offered = copiesItCouldBe(before.copies, movie, code).filter(wouldLearn);
   return (
     <>

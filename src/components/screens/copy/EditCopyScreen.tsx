@@ -1,14 +1,13 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
+import { useSubject } from '../../../state/catalog/useSubject';
+import { useLastKnown } from '../../../state/forms/useLastKnown';
 import { useAppSelector } from '../../../state/hooks';
 import { useShelf } from '../../../state/shelf/useShelf';
-import { useLastKnown } from '../../../state/forms/useLastKnown';
-import { useSubject } from '../../../state/catalog/useSubject';
 import type { Copy } from '../../../utils/contract/api/copy';
-import type { Choice, ScreenProps } from '../../../utils/routes';
-import { ownBarcode } from '../../../utils/shelf/copyKeys';
 import { joined } from '../../../utils/contract/common/phrases';
+import type { Choice, ScreenProps } from '../../../utils/routes';
 import { editionSummary, titleWithYear } from '../../../utils/text/tapeText';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
@@ -32,7 +31,7 @@ const TITLE = 'Edit Copy';
 function EditCopyForm({ copy, choice }: { copy: Copy; choice: Partial<Choice> }): ReactElement {
   const navigation = useNavigation();
   const { confirm } = useOverlays();
-  const [original] = useState({ ...copy, barcode: ownBarcode(copy) });
+  const [original] = useState(copy);
   const form = useCopyForm(original);
   const barcode = useTypedBarcode(form);
   const { movieId, editionId = null } = choice;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { copiesApi } from '../../../state/api/copies';
 import type { Copy } from '../../../utils/contract/api/copy';
-import { detailsBeyond } from '../../../utils/contract/tapes/editionDetails';
 import { joined } from '../../../utils/contract/common/phrases';
+import { detailsBeyond } from '../../../utils/contract/tapes/ownDetails';
 import { fieldsOf, labelOf, textOf } from '../../tape/Comparison';
 import { Notice } from '../../ui/Notice';
 import { useAction } from '../../ui/useAction';

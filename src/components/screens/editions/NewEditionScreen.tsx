@@ -11,7 +11,6 @@ import type { EditionFields as Values } from '../../../utils/contract/fields/edi
 import { barcode, readTypedBarcode } from '../../../utils/contract/tapes/barcode';
 import { BLANK_EDITION, isBlankEdition } from '../../../utils/editionWarnings';
 import type { ScreenProps, SearchPurpose } from '../../../utils/routes';
-import { ownBarcode } from '../../../utils/shelf/copyKeys';
 import { MovieHeading } from '../../tape/MovieHeading';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
@@ -45,7 +44,7 @@ function NewEditionForm({
   const form = useEditionForm({
     ...scan.currentData?.hints[0]?.details,
     ...copy?.edition_hint,
-    barcode: copy ? ownBarcode(copy) : purpose.barcode,
+    barcode: copy ? copy.barcode : purpose.barcode,
   });
   const { confirm } = useOverlays();
   const allowLeaving = useLeaveGuard(form.formState.isDirty);

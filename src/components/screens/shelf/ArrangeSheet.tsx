@@ -2,8 +2,8 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useAppSelector } from '../../../state/hooks';
 import { usePreferences } from '../../../state/shelf/usePreferences';
 import { mapTable, namesOf, pick } from '../../../utils/contract/fields/fieldTable';
-import { foldText } from '../../../utils/contract/titles/fold';
 import { LIMITS } from '../../../utils/contract/fields/limits';
+import { foldText } from '../../../utils/contract/titles/fold';
 import { filingKey } from '../../../utils/shelf/copyKeys';
 import { type Facet, FACETS, SWITCHES, tallyOf } from '../../../utils/shelf/filters';
 import { type Sort, SORTS } from '../../../utils/shelf/sorts';
@@ -19,7 +19,7 @@ import { Text } from '../../ui/Text';
 
 const OFFERED_SORTS: Sort[][] = [
   ['added', 'title', 'grade'],
-  ['year', 'price', 'location'],
+  ['year', 'price_paid', 'location'],
 ];
 const OFFERED_FACETS: Facet[] = ['location', 'tag', 'distributor', 'decade'];
 // These are offered only once a tape has them.
@@ -94,7 +94,7 @@ export function ArrangeSheet({ onClose }: { onClose: () => void }): ReactElement
     () =>
       namesOf(
         SWITCHES,
-        ([about, test]) => !RARE.includes(about) || copies.some((copy) => test(copy, copies)),
+        ({ about, test }) => !RARE.includes(about) || copies.some((copy) => test(copy, copies)),
       ),
     [copies],
   );
@@ -127,7 +127,7 @@ export function ArrangeSheet({ onClose }: { onClose: () => void }): ReactElement
           {inUse.map((name) => (
             <Chip
               key={name}
-              label={name}
+              label={SWITCHES[name].label}
               checked={formats.includes(name)}
               onPress={() => prefer({ formats: [...toggled(new Set(formats), name)] })}
             />

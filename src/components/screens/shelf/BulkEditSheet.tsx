@@ -3,10 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useUsedValues } from '../../../state/shelf/useUsedValues';
 import type { BulkChanges } from '../../../utils/contract/api/bulk';
-import { COPY_FIELDS } from '../../../utils/contract/fields/copyFields';
-import { namesOf, pick } from '../../../utils/contract/fields/fieldTable';
-import { GRADE_FIELDS } from '../../../utils/contract/tapes/grade';
 import { counted } from '../../../utils/contract/common/phrases';
+import { COPY_FIELDS, copyFieldsWith } from '../../../utils/contract/fields/copyFields';
+import { mapTable, namesOf, pick } from '../../../utils/contract/fields/fieldTable';
 import { refusal } from '../../../utils/failure';
 import { asTyped, formSchema } from '../../../utils/forms/typedFields';
 import { toggled } from '../../../utils/toggled';
@@ -19,15 +18,19 @@ import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { useSubmit } from '../../ui/useAction';
 
+const { tags, ...OTHERS } = pick(COPY_FIELDS, copyFieldsWith({ inBulk: true }));
 const FIELDS = {
-  ...pick(COPY_FIELDS, ['location', 'found_where', 'found_on']),
-  add_tags: { ...COPY_FIELDS.tags, label: 'Add tags' },
-  remove_tags: { ...COPY_FIELDS.tags, label: 'Remove tags' },
-  ...pick(COPY_FIELDS, ['mold', 'for_trade', 'hidden', ...GRADE_FIELDS]),
+  add_tags: { ...tags, label: 'Add tags' },
+  remove_tags: { ...tags, label: 'Remove tags' },
+  ...OTHERS,
 };
 type Name = keyof typeof FIELDS;
 
+const lateness = (name: Name): number => Number(FIELDS[name].kind === 'grade');
+const OFFERED = namesOf(FIELDS).sort((a, b) => lateness(a) - lateness(b));
+
 const resolver = zodResolver(formSchema(FIELDS));
+const MARKED = mapTable(pick(COPY_FIELDS, copyFieldsWith({ kind: 'flag' })), () => true);
 const MARKING = { add: 'Add the mark', remove: 'Remove it' };
 
 interface Props {
@@ -40,7 +43,7 @@ export function BulkEditSheet({ count, apply, onClose }: Props): ReactElement {
   const used = useUsedValues();
   const form = useForm({
     resolver,
-    defaultValues: asTyped(FIELDS, { mold: true, for_trade: true, hidden: true }),
+    defaultValues: asTyped(FIELDS, MARKED),
   });
   const [chosen, setChosen] = useState(new Set<Name>());
   const save = useSubmit(form, async (values) => {
@@ -88,7 +91,7 @@ export function BulkEditSheet({ count, apply, onClose }: Props): ReactElement {
       footer={<SubmitButton label={`Change ${counted(count, 'tape')}`} action={save} />}
     >
       <Row wrap>
-        {namesOf(FIELDS).map((name) => (
+        {OFFERED.map((name) => (
           <Chip
             key={name}
             label={FIELDS[name].label}

@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { usePreferences } from '../../../state/shelf/usePreferences';
 import type { Copy } from '../../../utils/contract/api/copy';
-import { GRADE_FIELDS } from '../../../utils/contract/tapes/grade';
-import { shownDetails } from '../../../utils/shelf/copyKeys';
-import { type Sort, SORTS } from '../../../utils/shelf/sorts';
+import { namesOf } from '../../../utils/contract/fields/fieldTable';
+import { type Sort, SORTED_FIELDS, sortedValue, SORTS } from '../../../utils/shelf/sorts';
 import { CopyMarks } from '../../tape/CopyMarks';
 import { EditionStatus } from '../../tape/EditionRow';
 import { GradeBadge } from '../../tape/GradeBadge';
@@ -28,15 +27,11 @@ const TITLE_FLEX = 4.4;
 const GRADE_FLEX = 1.7;
 const MIDDLE: TableColumn[] = [
   { sort: 'year', flex: 0.9, textOf: ({ movie }) => movie.release_year },
-  { sort: 'distributor', flex: 2.5, textOf: (copy) => shownDetails(copy).distributor },
-  { sort: 'catalog_number', flex: 1.6, textOf: (copy) => shownDetails(copy).catalog_number },
-  ...GRADE_FIELDS.map((sort): TableColumn => ({
+  ...namesOf(SORTED_FIELDS).map((sort): TableColumn => ({
     sort,
-    flex: 0.5 + SORTS[sort].label.length / 9,
-    textOf: (copy) => copy[sort],
+    flex: 0.5 + SORTS[sort].label.length / (SORTED_FIELDS[sort].kind === 'text' ? 6 : 9),
+    textOf: (copy) => sortedValue(copy, sort),
   })),
-  { sort: 'location', flex: 1.7, textOf: (copy) => copy.location },
-  { sort: 'price', flex: 1.1, textOf: (copy) => copy.price_paid },
 ];
 
 export function TableHeader(): ReactElement {

@@ -1,17 +1,21 @@
 import * as z from 'zod';
+import { numeral } from '../common/phrases';
 import { COPY_FIELDS, type CopyValues } from '../fields/copyFields';
-import { editionWithMovie } from './edition';
-import { id } from '../fields/values';
 import { columnOf } from '../fields/fieldTable';
 import { LIMITS } from '../fields/limits';
-import { pageOf } from './paging';
-import { numeral } from '../common/phrases';
+import { id } from '../fields/values';
 import { retagged, tags } from '../tapes/tags';
+import { editionDetail, editionWithMovie } from './edition';
+import { pageLimit, pageOf, pageQuery } from './paging';
 
 const { copiesAtOnce } = LIMITS;
 const TOO_MANY = `Change ${numeral(copiesAtOnce)} tapes at a time, at most.`;
 
-export const someCopies = z.object({
+const someChange = z.object({
+  change_id: id.optional().describe('Sending it again changes nothing more, so a retry is safe.'),
+});
+
+export const someCopies = someChange.extend({
   copy_ids: z.array(id).min(1, 'Choose at least one tape.').max(copiesAtOnce, TOO_MANY),
 });
 
@@ -33,9 +37,15 @@ const ownChanges = z
 export type OwnChanges = z.output<typeof ownChanges>;
 
 /** Each copy with changes of its own. */
-export const bulkSet = z.object({ copies: z.array(ownChanges).min(1).max(copiesAtOnce, TOO_MANY) });
+export const bulkSet = someChange.extend({
+  copies: z.array(ownChanges).min(1).max(copiesAtOnce, TOO_MANY),
+});
 
-export const bulkResult = z.object({ count: z.number() });
+export const bulkResult = z.object({
+  count: z.number(),
+  /** For undoing it. Null if nothing differed. */
+  change_id: z.string().nullable(),
+});
 export type BulkResult = z.infer<typeof bulkResult>;
 
 /** What a change to many comes to, for one copy that has these tags. */
@@ -51,8 +61,15 @@ export function changesFor(
 export const fittingEditions = z.object({
   copy_id: z.string(),
   editions: z.array(editionWithMovie),
-  /** There is one, on the copy's own film, and a barcode or catalog number says so. */
+  /** There is one, on the copy's own film, and a barcode or catalog number says so, and no detail disagrees. */
   is_sure: z.boolean(),
+  /** The copy disagrees with each of them, so it may be another edition. */
+  disagrees: z.boolean(),
 });
 export type FittingEditions = z.infer<typeof fittingEditions>;
+export const fittingQuery = pageQuery.extend({ limit: pageLimit({ default: 500, max: 500 }) });
 export const fittingPage = pageOf(fittingEditions);
+
+/** The edition that copies were moved to. */
+export const copiesMoved = editionDetail.extend({ change_id: bulkResult.shape.change_id });
+export type CopiesMoved = z.infer<typeof copiesMoved>;

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { COPY_FIELDS } from '../fields/copyFields';
-import { edition, editionInput, editionValues } from './edition';
+import { COPY_FIELDS, copyFieldsWith } from '../fields/copyFields';
+import { columnOf, pick } from '../fields/fieldTable';
 import { id, timestamp } from '../fields/values';
-import { columnOf } from '../fields/fieldTable';
+import { edition, editionInput, editionValues } from './edition';
 import { movie } from './movie';
 
 /** Naming an edition also sets its movie. Naming only a movie leaves the edition not identified. */
@@ -16,6 +16,20 @@ export const copyChanges = z
   })
   .partial();
 export type CopyChanges = z.input<typeof copyChanges>;
+
+const seen = z
+  .object({
+    ...columnOf(COPY_FIELDS, 'reply'),
+    ...columnOf(pick(COPY_FIELDS, copyFieldsWith({ kind: 'price' })), 'input'),
+    edition_hint: editionValues.partial().nullable(),
+    edition_id: id.nullable(),
+    movie_id: id,
+  })
+  .partial()
+  .describe('What the changed fields held on screen. 409 if one of them holds something else now.');
+
+export const copyEdit = copyChanges.extend({ seen: seen.optional() });
+export type CopyEdit = z.input<typeof copyEdit>;
 
 export const newCopy = copyChanges
   .extend({ id: id.optional() })

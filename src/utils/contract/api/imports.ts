@@ -77,6 +77,8 @@ export const importSummary = z.object({
   copy_count: z.number().nullable(),
   /** How many copies or titles the commit changed. */
   changed_count: z.number(),
+  /** How many copies kept a field that their owner had edited since the preview. */
+  kept_count: z.number(),
   want_count: z.number(),
   created_at: timestamp,
 });
@@ -91,6 +93,8 @@ export const importPreview = importSummary.extend({
   warning: z.string().nullable(),
   /** False when there is nothing to commit, or too much. */
   can_commit: z.boolean(),
+  /** False before the commit, and once the record no longer holds it. */
+  can_undo: z.boolean(),
   rows: z.array(importRow),
   next_cursor: z.string().nullable(),
 });

@@ -6,6 +6,8 @@ import { LIMITS } from './limits';
 interface CopyField extends Field {
   /** Whoever sees the copy, or its owner alone. They are stored in `copies` and `copy_details`. */
   seenBy: 'viewers' | 'owner';
+  /** The form that edits many tapes at once offers it. */
+  inBulk: boolean;
 }
 
 /** What a collector records about one of their tapes. */
@@ -16,6 +18,8 @@ export const COPY_FIELDS = {
     hint: 'The outer box or case: corners, flaps, hinges',
     aliases: 'box grade, grade box, box condition',
     seenBy: 'viewers',
+    inBulk: true,
+    sortedAs: 'Box',
   },
   grade_sleeve: {
     ...gradeKind,
@@ -23,6 +27,8 @@ export const COPY_FIELDS = {
     hint: 'The printed art or insert: fading, tears',
     aliases: 'sleeve grade, grade sleeve, sleeve condition',
     seenBy: 'viewers',
+    inBulk: true,
+    sortedAs: 'Sleeve',
   },
   grade_label: {
     ...gradeKind,
@@ -30,6 +36,8 @@ export const COPY_FIELDS = {
     hint: 'The labels on the cassette itself',
     aliases: 'label grade, grade label, label condition',
     seenBy: 'viewers',
+    inBulk: true,
+    sortedAs: 'Label',
   },
   grade_seal: {
     ...gradeKind,
@@ -37,6 +45,8 @@ export const COPY_FIELDS = {
     hint: 'The factory wrap. N/A if it is opened',
     aliases: 'seal grade, grade seal',
     seenBy: 'viewers',
+    inBulk: true,
+    sortedAs: 'Seal',
   },
   grade_playback: {
     ...gradeKind,
@@ -44,6 +54,8 @@ export const COPY_FIELDS = {
     hint: 'Picture and sound. N/A if not played',
     aliases: 'playback grade, grade playback',
     seenBy: 'viewers',
+    inBulk: true,
+    sortedAs: 'Playback',
   },
   found_where: {
     ...textKind(LIMITS.shortText),
@@ -51,6 +63,7 @@ export const COPY_FIELDS = {
     aliases:
       'where found, where, found at, bought at, bought from, purchased from, store, purchase store, shop',
     seenBy: 'owner',
+    inBulk: true,
   },
   found_on: {
     ...dateKind,
@@ -58,6 +71,7 @@ export const COPY_FIELDS = {
     aliases:
       'date found, found, bought, bought on, date bought, purchased, purchase date, date purchased, acquired, date acquired',
     seenBy: 'owner',
+    inBulk: true,
   },
   price_paid: {
     ...priceKind,
@@ -66,12 +80,15 @@ export const COPY_FIELDS = {
     header: 'Price',
     aliases: 'paid, price paid, cost, purchase price',
     seenBy: 'owner',
+    inBulk: false,
+    sortedAs: 'Price',
   },
   notes: {
     ...textKind(LIMITS.notes),
     label: 'Notes',
     aliases: 'note, comments, comment, remarks, description',
     seenBy: 'owner',
+    inBulk: false,
   },
   location: {
     ...textKind(LIMITS.shortText),
@@ -80,6 +97,8 @@ export const COPY_FIELDS = {
     aliases:
       'storage, storage device, storage location, stored, stored in, shelf, bin, box number, box no',
     seenBy: 'owner',
+    inBulk: true,
+    sortedAs: 'Location',
   },
   tags: {
     ...tagsKind,
@@ -87,20 +106,35 @@ export const COPY_FIELDS = {
     hint: 'With commas between them.',
     aliases: 'tag, my tags, keywords',
     seenBy: 'owner',
+    inBulk: true,
   },
-  mold: { ...flagKind, label: 'Mold', aliases: 'mould, moldy, mouldy', seenBy: 'viewers' },
+  mold: {
+    ...flagKind,
+    label: 'Mold',
+    aliases: 'mould, moldy, mouldy',
+    seenBy: 'viewers',
+    inBulk: true,
+  },
   for_trade: {
     ...flagKind,
     label: 'For trade',
     aliases: 'trade, to trade, tradeable, swap',
     seenBy: 'viewers',
+    inBulk: true,
   },
-  hidden: { ...flagKind, label: 'Only me', aliases: 'hidden, private', seenBy: 'viewers' },
+  hidden: {
+    ...flagKind,
+    label: 'Only me',
+    aliases: 'hidden, private',
+    seenBy: 'viewers',
+    inBulk: true,
+  },
   // One column of a spreadsheet stands for both.
   barcode: {
     ...EDITION_FIELDS.barcode,
     hint: 'The one on this box, whatever its edition says.',
     seenBy: 'owner',
+    inBulk: false,
   },
 } satisfies Record<string, CopyField>;
 
@@ -113,8 +147,28 @@ export type CopyFieldWith<Properties> = {
   [Name in CopyFieldName]: Table[Name] extends Properties ? Name : never;
 }[CopyFieldName];
 
-const seenBy = <Who extends CopyField['seenBy']>(who: Who): CopyFieldWith<{ seenBy: Who }>[] =>
-  namesOf(COPY_FIELDS, (field) => field.seenBy === who) as never;
+export function copyFieldsWith<const Properties extends Partial<CopyField>>(
+  properties: Properties,
+): CopyFieldWith<Properties>[] {
+  const wanted = Object.entries(properties) as [keyof CopyField, unknown][];
+  return namesOf<string, CopyField>(COPY_FIELDS, (field) =>
+    wanted.every(([name, value]) => field[name] === value),
+  ) as never;
+}
 
-export const SHARED_COPY_FIELDS = seenBy('viewers');
-export const PRIVATE_COPY_FIELDS = seenBy('owner');
+export const SHARED_COPY_FIELDS = copyFieldsWith({ seenBy: 'viewers' });
+export const PRIVATE_COPY_FIELDS = copyFieldsWith({ seenBy: 'owner' });
+
+/** What says which tape a copy is: its film, its edition, and its own details of that. */
+export const SUBJECT_FIELDS = [
+  'movie_id',
+  'edition_id',
+  'edition_hint',
+  'confirmed_details',
+] as const;
+
+const GROUPS: string[][] = [[...SUBJECT_FIELDS]];
+
+/** The fields that an undo puts back together with this one, or not at all. */
+export const groupOf = (name: string): string[] =>
+  GROUPS.find((group) => group.includes(name)) ?? [name];

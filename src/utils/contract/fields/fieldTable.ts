@@ -13,6 +13,8 @@ export interface Field extends Kind<KindName, unknown> {
   header?: string;
   /** Other headings that an import takes for it, separated by commas. */
   aliases?: string;
+  /** Its name as a way to sort the shelf, and as a column of the table. Without one it is neither. */
+  sortedAs?: string;
 }
 
 export type FieldTable = Record<string, Field>;

@@ -14,8 +14,11 @@ export const LIMITS = {
   searchQuery: { min: 2, max: 200 },
   topTen: 10,
   tags: { count: 50, length: 60 },
-  copiesAtOnce: 20_000,
+  copiesAtOnce: 10_000,
   editionsAtOnce: 200,
+  /** For one change: the copies that get another film or edition, and the text that it reads and writes. */
+  change: { moves: 5000, bytes: 14_000_000 },
+  restorableDays: 30,
   /** For one account. Sign-ups are for one network address. */
   hourly: {
     'sign-ups': 100,

@@ -1,9 +1,8 @@
-import { COPY_FIELDS, type CopyFieldWith } from '../fields/copyFields';
-import { namesOf } from '../fields/fieldTable';
+import { copyFieldsWith, type CopyFieldWith } from '../fields/copyFields';
 
 export type GradeField = CopyFieldWith<{ kind: 'grade' }>;
 export type Grades = Record<GradeField, number | null>;
-export const GRADE_FIELDS = namesOf(COPY_FIELDS, ({ kind }) => kind === 'grade') as GradeField[];
+export const GRADE_FIELDS = copyFieldsWith({ kind: 'grade' });
 
 /** The mean of the given grades to one decimal, halves up. Null when all five are N/A. */
 export function overallGrade(copy: Grades): number | null {

@@ -1,41 +1,89 @@
-import { isSameBarcode } from './barcode';
 import type { Copy } from '../api/copy';
-import { type Details, differingFields, filledFields } from './editionDetails';
-import type { EditionField } from '../fields/editionFields';
-import { pick } from '../fields/fieldTable';
-import { squeeze } from '../titles/fold';
+import type { Movie } from '../api/movie';
 import { groupedBy } from '../common/groups';
+import { EDITION_FIELDS, type EditionField } from '../fields/editionFields';
+import { pick } from '../fields/fieldTable';
+import { barcodeKeys } from './barcode';
+import {
+  companyKey,
+  type Details,
+  isSameCompanyKey,
+  isWithin,
+  statedFields,
+  type Wording,
+  wordingOf,
+} from './editionDetails';
+import { detailsBeyond } from './ownDetails';
 
-type Unidentified = Pick<Copy, 'movie' | 'barcode' | 'edition_hint'>;
+export type Unidentified = Pick<Copy, 'edition_hint' | 'barcode'> & { movie: Pick<Movie, 'id'> };
 
 /** All that a copy with no edition says of one. */
 export function detailsOfCopy({ edition_hint, barcode }: Unidentified): Details {
   const details = { ...edition_hint, barcode };
-  return pick(details, filledFields(details));
+  return pick(details, statedFields(details));
 }
 
-const isSameText = (one?: string | null, other?: string | null): boolean =>
-  !!one && !!other && squeeze(one) === squeeze(other);
-
-/** Both say something of one field, and it is not the same. */
-function contradict(one: Details, other: Details): boolean {
-  if (one.barcode && other.barcode && !isSameBarcode(one.barcode, other.barcode)) return true;
-  const beyond = (a: Details, b: Details): EditionField[] =>
-    differingFields(pick(a, filledFields(a)), b);
-  return beyond(one, other).some((name) => beyond(other, one).includes(name));
+/** One detail, ready to be compared with many. */
+interface Said extends Wording {
+  /** The keys of a barcode, or a company's one. */
+  keys: string[];
 }
+
+const prepared = new WeakMap<Details, Map<EditionField, Said>>();
+const isCompany = (name: EditionField): boolean => name === 'distributor' || name === 'studio';
+
+function saidIn(details: Details): Map<EditionField, Said> {
+  let said = prepared.get(details);
+  if (!said) {
+    prepared.set(details, (said = new Map<EditionField, Said>()));
+    for (const name of statedFields(details).filter((each) => EDITION_FIELDS[each].tellsApart)) {
+      const text = `${details[name]}`;
+      const keys =
+        name === 'barcode' ? barcodeKeys(text) : [isCompany(name) ? companyKey(text) : ''];
+      said.set(name, { ...wordingOf(text), keys });
+    }
+  }
+  return said;
+}
+
+function agree(name: EditionField, one: Said, other: Said): boolean {
+  if (name === 'barcode') return one.keys.some((key) => other.keys.includes(key));
+  return (
+    isWithin(one, other) ||
+    isWithin(other, one) ||
+    isSameCompanyKey(one.keys[0] ?? '', other.keys[0] ?? '')
+  );
+}
+
+/** Both say something of a field that tells editions apart, and it is not the same. */
+export function disagree(one: Details, other: Details): boolean {
+  const others = saidIn(other);
+  for (const [name, said] of saidIn(one))
+    if (!agree(name, said, others.get(name) ?? said)) return true;
+  return false;
+}
+
+export const MARKS = ['barcode', 'catalog_number', 'distributor'] as const;
+export type Mark = (typeof MARKS)[number];
+
+/** What two descriptions of one edition may be expected to share, as keys to find each other by. */
+export const marksOf = (details: Details): string[] =>
+  MARKS.flatMap((name) => {
+    const said = saidIn(details).get(name);
+    const keys = name === 'barcode' ? said?.keys : said && [said.squeezed];
+    return keys?.map((key) => `${name} ${key}`) ?? [];
+  });
 
 /** The best sign that two descriptions of a film's tape are of one edition. Null if there is none. */
-export function sharedMark(
-  one: Details,
-  other: Details,
-): 'barcode' | 'catalog_number' | 'distributor' | null {
-  if (one.barcode && other.barcode)
-    return isSameBarcode(one.barcode, other.barcode) ? 'barcode' : null;
-  if (isSameText(one.catalog_number, other.catalog_number)) return 'catalog_number';
-  return isSameText(one.distributor, other.distributor) && !contradict(one, other)
-    ? 'distributor'
-    : null;
+export function sharedMark(one: Details, other: Details): Mark | null {
+  for (const name of MARKS) {
+    const [a, b] = [saidIn(one).get(name), saidIn(other).get(name)];
+    if (!a || !b) continue;
+    if (name === 'barcode') return agree(name, a, b) ? name : null;
+    if (a.squeezed === b.squeezed && (name === 'catalog_number' || !disagree(one, other)))
+      return name;
+  }
+  return null;
 }
 
 export interface Submission<Item> {
@@ -44,7 +92,7 @@ export interface Submission<Item> {
 }
 
 // Far more editions of one film than anybody owns. It keeps the comparing linear.
-const MOST_COMPARED = 100;
+export const MOST_COMPARED = 100;
 
 /** The editions that these copies describe, each once. A copy that says too little is passed over. */
 export function editionsDescribedBy<Item extends Unidentified>(copies: Item[]): Submission<Item>[] {
@@ -52,11 +100,16 @@ export function editionsDescribedBy<Item extends Unidentified>(copies: Item[]): 
     const found: Submission<Item>[] = [];
     for (const copy of ofFilm) {
       const details = detailsOfCopy(copy);
-      if (!sharedMark(details, details)) continue;
-      const same = found.slice(-MOST_COMPARED).find((each) => sharedMark(each.details, details));
+      if (marksOf(details).length === 0) continue;
+      const same = found
+        .slice(-MOST_COMPARED)
+        .find((each) => sharedMark(each.details, details) && !disagree(each.details, details));
       if (!same) found.push({ details, copies: [copy] });
       else {
-        same.details = { ...details, ...same.details };
+        // The fuller wording stands, so that a later tape is compared with all that was said.
+        const more = detailsBeyond(details, same.details);
+        if (more || (details.barcode && !same.details.barcode))
+          same.details = { ...details, ...same.details, ...more };
         same.copies.push(copy);
       }
     }
