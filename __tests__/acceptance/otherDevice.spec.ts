@@ -146,8 +146,12 @@ test('a review is not erased from a cache that could not be refreshed', async ({
   open,
 }) => {
   const me = await signUp(server);
+  const rareScreens = page.waitForEvent('requestfinished', (request) =>
+    request.url().includes('/rare-'),
+  );
   await open(me, 'movies/111');
   await see(page, 'overview of Alien');
+  await rareScreens;
   await context.setOffline(true);
   await me.put('/movies/111/review', { rating: 9, body: 'From the desk' });
   await tap(page, 'Rate/Review');

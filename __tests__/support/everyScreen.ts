@@ -1,5 +1,5 @@
 import { DEMO_PASSWORD, seedDemo } from '../../server/commands/demoSeed';
-import { apiClient, type SeedTarget } from './collectors';
+import { addCopies, apiClient, type SeedTarget } from './collectors';
 import type { TestServer } from './server';
 
 async function signInAs(server: SeedTarget, name: string) {
@@ -19,6 +19,7 @@ export async function everyScreen(server: TestServer) {
   ];
   await server.operator.query('update users set is_moderator = true where id = $1', [user.user.id]);
   const [own, , , copy] = await user.all('/shelf');
+  await user.delete(`/copies/${(await addCopies(user, ['Taped over']))[0].id}`);
   const { id: twin } = (await friend.all('/me/editions'))[0];
   const [suggestion] = await friend.all('/me/suggestions');
   const { id: editionId, movie_id: movieId } = suggestion.edition;
@@ -33,6 +34,8 @@ export async function everyScreen(server: TestServer) {
     grading: ['grading', 'Grading 1 of'],
     identify: ['identify', 'Yours:'],
     statistics: ['statistics', 'Decades'],
+    changes: ['changes', 'Deleted Taped over'],
+    deleted: ['deleted', 'Taped over'],
     wants: ['wants', 'The Hidden'],
     want: [`wants/${(await user.all('/wants'))[0].id}`, 'Any edition'],
     'their-shelf': [`users/${friend.user.id}/shelf`, 'The Hidden'],

@@ -4,7 +4,8 @@ import { GRADE_FIELDS } from '../../src/utils/contract/tapes/grade';
 import { readPrice } from '../../src/utils/contract/tapes/price';
 import { joinTags, splitTags } from '../../src/utils/contract/tapes/tags';
 import { moved } from '../../src/utils/reorder';
-import { filterCopies, NO_FILTER } from '../../src/utils/shelf/filters';
+import { savedPreferences } from '../../src/state/shelf/preferences';
+import { filterCopies, NO_FILTER, SWITCHES } from '../../src/utils/shelf/filters';
 import { sortCopies } from '../../src/utils/shelf/sorts';
 import { chartsOf, spentOn } from '../../src/utils/shelf/statistics';
 import { gradeMeaning } from '../../src/utils/text/gradeScale';
@@ -143,4 +144,15 @@ test('a move puts one item in its place and keeps the order of the rest', async 
     }),
     { seed: 1976 },
   );
+});
+
+test('a filter and a sort that 0.2.0 saved by their labels are still chosen', () => {
+  const formats = ['Not identified', 'Only me', 'Hi-Fi Stereo', 'Sell-through', 'PAL'];
+  const saved = { ...NO_FILTER, formats, sort: 'price', reversed: true, layout: 'list' };
+  const read = savedPreferences.parse(saved);
+  expect([read.formats.map((id) => SWITCHES[id].label), read.sort]).toEqual([
+    formats,
+    'price_paid',
+  ]);
+  expect(savedPreferences.parse(read)).toEqual(read);
 });

@@ -51,6 +51,8 @@ export type ScreenParams = {
   GradingRun: { query?: string } | undefined;
   IdentifyMany: undefined;
   Statistics: undefined;
+  Changes: undefined;
+  Deleted: undefined;
   Wants: undefined;
   Want: { wantId: string };
 

@@ -47,6 +47,8 @@ export const SIGNED_IN: Screens = {
     GradingRun: 'grading',
     IdentifyMany: 'identify',
     Statistics: 'statistics',
+    Changes: 'changes',
+    Deleted: 'deleted',
     Wants: 'wants',
     Want: 'wants/:wantId',
     Edition: 'editions/:editionId',

@@ -12,7 +12,7 @@ const baseQuery: BaseQueryFn<Call, unknown, Failure> = (call, store) =>
 /** Each resource adds its endpoints from its own file. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Catalog', 'Queue', 'Reviews', 'People', 'TopTen', 'Vcrs', 'Imports'],
+  tagTypes: ['Catalog', 'Queue', 'Reviews', 'People', 'TopTen', 'Vcrs', 'Imports', 'Changes'],
   // What is cached shows at once, and is then checked.
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,

@@ -7,14 +7,15 @@ import {
   fittingPage,
   type OwnChanges,
 } from '../../utils/contract/api/bulk';
-import { type Copy, copy, type CopyChanges, type NewCopy } from '../../utils/contract/api/copy';
+import { copy, type Copy, type CopyEdit, type NewCopy } from '../../utils/contract/api/copy';
+import type { Page } from '../../utils/contract/api/paging';
 import type { CopyValues } from '../../utils/contract/fields/copyFields';
 import { overallGrade } from '../../utils/contract/tapes/grade';
-import type { Page } from '../../utils/contract/api/paging';
 import { refreshShelf } from '../shelf/refresh';
 import { shelfEdited } from '../shelf/slice';
 import type { Thunk } from '../store';
-import { api, onReply } from './api';
+import { api, byCursor, type Cursor, onReply } from './api';
+import type { Call } from './request';
 
 const onQueryStarted = onReply((saved: Copy) => shelfEdited({ saved: [saved] }));
 
@@ -31,7 +32,22 @@ const showChanges =
     void dispatch(refreshShelf());
   };
 
-const many = { reply: bulkResult, isLarge: true } as const;
+/** `isRepeat` is set when an earlier try may have been saved, and other edits made since. */
+export interface Try {
+  change_id: string;
+  isRepeat: boolean;
+}
+type SomeCopies = Try & { copy_ids: string[] };
+
+const toMany =
+  (action: string) =>
+  ({ isRepeat, ...body }: Try): Call => ({
+    method: 'POST',
+    path: `/copies/${action}`,
+    body,
+    reply: bulkResult,
+    isLarge: true,
+  });
 
 export const copiesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -39,7 +55,7 @@ export const copiesApi = api.injectEndpoints({
       query: (body) => ({ method: 'POST', path: '/copies', body, reply: copy }),
       onQueryStarted,
     }),
-    changeCopy: build.mutation<Copy, CopyChanges & { id: string }>({
+    changeCopy: build.mutation<Copy, CopyEdit & { id: string }>({
       query: ({ id, ...body }) => ({ method: 'PATCH', path: `/copies/${id}`, body, reply: copy }),
       onQueryStarted,
       invalidatesTags: ['TopTen'],
@@ -49,43 +65,35 @@ export const copiesApi = api.injectEndpoints({
       onQueryStarted: onReply((_: null, id: string) => shelfEdited({ deletedIds: [id] })),
       invalidatesTags: ['TopTen'],
     }),
-    editMany: build.mutation<BulkResult, { copy_ids: string[]; changes: BulkChanges }>({
-      query: (body) => ({ ...many, method: 'POST', path: '/copies/bulk-edit', body }),
-      onQueryStarted: onReply((_, { copy_ids, changes }) => {
-        const ids = new Set(copy_ids);
+    editMany: build.mutation<BulkResult, SomeCopies & { changes: BulkChanges }>({
+      query: toMany('bulk-edit'),
+      onQueryStarted: onReply((_, { copy_ids, changes, isRepeat }) => {
+        const ids = new Set(isRepeat ? [] : copy_ids);
         return showChanges(({ id, tags }) => (ids.has(id) ? changesFor(tags, changes) : undefined));
       }),
       invalidatesTags: ['TopTen'],
     }),
-    setMany: build.mutation<BulkResult, OwnChanges[]>({
-      query: (copies) => ({ ...many, method: 'POST', path: '/copies/bulk-set', body: { copies } }),
-      onQueryStarted: onReply((_, copies) => {
-        const byId = new Map(copies.map(({ id, edition_id, ...fields }) => [id, fields]));
-        return showChanges(({ id }) => byId.get(id));
-      }),
-      invalidatesTags: ['TopTen', 'Catalog'],
-    }),
-    deleteMany: build.mutation<BulkResult, string[]>({
-      query: (copy_ids) => ({
-        ...many,
-        method: 'POST',
-        path: '/copies/bulk-delete',
-        body: { copy_ids },
-      }),
-      onQueryStarted: onReply((_, deletedIds) => shelfEdited({ deletedIds })),
+    identifyMany: build.mutation<BulkResult, Try & { copies: OwnChanges[] }>({
+      query: toMany('bulk-set'),
       invalidatesTags: ['TopTen'],
     }),
-    fittingEditions: build.query<Page<FittingEditions>, void>({
-      query: () => ({ path: '/shelf/fitting-editions', reply: fittingPage, isLarge: true }),
-      providesTags: ['Catalog'],
+    deleteMany: build.mutation<BulkResult, SomeCopies>({
+      query: toMany('bulk-delete'),
+      onQueryStarted: onReply((_, { copy_ids, isRepeat }) =>
+        isRepeat ? refreshShelf() : shelfEdited({ deletedIds: copy_ids }),
+      ),
+      invalidatesTags: ['TopTen'],
     }),
-    submitEditions: build.mutation<BulkResult, string[]>({
-      query: (copy_ids) => ({
-        ...many,
-        method: 'POST',
-        path: '/copies/submit-editions',
-        body: { copy_ids },
+    submitEditions: build.mutation<BulkResult, SomeCopies>({ query: toMany('submit-editions') }),
+    fittingEditions: build.infiniteQuery<Page<FittingEditions>, void, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam: cursor }) => ({
+        path: '/shelf/fitting-editions',
+        query: { cursor },
+        reply: fittingPage,
+        isLarge: true,
       }),
+      providesTags: ['Catalog'],
     }),
   }),
 });

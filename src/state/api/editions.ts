@@ -1,3 +1,4 @@
+import { copiesMoved, type CopiesMoved } from '../../utils/contract/api/bulk';
 import {
   type BarcodeLookup,
   barcodeLookup,
@@ -111,8 +112,8 @@ export const editionsApi = api.injectEndpoints({
       invalidatesTags: [...catalog, 'TopTen'],
       onQueryStarted: onReply(refreshShelf),
     }),
-    moveCopies: build.mutation<EditionDetail, string>({
-      query: (id) => ({ method: 'POST', path: `/editions/${id}/move-copies`, reply }),
+    moveCopies: build.mutation<CopiesMoved, string>({
+      query: (id) => ({ method: 'POST', path: `/editions/${id}/move-copies`, reply: copiesMoved }),
       invalidatesTags: [...catalog, 'TopTen'],
       onQueryStarted: onReply(refreshShelf),
     }),

@@ -1,10 +1,10 @@
 import type { Copy } from '../../utils/contract/api/copy';
 import { shelfChanges } from '../../utils/contract/api/shelf';
-import { handleError } from '../../utils/failure';
+import { FailureError, handleError, refusal } from '../../utils/failure';
 import { applyChanges } from '../../utils/shelf/applyChanges';
 import { keysOf } from '../../utils/shelf/copyKeys';
-import { request, type Store } from '../api/request';
 import { rememberAccount } from '../account/session';
+import { request, type Store } from '../api/request';
 import type { Thunk } from '../store';
 import { refreshWants } from '../wants/refresh';
 import { fetchPages, PAGE_SIZES } from './fetchPages';
@@ -66,3 +66,15 @@ export const refreshShelf = (): Thunk<Promise<void>> => (dispatch, getState, she
     const store = { dispatch, getState };
     if (getState().session.current) await Promise.all([refresh(store), refreshWants(store)]);
   });
+
+/** One of the collector's copies, as the server has it now. */
+export const freshCopy =
+  (id: string): Thunk<Promise<Copy>> =>
+  async (dispatch, getState) => {
+    await dispatch(refreshShelf());
+    const { copies, failure } = getState().shelf;
+    if (failure) throw new FailureError(failure);
+    const copy = copies.find((each) => each.id === id);
+    if (!copy) throw refusal('This tape is no longer on your shelf.');
+    return copy;
+  };

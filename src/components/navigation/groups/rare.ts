@@ -1,3 +1,5 @@
+import { ChangesScreen } from '../../screens/changes/ChangesScreen';
+import { DeletedScreen } from '../../screens/changes/DeletedScreen';
 import { GradingRunScreen } from '../../screens/copy/GradingRunScreen';
 import { ContributionsScreen } from '../../screens/editions/ContributionsScreen';
 import { DistributorScreen } from '../../screens/editions/DistributorScreen';
@@ -45,6 +47,8 @@ export const RARE: Group = {
   GradingRun: GradingRunScreen,
   IdentifyMany: IdentifyManyScreen,
   Statistics: StatisticsScreen,
+  Changes: ChangesScreen,
+  Deleted: DeletedScreen,
   Wants: WantsScreen,
   Want: WantScreen,
   Edition: EditionScreen,

@@ -1,5 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
+import { changesApi } from '../../../state/api/changes';
 import { copiesApi } from '../../../state/api/copies';
 import { useSubject } from '../../../state/catalog/useSubject';
 import { useLastKnown } from '../../../state/forms/useLastKnown';
@@ -8,6 +9,7 @@ import { useShelf } from '../../../state/shelf/useShelf';
 import type { Copy } from '../../../utils/contract/api/copy';
 import { joined } from '../../../utils/contract/common/phrases';
 import type { Choice, ScreenProps } from '../../../utils/routes';
+import { RESTORABLE } from '../../../utils/text/changeText';
 import { editionSummary, titleWithYear } from '../../../utils/text/tapeText';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
@@ -18,43 +20,49 @@ import { Screen } from '../../ui/Screen';
 import { Empty, Loaded } from '../../ui/states';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { useAction, useSubmit } from '../../ui/useAction';
-import { useEditedFields } from '../../ui/useEditedFields';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { BarcodeOffer } from './BarcodeOffer';
 import { CopyFields, OverallGrade, useCopyForm, useTypedBarcode } from './CopyFields';
 import { CopyHeading } from './CopyHeading';
 import { OwnDetails } from './OwnDetails';
 import { RejectionNotice } from './RejectionNotice';
+import { useMoveEdition } from './useMoveEdition';
+import { useSaveCopy } from './useSaveCopy';
 
 const TITLE = 'Edit Copy';
 
 function EditCopyForm({ copy, choice }: { copy: Copy; choice: Partial<Choice> }): ReactElement {
   const navigation = useNavigation();
-  const { confirm } = useOverlays();
-  const [original] = useState(copy);
-  const form = useCopyForm(original);
+  const { confirm, toast } = useOverlays();
+  const form = useCopyForm(copy);
   const barcode = useTypedBarcode(form);
   const { movieId, editionId = null } = choice;
   const isMoved =
     !!movieId && (movieId !== copy.movie.id || editionId !== (copy.edition?.id ?? null));
-  const chosen = useSubject(isMoved ? choice : {}).currentData;
+  const withEdition = useMoveEdition(copy, choice);
+  const named = useSubject(isMoved ? choice : {}).currentData;
+  const chosen = named && withEdition.move ? { movie: named.movie } : named;
   const allowLeaving = useLeaveGuard(form.formState.isDirty || isMoved);
-  const [changeCopy] = copiesApi.useChangeCopyMutation();
+  const saveCopy = useSaveCopy(copy);
+  const [restoreCopy] = changesApi.useRestoreCopyMutation();
   const [deleteCopy] = copiesApi.useDeleteCopyMutation();
   const { id: copyId, movie, edition } = { ...copy, ...chosen };
 
-  const editedOf = useEditedFields(original);
   const save = useSubmit(form, async (values) => {
-    const subject = isMoved && { movie_id: movieId, edition_id: editionId };
-    await changeCopy({ id: copyId, ...editedOf(values), ...subject }).unwrap();
+    const subject =
+      isMoved && !withEdition.move ? { movie_id: movieId, edition_id: editionId } : undefined;
+    if (!(await saveCopy(values, subject))) return;
+    await withEdition.move?.();
     allowLeaving();
     navigation.goBack();
   });
 
+  const restore = useAction(() => restoreCopy(copyId).unwrap());
   const remove = useAction(async () => {
-    const text = `Its grades and notes go with it. ${movie.title} stays in the catalog.`;
-    if (!(await confirm({ title: 'Delete this copy?', text, action: 'Delete' }))) return;
+    if (!(await confirm({ title: 'Delete this copy?', text: RESTORABLE, action: 'Delete' })))
+      return;
     await deleteCopy(copyId).unwrap();
+    toast(`Deleted ${copy.movie.title}`, { label: 'Undo', onPress: restore.run });
     allowLeaving();
     navigation.goBack();
   });
@@ -83,7 +91,8 @@ function EditCopyForm({ copy, choice }: { copy: Copy; choice: Partial<Choice> })
       ) : (
         <OwnDetails copy={copy} />
       )}
-      {edition?.status === 'rejected' && (
+      {withEdition.offer}
+      {edition?.status === 'rejected' && !isMoved && (
         <RejectionNotice edition={edition} chooseAnother={chooseEdition} />
       )}
       {!edition && <Button label="Identify the edition" onPress={chooseEdition} />}
@@ -128,7 +137,7 @@ export function EditCopyScreen({ route: { params } }: ScreenProps<'EditCopy'>): 
         {() => (
           <Empty
             title="This copy is not on your shelf"
-            text="It may have been deleted on another device."
+            text="If it was deleted, Recently deleted in the shelf’s menu may have it."
           />
         )}
       </Loaded>

@@ -1,15 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, use, useState } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
-import { copiesApi } from '../../../state/api/copies';
 import { useAppSelector } from '../../../state/hooks';
 import { useArrangedShelf } from '../../../state/shelf/useArrangedShelf';
 import { useShelf } from '../../../state/shelf/useShelf';
 import type { Copy } from '../../../utils/contract/api/copy';
+import { numeral } from '../../../utils/contract/common/phrases';
 import { COPY_FIELDS } from '../../../utils/contract/fields/copyFields';
 import { pick } from '../../../utils/contract/fields/fieldTable';
 import { GRADE_FIELDS, type GradeField } from '../../../utils/contract/tapes/grade';
-import { numeral } from '../../../utils/contract/common/phrases';
 import type { ScreenProps } from '../../../utils/routes';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { TableField } from '../../tape/TableField';
@@ -24,11 +23,11 @@ import { IsLocked } from '../../ui/surroundings';
 import { Text } from '../../ui/Text';
 import { themedStyles, WIDTHS } from '../../ui/theme';
 import { useAction, useSubmit } from '../../ui/useAction';
-import { useEditedFields } from '../../ui/useEditedFields';
 import { useKeys } from '../../ui/useKeys';
 import { DISCARD_QUESTION, useLeaveGuard } from '../../ui/useLeaveGuard';
 import { type CopyForm, OverallGrade, useCopyForm } from './CopyFields';
 import { CopyHeading } from './CopyHeading';
+import { useSaveCopy } from './useSaveCopy';
 
 type Move = (step: 1 | -1) => void;
 
@@ -63,12 +62,9 @@ function TapeToGrade({ copy, place, total, move }: Props): ReactElement {
   const form = useCopyForm(copy);
   const { isDirty } = form.formState;
   useLeaveGuard(isDirty);
-  const [changeCopy] = copiesApi.useChangeCopyMutation();
-  const editedOf = useEditedFields(copy);
+  const saveCopy = useSaveCopy(copy);
   const save = useSubmit(form, async (values) => {
-    const changes = editedOf(pick(values, RUN_FIELDS));
-    if (Object.keys(changes).length > 0) await changeCopy({ id: copy.id, ...changes }).unwrap();
-    move(1);
+    if (await saveCopy(pick(values, RUN_FIELDS))) move(1);
   });
   const pass = useAction(
     async (step: 1 | -1) => (!isDirty || (await confirm(DISCARD_QUESTION))) && move(step),

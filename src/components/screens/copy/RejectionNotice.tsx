@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { editionsApi } from '../../../state/api/editions';
+import { useMoveCopies } from '../../../state/changes/useMoveCopies';
 import type { Edition } from '../../../utils/contract/api/edition';
-import { editionName } from '../../../utils/text/tapeText';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
@@ -17,10 +16,7 @@ export function RejectionNotice({
 }): ReactElement {
   const navigation = useNavigation();
   const { toast } = useOverlays();
-  const [moveCopies] = editionsApi.useMoveCopiesMutation();
-  const move = useAction(async () =>
-    toast(`Moved to ${editionName(await moveCopies(edition.id).unwrap())}`),
-  );
+  const move = useAction(useMoveCopies(edition.id, toast));
   return (
     <Notice kind="problem" text={`The moderator’s note: ${edition.review_note}`}>
       {edition.duplicate_of ? (

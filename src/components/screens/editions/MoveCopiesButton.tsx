@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { editionsApi } from '../../../state/api/editions';
+import { useMoveCopies } from '../../../state/changes/useMoveCopies';
 import { useAppSelector } from '../../../state/hooks';
 import type { Edition } from '../../../utils/contract/api/edition';
-import { editionName } from '../../../utils/text/tapeText';
 import { Chip } from '../../ui/choices';
 import { useOverlays } from '../../ui/Overlays';
 import { useAction } from '../../ui/useAction';
@@ -14,9 +13,6 @@ export function MoveCopiesButton({ edition }: { edition: Edition }): ReactElemen
     ({ shelf }) =>
       edition.duplicate_of !== null && shelf.copies.some((copy) => copy.edition?.id === edition.id),
   );
-  const [moveCopies] = editionsApi.useMoveCopiesMutation();
-  const move = useAction(async () =>
-    toast(`Moved to ${editionName(await moveCopies(edition.id).unwrap())}`),
-  );
+  const move = useAction(useMoveCopies(edition.id, toast));
   return hasCopies ? <Chip label="Move my copies" onPress={move.run} /> : null;
 }

@@ -1,28 +1,35 @@
 import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
+import { useChangeMany } from '../../../state/changes/useChangeMany';
 import { useShelf } from '../../../state/shelf/useShelf';
 import type { FittingEditions } from '../../../utils/contract/api/bulk';
 import type { Copy } from '../../../utils/contract/api/copy';
 import { counted, joined } from '../../../utils/contract/common/phrases';
-import { detailsOfCopy } from '../../../utils/contract/tapes/sameEdition';
+import { LIMITS } from '../../../utils/contract/fields/limits';
+import type { Details } from '../../../utils/contract/tapes/editionDetails';
+import { detailsOfCopy, disagree, disagreements } from '../../../utils/contract/tapes/sameEdition';
 import { onePage } from '../../../utils/loadable';
 import { detailsSummary, titleWithYear } from '../../../utils/text/tapeText';
+import { labelOf, textOf } from '../../tape/Comparison';
 import { EditionRow } from '../../tape/EditionRow';
-import { useOverlays } from '../../ui/Overlays';
 import { PagedList } from '../../ui/PagedList';
 import { Empty } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { useAction } from '../../ui/useAction';
+import type { Done } from '../../ui/UndoNotice';
 import { IdentifyFrame } from './IdentifyFrame';
+import { useBatches } from './useBatches';
 
 interface Props {
   fits: (FittingEditions & { copy: Copy })[];
   tabs: ReactElement;
+  onDone: (done: Done) => void;
 }
 
+const differenceText = (own: Details, edition: Details): string =>
+  joined(...disagreements(own, edition).map((name) => `${labelOf(name)}: ${textOf(own, name)}`));
+
 /** Unidentified copies that fit a catalog edition. Only the sure ones start as chosen. */
-export function FittingList({ fits, tabs }: Props): ReactElement {
-  const { toast } = useOverlays();
+export function FittingList({ fits, tabs, onDone }: Props): ReactElement {
   const shelf = useShelf();
   const [picked, setPicked] = useState<Record<string, string | null>>({});
   function editionFor({ copy_id, editions, is_sure }: FittingEditions): string | null | undefined {
@@ -33,10 +40,13 @@ export function FittingList({ fits, tabs }: Props): ReactElement {
     const edition_id = editionFor(fit);
     return edition_id ? { id: fit.copy_id, edition_id } : [];
   });
-  const [setMany] = copiesApi.useSetManyMutation();
-  const identify = useAction(
-    async () => toast(`Identified ${counted((await setMany(chosen).unwrap()).count, 'tape')}`),
-    true,
+  const identifyMany = useChangeMany(copiesApi.useIdentifyManyMutation()[0]);
+  const identify = useBatches(
+    chosen,
+    LIMITS.change.moves,
+    onDone,
+    (count) => `Identified ${counted(count, 'tape')}.`,
+    (copies) => identifyMany({ copies }),
   );
 
   return (
@@ -77,6 +87,11 @@ export function FittingList({ fits, tabs }: Props): ReactElement {
                 Yours:{' '}
                 {joined(fit.copy.movie.title, detailsSummary(own), own.catalog_number, own.barcode)}
               </Text>
+              {disagree(own, edition) && (
+                <Text variant="caption" tone="accentText">
+                  Yours differs: {differenceText(own, edition)}
+                </Text>
+              )}
             </EditionRow>
           );
         }}

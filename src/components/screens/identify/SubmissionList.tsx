@@ -1,50 +1,47 @@
 import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
+import { useChangeMany } from '../../../state/changes/useChangeMany';
 import { useShelf } from '../../../state/shelf/useShelf';
 import type { Copy } from '../../../utils/contract/api/copy';
-import { LIMITS } from '../../../utils/contract/fields/limits';
 import { counted, joined } from '../../../utils/contract/common/phrases';
+import { LIMITS } from '../../../utils/contract/fields/limits';
 import type { Submission } from '../../../utils/contract/tapes/sameEdition';
 import { onePage } from '../../../utils/loadable';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { toggled } from '../../../utils/toggled';
 import { fieldsOf, labelOf, textOf } from '../../tape/Comparison';
 import { ListRow } from '../../ui/ListRow';
-import { useOverlays } from '../../ui/Overlays';
 import { PagedList } from '../../ui/PagedList';
 import { Empty } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { useAction } from '../../ui/useAction';
+import type { Done } from '../../ui/UndoNotice';
 import { IdentifyFrame } from './IdentifyFrame';
+import { useBatches } from './useBatches';
 
 interface Props {
   submissions: Submission<Copy>[];
+  /** Copies that share a number with a catalog edition. They start unticked. */
+  doubtful: string[];
   tabs: ReactElement;
+  onDone: (done: Done) => void;
 }
 
 const keyOf = ({ copies }: Submission<Copy>): string => copies[0].id;
 
 /** The editions that unidentified copies describe, for one look before they go to the moderators. */
-export function SubmissionList({ submissions, tabs }: Props): ReactElement {
-  const { toast } = useOverlays();
+export function SubmissionList({ submissions, doubtful, tabs, onDone }: Props): ReactElement {
   const shelf = useShelf();
-  const [unchecked, setUnchecked] = useState(new Set<string>());
+  const [unchecked, setUnchecked] = useState(() => new Set(doubtful));
   const chosen = submissions.filter((each) => !unchecked.has(keyOf(each)));
-  const [submitEditions] = copiesApi.useSubmitEditionsMutation();
-  const submit = useAction(async () => {
-    let count = 0;
-    try {
-      for (let start = 0; start < chosen.length; start += LIMITS.editionsAtOnce) {
-        const some = chosen
-          .slice(start, start + LIMITS.editionsAtOnce)
-          .flatMap(({ copies }) => copies);
-        count += (await submitEditions(some.map(({ id }) => id)).unwrap()).count;
-      }
-    } finally {
-      await shelf.refetch();
-    }
-    toast(`${counted(count, 'edition is', 'editions are')} waiting for a moderator`);
-  }, true);
+  const submitEditions = useChangeMany(copiesApi.useSubmitEditionsMutation()[0]);
+  const submit = useBatches(
+    chosen,
+    LIMITS.editionsAtOnce,
+    onDone,
+    (count) => `${counted(count, 'edition is', 'editions are')} waiting for a moderator.`,
+    (some) =>
+      submitEditions({ copy_ids: some.flatMap(({ copies }) => copies.map(({ id }) => id)) }),
+  );
 
   return (
     <IdentifyFrame

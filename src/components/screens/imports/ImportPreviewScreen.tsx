@@ -3,20 +3,21 @@ import { type ReactElement, useEffect } from 'react';
 import { type ImportPreview, importsApi } from '../../../state/api/imports';
 import { counted, numeral } from '../../../utils/contract/common/phrases';
 import type { ScreenProps } from '../../../utils/routes';
+import { UNDOING_AN_IMPORT } from '../../../utils/text/changeText';
 import { SleeveFan } from '../../tape/SleeveFan';
 import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { Empty, Loaded } from '../../ui/states';
 import { useAction } from '../../ui/useAction';
-import { progressText, undoneText } from './importText';
+import { importUndoneText, progressText } from './importText';
 import { Preview } from './Preview';
 
 const POLL_MS = 400;
 
 const UNDO = {
   title: 'Undo this import?',
-  text: 'Its tapes leave your shelf and its changes are taken back, apart from tapes that you have edited or ranked since.',
+  text: UNDOING_AN_IMPORT,
   action: 'Undo',
 };
 const DISCARD = {
@@ -42,11 +43,11 @@ export function ImportPreviewScreen({
     return () => clearTimeout(timer);
   }, [preview, isFetching, error, refetch]);
 
-  const canUndo = preview?.source === 'sheet' && preview.copy_count !== null;
+  const canUndo = !!preview?.can_undo;
   const undo = useAction(async () => {
     if (!(await confirm(canUndo ? UNDO : DISCARD))) return;
     const undone = await undoImport(params.importId).unwrap();
-    if (canUndo) toast(undone ? undoneText(undone) : 'The import is undone');
+    if (canUndo) toast(undone ? importUndoneText(undone) : 'The import is undone');
     navigation.goBack();
   });
   const wayOut = (

@@ -25,6 +25,7 @@ export function progressText({
   row_count,
   copy_count,
   changed_count,
+  kept_count,
   want_count,
 }: ImportSummary): string {
   if (source === 'titles') {
@@ -36,11 +37,12 @@ export function progressText({
   return joined(
     `${counted(copy_count, 'tape')} imported`,
     changed_count > 0 && `${numeral(changed_count)} changed`,
+    kept_count > 0 && `${numeral(kept_count)} kept your later edit`,
     want_count > 0 && counted(want_count, 'want'),
   );
 }
 
-export const undoneText = ({ removed, kept, restored = 0 }: UndoResult): string =>
+export const importUndoneText = ({ removed, kept, restored = 0 }: UndoResult): string =>
   [
     `Removed ${counted(removed, 'tape')}`,
     restored > 0 && `restored ${numeral(restored)}`,

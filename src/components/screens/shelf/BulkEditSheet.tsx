@@ -13,6 +13,7 @@ import { Completions } from '../../tape/Completions';
 import { TableField } from '../../tape/TableField';
 import { Chip, Segments } from '../../ui/choices';
 import { Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
@@ -35,11 +36,12 @@ const MARKING = { add: 'Add the mark', remove: 'Remove it' };
 
 interface Props {
   count: number;
+  warning: string;
   apply: (changes: BulkChanges) => Promise<void>;
   onClose: () => void;
 }
 
-export function BulkEditSheet({ count, apply, onClose }: Props): ReactElement {
+export function BulkEditSheet({ count, warning, apply, onClose }: Props): ReactElement {
   const used = useUsedValues();
   const form = useForm({
     resolver,
@@ -90,6 +92,7 @@ export function BulkEditSheet({ count, apply, onClose }: Props): ReactElement {
       onClose={onClose}
       footer={<SubmitButton label={`Change ${counted(count, 'tape')}`} action={save} />}
     >
+      {warning ? <Notice kind="warning" text={warning} /> : null}
       <Row wrap>
         {OFFERED.map((name) => (
           <Chip

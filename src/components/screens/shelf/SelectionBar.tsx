@@ -1,54 +1,56 @@
 import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
+import { useChangeMany } from '../../../state/changes/useChangeMany';
 import { useShelf } from '../../../state/shelf/useShelf';
-import { type BulkChanges, changesFor, type OwnChanges } from '../../../utils/contract/api/bulk';
+import { type BulkChanges, type BulkResult } from '../../../utils/contract/api/bulk';
 import type { Copy } from '../../../utils/contract/api/copy';
-import type { CopyValues } from '../../../utils/contract/fields/copyFields';
-import { namesOf, pick } from '../../../utils/contract/fields/fieldTable';
 import { counted } from '../../../utils/contract/common/phrases';
+import { RESTORABLE } from '../../../utils/text/changeText';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { useOverlays } from '../../ui/Overlays';
+import type { Done } from '../../ui/UndoNotice';
 import { useAction } from '../../ui/useAction';
 import { BulkEditSheet } from './BulkEditSheet';
 
 interface Props {
   selected: Copy[];
-  /** With the changes that would undo an edit. */
-  onDone: (undoing?: OwnChanges[]) => void;
+  /** How many of them the search or the filter hides. */
+  unseen: number;
+  onDone: (done: Done) => void;
 }
 
-export function SelectionBar({ selected, onDone }: Props): ReactElement {
-  const { confirm, toast } = useOverlays();
+export function SelectionBar({ selected, unseen, onDone }: Props): ReactElement {
+  const { confirm } = useOverlays();
   const { refetch } = useShelf();
-  // The tapes as they were when the sheet opened. A try whose reply was lost may have changed them since.
-  const [before, setBefore] = useState<Copy[]>();
-  const [editMany] = copiesApi.useEditManyMutation();
-  const [deleteMany] = copiesApi.useDeleteManyMutation();
+  const [isEditing, setEditing] = useState(false);
+  const editMany = useChangeMany(copiesApi.useEditManyMutation()[0]);
+  const deleteMany = useChangeMany(copiesApi.useDeleteManyMutation()[0]);
   const copy_ids = selected.map(({ id }) => id);
   const tapes = counted(selected.length, 'tape');
+  const outOfSight =
+    unseen > 0
+      ? `${counted(unseen, 'selected tape is', 'selected tapes are')} out of sight, hidden by your search or filter.`
+      : '';
 
-  // After a lost reply, or a deletion elsewhere, the selection shrinks to what is really there.
-  function catchUp(error: unknown): never {
-    refetch();
-    throw error;
+  async function finish(verb: string, sent: Promise<BulkResult>): Promise<void> {
+    // After a lost reply, or a deletion elsewhere, the selection shrinks to what is really there.
+    const { change_id } = await sent.catch((error: unknown) => {
+      refetch();
+      throw error;
+    });
+    onDone(
+      change_id
+        ? { text: `${verb} ${tapes}.`, changeIds: [change_id] }
+        : { text: 'They were like that already.', changeIds: [] },
+    );
   }
-  async function edit(changes: BulkChanges): Promise<void> {
-    const names = namesOf(changesFor([], changes) as CopyValues);
-    await editMany({ copy_ids, changes }).unwrap().catch(catchUp);
-    const edited = new Set(copy_ids);
-    onDone(before?.filter(({ id }) => edited.has(id)).map((copy) => pick(copy, ['id', ...names])));
-  }
+  const edit = (changes: BulkChanges): Promise<void> =>
+    finish('Changed', editMany({ copy_ids, changes }));
   const remove = useAction(async () => {
-    const question = {
-      title: `Delete ${tapes}?`,
-      text: 'Their grades and notes go with them. This cannot be undone.',
-      action: `Delete ${tapes}`,
-    };
-    if (!(await confirm(question))) return;
-    await deleteMany(copy_ids).unwrap().catch(catchUp);
-    toast(`Deleted ${tapes}`);
-    onDone();
+    const text = `${outOfSight} ${RESTORABLE}`.trim();
+    if (await confirm({ title: `Delete ${tapes}?`, text, action: `Delete ${tapes}` }))
+      await finish('Deleted', deleteMany({ copy_ids }));
   });
 
   const disabled = selected.length === 0;
@@ -67,10 +69,15 @@ export function SelectionBar({ selected, onDone }: Props): ReactElement {
         kind="primary"
         label="Edit"
         disabled={disabled}
-        onPress={() => setBefore(selected)}
+        onPress={() => setEditing(true)}
       />
-      {before && (
-        <BulkEditSheet count={selected.length} apply={edit} onClose={() => setBefore(undefined)} />
+      {isEditing && (
+        <BulkEditSheet
+          count={selected.length}
+          warning={outOfSight}
+          apply={edit}
+          onClose={() => setEditing(false)}
+        />
       )}
     </Row>
   );

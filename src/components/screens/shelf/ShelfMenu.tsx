@@ -46,6 +46,8 @@ export function ShelfMenu({
         {entry('Identify many', () => navigation.navigate('IdentifyMany'))}
         {entry('Want list', () => navigation.navigate('Wants'))}
         {entry('Statistics', openStatistics)}
+        {entry('Recent changes', () => navigation.navigate('Changes'))}
+        {entry('Recently deleted', () => navigation.navigate('Deleted'))}
         {entry('Import and export', () => navigation.navigate('Import'))}
       </Stack>
     </Sheet>

@@ -5,12 +5,12 @@ import List from 'lucide-react-native/icons/list';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
+import { useUndo } from '../../../state/changes/useUndo';
+import { useDebounced } from '../../../state/forms/useDebounced';
 import { useAppSelector, useMe } from '../../../state/hooks';
 import { useArrangedShelf } from '../../../state/shelf/useArrangedShelf';
-import { useShelf } from '../../../state/shelf/useShelf';
-import { useDebounced } from '../../../state/forms/useDebounced';
 import { usePreferences } from '../../../state/shelf/usePreferences';
-import type { OwnChanges } from '../../../utils/contract/api/bulk';
+import { useShelf } from '../../../state/shelf/useShelf';
 import { counted, numeral } from '../../../utils/contract/common/phrases';
 import { OFFLINE } from '../../../utils/failure';
 import { conditionsOf, NO_FILTER } from '../../../utils/shelf/filters';
@@ -21,6 +21,7 @@ import { FailureNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Empty, Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { type Done, UndoNotice } from '../../ui/UndoNotice';
 import { useOnReturn } from '../../ui/useOnReturn';
 import { ArrangeSheet } from './ArrangeSheet';
 import { PrivacyToggle } from './PrivacyToggle';
@@ -28,7 +29,6 @@ import { SelectionBar } from './SelectionBar';
 import { ShelfMenu } from './ShelfMenu';
 import { ShelfSummary } from './ShelfSummary';
 import { TapeList } from './TapeList';
-import { UndoNotice } from './UndoNotice';
 import { useRevealAdded } from './useRevealAdded';
 import { useSelection } from './useSelection';
 import { AddButton, EmptyShelf } from './waysToAdd';
@@ -42,7 +42,8 @@ export function ShelfScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<'arrange' | 'menu'>();
   const selection = useSelection();
-  const [undoing, setUndoing] = useState<OwnChanges[]>();
+  const [done, setDone] = useState<Done>();
+  const undo = useUndo();
   // The typed letter shows first, and the tapes follow. Not by useDeferredValue: FlashList changes its
   // layouts as it renders, and throws if that render is interrupted.
   const searched = useDebounced(query, 0);
@@ -55,14 +56,17 @@ export function ShelfScreen(): ReactElement {
   const isFiltered = conditionsOf(preferences).length > 0;
   const selected =
     selection.ids && (shelf.currentData ?? shown).filter(({ id }) => selection.ids?.has(id));
+  const inSight = selected
+    ? [...shown, ...nearMisses].filter(({ id }) => selection.ids?.has(id)).length
+    : 0;
 
   function showAll(): void {
     setQuery('');
     prefer(NO_FILTER);
   }
-  function finishSelecting(changes?: OwnChanges[]): void {
+  function finishSelecting(outcome: Done): void {
     selection.end();
-    setUndoing(changes);
+    setDone(outcome);
   }
 
   const noMatch = (
@@ -104,7 +108,7 @@ export function ShelfScreen(): ReactElement {
           </Text>
         </Notice>
       ) : null}
-      {undoing && <UndoNotice undoing={undoing} onClose={() => setUndoing(undefined)} />}
+      {done && <UndoNotice done={done} undo={undo} onChange={setDone} />}
       {filteredOut > 0 && (
         <Notice
           kind="warning"
@@ -140,7 +144,15 @@ export function ShelfScreen(): ReactElement {
           </>
         )
       }
-      footer={selected && <SelectionBar selected={selected} onDone={finishSelecting} />}
+      footer={
+        selected && (
+          <SelectionBar
+            selected={selected}
+            unseen={selected.length - inSight}
+            onDone={finishSelecting}
+          />
+        )
+      }
       toolbar={toolbar}
     >
       {total === 0 ? (

@@ -55,13 +55,16 @@ function agree(name: EditionField, one: Said, other: Said): boolean {
   );
 }
 
-/** Both say something of a field that tells editions apart, and it is not the same. */
-export function disagree(one: Details, other: Details): boolean {
-  const others = saidIn(other);
+/** The fields that tell editions apart in which both say something, and not the same. */
+export function disagreements(one: Details, other: Details): EditionField[] {
+  const [others, names] = [saidIn(other), [] as EditionField[]];
   for (const [name, said] of saidIn(one))
-    if (!agree(name, said, others.get(name) ?? said)) return true;
-  return false;
+    if (!agree(name, said, others.get(name) ?? said)) names.push(name);
+  return names;
 }
+
+export const disagree = (one: Details, other: Details): boolean =>
+  disagreements(one, other).length > 0;
 
 export const MARKS = ['barcode', 'catalog_number', 'distributor'] as const;
 export type Mark = (typeof MARKS)[number];
