@@ -56,7 +56,7 @@ test('Recent changes undoes an older change, and says what it kept', async ({
   await open(collector);
   await tap(page, 'More');
   await tap(page, 'Recent changes');
-  await see(page, 'Location · Krull, Tron');
+  await see(page, 'Location: Box 7 · Krull, Tron');
   await loseNextReply(page, 'POST', '**/changes/*/undo');
   await button(page, 'Undo').nth(1).click();
   await inDialog(page, 'Undo');
@@ -154,4 +154,19 @@ test('Identify many submits tapes that disagree as two editions, and undoes that
     await see(page, 'Undone for 2 tapes.');
     expect(await collector.all('/me/editions')).toEqual([]);
   }
+});
+
+test('saving a tape that another device deleted offers to restore it', async ({
+  page,
+  server,
+  open,
+}) => {
+  const collector = await signUp(server);
+  const [{ id }] = await addCopies(collector, ['Krull']);
+  await open(collector, `copies/${id}`);
+  await fill(page, { Notes: 'Still here' });
+  await collector.delete(`/copies/${id}`);
+  await tap(page, 'Save');
+  await tap(page, 'Restore and save');
+  await expect.poll(() => collector.all('/shelf')).toMatchObject([{ id, notes: 'Still here' }]);
 });

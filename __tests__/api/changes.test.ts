@@ -392,3 +392,45 @@ test('a request that would multiply is refused before it changes anything', asyn
   );
   expect(await query('select from changes where owner_id = $1', [owner.id])).toEqual([]);
 });
+
+test('undoing an import keeps a tape whose title its owner has corrected or matched', async () => {
+  const owner = await signUp(server);
+  const { done, shelf } = await importAll(
+    server.url,
+    owner,
+    'Title\nZzqx One\nQqwv Two\nXxjk Three',
+  );
+  await owner.patch(`/movies/${shelf[0].movie.id}`, { title: 'Our wedding' });
+  await owner.post(`/movies/${shelf[1].movie.id}/match`, { tmdb_id: 111 });
+  expect(await owner.delete(`/imports/${done.id}`)).toEqual({ removed: 1, kept: 2 });
+});
+
+test.each(['editions', 'movies', 'retire'])(
+  'taking back a repair of %s returns tapes that were deleted on the way',
+  async (kind) => {
+    const owner = await signUp(server);
+    const [gone, kept] = [
+      await approvedEdition(server, moderator, { barcode: newBarcode() }),
+      await approvedEdition(server, moderator),
+    ];
+    const subject = kind === 'movies' ? { movie_id: gone.movie_id } : { edition_id: gone.id };
+    const [early, late] = [
+      await owner.post('/copies', subject),
+      await owner.post('/copies', subject),
+    ];
+    await owner.delete(`/copies/${early.id}`);
+    const { decision_id } = await {
+      editions: () => merge(gone, kept),
+      movies: () =>
+        moderator.post(`/moderation/movies/${gone.movie_id}/merge`, { into: kept.movie_id }),
+      retire: () => moderator.post(`/moderation/editions/${gone.id}/retire`, { note: 'No.' }),
+    }[kind]();
+    await owner.post(`/copies/${early.id}/restore`);
+    await owner.delete(`/copies/${late.id}`);
+    await moderator.post(`/moderation/decisions/${decision_id}/take-back`);
+    await owner.post(`/copies/${late.id}/restore`);
+    expect(await owner.all('/shelf')).toEqual(
+      [late, early].map((copy) => ({ ...copy, updated_at: expect.any(String) })),
+    );
+  },
+);

@@ -91,7 +91,7 @@ test.each(['Withdrawing', 'Undo'])(
 
 test('a merge drops no barcode and nothing that the copy said, and taking it back leaves no trace', async () => {
   const owner = await signUp(server);
-  const gone = await approvedEdition(server, owner, {
+  const gone = await approvedEdition(server, moderator, {
     barcode: newBarcode(),
     release_year: 1985,
     catalog_number: '5048',
@@ -171,3 +171,95 @@ test('an edition is found by the words that a query folds to, whoever changed it
   await moderator.post(`/moderation/decisions/${decision_id}/take-back`);
   expect([await found('aesir'), await found('nordisk')]).toEqual([0, 1]);
 });
+
+test('a tape that could be of either of two editions is joined with neither', async () => {
+  const owner = await signUp(server);
+  const rows = ['1984,', '1986,', ',yes', ',no', ',', ','].map((cells) => `1941,Trio,T1,${cells}`);
+  await importAll(
+    server.url,
+    owner,
+    ['Title,Distributor,Cat no,Tape year,Hi-Fi', ...rows].join('\n'),
+  );
+  expect((await submit(owner)).count).toBe(5);
+  const said = (await owner.all('/shelf')).map(({ edition }) => [
+    edition.release_year,
+    edition.hifi_stereo,
+  ]);
+  expect(said).toEqual([
+    [1984, false],
+    [1986, false],
+    [null, true],
+    ...Array(3).fill([null, false]),
+  ]);
+});
+
+test('what a creator corrects in their edition outlasts an undo of its submission, and its withdrawal', async () => {
+  const owner = await signUp(server);
+  await importAll(
+    server.url,
+    owner,
+    'Title,Distributor\nAlien,Wizrd\nThe Terminator,Unmoved\nThe Mutilator,Unchanged',
+  );
+  const { change_id } = await submit(owner);
+  const [corrected, moved] = (await owner.all('/shelf')).map(({ edition }) => edition.id);
+  await owner.patch(`/editions/${corrected}`, { distributor: 'Wizard Video' });
+  await owner.patch(`/editions/${moved}`, { movie_id: (await owner.get('/movies/101')).id });
+  expect(await owner.post(`/changes/${change_id}/undo`)).toMatchObject({ restored: 1, kept: 2 });
+  await owner.delete(`/editions/${corrected}`);
+  expect(await owner.all('/shelf')).toMatchObject([
+    { edition_hint: { distributor: 'Wizard Video' } },
+    { movie: { title: 'Deathstalker' }, edition: { id: moved } },
+    { edition: null },
+  ]);
+});
+
+test('another’s correction of an edition leaves a tape what it said, but the author’s tape takes it', async () => {
+  const [owner, author] = [await signUp(server), await signUp(server)];
+  const { id } = await approvedEdition(server, owner, { release_year: 1984 });
+  const edition_hint = { release_year: 1984, screener: false };
+  for (const each of [owner, author]) await each.post('/copies', { edition_id: id, edition_hint });
+  const fix = await author.post('/suggestions', {
+    target_type: 'edition',
+    target_id: id,
+    proposed_changes: { release_year: 1990, screener: true },
+    reason: 'It is on the box.',
+  });
+  const { decision_id } = await moderator.post(`/moderation/suggestions/${fix.id}/approve`, {
+    version: fix.version,
+  });
+  expect([await ownWords(owner), await ownWords(author)]).toMatchObject([
+    [{ edition_hint }],
+    [{ edition_hint: null }],
+  ]);
+  await moderator.post(`/moderation/decisions/${decision_id}/take-back`);
+  expect(await ownWords(owner)).toMatchObject([{ edition_hint: null }]);
+});
+
+test.each(['a duplicate', 'a merge'])(
+  'what a collector typed as an edition stays with their tape after %s',
+  async (how) => {
+    const owner = await signUp(server);
+    const kept = await approvedEdition(server, moderator, { release_year: 1985 });
+    const typed = { release_year: 1987, hifi_stereo: true, variant_label: 'Red border' };
+    const { id, version, barcode } = await submitEdition(owner, {
+      ...typed,
+      movie_id: kept.movie_id,
+      barcode: newBarcode(),
+    });
+    await owner.post('/copies', { edition_id: id });
+    if (how === 'a merge') {
+      await moderator.post(`/moderation/editions/${id}/approve`, { version });
+      await moderator.post(`/moderation/editions/${id}/merge`, { into: kept.id });
+    } else {
+      await moderator.post(`/moderation/editions/${id}/reject`, {
+        version,
+        note: 'Same.',
+        duplicate_of: kept.id,
+      });
+      await owner.post(`/editions/${id}/move-copies`);
+    }
+    expect(await ownWords(owner)).toEqual([
+      { edition: expect.objectContaining({ id: kept.id }), edition_hint: typed, barcode },
+    ]);
+  },
+);

@@ -74,6 +74,7 @@ test('any unknown choice in any reply has a stand-in, apart from those that say 
   expect([...losses].sort()).toEqual([
     'amendSuggestion.status: reply',
     'amendSuggestion.target_type: reply',
+    'changes.kind: row',
     'decisions.action: row',
     'decisions.verdict: row',
     'feed.type: row',

@@ -92,6 +92,7 @@ test('what cannot be read is named and kept, and never guessed', async () => {
   expect(row.copy).toEqual({
     notes: 'Box: Good\nFound on: 01/02/2024\nPrice: 1,299',
     edition_hint: null,
+    confirmed_details: null,
   });
   expect(row.messages).toEqual([
     expect.stringContaining('1 to 10'),

@@ -74,6 +74,7 @@ alter table private.remains enable row level security;
 
 -- A moved copy's own details before and after the repair, so that taking it back needs no other record.
 alter table private.repair_moves add column before jsonb, add column after jsonb;
+create index on private.repair_moves (row_id);
 
 alter table private.usage add column record_bytes bigint not null default 0;
 

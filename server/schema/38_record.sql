@@ -4,10 +4,14 @@ create policy own_read on changes for select using (owner_id = (select viewer_id
 create policy own_read on copy_changes for select using ((select true from changes where id = change_id));
 grant select on changes, copy_changes to vhs_app;
 
--- What the catalog does to a copy is recorded too, but is not its owner's edit, and has no undo.
-create function is_owners_change(kind text) returns boolean language sql immutable
+create function is_undoable(kind text) returns boolean language sql immutable
 return kind in ('add', 'edit', 'bulk_edit', 'identify', 'submit', 'import', 'delete', 'restore', 'undo');
-grant execute on function is_owners_change to vhs_app;
+grant execute on function is_undoable to vhs_app;
+
+-- An owner also speaks of a copy by changing their own title or edition. What the catalog or Match all
+-- does to it is recorded too, but is not their edit.
+create function private.is_owners_change(kind text) returns boolean language sql immutable
+return is_undoable(kind) or kind in ('own_title', 'own_edition');
 
 create function private.entry_bytes(before jsonb, after jsonb) returns int language sql stable
 return 100 + coalesce(pg_column_size(before), 0) + coalesce(pg_column_size(after), 0);
@@ -57,6 +61,7 @@ for each statement execute function private.drop_entries();
 
 create function private.forget_history(ids uuid[]) returns void language sql
 begin atomic
+  delete from private.repair_moves where row_id = any (ids);
   with entries as (
     delete from copy_changes where copy_id = any (ids) returning change_id, private.entry_bytes(before, after) as bytes
   )

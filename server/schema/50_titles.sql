@@ -46,10 +46,10 @@ create function private.came_with_import(movie uuid, imported_at timestamptz) re
 $$;
 
 -- Moves them for good: the old movie goes, unless something still needs it, and its id leads to the new.
-create function private.move_to_movie(old_movie uuid, new_movie uuid, whose uuid, details jsonb default '{}') returns void
-language plpgsql as $$
+create function private.move_to_movie(kind text, old_movie uuid, new_movie uuid, whose uuid, details jsonb default '{}')
+returns void language plpgsql as $$
 begin
-  perform private.move_contents(case when whose is null then 'merge' else 'match' end, old_movie, new_movie, whose, details);
+  perform private.move_contents(kind, old_movie, new_movie, whose, details);
   delete from reviews where movie_id = old_movie and is_appended;
   perform private.keep_remains(old_movie, whose, new_movie, details);
   perform private.delete_unused_titles(array[old_movie]);
@@ -77,7 +77,7 @@ begin
   returning id into cached;
   perform private.set_title_keys(cached, keys);
   if former <> cached and not exists (select from movies where id in (former, cached) and merged_into is not null) then
-    perform private.move_to_movie(former, cached, null);
+    perform private.move_to_movie('merge', former, cached, null);
   end if;
   return cached;
 end $$;
@@ -149,6 +149,11 @@ create function correct_title(movie uuid, new_title text, new_year int, keys jso
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform private.lock_editable_title(movie);
+  perform lock_shelf();
+  -- No field of its copies changes, but an undo must not remove them as untouched.
+  perform private.record(gen_random_uuid(), viewer_id(), 'own_title', array_agg(id), array_agg('{}'::jsonb), array_agg('{}'::jsonb))
+  from shelved_copies where movie_id = movie and owner_id = viewer_id()
+    and exists (select from movies where id = movie and (title, release_year) is distinct from (new_title, new_year));
   update movies set title = new_title, release_year = new_year where id = movie;
   perform private.set_title_keys(movie, keys);
   -- A moderator who read the old title must look again.
@@ -163,7 +168,7 @@ begin
   if not exists (select from movies where id = film and tmdb_id is not null) then
     perform refuse(404, 'not_found', 'That movie was not found.');
   end if;
-  perform private.move_to_movie(movie, film, viewer_id());
+  perform private.move_to_movie('own_title', movie, film, viewer_id());
   if exists (select from reviews where movie_id = movie) then
     perform refuse(409, 'too_long', 'You have reviewed both, and the texts cannot be joined. Shorten or delete one first.');
   end if;

@@ -11,14 +11,25 @@ begin
   end if;
 end $$;
 
-create function private.apply_changes(edition uuid, changes jsonb) returns void language plpgsql as $$
-begin
-  perform private.move_to_film('move', (changes ->> 'movie_id')::uuid, array[id], '{}')
-  from editions where id = edition and movie_id <> (changes ->> 'movie_id')::uuid;
+create function private.apply_changes(edition uuid, changes jsonb) returns void language sql
+begin atomic
   update editions e set (status, {{edition_fields}}) = (
     select status, {{edition_fields}} from jsonb_populate_record(e, changes)
   )
   where e.id = edition;
+end;
+
+-- Changes what an edition says, or its film, and has its copies follow.
+create function private.correct_edition(kind text, edition editions, changes jsonb, author uuid) returns void
+language plpgsql as $$
+declare
+  differing jsonb := private.without_unchanged(edition, changes);
+begin
+  if differing ? 'movie_id' then
+    perform private.move_to_film(kind, (changes ->> 'movie_id')::uuid, array[edition.id], '{}');
+  end if;
+  perform private.follow_correction(kind, edition.id, differing - 'movie_id', author);
+  perform private.apply_changes(edition.id, changes);
 end $$;
 
 -- The edition's present values of the fields that `changes` names.
@@ -73,7 +84,7 @@ begin
   if changes ? 'movie_id' and not can_build_on((changes ->> 'movie_id')::uuid) then
     perform refuse(404, 'not_found', 'That movie was not found.');
   end if;
-  perform private.apply_changes(edition, changes || '{"status": "pending"}');
+  perform private.correct_edition('own_edition', target, changes || '{"status": "pending"}', viewer_id());
   perform private.set_verdict(edition, null, null, null);
 end $$;
 

@@ -74,7 +74,8 @@ return add_titles((
 ));
 
 -- Where the copies of this film and edition belong now, and what they take along:
---   carried   the details and barcode of the edition that they leave, where the new one has none
+--   carried   the details and barcode of the edition that they leave, where the new one has none.
+--             Its creator's copies take all that differs, since those are their own words
 --   settled   the fields in which both editions agree, so that confirmed details stay confirmed
 --   unsettled the other fields
 create function private.destination(movie uuid, edition uuid, owner uuid) returns jsonb language plpgsql stable as $$
@@ -87,6 +88,7 @@ declare
       )
     )
   );
+  is_creator boolean := exists (select from edition_submissions where edition_id = edition and created_by = owner);
   left_behind private.remains;
   film record;
   words jsonb;
@@ -112,7 +114,7 @@ begin
     'movie_id', film.id, 'edition_id', kept.id, 'was_withdrawn', left_behind.owner_id is not null,
     'carried', (
       select coalesce(jsonb_object_agg(key, value), '{}') from jsonb_each(words), lateral (select {{edition_defaults}} -> key as blank) field
-      where value not in (blank, kept_words -> key) and (key = 'barcode' or kept_words -> key = blank)
+      where value not in (blank, kept_words -> key) and (key = 'barcode' or kept_words -> key = blank or is_creator)
     ),
     'settled', settled,
     'unsettled', array(select unnest(private.edition_fields()) except select unnest(settled))
@@ -170,7 +172,7 @@ create function private.prepare_move(kind text, ids uuid[], bytes_each int) retu
 declare
   owners uuid[] := array(select distinct owner_id from copies where id = any (ids));
 begin
-  if owners = array[viewer_id()] and (kind in ('withdraw', 'match') or not viewer_is_moderator()) then
+  if owners = array[viewer_id()] and (kind in ('withdraw', 'match', 'own_title', 'own_edition') or not viewer_is_moderator()) then
     perform require_small_change(ids, cardinality(ids), cardinality(ids)::bigint * bytes_each);
   end if;
   perform private.lock_shelves(owners);
@@ -214,4 +216,31 @@ begin
     from copy_states where id = any (ids) and (edition_id is null or edition_id = any (edition_ids));
   end if;
   set constraints copy_on_edition immediate;
+end $$;
+
+-- Call it as an edition's fields become `changes`. What a copy had confirmed of them is its own detail
+-- again, unless its owner is the `author` of the correction, and what now agrees is confirmed.
+create function private.follow_correction(kind text, edition uuid, changes jsonb, author uuid) returns void
+language plpgsql as $$
+declare
+  changed text[] := array(select jsonb_object_keys(changes));
+  ids uuid[] := array(
+    select id from copy_states where edition_id = edition and (confirmed_details ?| changed or edition_hint ?| changed)
+  );
+begin
+  perform private.prepare_move(kind, ids, 0);
+  perform private.write_copies(null, kind, array_agg(id), array_agg(jsonb_build_object(
+    'edition_hint', nullif((coalesce(edition_hint, '{}') - changed) || differing, '{}'),
+    'confirmed_details', nullif((coalesce(confirmed_details, '{}') - changed) || agreeing, '{}')
+  )))
+  from copy_states, lateral (
+    select coalesce(jsonb_object_agg(key, value) filter (where value <> changes -> key), '{}') as differing,
+      coalesce(jsonb_object_agg(key, value) filter (where value = changes -> key), '{}') as agreeing
+    from jsonb_each(
+      coalesce(case when owner_id is distinct from author then jsonb_strip_nulls(confirmed_details) end, '{}')
+      || coalesce(edition_hint, '{}')
+    )
+    where changes ? key
+  ) said
+  where id = any (ids);
 end $$;

@@ -35,8 +35,10 @@ begin
   if verdict = 'rejected' and coalesce(note, '') !~ '\S' then
     perform refuse(400, 'invalid', 'Say why, so that the contributor can put it right.', 'note');
   end if;
-  if changes <> '{}' then
+  if suggestion is null then
     perform private.apply_changes(edition.id, changes);
+  elsif changes <> '{}' then
+    perform private.correct_edition('correct', edition, changes, (select author_id from suggestions where id = suggestion));
   end if;
   insert into decisions (edition_id, suggestion_id, verdict, moderator_id, note, before, after, edition_version, action)
   select id, suggestion, verdict, viewer_id(), note, private.values_of(edition, changes), changes, version,

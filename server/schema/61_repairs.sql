@@ -55,15 +55,26 @@ begin
   end if;
 end $$;
 
+-- Which tape each copy is. A deleted one follows a repair only when it is restored, and must go back with the others.
+create view private.copy_subjects with (security_invoker) as
+select id, owner_id, movie_id, edition_id, private.subject_of(s) as subject, false as is_deleted from copy_states s
+union all
+select copy_id, owner_id, (contents ->> 'movie_id')::uuid, (contents ->> 'edition_id')::uuid,
+  private.subject_of(jsonb_populate_record(null::copy_states, contents)), true
+from deleted_copies where contents is not null and contents ->> 'movie_id' is not null;
+
 create function private.record_moves(made decisions) returns void language sql
 begin atomic
   insert into private.repair_moves (decision_id, row_id, owner_id)
   select made.id, id, owner_id from (
-    select id, owner_id, movie_id, edition_id from copies
+    select id, owner_id, movie_id, edition_id from private.copy_subjects
     union all select id, owner_id, movie_id, edition_id from wants
   ) held
-  where (made.action like 'edition%' and edition_id = made.edition_id)
-    or (made.action = 'movie_merge' and movie_id = made.former_movie_id and edition_id is null)
+  where movie_id = made.former_movie_id and edition_id is null
+  union all select made.id, id, owner_id from wants where edition_id = made.edition_id and made.action like 'edition%'
+  union all select made.id, id, owner_id from copies where edition_id = made.edition_id and made.action like 'edition%'
+  union all select made.id, copy_id, owner_id from deleted_copies
+  where contents ->> 'edition_id' is not null and (contents ->> 'edition_id')::uuid = made.edition_id and made.action like 'edition%'
   union all select made.id, id, user_id from reviews where movie_id = made.former_movie_id
   union all select made.id, id, null from movies where merged_into = made.former_movie_id
   union all select made.id, id, null from editions where merged_into = made.edition_id or movie_id = made.former_movie_id
@@ -83,10 +94,13 @@ begin
   where id = removed.id;
 
   perform private.lock_shelves(array(select owner_id from private.repair_moves where decision_id = decision));
-  update private.repair_moves set before = (select private.subject_of(s) from copy_states s where id = row_id)
+  update private.repair_moves set before = (select subject from private.copy_subjects where id = row_id)
   where decision_id = decision;
   perform private.leave_edition(case when kept.id is null then 'retire' else 'merge' end, removed);
-  update private.repair_moves set after = (select private.subject_of(s) from copy_states s where id = row_id)
+  update private.repair_moves set after = (
+    select case when is_deleted then (private.followed(array[subject], owner_id))[1] else subject end
+    from private.copy_subjects where id = row_id
+  )
   where decision_id = decision;
 end $$;
 
@@ -179,6 +193,13 @@ begin
   return null;
 end $$;
 
+create function private.move_back(ids uuid[], patches jsonb[]) returns void language sql
+begin atomic
+  select private.write_copies(null, 'take_back', ids, patches);
+  update deleted_copies set contents = contents || patch from unnest(ids, patches) as moved (id, patch)
+  where copy_id = id and contents is not null;
+end;
+
 -- Only what is still where the repair put it goes back.
 create function private.restore_edition(edition uuid, moves private.repair_moves[]) returns void language plpgsql as $$
 declare
@@ -189,15 +210,15 @@ begin
   update editions set status = 'approved', merged_into = null where id = edition;
   update editions set merged_into = edition where id = any (moved) and merged_into = former.merged_into;
   perform private.lock_shelves(array(select owner_id from unnest(moves)));
-  perform private.write_copies(null, 'take_back', array_agg(id), array_agg(
-    case when private.subject_of(s) - 'barcode' = after - 'barcode' then before - 'barcode' else jsonb_build_object(
-      'edition_hint', (select jsonb_object_agg(key, value) from jsonb_each(edition_hint) where value <> details -> key)
-    ) end || jsonb_build_object(
+  perform private.move_back(array_agg(id), array_agg(
+    case when subject - 'barcode' = after - 'barcode' then before - 'barcode' else jsonb_build_object('edition_hint', (
+      select jsonb_object_agg(key, value) from jsonb_each(nullif(subject -> 'edition_hint', 'null')) where value <> details -> key
+    )) end || jsonb_build_object(
       'movie_id', former.movie_id, 'edition_id', edition,
-      'barcode', case when barcode = after ->> 'barcode' then before ->> 'barcode' else barcode end
+      'barcode', case when subject -> 'barcode' = after -> 'barcode' then before else subject end -> 'barcode'
     )
   ))
-  from unnest(moves) join copy_states s on id = row_id
+  from unnest(moves), lateral (select * from private.copy_subjects where id = row_id offset 0) copy
   where edition_id = former.merged_into or (edition_id is null and movie_id = former.movie_id and former.merged_into is null);
   update wants set (movie_id, edition_id) = (former.movie_id, edition)
   where id = any (moved) and (edition_id = former.merged_into or (edition_id is null and movie_id = former.movie_id));
@@ -210,10 +231,10 @@ declare
   kept uuid := (select merged_into from movies where id = movie for update);
 begin
   update movies set merged_into = nullif(movie, id) where id = movie or (id = any (moved) and merged_into = kept);
-  perform private.move_to_film(
-    'take_back', movie, array(select id from editions where id = any (moved) and movie_id = kept),
-    array(select id from copies where id = any (moved) and movie_id = kept and edition_id is null)
-  );
+  perform private.move_to_film('take_back', movie, array(select id from editions where id = any (moved) and movie_id = kept), '{}');
+  perform private.lock_shelves(array(select owner_id from private.copy_subjects where id = any (moved)));
+  perform private.move_back(array_agg(id), array_agg(jsonb_build_object('movie_id', movie)))
+  from private.copy_subjects where id = any (moved) and movie_id = kept and edition_id is null;
   update wants set movie_id = movie where id = any (moved) and movie_id = kept and edition_id is null;
   update reviews set movie_id = movie where id = any (moved) and movie_id = kept;
   update reviews joined set body = nullif(left(joined.body, -length(own.body) - 2), '')

@@ -82,8 +82,10 @@ begin
     update reviews set removal_note = null where id = made.review_id;
   elsif made.action = 'user_suspend' then
     update users set suspension_note = null where id = made.person_id;
-  elsif made.before <> '{}' then
+  elsif made.action = 'edition' then
     perform private.apply_changes(made.edition_id, made.before);
+  elsif made.before <> '{}' then
+    perform private.correct_edition('take_back', e, made.before, null) from editions e where id = made.edition_id;
   end if;
   update reports set decision_id = null where decision_id = made.id;
   update decisions set taken_back_at = now(), taken_back_by = viewer_id() where id = made.id;

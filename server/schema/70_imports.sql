@@ -100,7 +100,7 @@ begin
     continue when not is_editable_title(r.title_id)
       or not exists (select from movies where id = r.movie_id and tmdb_id is not null);
     perform private.move_to_movie(
-      r.title_id, r.movie_id, viewer_id(), coalesce(nullif(r.reading #> '{copy,edition_hint}', 'null'), '{}')
+      'match', r.title_id, r.movie_id, viewer_id(), coalesce(nullif(r.reading #> '{copy,edition_hint}', 'null'), '{}')
     );
     matched := matched + 1;
   end loop;

@@ -51,7 +51,32 @@ begin atomic
   select private.prune_titles();
 end;
 
-create function delete_account() returns void
-language sql security definer set search_path = public, pg_temp
-return private.delete_user(viewer_id());
-grant execute on function delete_account to vhs_app;
+-- An account goes in one transaction, unless it is so large that others would wait. That one is first
+-- made smaller, in short steps. True while there is more to do.
+create function delete_account_step() returns boolean
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  most int := {{change_limits}} -> 'copies';
+  used private.usage := (select u from private.usage u where user_id = viewer_id());
+begin
+  if used.record_bytes > 10e6 then
+    delete from changes where id = any (array(
+      select id from (
+        select id, sum(bytes) over (order by created_at, id) - bytes as before from changes where owner_id = viewer_id()
+      ) counted
+      where before < 3e6 limit 2000
+    ));
+  elsif used.copies > 2 * most then
+    perform private.unimport(array(select id from copies where owner_id = viewer_id() limit most / 2));
+  else
+    delete from deleted_copies where owner_id = viewer_id() and copy_id = any (array(
+      select copy_id from deleted_copies where owner_id = viewer_id() offset 2 * most limit 2 * most
+    ));
+    if not found then
+      perform private.delete_user(viewer_id());
+      return false;
+    end if;
+  end if;
+  return true;
+end $$;
+grant execute on function delete_account_step to vhs_app;

@@ -7,7 +7,7 @@ begin atomic
   delete from private.invitations where expires_at < now();
   delete from imports where committed_at is null and created_at < now() - interval '7 days';
   select private.erase_copies(array(
-    select copy_id from deleted_copies where contents is not null and deleted_at <= restorable_since()
+    select copy_id from deleted_copies where contents is not null and deleted_at <= restorable_since() limit 20000
   ));
   delete from changes where created_at < now() - interval '1 year';
   delete from private.remains r where not exists (select from private.remembered_ids where id = r.id);

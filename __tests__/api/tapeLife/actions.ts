@@ -225,6 +225,32 @@ export const ACTIONS: Record<string, Action> = {
     ])();
   },
 
+  async correct({ moderator, contributor, editions, decisions }, _, choose) {
+    const proposed_changes = choose([
+      { big_box: true },
+      { big_box: false },
+      { release_year: 1985 },
+      { release_year: 1990 },
+    ]);
+    const target = await moderator.get(`/editions/${choose(editions).id}`);
+    if (Object.entries(proposed_changes).every(([name, value]) => target[name] === value)) return;
+    const body = {
+      target_type: 'edition',
+      target_id: target.id,
+      proposed_changes,
+      reason: 'It is on the box.',
+    };
+    const fix = await tried(contributor, 'POST', '/suggestions', body);
+    if (fix)
+      decisions.push(
+        (
+          await moderator.post(`/moderation/suggestions/${fix.id}/approve`, {
+            version: fix.version,
+          })
+        ).decision_id,
+      );
+  },
+
   takeBack: ({ moderator, decisions }, _, choose) =>
     tried(
       moderator,

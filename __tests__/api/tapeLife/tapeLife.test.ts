@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 import { test } from 'vitest';
 import { seededRandom } from '../../../bench/measure';
-import { signUpModerator } from '../../support/collectors';
+import { signUp, signUpModerator } from '../../support/collectors';
 import { SEEDED, serverForFile } from '../../support/serverForFile';
 import { ACTIONS, type Choose } from './actions';
 import { newWorld } from './world';
 
 const { server } = await serverForFile();
-const moderator = await signUpModerator(server);
+const [moderator, contributor] = [await signUpModerator(server), await signUp(server)];
 
 const OFTEN = ['sync', 'sync', 'add', 'identify', 'undo', 'undo'];
 const step = fc.tuple(
@@ -24,7 +24,7 @@ test(
     const property = fc.asyncProperty(
       fc.array(step, { minLength: 80, maxLength: 80 }),
       async (steps) => {
-        const world = await newWorld(server, moderator);
+        const world = await newWorld(server, moderator, contributor);
         for (const [at, [name, device, seed]] of steps.entries()) {
           const random = seededRandom(seed);
           const choose: Choose = (items) => items[Math.floor(random() * items.length)];

@@ -13,7 +13,7 @@ export const fits = (copy, { family, details }: Subject) =>
   Object.entries(details).every(([name, value]) => detailsOf(copy)[name] === value);
 
 /** One collector with two devices, a few films and editions, and the model that they are held to. */
-export async function newWorld(server, moderator) {
+export async function newWorld(server, moderator, contributor) {
   const owner = await signUp(server);
   const name = randomUUID().slice(0, 8);
   const [alien, ownAlien] = [
@@ -21,7 +21,7 @@ export async function newWorld(server, moderator) {
     await owner.post('/movies', { title: 'Alien', release_year: 1979 }),
   ];
   const edition = (fields) =>
-    approvedEdition(server, moderator, {
+    approvedEdition(server, contributor, {
       distributor: `${name} One`,
       barcode: newBarcode(),
       ...fields,
@@ -81,6 +81,7 @@ export async function newWorld(server, moderator) {
   return {
     server,
     moderator,
+    contributor,
     owner,
     model,
     devices,

@@ -88,7 +88,7 @@ export const accountRoutes: Feature = async (app, { database }) => {
     },
     async (request, reply) => {
       await confirmPassword(database, request, 'deletion', request.body.password);
-      await database.call(request.session, 'delete_account', []);
+      while ((await database.call(request.session, 'delete_account_step', [])) === 'true');
       return reply.code(204).send();
     },
   );

@@ -121,11 +121,7 @@ export const contributionRoutes: Feature = async (app, { database }) => {
         const duplicate = await readEdition(db, id);
         if (!duplicate.duplicate_of)
           throw new Refusal(409, 'changed', 'This is not marked as a duplicate.');
-        const { change_id } = await moveCopies(
-          db,
-          duplicate,
-          await readEdition(db, duplicate.duplicate_of),
-        );
+        const { change_id } = await moveCopies(db, duplicate.id, duplicate.duplicate_of);
         return { ...(await readEdition(db, duplicate.duplicate_of)), change_id };
       }),
   );

@@ -6,7 +6,7 @@ import {
   changesFor,
   type OwnChanges,
 } from '../../../src/utils/contract/api/bulk';
-import type { Edition } from '../../../src/utils/contract/api/edition';
+import { sumOf } from '../../../src/utils/contract/common/groups';
 import { LIMITS } from '../../../src/utils/contract/fields/limits';
 import type { Transaction } from '../../db/viewer';
 import { fieldRefusal, notFound } from '../../http/refusal';
@@ -97,25 +97,36 @@ export function setMany(
   const size = { moves: moving.length, written: bytesOf([...asked.values()]) };
 
   return changeMany(db, { copy_ids: [...asked.keys()], change_id }, size, async (_, changeId) => {
-    const named = [...new Set(moving.map(({ edition_id }) => edition_id as string))];
-    const editions = new Map(
-      (await usableEditions(db, isAmong('id', named))).map(({ id, edition }) => [id, edition]),
-    );
     const owned = await ownDetailsOf(
       db,
       moving.map(({ id }) => id),
+    );
+    const named = new Set(
+      [...moving, ...owned.values()].flatMap(({ edition_id }) => edition_id ?? []),
+    );
+    const editions = new Map(
+      (await usableEditions(db, isAmong('id', [...named]))).map(({ id, edition }) => [id, edition]),
     );
 
     const edits = [...asked].map(([id, { edition_id, ...fields }]) => {
       if (!edition_id) return { ids: [id], patch: fields };
       const edition = editions.get(edition_id);
       if (!edition) throw notFound('edition');
+      const own = owned.get(id) as Identifiable;
       const subject = moveTo(
         { movie_id: edition.movie_id, edition },
-        owned.get(id) as Identifiable,
+        { ...own, edition: editions.get(own.edition_id ?? '') },
       );
       return { ids: [id], patch: { ...subject, ...fields } };
     });
+    // The details of the editions that they leave may go with each of them.
+    await callFunction(
+      db,
+      'require_small_change',
+      [],
+      0,
+      sumOf(edits, ({ patch }) => bytesOf(patch)),
+    );
     await writeCopies(db, moving.length > 0 ? 'identify' : 'bulk_edit', edits, changeId);
   });
 }
@@ -125,20 +136,17 @@ export const deleteMany = (db: Transaction, copies: ManyCopies): Promise<BulkRes
     callFunction(db, 'delete_copies', changeId, ids).then(() => undefined),
   );
 
-/** Moves the viewer's copies of one edition to another. Each keeps the barcode that it had from the first. */
-export async function moveCopies(db: Transaction, from: Edition, to: Edition): Promise<BulkResult> {
+export async function moveCopies(
+  db: Transaction,
+  from: string,
+  edition_id: string,
+): Promise<BulkResult> {
   await callFunction(db, 'lock_shelf');
   const held = await db
     .selectFrom('shelved_copies')
-    .select([
-      'id',
-      sql<string | null>`(select barcode from copy_details where copy_id = id)`.as('barcode'),
-    ])
-    .where('edition_id', '=', from.id)
+    .select('id')
+    .where('edition_id', '=', from)
     .where(IS_OWN)
     .execute();
-  const carried = from.barcode === to.barcode ? null : from.barcode;
-  return setMany(db, {
-    copies: held.map(({ id, barcode }) => ({ id, edition_id: to.id, barcode: barcode ?? carried })),
-  });
+  return setMany(db, { copies: held.map(({ id }) => ({ id, edition_id })) });
 }

@@ -56,9 +56,13 @@ export function moveTo(
       : own.confirmed_details;
     return { ...ids, edition_hint, confirmed_details: confirmed };
   }
-  // An edition that is not approved is in its owner's own words, so an unidentified copy keeps those.
-  const left = !edition && own.edition?.status !== 'approved' ? own.edition : null;
+  // An edition that is not approved is in its owner's own words, so a copy that leaves it keeps those.
+  const left = own.edition?.status !== 'approved' ? own.edition : null;
   const said = { ...(left && pick(left, filledFields(left))), ...own.confirmed_details, ...hint };
   const barcode = own.barcode ?? said.barcode;
-  return { ...ids, ...divideDetails(said, edition), ...(barcode && { barcode }) };
+  return {
+    ...ids,
+    ...divideDetails(said, edition),
+    ...(barcode && barcode !== edition?.barcode && { barcode }),
+  };
 }

@@ -47,13 +47,12 @@ export const changesApi = api.injectEndpoints({
       onQueryStarted: onReply((saved: Copy) => shelfEdited({ saved: [saved] })),
       invalidatesTags: providesTags,
     }),
-    /** With no id, it erases them all. */
-    erase: build.mutation<null, { id?: string }>({
-      query: ({ id }) => ({
-        method: 'DELETE',
-        path: id ? `/shelf/deleted/${id}` : '/shelf/deleted',
-        isLarge: !id,
-      }),
+    eraseCopy: build.mutation<null, string>({
+      query: (id) => ({ method: 'DELETE', path: `/shelf/deleted/${id}` }),
+      invalidatesTags: providesTags,
+    }),
+    eraseAll: build.mutation<null, void>({
+      query: () => ({ method: 'DELETE', path: '/shelf/deleted', isLarge: true }),
       invalidatesTags: providesTags,
     }),
   }),

@@ -39,15 +39,11 @@ export interface Try {
 }
 type SomeCopies = Try & { copy_ids: string[] };
 
-const toMany =
-  (action: string) =>
-  ({ isRepeat, ...body }: Try): Call => ({
-    method: 'POST',
-    path: `/copies/${action}`,
-    body,
-    reply: bulkResult,
-    isLarge: true,
-  });
+const many = ({ isRepeat, ...body }: Try): Omit<Call, 'path'> => ({
+  body,
+  reply: bulkResult,
+  isLarge: true,
+});
 
 export const copiesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -66,7 +62,7 @@ export const copiesApi = api.injectEndpoints({
       invalidatesTags: ['TopTen'],
     }),
     editMany: build.mutation<BulkResult, SomeCopies & { changes: BulkChanges }>({
-      query: toMany('bulk-edit'),
+      query: (sent) => ({ ...many(sent), method: 'POST', path: '/copies/bulk-edit' }),
       onQueryStarted: onReply((_, { copy_ids, changes, isRepeat }) => {
         const ids = new Set(isRepeat ? [] : copy_ids);
         return showChanges(({ id, tags }) => (ids.has(id) ? changesFor(tags, changes) : undefined));
@@ -74,17 +70,19 @@ export const copiesApi = api.injectEndpoints({
       invalidatesTags: ['TopTen'],
     }),
     identifyMany: build.mutation<BulkResult, Try & { copies: OwnChanges[] }>({
-      query: toMany('bulk-set'),
+      query: (sent) => ({ ...many(sent), method: 'POST', path: '/copies/bulk-set' }),
       invalidatesTags: ['TopTen'],
     }),
     deleteMany: build.mutation<BulkResult, SomeCopies>({
-      query: toMany('bulk-delete'),
+      query: (sent) => ({ ...many(sent), method: 'POST', path: '/copies/bulk-delete' }),
       onQueryStarted: onReply((_, { copy_ids, isRepeat }) =>
         isRepeat ? refreshShelf() : shelfEdited({ deletedIds: copy_ids }),
       ),
       invalidatesTags: ['TopTen'],
     }),
-    submitEditions: build.mutation<BulkResult, SomeCopies>({ query: toMany('submit-editions') }),
+    submitEditions: build.mutation<BulkResult, SomeCopies>({
+      query: (sent) => ({ ...many(sent), method: 'POST', path: '/copies/submit-editions' }),
+    }),
     fittingEditions: build.infiniteQuery<Page<FittingEditions>, void, Cursor>({
       infiniteQueryOptions: byCursor,
       query: ({ pageParam: cursor }) => ({

@@ -1,8 +1,9 @@
 import type { Change, ChangeKind } from '../contract/api/change';
 import { counted } from '../contract/common/phrases';
-import { COPY_FIELDS } from '../contract/fields/copyFields';
+import { COPY_FIELDS, type CopyFieldName, type CopyValues } from '../contract/fields/copyFields';
 import { mapTable } from '../contract/fields/fieldTable';
 import { LIMITS } from '../contract/fields/limits';
+import { fieldText } from './fieldText';
 
 const tapes = (count: number): string => counted(count, 'tape');
 
@@ -13,26 +14,18 @@ export function undoneText(restored: number, kept: number): string {
   return restored > 0 ? `Undone for ${tapes(restored)}. ${stays}` : stays;
 }
 
-const VERBS: Record<ChangeKind, string> = {
+const VERBS: Partial<Record<ChangeKind, string>> = {
   add: 'Added',
-  edit: 'Edited',
-  bulk_edit: 'Edited',
   identify: 'Identified',
   submit: 'Submitted editions for',
   import: 'Imported',
   delete: 'Deleted',
   restore: 'Restored',
   undo: 'Undid a change to',
-  match: 'Matched',
-  move: 'Moved',
-  withdraw: 'Withdrew the edition of',
-  merge: 'Merged',
-  retire: 'Retired the edition of',
-  take_back: 'Took back a repair of',
 };
 
 export const changeTitle = ({ kind, count, titles: [title] }: Change): string =>
-  `${VERBS[kind]} ${count === 1 && title ? title : tapes(count)}`;
+  `${VERBS[kind] ?? 'Edited'} ${count === 1 && title ? title : tapes(count)}`;
 
 const LABELS: Partial<Record<string, string>> = {
   ...mapTable(COPY_FIELDS, ({ kind, label }) => (kind === 'grade' ? `${label} grade` : label)),
@@ -41,11 +34,18 @@ const LABELS: Partial<Record<string, string>> = {
   edition_hint: 'Own details',
 };
 
-/** The labels of those of a copy's fields that this app knows, in the order of its forms. */
-export const fieldLabels = (names: string[]): string[] =>
-  Object.entries(LABELS).flatMap(([name, label]) => (label && names.includes(name) ? label : []));
+/** A line for each of these fields that this app knows, with its value if that is given. */
+export function fieldLines(names: string[], values: Partial<CopyValues>): string[] {
+  return Object.entries(LABELS).flatMap(([key, label = '']) => {
+    const name = key as CopyFieldName;
+    if (!names.includes(name)) return [];
+    return name in COPY_FIELDS && name in values
+      ? `${label}: ${fieldText(COPY_FIELDS[name], values[name])}`
+      : label;
+  });
+}
 
 export const RESTORABLE = `Recently deleted keeps a tape for ${LIMITS.restorableDays} days, but not its Top 10 place.`;
 
 export const UNDOING_AN_IMPORT =
-  'The tapes that it added are erased, and its changes are taken back. What you have edited or ranked since stays.';
+  'The tapes that it added are erased for good, and its changes are taken back. What you have edited or ranked since stays.';

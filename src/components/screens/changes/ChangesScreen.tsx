@@ -4,7 +4,7 @@ import { useUndo } from '../../../state/changes/useUndo';
 import type { Change } from '../../../utils/contract/api/change';
 import { joined } from '../../../utils/contract/common/phrases';
 import { timeAgo } from '../../../utils/dates';
-import { changeTitle, fieldLabels, UNDOING_AN_IMPORT } from '../../../utils/text/changeText';
+import { changeTitle, fieldLines, UNDOING_AN_IMPORT } from '../../../utils/text/changeText';
 import { Chip } from '../../ui/choices';
 import { ListRow } from '../../ui/ListRow';
 import { useOverlays } from '../../ui/Overlays';
@@ -15,9 +15,9 @@ import { Text } from '../../ui/Text';
 import { type Done, UndoNotice } from '../../ui/UndoNotice';
 import { useAction } from '../../ui/useAction';
 
-function detailOf({ count, titles, fields }: Change): string {
+function detailOf({ count, titles, fields, values }: Change): string {
   const some = count > 1 && titles.join(', ') + (count > 3 ? '…' : '');
-  return joined(fieldLabels(fields).join(', '), some);
+  return joined(...fieldLines(fields, values), some);
 }
 
 export function ChangesScreen(): ReactElement {

@@ -53,14 +53,15 @@ function DeletedRow({ copy, erase }: { copy: DeletedCopy; erase: () => void }): 
 export function DeletedScreen(): ReactElement {
   const { confirm } = useOverlays();
   const deleted = changesApi.useDeletedCopiesInfiniteQuery();
-  const [eraseCopies] = changesApi.useEraseMutation();
+  const [eraseCopy] = changesApi.useEraseCopyMutation();
+  const [eraseAll] = changesApi.useEraseAllMutation();
   const erase = useAction(async (copy?: DeletedCopy) => {
     const question = {
       title: `Erase ${copy?.movie.title ?? 'all your deleted tapes'} for good?`,
       text: 'Grades, notes and history go too. This cannot be undone.',
       action: 'Erase',
     };
-    if (await confirm(question)) await eraseCopies({ id: copy?.id }).unwrap();
+    if (await confirm(question)) await (copy ? eraseCopy(copy.id) : eraseAll()).unwrap();
   });
   const hasAny = itemsOf(deleted).length > 0;
   return (

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { changesApi } from '../../../state/api/changes';
 import { copiesApi } from '../../../state/api/copies';
 import { useAppDispatch } from '../../../state/hooks';
 import { freshCopy } from '../../../state/shelf/refresh';
@@ -7,13 +8,21 @@ import type { Copy } from '../../../utils/contract/api/copy';
 import { joined } from '../../../utils/contract/common/phrases';
 import { COPY_FIELDS, type CopyValues } from '../../../utils/contract/fields/copyFields';
 import { namesOf, pick } from '../../../utils/contract/fields/fieldTable';
-import { fieldLabels } from '../../../utils/text/changeText';
-import { fieldText } from '../../../utils/text/fieldText';
+import { refusalCode } from '../../../utils/failure';
+import { fieldLines } from '../../../utils/text/changeText';
 import { copySummary, titleWithYear } from '../../../utils/text/tapeText';
+import { useOverlays } from '../../ui/Overlays';
 import { useEditedFields } from '../../ui/useEditedFields';
 import { useReplace } from '../../ui/useReplace';
 
 type Edits = Partial<CopyValues> & { movie_id?: string; edition_id?: string | null };
+
+const RESTORE = {
+  title: 'This tape was deleted on another device',
+  text: 'It can come back with your changes.',
+  action: 'Restore and save',
+  cancel: 'Keep editing',
+};
 
 const withIds = (copy: Copy): Required<Edits> => ({
   ...copy,
@@ -30,6 +39,8 @@ export function useSaveCopy(
 ): (values: Partial<CopyValues>, subject?: Edits) => Promise<boolean> {
   const dispatch = useAppDispatch();
   const [changeCopy] = copiesApi.useChangeCopyMutation();
+  const [restoreCopy] = changesApi.useRestoreCopyMutation();
+  const { confirm } = useOverlays();
   const [start] = useState(copy);
   const editedOf = useEditedFields(start);
   const sent = useRef<Edits>({});
@@ -55,9 +66,7 @@ export function useSaveCopy(
     describe(saved) {
       const changed = changedFields(withIds(start), withIds(saved));
       const names = namesOf(COPY_FIELDS).filter((name) => name in sent.current && name in changed);
-      const lines = names.map(
-        (name) => `${fieldLabels([name]).join()}: ${fieldText(COPY_FIELDS[name], saved[name])}`,
-      );
+      const lines = fieldLines(names, saved);
       if ('movie_id' in sent.current)
         lines.push(joined(titleWithYear(saved.movie), copySummary(saved)));
       return lines.join('\n');
@@ -66,6 +75,17 @@ export function useSaveCopy(
 
   return async (values, subject) => {
     const edits = { ...editedOf(values), ...subject };
-    return Object.keys(edits).length === 0 || save(edits);
+    if (Object.keys(edits).length === 0) return true;
+    try {
+      return await save(edits);
+    } catch (error) {
+      const isDeleted =
+        refusalCode(error) === 'not_found' &&
+        !(await dispatch(freshCopy(copy.id)).catch(() => null));
+      if (!isDeleted) throw error;
+    }
+    if (!(await confirm(RESTORE))) return false;
+    await restoreCopy(copy.id).unwrap();
+    return save(edits);
   };
 }

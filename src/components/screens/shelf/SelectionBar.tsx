@@ -2,12 +2,18 @@ import { type ReactElement, useState } from 'react';
 import { copiesApi } from '../../../state/api/copies';
 import { useChangeMany } from '../../../state/changes/useChangeMany';
 import { useShelf } from '../../../state/shelf/useShelf';
-import { type BulkChanges, type BulkResult } from '../../../utils/contract/api/bulk';
+import {
+  type BulkChanges,
+  type BulkResult,
+  TOO_MANY_COPIES,
+} from '../../../utils/contract/api/bulk';
 import type { Copy } from '../../../utils/contract/api/copy';
 import { counted } from '../../../utils/contract/common/phrases';
+import { LIMITS } from '../../../utils/contract/fields/limits';
 import { RESTORABLE } from '../../../utils/text/changeText';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import type { Done } from '../../ui/UndoNotice';
 import { useAction } from '../../ui/useAction';
@@ -54,6 +60,8 @@ export function SelectionBar({ selected, unseen, onDone }: Props): ReactElement 
   });
 
   const disabled = selected.length === 0;
+  if (selected.length > LIMITS.copiesAtOnce)
+    return <Notice kind="warning" text={TOO_MANY_COPIES} />;
   return (
     <Row>
       <Button

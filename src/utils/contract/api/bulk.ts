@@ -9,14 +9,14 @@ import { editionDetail, editionWithMovie } from './edition';
 import { pageLimit, pageOf, pageQuery } from './paging';
 
 const { copiesAtOnce } = LIMITS;
-const TOO_MANY = `Change ${numeral(copiesAtOnce)} tapes at a time, at most.`;
+export const TOO_MANY_COPIES = `Change ${numeral(copiesAtOnce)} tapes at a time, at most.`;
 
 const someChange = z.object({
   change_id: id.optional().describe('Sending it again changes nothing more, so a retry is safe.'),
 });
 
 export const someCopies = someChange.extend({
-  copy_ids: z.array(id).min(1, 'Choose at least one tape.').max(copiesAtOnce, TOO_MANY),
+  copy_ids: z.array(id).min(1, 'Choose at least one tape.').max(copiesAtOnce, TOO_MANY_COPIES),
 });
 
 const bulkChanges = z
@@ -38,7 +38,7 @@ export type OwnChanges = z.output<typeof ownChanges>;
 
 /** Each copy with changes of its own. */
 export const bulkSet = someChange.extend({
-  copies: z.array(ownChanges).min(1).max(copiesAtOnce, TOO_MANY),
+  copies: z.array(ownChanges).min(1).max(copiesAtOnce, TOO_MANY_COPIES),
 });
 
 export const bulkResult = z.object({

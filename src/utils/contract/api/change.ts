@@ -19,33 +19,15 @@ export const changeKind = z.enum([
   'undo',
   // What became of a copy's film or edition. These have no undo, and show only in its history.
   'match',
-  'move',
+  'own_title',
+  'own_edition',
+  'correct',
   'withdraw',
   'merge',
   'retire',
   'take_back',
 ]);
 export type ChangeKind = z.infer<typeof changeKind>;
-
-/** Something that the collector did to one copy or to many. */
-export const ownChange = z
-  .object({
-    id: z.string(),
-    kind: changeKind,
-    count: z.number(),
-    /** Some of its films, and the names of the fields that it changed. */
-    titles: z.array(z.string()),
-    fields: z.array(z.string()),
-    created_at: timestamp,
-    undone_at: timestamp.nullable(),
-  })
-  .meta({ id: 'Change' });
-export type Change = z.infer<typeof ownChange>;
-export const changePage = pageOf(ownChange);
-
-/** In copies. `removed` are among the `restored`, and one that is `kept` has a later edit that stays. */
-export const undone = z.object({ restored: z.number(), removed: z.number(), kept: z.number() });
-export type Undone = z.infer<typeof undone>;
 
 const changedValues = z
   .object({
@@ -58,6 +40,28 @@ const changedValues = z
   })
   .partial()
   .meta({ id: 'ChangedValues' });
+
+/** Something that the collector did to one copy or to many. */
+export const ownChange = z
+  .object({
+    id: z.string(),
+    kind: changeKind,
+    count: z.number(),
+    /** Some of its films, and the names of the fields that it changed. */
+    titles: z.array(z.string()),
+    fields: z.array(z.string()),
+    /** What it wrote, where that was the same for each copy. */
+    values: changedValues,
+    created_at: timestamp,
+    undone_at: timestamp.nullable(),
+  })
+  .meta({ id: 'Change' });
+export type Change = z.infer<typeof ownChange>;
+export const changePage = pageOf(ownChange);
+
+/** In copies. `removed` are among the `restored`, and one that is `kept` has a later edit that stays. */
+export const undone = z.object({ restored: z.number(), removed: z.number(), kept: z.number() });
+export type Undone = z.infer<typeof undone>;
 
 /** What one change did to one copy. `before` is null if it added the copy, and `after` if it deleted it. */
 export const historyEntry = z.object({

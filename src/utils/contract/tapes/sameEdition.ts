@@ -97,25 +97,50 @@ export interface Submission<Item> {
 // Far more editions of one film than anybody owns. It keeps the comparing linear.
 export const MOST_COMPARED = 100;
 
-/** The editions that these copies describe, each once. A copy that says too little is passed over. */
-export function editionsDescribedBy<Item extends Unidentified>(copies: Item[]): Submission<Item>[] {
-  return [...groupedBy(copies, ({ movie }) => [movie.id]).values()].flatMap((ofFilm) => {
-    const found: Submission<Item>[] = [];
-    for (const copy of ofFilm) {
-      const details = detailsOfCopy(copy);
-      if (marksOf(details).length === 0) continue;
-      const same = found
-        .slice(-MOST_COMPARED)
-        .find((each) => sharedMark(each.details, details) && !disagree(each.details, details));
-      if (!same) found.push({ details, copies: [copy] });
-      else {
-        // The fuller wording stands, so that a later tape is compared with all that was said.
-        const more = detailsBeyond(details, same.details);
-        if (more || (details.barcode && !same.details.barcode))
-          same.details = { ...details, ...same.details, ...more };
-        same.copies.push(copy);
-      }
-    }
-    return found;
+const canJoin = (one: Details, other: Details): boolean =>
+  !!sharedMark(one, other) && !disagree(one, other);
+
+/** All that two descriptions say, each detail in its fuller wording. */
+function together(known: Details, details: Details): Details {
+  const more = detailsBeyond(details, known);
+  return more || (details.barcode && !known.barcode) ? { ...details, ...known, ...more } : known;
+}
+
+/** Whether it could be of either of two editions that these others tell apart. */
+function isAmbiguous(details: Details, others: Details[]): boolean {
+  let known = details;
+  for (const other of others.filter((each) => canJoin(details, each))) {
+    if (disagree(known, other)) return true;
+    known = together(known, other);
+  }
+  return false;
+}
+
+function editionsOfFilm<Item extends Unidentified>(copies: Item[]): Submission<Item>[] {
+  const alike = [
+    ...groupedBy(copies, (copy) => [JSON.stringify(detailsOfCopy(copy))]).values(),
+  ] as Submission<Item>['copies'][];
+  const described = alike
+    .map((same) => ({ details: detailsOfCopy(same[0]), copies: same }))
+    .filter(({ details }) => marksOf(details).length > 0);
+  const compared = described.slice(0, MOST_COMPARED).map(({ details }) => details);
+  const joinable: Submission<Item>[] = [];
+  return described.filter((each) => {
+    if (isAmbiguous(each.details, compared)) return true;
+    const same = joinable
+      .slice(-MOST_COMPARED)
+      .find(({ details }) => canJoin(details, each.details));
+    if (!same) return joinable.push(each);
+    same.details = together(same.details, each.details);
+    same.copies.push(...each.copies);
+    return false;
   });
+}
+
+/**
+ * The editions that these copies describe, each once. A copy that says too little is passed over, and one
+ * that could be of several is joined with none.
+ */
+export function editionsDescribedBy<Item extends Unidentified>(copies: Item[]): Submission<Item>[] {
+  return [...groupedBy(copies, ({ movie }) => [movie.id]).values()].flatMap(editionsOfFilm);
 }
