@@ -20,7 +20,7 @@ const BARE = {
     'private.insert_copies private.write_copies add_copy private.delete_copies private.unimport delete_account_step',
   'an unfinished import’s own': 'private.finish_commit private.discard_staged discard_step',
   'whatever holds a row in place, or must move with it': `private.movie_references private.remembered_ids
-    private.unsubmit private.prepare_move private.leave_edition private.move_to_film private.move_contents
+    private.unsubmit private.leave_edition private.move_to_film private.move_contents
     private.record_moves`,
   'the last write to a shelf': 'sync_token',
 };

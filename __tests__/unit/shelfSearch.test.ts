@@ -39,11 +39,10 @@ const shelf = [
     1988,
     {
       catalog_number: 'VA-5048',
-      barcode: '028485150485',
       case_type: 'clamshell',
       extra_notes: 'Trailer reel',
     },
-    { found_where: 'Église', notes: 'Sun-faded' },
+    { barcode: '028485150485', found_where: 'Église', notes: 'Sun-faded' },
   ),
 ];
 const titlesFor = (query: string, copies = shelf) => {

@@ -14,14 +14,17 @@ return jsonb_build_object({{tape.tape_members}});
 grant select on copy_states to vhs_app;
 grant execute on function values_of_copy to vhs_app;
 
--- Changes to one shelf take turns. What is read after this stays true until the transaction ends.
-create function private.lock_shelves(owners uuid[]) returns void language plpgsql as $$
+-- Changes to one shelf take turns, and none runs beside a repair. What is read of the shelf after this
+-- stays true until the transaction ends. Take it before any other lock.
+create function lock_shelf() returns void language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  perform from users where id = any (owners) order by id for no key update;
+  perform pg_advisory_xact_lock_shared(hashtextextended('shelves', 0));
+  perform from users where id = viewer_id() for no key update;
 end $$;
 
-create function lock_shelf() returns void language sql security definer set search_path = public, pg_temp
-return private.lock_shelves(array[viewer_id()]);
+-- For whatever may move the copies of many owners.
+create function private.lock_all_shelves() returns void language sql
+return pg_advisory_xact_lock(hashtextextended('shelves', 0));
 
 -- Refuses a change that would keep everybody else waiting. It counts the text that these copies hold,
 -- and twice what is to be written, which the record gets too.
@@ -69,12 +72,11 @@ declare
   cause text := gen_random_uuid();
   is_edit boolean := is_undoable(kind);
   editor uuid := viewer_id();
-  moved uuid[];
+  owners int;
 begin
   with differing as materialized (
     select was.id, was.owner_id, was.has_details, {{now.tape_fields}},
       {{was.differing_values}} as before, {{now.differing_values}} as after,
-      (was.movie_id, was.edition_id) is distinct from (now.movie_id, now.edition_id) as moves,
       (was.edition_hint, was.confirmed_details, {{was.private_copy_fields}})
         is distinct from (now.edition_hint, now.confirmed_details, {{now.private_copy_fields}}) as has_new_details,
       is_shelved(was.import_id, was.imported_at, (select commits_under_way())) as is_recorded
@@ -99,18 +101,11 @@ begin
     select private.record(coalesce(change, private.id_from(cause || owner_id)), owner_id, kind, array_agg(id), array_agg(before), array_agg(after))
     from differing where is_recorded group by owner_id
   )
-  select array(select id from differing where moves) into moved from (select count(*) from recorded) done;
-
-  -- A repair that this waited for may have emptied what it named. The request then runs again.
-  if exists (
-    select from (select distinct movie_id, edition_id from copies where id = any (moved)) subject
-    where private.is_repaired(movie_id, edition_id)
-  ) then
-    raise serialization_failure;
-  end if;
+  select count(*) into owners from recorded;
 end $$;
 
--- Foreign keys ignore row rules, so what a request names is checked here.
+-- Foreign keys ignore row rules, so what a request names is checked here. If a repair has just emptied
+-- it, the request runs again and finds what was kept.
 create function private.require_usable(movie uuid, edition uuid) returns void language plpgsql as $$
 begin
   if not can_own(movie, edition) then
@@ -126,8 +121,8 @@ declare
     'id', copy, 'owner_id', viewer_id(), 'created_at', now(), 'import_id', null, 'imported_at', null
   ));
 begin
-  perform private.require_usable(tape.movie_id, tape.edition_id);
   perform lock_shelf();
+  perform private.require_usable(tape.movie_id, tape.edition_id);
   if exists (select from deleted_copies where copy_id = copy and contents is not null) then
     perform private.restore_copies(gen_random_uuid(), 'restore', array[copy]);
   elsif not exists (select from copies where id = copy) then
@@ -140,6 +135,7 @@ end $$;
 create function edit_copies(change uuid, kind text, edits jsonb) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
+  perform lock_shelf();
   perform private.require_usable(movie_id, edition_id) from (
     select distinct (patch ->> 'movie_id')::uuid as movie_id, (patch ->> 'edition_id')::uuid as edition_id
     from jsonb_to_recordset(edits) as edit (patch jsonb) where patch ?| '{movie_id, edition_id}'
@@ -147,7 +143,6 @@ begin
   if not is_undoable(kind) then
     raise insufficient_privilege;
   end if;
-  perform lock_shelf();
   perform private.write_copies(change, kind, array_agg(id), array_agg(patch))
   from jsonb_to_recordset(edits) as edit (ids uuid[], patch jsonb), unnest(ids) id;
 end $$;

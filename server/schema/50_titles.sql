@@ -62,6 +62,7 @@ declare
   former uuid := (select id from movies where tmdb_id = former_id);
   cached uuid;
 begin
+  perform private.lock_all_shelves() where former_id <> (film ->> 'tmdb_id')::int;
   -- With no row for the new id, the old row takes it, and nothing has to move.
   update movies set tmdb_id = (film ->> 'tmdb_id')::int
   where id = former and not exists (select from movies where tmdb_id = (film ->> 'tmdb_id')::int);
@@ -137,6 +138,7 @@ $$;
 
 create function private.lock_editable_title(movie uuid) returns void language plpgsql as $$
 begin
+  perform lock_shelf();
   perform from movies where id = movie for no key update;
   if not is_editable_title(movie) then
     perform refuse(
@@ -149,7 +151,6 @@ create function correct_title(movie uuid, new_title text, new_year int, keys jso
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform private.lock_editable_title(movie);
-  perform lock_shelf();
   -- No field of its copies changes, but an undo must not remove them as untouched.
   perform private.record(gen_random_uuid(), viewer_id(), 'own_title', array_agg(id), array_agg('{}'::jsonb), array_agg('{}'::jsonb))
   from shelved_copies where movie_id = movie and owner_id = viewer_id()

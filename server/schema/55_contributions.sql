@@ -63,6 +63,7 @@ begin
   if not submitted_by_viewer(edition) then
     perform refuse(403, 'forbidden', 'Only its creator can change an edition. Suggest a fix instead.');
   end if;
+  perform lock_shelf();
   select * into target from editions where id = edition for update;
   if target.status not in ('pending', 'rejected') then
     perform refuse(409, 'already_decided', 'This edition has been approved. Suggest a fix instead.');

@@ -166,24 +166,19 @@ return jsonb_build_object(
   'confirmed_details', tape.confirmed_details, 'barcode', tape.barcode
 );
 
--- Locks the shelves of copies that the catalog is about to move. A collector's own act is held to the
--- size of one change, and a moderator's is not.
-create function private.prepare_move(kind text, ids uuid[], bytes_each int) returns void language plpgsql as $$
-declare
-  owners uuid[] := array(select distinct owner_id from copies where id = any (ids));
-begin
-  if owners = array[viewer_id()] and (kind in ('withdraw', 'match', 'own_title', 'own_edition') or not viewer_is_moderator()) then
-    perform require_small_change(ids, cardinality(ids), cardinality(ids)::bigint * bytes_each);
-  end if;
-  perform private.lock_shelves(owners);
-end $$;
+-- A collector's own act is held to the size of one change, and a moderator's is not.
+create function private.require_small_move(kind text, ids uuid[], bytes_each int) returns void language sql
+begin atomic
+  select require_small_change(ids, cardinality(ids), cardinality(ids)::bigint * bytes_each)
+  where kind in ('withdraw', 'match', 'own_title', 'own_edition');
+end;
 
 -- Takes copies off an edition that has been merged, retired or withdrawn.
 create function private.leave_edition(kind text, former editions) returns void language plpgsql as $$
 declare
   batch record;
 begin
-  perform private.prepare_move(
+  perform private.require_small_move(
     kind, array(select id from copies where edition_id = former.id), octet_length(private.details_of(former)::text)
   );
   for batch in
@@ -208,7 +203,7 @@ begin
   update editions set movie_id = film where id = any (edition_ids);
   ids := copy_ids || array(select id from copies where edition_id = any (edition_ids));
   if ids <> '{}' then
-    perform private.prepare_move(kind, ids, octet_length(details::text));
+    perform private.require_small_move(kind, ids, octet_length(details::text));
     perform private.write_copies(null, kind, array_agg(id), array_agg(jsonb_build_object(
       'movie_id', film,
       'edition_hint', case when edition_id is null then nullif(details || coalesce(edition_hint, '{}'), '{}') else edition_hint end
@@ -228,7 +223,7 @@ declare
     select id from copy_states where edition_id = edition and (confirmed_details ?| changed or edition_hint ?| changed)
   );
 begin
-  perform private.prepare_move(kind, ids, 0);
+  perform private.require_small_move(kind, ids, 0);
   perform private.write_copies(null, kind, array_agg(id), array_agg(jsonb_build_object(
     'edition_hint', nullif((coalesce(edition_hint, '{}') - changed) || differing, '{}'),
     'confirmed_details', nullif((coalesce(confirmed_details, '{}') - changed) || agreeing, '{}')

@@ -76,6 +76,7 @@ declare
   item suggestions;
 begin
   perform require_moderator();
+  perform private.lock_all_shelves() where verdict = 'approved';
   select * into target from editions
   where id = (select target_id from suggestions where id = suggestion) for update;
   select * into item from suggestions where id = suggestion for update;

@@ -3,29 +3,21 @@
 create function private.is_repair(action text) returns boolean language sql immutable
 return action in ('edition_merge', 'edition_retire', 'movie_merge', 'movie_rename');
 
-create function private.is_repaired(movie uuid, edition uuid) returns boolean language plpgsql stable as $$
-begin
-  return exists (select from movies where id = movie and merged_into is not null)
-    or exists (select from editions where id = edition and status in ('merged', 'retired'));
-end $$;
-
 -- A write that waited for a repair's lock must not land on what the repair has just emptied. It fails
 -- as a serialization error, so the request runs again and finds what was kept.
 create function private.refuse_repaired() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  if tg_table_name in ('copies', 'wants') then
-    perform from (select distinct movie_id, edition_id from written) subject where private.is_repaired(movie_id, edition_id);
-  else
-    perform from written where private.is_repaired(movie_id, null);
-  end if;
-  if found then
+  if exists (select from written w where (select merged_into from movies where id = w.movie_id) is not null) then
     raise serialization_failure;
+  end if;
+  if tg_table_name = 'wants' then
+    if exists (select from written w where (select status from editions where id = w.edition_id) in ('merged', 'retired')) then
+      raise serialization_failure;
+    end if;
   end if;
   return null;
 end $$;
-create trigger refuse_repaired after insert on copies referencing new table as written
-for each statement execute function private.refuse_repaired();
 create trigger refuse_repaired after insert on editions referencing new table as written
 for each statement execute function private.refuse_repaired();
 create trigger refuse_repaired_edit after update on editions referencing new table as written
@@ -93,7 +85,6 @@ begin
   update editions set status = case when kept.id is null then 'retired' else 'merged' end, merged_into = kept.id
   where id = removed.id;
 
-  perform private.lock_shelves(array(select owner_id from private.repair_moves where decision_id = decision));
   update private.repair_moves set before = (select subject from private.copy_subjects where id = row_id)
   where decision_id = decision;
   perform private.leave_edition(case when kept.id is null then 'retire' else 'merge' end, removed);
@@ -154,6 +145,7 @@ create function make_repair(action text, target uuid, kept uuid, note text) retu
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform require_moderator();
+  perform private.lock_all_shelves();
   case action
     when 'edition_merge' then
       return private.repair(action, target, null, jsonb_build_object('edition_id', kept), note, null);
@@ -209,7 +201,6 @@ declare
 begin
   update editions set status = 'approved', merged_into = null where id = edition;
   update editions set merged_into = edition where id = any (moved) and merged_into = former.merged_into;
-  perform private.lock_shelves(array(select owner_id from unnest(moves)));
   perform private.move_back(array_agg(id), array_agg(
     case when subject - 'barcode' = after - 'barcode' then before - 'barcode' else jsonb_build_object('edition_hint', (
       select jsonb_object_agg(key, value) from jsonb_each(nullif(subject -> 'edition_hint', 'null')) where value <> details -> key
@@ -232,7 +223,6 @@ declare
 begin
   update movies set merged_into = nullif(movie, id) where id = movie or (id = any (moved) and merged_into = kept);
   perform private.move_to_film('take_back', movie, array(select id from editions where id = any (moved) and movie_id = kept), '{}');
-  perform private.lock_shelves(array(select owner_id from private.copy_subjects where id = any (moved)));
   perform private.move_back(array_agg(id), array_agg(jsonb_build_object('movie_id', movie)))
   from private.copy_subjects where id = any (moved) and movie_id = kept and edition_id is null;
   update wants set movie_id = movie where id = any (moved) and movie_id = kept and edition_id is null;

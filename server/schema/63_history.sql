@@ -105,6 +105,7 @@ declare
   made decisions;
 begin
   perform require_moderator();
+  perform private.lock_all_shelves();
   perform from editions where id = (select edition_id from decisions where id = decision) for update;
   select * into made from decisions where id = decision for update;
   perform refuse(status, code, message) from take_back_obstacle(decision) where message is not null;

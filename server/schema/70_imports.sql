@@ -14,6 +14,7 @@ create function private.lock_import(import uuid) returns imports language plpgsq
 declare
   made imports;
 begin
+  perform lock_shelf();
   select * into made from imports where id = import and owner_id = viewer_id() for update;
   if not found then
     perform refuse(404, 'not_found', 'That import was not found.');
@@ -187,7 +188,6 @@ declare
   made imports := private.lock_import(import);
   lines int[];
 begin
-  perform lock_shelf();
   if made.staging_since is null then
     made := private.begin_commit(made, most_copies);
   elsif made.status = 'failed' then

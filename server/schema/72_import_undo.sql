@@ -26,7 +26,6 @@ declare
   made imports := private.lock_import(import);
   titles uuid[];
 begin
-  perform lock_shelf();
   perform private.unimport(array_agg(id))
   from (select id from copies where import_id = import and imported_at >= made.staging_since limit 1000) staged
   having count(*) > 0;

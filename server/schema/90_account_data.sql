@@ -59,6 +59,7 @@ declare
   most int := {{change_limits}} -> 'copies';
   used private.usage := (select u from private.usage u where user_id = viewer_id());
 begin
+  perform lock_shelf();
   if used.record_bytes > 10e6 then
     delete from changes where id = any (array(
       select id from (
