@@ -11,6 +11,7 @@ const debianFolders = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).sort().
 
 /** The folder with PostgreSQL's server programs, if this machine has them. */
 export const programs = [
+  ...(process.env.POSTGRES_BIN ? [process.env.POSTGRES_BIN] : []),
   ...debianFolders.map((version) => join(DEBIAN_HOME, version, 'bin')),
   ...process.env.PATH.split(delimiter),
 ].find((folder) => existsSync(join(folder, 'initdb')));

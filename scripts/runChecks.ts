@@ -19,6 +19,7 @@ const checks: Check[] = [
   check('test:screens'),
   check('test:faults', '--short'),
   check('test:upgrade'),
+  check('test:commands'),
   ...(TEST_DATABASE_URL
     ? [{ ...check('test:node'), name: 'test:node on PostgreSQL', env: process.env }]
     : []),

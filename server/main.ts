@@ -4,8 +4,9 @@ import { commandFor, COMMANDS } from './commands/commandTable';
 import { demo } from './commands/demo';
 import { operating } from './commands/operations';
 import { serve } from './commands/serve';
+import { printable } from './commands/terminal';
 import { readConfig } from './config';
-import { OperatorError } from './operatorError';
+import { explain, OperatorError } from './operatorError';
 import { VERSION } from './version';
 
 const HELP = `Usage: vhs-tracker <command>
@@ -46,7 +47,9 @@ async function main(args: string[]): Promise<void> {
   if (words === 'demo') return demo(config);
   const command = commandFor(args);
   if (!command) throw new OperatorError(words ? `"${words}" is not a command.\n\n${HELP}` : HELP);
-  console.log(await operating(config, (run) => command.work(run, args.at(-1) as string)));
+  console.log(
+    printable(await operating(config, (run) => command.work(run, args.at(-1) as string))),
+  );
 }
 
 try {
@@ -54,6 +57,6 @@ try {
   process.exit(0);
 } catch (error) {
   const isExpected = error instanceof OperatorError || (error instanceof Error && 'code' in error);
-  console.error(isExpected ? error.message : error);
+  console.error(isExpected ? printable(explain(error)) : error);
   process.exit(1);
 }

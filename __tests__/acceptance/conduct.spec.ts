@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { button, choose, field, fill, see, shown, tap, test } from '../support/browser';
-import { approvedEdition, signUp, signUpModerator } from '../support/collectors';
+import { button, choose, field, fill, see, shown, tap, tapes, test } from '../support/browser';
+import { addCopies, approvedEdition, signUp, signUpModerator } from '../support/collectors';
 
 test('a review is reported and removed, its author suspended, and that taken back', async ({
   page,
@@ -89,4 +89,14 @@ test('a moderator’s link signs somebody up, who can read the terms first', asy
   } finally {
     server.config.isByInvitation = false;
   }
+});
+
+test('a suspension shows in an app that was already open', async ({ page, server, open }) => {
+  const [them, moderator] = [await signUp(server), await signUpModerator(server)];
+  await addCopies(them, ['Krull']);
+  await open(them);
+  await tapes(page).click();
+  await moderator.post(`/moderation/users/${them.id}/suspend`, { note: 'Spam' });
+  await tap(page, 'Back');
+  await see(page, 'Your account is suspended: Spam');
 });

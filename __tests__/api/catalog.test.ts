@@ -109,6 +109,7 @@ test('a list loads once, names its bad rows, and an export of the catalog seeds 
     catalog_number: '0042',
     video_standard: 'pal',
   });
+  rmSync(file);
   await exportBarcodeList(server.operator, file);
   expect(readFileSync(file, 'utf8')).not.toMatch(
     new RegExp(`${owner.id}|${owner.username}|Secret Video`),

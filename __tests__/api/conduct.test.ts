@@ -125,7 +125,7 @@ test('what is hidden never ends a feed early', async () => {
   );
 });
 
-test('a suspended collector can read, export and leave, and nothing else', async () => {
+test('a suspended collector adds and edits nothing, but can read, export, delete, block and go private', async () => {
   const [them, other] = await pair();
   const [copy] = await addCopies(them, ['Krull']);
   const [pending, approved] = [await submitEdition(them), await approvedEdition(server, other)];
@@ -174,6 +174,11 @@ test('a suspended collector can read, export and leave, and nothing else', async
     copies: [{}, { id: copy.id }],
   });
   expect(await them.get('/shelf/export.csv')).toContain('Krull');
+  await them.patch('/me', { shelf_public: false });
+  await them.post('/blocks', { user_id: other.id });
+  await them.delete(`/copies/${copy.id}`);
+  expect((await them.send('POST', `/copies/${copy.id}/restore`)).body.error.code).toBe('suspended');
+  await them.delete(`/shelf/deleted/${copy.id}`);
   await them.delete('/account', { password: them.password });
 });
 
@@ -193,4 +198,33 @@ test('the operator lists, suspends, restores and deletes accounts', async () => 
   await command('delete', them.username);
   expect(await line()).toBeUndefined();
   await expect(command('delete', them.username)).rejects.toThrow('no user named');
+});
+
+test('a dismissed report’s words go with its sender, even if the dismissal was taken back', async () => {
+  const [reporter, other] = await pair();
+  for (const reason of ['Words that stand', 'Words taken back']) {
+    const { id } = await reporter.post('/reports', {
+      target_type: 'user',
+      target_id: other.id,
+      reason,
+    });
+    const { decision_id } = await moderator.post(`/moderation/reports/${id}/dismiss`);
+    if (reason.endsWith('back')) await takeBack(decision_id);
+  }
+  const kept = async () =>
+    JSON.stringify([
+      await moderator.all('/moderation/decisions'),
+      await moderator.get('/account/export.json'),
+    ]);
+  expect(await kept()).toContain('Words that stand');
+  await reporter.delete('/account', { password: reporter.password });
+  expect(await kept()).not.toMatch(/Words (that stand|taken back)/);
+});
+
+test('what a repair would move is not counted for a pending edition or a private title', async () => {
+  const [sender] = await pair();
+  const { id, movie_id } = await submitEdition(sender);
+  await sender.post('/copies', { edition_id: id });
+  for (const target of [id, movie_id])
+    expect((await moderator.send('GET', `/moderation/impact/${target}`)).status).toBe(404);
 });

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
-import { apiClient, approvedEdition, signUpModerator } from '../support/collectors';
+import { perform } from '../../server/commands/operations';
+import { apiClient, approvedEdition, signUpModerator, signUp } from '../support/collectors';
 import { SEEDED, serverForFile } from '../support/serverForFile';
 import { previewOf } from '../support/importing';
 import { startTestServer } from '../support/server';
@@ -177,4 +178,27 @@ test('replies carry the security headers, and private ones are never cached', as
     'nosniff',
     'no-store',
   ]);
+});
+
+test('no reply with a token may be stored, but the way to the app may', async () => {
+  const { email, password, username } = await signUp(server);
+  const anybody = apiClient(server.url);
+  const code = (
+    await perform({ name: 'user', act: 'reset password', who: username }, server.operator)
+  )
+    .split('\n')
+    .at(-1);
+  const replies = [
+    await anybody.send('POST', '/auth/signup', {
+      email: `new.${email}`,
+      password,
+      username: 'not_stored',
+    }),
+    await anybody.send('POST', '/auth/login', { email, password }),
+    await anybody.send('POST', '/auth/reset', { email, password, code }),
+  ];
+  expect(
+    replies.map(({ body, headers }) => [typeof body.token, headers.get('cache-control')]),
+  ).toEqual(Array(3).fill(['string', 'no-store']));
+  expect((await fetch(server.url, { redirect: 'manual' })).headers.get('cache-control')).toBeNull();
 });

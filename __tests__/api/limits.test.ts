@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
+import { ownTables } from '../../server/db/migrate';
 import { perform } from '../../server/commands/operations';
 import { thisRelease } from '../../server/db/release';
 import { applyCode, removeCode } from '../../server/db/schemaCode';
@@ -212,8 +213,10 @@ test('the running count of what an account stores equals a fresh one', async () 
       [owner.id, moderator.id],
     ]);
   const running = await counts();
-  await server.operator.transaction((inside) =>
-    removeCode(inside).then(() => applyCode(inside, thisRelease())),
+  await server.operator.transaction(async (inside) =>
+    removeCode(inside, await ownTables(inside, thisRelease())).then(() =>
+      applyCode(inside, thisRelease()),
+    ),
   );
   expect(await counts()).toEqual(running);
   expect(running).toHaveLength(1);

@@ -28,9 +28,9 @@ async function serverOn(opening: Promise<OpenDatabase>) {
   return server;
 }
 
-async function everyRow({ operator }: OpenDatabase) {
+async function everyRow({ operator }: OpenDatabase, release?) {
   const rows = {};
-  for (const { name, columns } of await tablesToCopy(operator.query)) {
+  for (const { name, columns } of await tablesToCopy(operator.query, release)) {
     rows[name] = (
       await operator.query(
         `select to_jsonb(r)::text as row from (select ${columns} from ${name}) r`,
@@ -110,9 +110,9 @@ async function copiedThroughBackup(tables: string, rows: string) {
   await from.operator.transaction((query) => migrate(query, release));
   await from.operator.query(rows);
   const file = join(folder, 'unusual');
-  await backUp(from.operator, file);
+  await backUp(from.operator, file, release);
   await restore(to.operator, file, release);
-  expect(await everyRow(to)).toEqual(await everyRow(from));
+  expect(await everyRow(to, release)).toEqual(await everyRow(from, release));
   return { restored: to, lines: gunzipSync(readFileSync(file)).toString().split('\n') };
 }
 

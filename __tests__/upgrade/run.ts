@@ -5,6 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
+import pg from 'pg';
+import { allCode } from '../../server/db/ownObjects';
 import { buildRelease } from '../../scripts/buildRelease';
 import { programs, startCluster } from '../../scripts/postgresCluster';
 import { emptyPostgresDatabase } from '../support/databases';
@@ -49,6 +51,25 @@ function rowsIn(file: string): Record<string, object[]> {
     (tables[table] ??= []).push(...JSON.parse(rows));
   }
   return tables;
+}
+
+async function sqlOn({ DATABASE_URL }, sql: string) {
+  const client = new pg.Client(DATABASE_URL);
+  await client.connect();
+  return (await client.query(sql).finally(() => client.end())).rows;
+}
+
+/** Nothing of the earlier release's code is left, and the operator's own view is. */
+async function assertCodeAsFresh(upgraded) {
+  const fresh = await postgres();
+  const server = commandsOn(fresh).start('serve');
+  await server.ready;
+  await server.stop();
+  const codeOf = (place) => allCode((sql) => sqlOn(place, sql));
+  assert.deepEqual(
+    (await codeOf(upgraded)).sort(),
+    [...(await codeOf(fresh)), 'view public.my_report'].sort(),
+  );
 }
 
 after(async () => {
@@ -113,10 +134,12 @@ for (const [version, { commit, tables, format }] of Object.entries(RELEASES)) {
         const place = await postgres();
         const [before, now] = [commandsOn(place, program), commandsOn(place)];
         await before.run('restore', backup);
+        await sqlOn(place, 'create view my_report as select count(*) from users');
         assert.match((await now.start('moderator', 'list').ended).output, /older release/);
         await now.run('backup', join(scratch, 'by the newer'));
         assert.match(await before.run('moderator', 'list'), /^moderator_/);
         await opensWhole(place);
+        await assertCodeAsFresh(place);
         assert.match((await before.start('serve').ended).output, /newer release/);
       },
     );

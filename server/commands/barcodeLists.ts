@@ -1,15 +1,17 @@
+import { createReadStream } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
-import { barcodeKey } from '../../src/utils/contract/tapes/barcode';
+import { text as readStream } from 'node:stream/consumers';
 import type { BarcodeHint } from '../../src/utils/contract/api/edition';
-import { type Details, filledFields } from '../../src/utils/contract/tapes/editionDetails';
+import { counted, numeral } from '../../src/utils/contract/common/phrases';
 import {
   EDITION_FIELD_NAMES,
   type EditionField,
 } from '../../src/utils/contract/fields/editionFields';
 import { pick } from '../../src/utils/contract/fields/fieldTable';
-import { plainest } from '../../src/utils/contract/titles/looseTitle';
-import { counted, numeral } from '../../src/utils/contract/common/phrases';
 import type { Column } from '../../src/utils/contract/fields/sheetColumns';
+import { barcodeKey } from '../../src/utils/contract/tapes/barcode';
+import { type Details, filledFields } from '../../src/utils/contract/tapes/editionDetails';
+import { plainest } from '../../src/utils/contract/titles/looseTitle';
 import { withFieldLists } from '../db/fieldLists';
 import type { Operator } from '../db/operator';
 import { newTitleOf } from '../features/imports/rowCopy';
@@ -19,6 +21,7 @@ import { readRow, type SheetRow } from '../features/imports/sheet/readRow';
 import { readSheet } from '../features/imports/sheet/readSheet';
 import { OperatorError } from '../operatorError';
 import { excerpt } from '../storableText';
+import { requireReplaceable } from './files';
 
 export interface StoredHint {
   barcode: string;
@@ -86,7 +89,7 @@ export async function loadBarcodeList(
     const hints: StoredHint[] = [];
     for (const { line, cells } of rows.slice(start, start + BATCH_ROWS)) {
       const hint = hintOf(readRow(cells, layout));
-      if (typeof hint === 'string') bad.push(`Row ${line}: ${hint}`);
+      if (typeof hint === 'string') bad.push(`Row ${line}: ${hint.replace(/\s/g, ' ')}`);
       else hints.push(hint);
     }
     added += await store(hints);
@@ -98,7 +101,14 @@ export async function loadBarcodeList(
   ].join('\n');
 }
 
+/** A shelf's export starts alike, but has more columns after these. */
+async function isExportedList(file: string): Promise<boolean> {
+  const start = await readStream(createReadStream(file, { end: 4096 }));
+  return /^\uFEFF?"Title","Year",.*"Edition id"\r\n/.test(start);
+}
+
 export async function exportBarcodeList({ query }: Operator, file: string): Promise<string> {
+  await requireReplaceable(file, 'a list that this command wrote', isExportedList);
   let count = 0;
   async function* csv(): AsyncGenerator<string> {
     yield csvHeader(LISTED);

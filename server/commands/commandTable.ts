@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
+import { OperatorError } from '../operatorError';
 import { loadBarcodeList } from './barcodeLists';
 import type { Run } from './operations';
+import { confirmed } from './terminal';
 import type { UserAct } from './users';
 
 interface Command {
@@ -14,6 +16,13 @@ const onUser =
   (act: UserAct): Command['work'] =>
   (run, who) =>
     run({ name: 'user', act, who });
+
+async function deleteUser(run: Run, who: string): Promise<string> {
+  const question = async (): Promise<string> =>
+    `Delete ${await onUser('describe')(run, who)}, for good?`;
+  if (!(await confirmed(question))) throw new OperatorError('Nothing was deleted.');
+  return onUser('delete')(run, who);
+}
 
 export const COMMANDS: Command[] = [
   {
@@ -48,7 +57,11 @@ export const COMMANDS: Command[] = [
     work: onUser('suspend'),
   },
   { usage: 'user restore <username>', does: 'End its suspension', work: onUser('restore') },
-  { usage: 'user delete <username>', does: 'Delete an account for good', work: onUser('delete') },
+  {
+    usage: 'user delete <username>',
+    does: 'Delete an account for good. At a terminal it asks first',
+    work: deleteUser,
+  },
   {
     usage: 'catalog load <file>',
     does: 'Load a list of barcodes and titles, as hints for scanning',

@@ -2,13 +2,14 @@ import type { Socket } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { Config } from '../config';
 import { backUp } from '../db/backup/backUp';
-import { restore } from '../db/backup/restore';
+import { isBackup, restore } from '../db/backup/restore';
 import { hasDatabase } from '../db/embedded/dataFolder';
 import { appliedMigrations, schemaState } from '../db/migrate';
 import { openDatabase, type OpenDatabase } from '../db/open';
 import type { Operator } from '../db/operator';
-import { OperatorError } from '../operatorError';
+import { explain, OperatorError } from '../operatorError';
 import { exportBarcodeList, type StoredHint, storeHints } from './barcodeLists';
+import { requireReplaceable } from './files';
 import { actOnUser, invite, listModerators, listUsers, type UserAct } from './users';
 
 export type Operation =
@@ -21,7 +22,7 @@ type Answer = { output: string } | { problem: string };
 
 const NO_DATA = 'There is no data here, and nothing was changed. Check DATA_DIR or DATABASE_URL.';
 
-/** Only `serve` and `restore` migrate. A backup is good whichever release wrote the database. */
+/** Only `serve` and `restore` migrate. A backup of an older release's database is good too. */
 async function requireUsable({ name }: Operation, { query }: Operator): Promise<void> {
   if (name === 'restore') return;
   if ((await appliedMigrations(query)).length === 0) throw new OperatorError(NO_DATA);
@@ -36,13 +37,18 @@ export async function perform(operation: Operation, operator: Operator): Promise
   await requireUsable(operation, operator);
   switch (operation.name) {
     case 'backup':
+      await requireReplaceable(operation.file, 'a backup', isBackup);
       // Another release's database may have no such function.
       await operator.query('select private.prune_titles()').catch(() => undefined);
       await backUp(operator, operation.file);
       return `Backed up to ${operation.file}`;
     case 'restore':
-      await restore(operator, operation.file);
-      return `Restored ${operation.file}`;
+      return [
+        ...(await restore(operator, operation.file)).map(
+          (table) => `The table ${table} is not this server’s, and was passed over.`,
+        ),
+        `Restored ${operation.file}`,
+      ].join('\n');
     case 'export catalog':
       return exportBarcodeList(operator, operation.file);
     case 'store hints':
@@ -64,7 +70,7 @@ export function answer(socket: Socket, operator: Operator): void {
     try {
       return { output: await perform(JSON.parse(request) as Operation, operator) };
     } catch (error) {
-      return { problem: (error as Error).message };
+      return { problem: explain(error as Error) };
     }
   }
   let request = '';

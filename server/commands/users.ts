@@ -1,4 +1,5 @@
 import { invitationPath, type UserRef } from '../../src/utils/contract/api/account';
+import { counted } from '../../src/utils/contract/common/phrases';
 import type { Operator } from '../db/operator';
 import { emailKey } from '../features/accounts/passwords';
 import { newCode } from '../features/accounts/tokens';
@@ -31,6 +32,13 @@ const ACTS = {
      where person_id = $1 and action = 'user_suspend' and taken_back_at is null`,
     'is not suspended now',
   ),
+  async describe({ query }, { id, username }) {
+    const [account] = await query<{ email: string; tapes: number }>(
+      'select email, (select count(*) from shelved_copies where owner_id = $1) as tapes from private.credentials where user_id = $1',
+      [id],
+    );
+    return `${username} (${account?.email}), with ${counted(account?.tapes ?? 0, 'tape')}`;
+  },
   delete: bySql('select private.delete_user($1)', 'has been deleted'),
   async 'reset password'({ query }, { id, username }) {
     const { code, hash } = newCode();
@@ -61,10 +69,9 @@ export async function listModerators({ query }: Operator): Promise<string> {
 }
 
 export async function listUsers({ query }: Operator): Promise<string> {
-  // An address may hold characters that a terminal would act on.
   const rows = await query(`
     select concat_ws(
-      E'\\t', username, regexp_replace(email, '[[:cntrl:]]', '?', 'g'), created_at::date,
+      E'\\t', username, email, created_at::date,
       coalesce(copies, 0) || ' copies',
       case when is_moderator then 'moderator' end, case when suspension_note is not null then 'suspended' end
     ) as line

@@ -1,24 +1,13 @@
 import { OperatorError } from '../operatorError';
-import { RESTRICTED_ROLE } from './engine';
 import type { Query } from './operator';
+import { allCode, madeBy, revokeFromOthers } from './ownObjects';
+import { prepareHost, rememberDefaultPrivileges } from './prepareHost';
 import { checksumOf, type Migration, type Release, thisRelease } from './release';
-import { applyCode, compareCode, isInAppSchema, removeCode } from './schemaCode';
+import { applyCode, codeInPlace, compareCode, removeCode } from './schemaCode';
 
 const MIGRATION_LOCK = 1976;
 
-// Roles belong to the whole server, so another database on it may have made this one already.
-// From PostgreSQL 16 a role's creator is a member who may not yet SET ROLE.
-const PREPARE = `
-  do $$ begin
-    if not exists (select from pg_roles where rolname = '${RESTRICTED_ROLE}') then
-      create role ${RESTRICTED_ROLE} nologin;
-    end if;
-    if not pg_has_role('${RESTRICTED_ROLE}',
-      case when current_setting('server_version_num')::int < 160000 then 'member' else 'set' end)
-    then
-      grant ${RESTRICTED_ROLE} to current_user;
-    end if;
-  end $$;
+const LIST_MIGRATIONS = `
   create table if not exists migrations (name text primary key);
   alter table migrations enable row level security, add column if not exists checksum text`;
 
@@ -29,15 +18,32 @@ const fromNewerRelease = (what: string): OperatorError =>
 
 /** Format 1 kept no checksums. Its migrations get theirs at the next upgrade. */
 async function readApplied(query: Query): Promise<{ name: string; checksum: string | null }[]> {
-  const [table] = await query(`select to_regclass('migrations') as name`);
+  const [table] = await query(`select to_regclass('public.migrations') as name`);
   if (!table?.name) return [];
-  return query(
-    `select name, to_jsonb(m) ->> 'checksum' as checksum from migrations m order by name`,
+  const applied = await query<{ name: string; checksum: string | null }>(
+    `select to_jsonb(m) ->> 'name' as name, to_jsonb(m) ->> 'checksum' as checksum from migrations m order by 1`,
+  );
+  if (applied[0]?.name === '001_accounts.sql') return applied;
+  throw new OperatorError(
+    'This database has a table named "migrations" that is not this server’s, and nothing was changed. Rename it, or use another database.',
   );
 }
 
 export async function appliedMigrations(query: Query): Promise<string[]> {
   return (await readApplied(query)).map(({ name }) => name);
+}
+
+/** Those of the release's migrations that the database has been given. */
+async function migrationsInPlace(query: Query, release: Release): Promise<Migration[]> {
+  const applied = await appliedMigrations(query);
+  requireKnown(applied, 'This database', release);
+  return release.migrations.filter(({ name }) => applied.includes(name));
+}
+
+/** The server's own tables, with their schemas. */
+export async function ownTables(query: Query, release: Release): Promise<string[]> {
+  const migrations = await migrationsInPlace(query, release);
+  return migrations.length > 0 ? madeBy(migrations, 'table') : [];
 }
 
 export function requireKnown(names: string[], what: string, { migrations }: Release): void {
@@ -72,10 +78,12 @@ async function lockedState(query: Query, release: Release): ReturnType<typeof sc
   return schemaState(query, release);
 }
 
+/** Expects no code to be in place. */
 async function applyMigrations(query: Query, migrations: Migration[]): Promise<void> {
-  await query(PREPARE);
-  await removeCode(query);
   const applied = await appliedMigrations(query);
+  const restoreDefaults = await rememberDefaultPrivileges(query);
+  await prepareHost(query);
+  await query(LIST_MIGRATIONS);
   for (const migration of migrations) {
     if (!applied.includes(migration.name)) {
       await query(migration.sql);
@@ -88,13 +96,19 @@ async function applyMigrations(query: Query, migrations: Migration[]): Promise<v
       [migration.name, checksumOf(migration)],
     );
   }
+  await restoreDefaults();
 }
 
 /** Brings tables and code up to date. Run it in a transaction, which holds the lock until it ends. */
 export async function migrate(query: Query, release: Release = thisRelease()): Promise<void> {
-  if ((await lockedState(query, release)) === 'current') return;
-  await applyMigrations(query, release.migrations);
-  await applyCode(query, release);
+  const state = await lockedState(query, release);
+  if (state === 'behind') await removeCode(query, await ownTables(query, release));
+  if (state !== 'current') {
+    await applyMigrations(query, release.migrations);
+    await applyCode(query, release);
+  }
+  // At every start, since a host's own restore applies its default privileges again.
+  await revokeFromOthers(query, release.migrations, await codeInPlace(query));
 }
 
 /**
@@ -107,11 +121,19 @@ export async function rebuildTables(
   release: Release,
 ): Promise<void> {
   if ((await lockedState(query, release)) !== 'empty') {
-    await removeCode(query);
-    const tables = await query<{ name: string }>(
-      `select oid::regclass as name from pg_class it where relkind = 'r' and ${isInAppSchema('rel')}`,
+    const [tables, migrations] = [
+      await ownTables(query, release),
+      await migrationsInPlace(query, release),
+    ];
+    await removeCode(query, tables);
+    const foreign = (await allCode(query)).find((name) =>
+      tables.some((table) => name.endsWith(` on ${table}`)),
     );
-    await query(`drop table ${tables.map(({ name }) => name).join(', ')}; drop schema private`);
+    if (foreign)
+      throw new OperatorError(`Restoring would drop the ${foreign}, so nothing was changed.`);
+    await query(
+      `drop table ${tables.join(', ')}; drop function ${madeBy(migrations, 'function').join(', ')}; drop schema private`,
+    );
   }
   await applyMigrations(
     query,

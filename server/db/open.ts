@@ -29,12 +29,18 @@ export function waysInto(engine: Engine, lock?: FolderLock): OpenDatabase {
   };
 }
 
+const UNKNOWN_CERTIFICATE =
+  'The database’s certificate could not be verified. If your host has its own certificate authority, download that certificate, and add sslrootcert=/path/to/it to the address.';
+
 /** Opens the configured database, or connects to the process that holds its data folder. */
 export async function openDatabase(config: Config): Promise<OpenDatabase | { holder: Socket }> {
   if (config.databaseUrl) {
     const opened = waysInto(openPostgres(config.databaseUrl, config.poolSize));
     await opened.operator.query('select').catch((error: NodeJS.ErrnoException) => {
-      throw new OperatorError(`Could not connect to DATABASE_URL: ${error.message || error.code}`);
+      const advice = /CERT|VERIFY/.test(error.code ?? '') ? `\n${UNKNOWN_CERTIFICATE}` : '';
+      throw new OperatorError(
+        `Could not connect to DATABASE_URL: ${error.message || error.code}${advice}`,
+      );
     });
     return opened;
   }

@@ -1,62 +1,70 @@
 import { RESTRICTED_ROLE } from './engine';
 import type { Query } from './operator';
+import { allCode, madeBy, releasedCode } from './ownObjects';
 import { checksumOf, type Release } from './release';
 
-/** A test on a row of pg_class or pg_proc that is named `it`. The prefix is that of its columns. */
-export const isInAppSchema = (prefix: 'rel' | 'pro'): string => `
-  ${prefix}namespace::regnamespace::text in ('public', 'private') and pg_has_role(${prefix}owner, 'usage')
-  and not exists (select from pg_depend where objid = it.oid and deptype = 'e')`;
-
-// Never with `cascade`, which would take column defaults and stored columns along. Each pass drops
-// what nothing depends on any more, so what is left at the end is what the tables themselves need.
-const REMOVE_CODE = `
-  do $$ declare
-    statement text;
-    dropped_any boolean := true;
-  begin
-    for statement in
-      with tables as (select oid::regclass as name from pg_class it where relkind = 'r' and ${isInAppSchema('rel')})
-      select format('drop trigger %I on %s', tgname, name) from tables
-        join pg_trigger on tgrelid = name and not tgisinternal
-      union all select format('drop policy %I on %s', polname, name) from tables
-        join pg_policy on polrelid = name
-      union all select format('revoke all on %s from ${RESTRICTED_ROLE}', name) from tables
-    loop
-      execute statement;
-    end loop;
-
-    while dropped_any loop
-      dropped_any := false;
-      for statement in
-        select format('drop view %s', oid::regclass) from pg_class it where relkind = 'v' and ${isInAppSchema('rel')}
-        union all
-        select format('drop function %s', oid::regprocedure) from pg_proc it where prokind = 'f' and ${isInAppSchema('pro')}
-      loop
-        begin
-          execute statement;
-          dropped_any := true;
-        exception when dependent_objects_still_exist then null;
-        end;
-      end loop;
-    end loop;
-  end $$`;
-
 async function hasHistory(query: Query): Promise<boolean> {
-  const [table] = await query(`select to_regclass('schema_code') as name`);
+  const [table] = await query(`select to_regclass('public.schema_code') as name`);
   return Boolean(table?.name);
 }
 
-export async function removeCode(query: Query): Promise<void> {
-  await query('drop view if exists request_gate');
-  await query(REMOVE_CODE);
+export async function codeInPlace(query: Query): Promise<string[]> {
+  const [applied] = (await hasHistory(query))
+    ? await query<{ objects: string[] | null }>(
+        `select to_jsonb(s) -> 'objects' as objects from schema_code s where is_in_place`,
+      )
+    : [];
+  const listed = new Set(applied?.objects ?? releasedCode());
+  return (await allCode(query)).filter((name) => listed.has(name));
+}
+
+// Never with `cascade`, which would take the operator's own things along. Each pass drops what nothing
+// depends on any more. When none is left of those, the first refusal names what is in the way.
+const DROP_ALL = `
+  do $$ declare
+    remaining text[] := current_setting('app.dropping');
+    name text;
+    count_before int;
+  begin
+    while remaining <> '{}' loop
+      count_before := cardinality(remaining);
+      foreach name in array remaining loop
+        begin
+          execute 'drop ' || name;
+          remaining := array_remove(remaining, name);
+        exception when dependent_objects_still_exist then null;
+        end;
+      end loop;
+      if cardinality(remaining) = count_before then
+        execute 'drop ' || remaining[1];
+      end if;
+    end loop;
+  end $$`;
+
+/** Drops the code that the server made, and its grants on these tables. */
+export async function removeCode(query: Query, tables: string[]): Promise<void> {
+  const isGate = (name: string): number => Number(name === 'view public.request_gate');
+  const code = (await codeInPlace(query)).sort((a, b) => isGate(b) - isGate(a));
+  await query(`select set_config('app.dropping', $1::text[]::text, true)`, [code]);
+  await query(DROP_ALL);
+  await query(`revoke all on ${tables.join(', ')} from ${RESTRICTED_ROLE}`);
   if (await hasHistory(query)) await query('update schema_code set is_in_place = false');
 }
 
-export async function applyCode(query: Query, { code, version }: Release): Promise<void> {
+export async function applyCode(
+  query: Query,
+  { code, version, migrations }: Release,
+): Promise<void> {
+  const before = new Set(await allCode(query));
+  await query(`select set_config('app.tables', $1::text[]::text, true)`, [
+    madeBy(migrations, 'table'),
+  ]);
   for (const { sql } of code) await query(sql);
-  await query('insert into schema_code (checksum, release) values ($1, $2)', [
+  const made = (await allCode(query)).filter((name) => !before.has(name));
+  await query('insert into schema_code (checksum, release, objects) values ($1, $2, $3)', [
     checksumOf(...code),
     version,
+    made,
   ]);
 }
 

@@ -7,6 +7,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Answers without a token. */
     public?: boolean;
+    /** Its reply is the same for everybody, and may be stored. */
+    cacheable?: boolean;
     /** Its one query checks the session, which saves a trip. It has no `request.viewerId`. */
     singleTrip?: boolean;
   }
@@ -26,8 +28,8 @@ export function requireSessions(app: FastifyInstance, database: ViewerDatabase):
   // After the rate limit, which runs on request, and before any body is read.
   app.addHook('preParsing', async (request, reply) => {
     const { config } = request.routeOptions;
+    if (!config.cacheable) reply.header('cache-control', 'no-store');
     if (config.public || request.is404) return;
-    reply.header('cache-control', 'no-store');
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw NO_TOKEN;

@@ -2,7 +2,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { BROWSER_BUILD_DIR } from '../paths';
 
-const PAGE = { config: { public: true }, schema: { hide: true } };
+const PAGE = { config: { public: true, cacheable: true }, schema: { hide: true } };
 
 /** Serves the browser app under `/app/`. Any address there that is no file is one of its screens. */
 export async function registerBrowserBuild(app: FastifyInstance): Promise<void> {

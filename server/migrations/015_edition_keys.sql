@@ -1,7 +1,8 @@
 -- The server folds an edition's text for searching, by the rules that it folds a query with.
 
 alter table editions drop column search_words, drop column number_key;
-drop function match_key cascade;
+drop index editions_match_key_idx, editions_match_key_idx1;
+drop function match_key;
 
 -- `search_words` is null from a change of the edition until the server has folded it again. This
 -- migration's step folds those that exist.

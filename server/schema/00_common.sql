@@ -14,6 +14,9 @@ begin
   raise exception using errcode = 'VH' || status, hint = code, message = message, column = field;
 end $$;
 
+create function is_signed_in() returns boolean language sql stable
+return viewer_id() is not null;
+
 create function iso(instant timestamptz) returns text language sql stable
 return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
@@ -35,7 +38,7 @@ return json_build_object(
   'next_cursor', case when cardinality(ids) > page_size then cursor_after(times[page_size], ids[page_size]) end
 );
 
-grant execute on function refuse, iso, numeral, cursor_after, page_document, viewer_id to vhs_app;
+grant execute on function refuse, is_signed_in, iso, numeral, cursor_after, page_document, viewer_id to vhs_app;
 
 -- `changed_xid` names the transaction that last changed what a shelf shows of a row. Comparing it
 -- with a snapshot finds every change since, in whatever order the transactions committed.

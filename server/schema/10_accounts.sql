@@ -1,5 +1,9 @@
 -- Accounts and sessions: who is asking.
 
+-- They are left out of every count. A block never is: the count would show what the blocked collector has.
+create view private.suspended_users with (security_invoker) as
+select id from users where suspension_note is not null;
+
 -- The one rule for who is hidden from the viewer, with all that they have written: a block in either
 -- direction, or a suspension. A function that runs as the tables' owner must apply it too.
 create function unseen_user_ids() returns setof uuid
@@ -10,7 +14,7 @@ begin
   return query
     select blocked_id from blocks where blocker_id = viewer
     union all select blocker_id from blocks where blocked_id = viewer
-    union all select id from users where suspension_note is not null and id <> viewer;
+    union all select id from private.suspended_users where id <> viewer;
 end $$;
 
 create function viewer_is_moderator() returns boolean
@@ -22,7 +26,7 @@ grant execute on function unseen_user_ids, viewer_is_moderator to vhs_app;
 
 -- Moderators need every name, for their queues and their history.
 create policy seen_or_moderator_read on users for select using (
-  (select viewer_id()) is not null
+  (select is_signed_in())
   and (id = (select viewer_id()) or id not in (select unseen_user_ids()) or (select viewer_is_moderator()))
 );
 create policy own_update on users for update using (id = (select viewer_id()));

@@ -108,9 +108,9 @@ begin
   return new;
 end $$;
 create trigger refuse_unseen before insert on friendships for each row
-when (viewer_id() is not null) execute function private.refuse_unseen('addressee_id');
+when (is_signed_in()) execute function private.refuse_unseen('addressee_id');
 create trigger refuse_unseen before insert on follows for each row
-when (viewer_id() is not null) execute function private.refuse_unseen('followee_id');
+when (is_signed_in()) execute function private.refuse_unseen('followee_id');
 
 create policy own on blocks using (blocker_id = (select viewer_id()));
 grant select, delete on blocks to vhs_app;

@@ -22,7 +22,7 @@ grant select on movie_documents to vhs_app;
 create function can_build_on(movie uuid) returns boolean
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
-  return viewer_id() is not null
+  return is_signed_in()
     and exists (select from movies where id = movie and merged_into is null and (is_public or created_by = viewer_id()));
 end $$;
 grant execute on function can_build_on to vhs_app;
@@ -40,7 +40,7 @@ grant execute on function can_see_use_of_movie to vhs_app;
 
 -- One policy, so that the cheap tests come first. Separate ones are tried in no useful order.
 create policy public_own_or_used_read on movies for select using (
-  (is_public and (select viewer_id()) is not null)
+  (is_public and (select is_signed_in()))
   or created_by = (select viewer_id())
   or can_see_use_of_movie(id)
 );

@@ -29,7 +29,7 @@ return status = 'approved' or (status in ('pending', 'rejected') and submitted_b
 
 grant execute on function can_see_submission, submitted_by_viewer, rejection_of, is_usable to vhs_app;
 create policy approved_or_submitted_read on editions for select using (
-  (status in ('approved', 'merged') and (select viewer_id()) is not null) or can_see_submission(id)
+  (status in ('approved', 'merged') and (select is_signed_in())) or can_see_submission(id)
 );
 create policy submit on editions for insert with check (can_build_on(movie_id));
 grant select, insert (id, movie_id, {{edition_fields}}) on editions to vhs_app;
@@ -54,8 +54,7 @@ when (old.search_words is not null or new.search_words is null) execute function
 create trigger stamp_change before update on editions for each row
 execute function private.stamp_change();
 
-create function private.count_approved_editions() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.count_approved_editions() returns trigger language plpgsql as $$
 begin
   if old.status = 'approved' then
     update movies set approved_edition_count = approved_edition_count - 1 where id = old.movie_id;
@@ -96,8 +95,8 @@ grant execute on function current_edition to vhs_app;
 create function edition_owner_count(edition uuid) returns int
 language sql stable security definer set search_path = public, pg_temp as $$
   select count(distinct owner_id)::int from shelved_copies
-  where edition_id = edition and (not hidden or owner_id = viewer_id()) and owner_id not in (select unseen_user_ids())
-    and viewer_id() is not null and exists (
+  where edition_id = edition and not hidden and owner_id not in (table private.suspended_users)
+    and is_signed_in() and exists (
       select from editions e join edition_submissions s on s.edition_id = e.id
       where e.id = edition and (e.status = 'approved' or s.created_by = viewer_id() or viewer_is_moderator())
     )

@@ -1,6 +1,6 @@
 -- Finding editions. Those of these that run as the owner do so because a row rule would defeat their index.
 
-create policy signed_in_read on barcode_hints for select using ((select viewer_id()) is not null);
+create policy signed_in_read on barcode_hints for select using ((select is_signed_in()));
 grant select on barcode_hints to vhs_app;
 
 create function private.forget_keys() returns trigger language plpgsql as $$
@@ -40,7 +40,7 @@ begin
 end $$;
 
 create view private.listed_editions with (security_invoker) as
-select * from editions where (select viewer_id()) is not null and status <> 'rejected' and is_usable(id, status);
+select * from editions where (select is_signed_in()) and status <> 'rejected' and is_usable(id, status);
 
 -- `words` is a text-search query. Without it, these are all the editions of one distributor, by its key.
 create function private.editions_found(words text, company text) returns setof private.listed_editions
@@ -100,7 +100,7 @@ declare
   name text;
   names text[] := '{}';
 begin
-  while field in ('studio', 'distributor') and viewer_id() is not null and cardinality(names) < 8 loop
+  while field in ('studio', 'distributor') and is_signed_in() and cardinality(names) < 8 loop
     execute format(
       $query$ select %1$I, %2$I from editions where status = 'approved'
         and %2$I >= $1 and %2$I > $2 order by %2$I limit 1 $query$,

@@ -8,7 +8,7 @@ end $$;
 grant execute on function reported_review_ids to vhs_app;
 
 create policy own_or_shown_read on reviews for select using (
-  (select viewer_id()) is not null and not is_appended
+  (select is_signed_in()) and not is_appended
   and (removal_note is null or user_id = (select viewer_id()))
   and user_id not in (select unseen_user_ids()) and id <> all ((select reported_review_ids())::uuid[])
 );
@@ -36,3 +36,12 @@ from reviews r, lateral (
     r.rating, r.body, r.removal_note, iso(r.created_at) as created_at, iso(r.updated_at) as updated_at
 ) document;
 grant select on review_documents to vhs_app;
+
+-- Every viewer gets the same figures, whomever they have blocked and whatever they have reported.
+create function rating_of(movie uuid, out average_rating float, out review_count int)
+language sql stable security definer set search_path = public, pg_temp as $$
+  select round(avg(rating), 1)::float, count(*)::int from reviews
+  where movie_id = movie and removal_note is null and not is_appended
+    and user_id not in (table private.suspended_users) and is_signed_in()
+$$;
+grant execute on function rating_of to vhs_app;

@@ -50,8 +50,7 @@ begin
   end if;
 end $$;
 
-create function private.drop_entries() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.drop_entries() returns trigger language plpgsql as $$
 begin
   delete from copy_changes where change_id = any (array(select id from removed));
   return null;

@@ -4,8 +4,7 @@ create policy own_read on deleted_copies for select using (owner_id = (select vi
 grant select on deleted_copies to vhs_app;
 
 -- For those that go with no way back. `delete_copies` has recorded the others.
-create function private.record_deletions() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.record_deletions() returns trigger language plpgsql as $$
 begin
   insert into deleted_copies (owner_id, copy_id)
   select removed.owner_id, removed.id from removed join users on users.id = removed.owner_id

@@ -55,6 +55,12 @@ begin
   perform private.delete_unused_titles(array[old_movie]);
 end $$;
 
+-- The scheduled job writes films too, and has no viewer.
+create function private.require_viewer_or_job() returns void language sql
+begin atomic
+  select refuse(401, 'signed_out', 'Sign in to continue.') where not is_signed_in() and current_setting('role') = 'vhs_app';
+end;
+
 -- Stores a film as TMDB gave it. `former_id` is the id that TMDB dropped in its favour, if any.
 create function cache_tmdb_movie(film jsonb, keys jsonb, former_id int) returns uuid
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -62,6 +68,7 @@ declare
   former uuid := (select id from movies where tmdb_id = former_id);
   cached uuid;
 begin
+  perform private.require_viewer_or_job();
   perform private.lock_all_shelves() where former_id <> (film ->> 'tmdb_id')::int;
   -- With no row for the new id, the old row takes it, and nothing has to move.
   update movies set tmdb_id = (film ->> 'tmdb_id')::int
@@ -86,6 +93,7 @@ end $$;
 -- Keeps only what collectors need to know their tapes by. A film that is not gone stays due.
 create function forget_tmdb_details(film_id int, is_gone boolean) returns void
 language sql security definer set search_path = public, pg_temp as $$
+  select private.require_viewer_or_job();
   update movies set poster_path = null, overview = '', other_titles = '{}',
     cached_at = case when is_gone then now() else cached_at end
   where tmdb_id = film_id
@@ -97,7 +105,7 @@ language sql security definer set search_path = public, pg_temp as $$
   with given as (
     select * from jsonb_to_recordset(titles)
       as t (id uuid, title text, release_year int, imdb_id text, claimed_tmdb_id int, keys jsonb)
-    where viewer_id() is not null
+    where is_signed_in()
   ), added as (
     insert into movies (id, title, release_year, imdb_id, claimed_tmdb_id, created_by)
     select id, title, release_year, imdb_id, claimed_tmdb_id, viewer_id() from given

@@ -207,7 +207,8 @@ from suggestions s, lateral (
     (select with_movie from edition_documents where id = s.target_id) as edition
 ) document;
 
--- Open suggestions and approved changes of a public edition, without who made them.
+-- Open suggestions and approved changes of a public edition, without who made them. A block hides none,
+-- since that would name its author.
 create function edition_activity(edition uuid)
 returns table (id uuid, is_pending boolean, target_type text, before jsonb, after jsonb, reason text, created_at timestamptz)
 language sql stable security definer set search_path = public, pg_temp as $$
@@ -215,8 +216,8 @@ language sql stable security definer set search_path = public, pg_temp as $$
     coalesce(d.created_at, s.created_at)
   from suggestions s
   left join decisions d on d.edition_id = edition and d.suggestion_id = s.id and d.taken_back_at is null
-  where s.target_id = edition and s.status <> 'rejected' and viewer_id() is not null
-    and (s.status = 'pending' and s.author_id in (select unseen_user_ids())) is not true
+  where s.target_id = edition and s.status <> 'rejected' and is_signed_in()
+    and (s.status = 'pending' and s.author_id in (table private.suspended_users)) is not true
     and exists (select from editions where id = edition and status = 'approved')
 $$;
 

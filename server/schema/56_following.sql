@@ -16,8 +16,7 @@ begin atomic
   on conflict (id, owner_id) do update set (movie_id, words) = (excluded.movie_id, excluded.words);
 end;
 
-create function private.remember_title() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.remember_title() returns trigger language plpgsql as $$
 begin
   perform private.keep_remains(old.id, old.created_by, null, jsonb_build_object(
     'title', old.title, 'release_year', old.release_year, 'imdb_id', old.imdb_id, 'claimed_tmdb_id', old.claimed_tmdb_id,
@@ -31,8 +30,7 @@ create trigger remember_title before delete on movies for each row
 when (old.created_by is not null) execute function private.remember_title();
 
 -- Once it is pending again its creator may rewrite it, and nobody else may read that.
-create function private.remember_edition() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.remember_edition() returns trigger language plpgsql as $$
 begin
   perform private.keep_remains(
     old.id, case when old.status <> 'approved' then (select created_by from edition_submissions where edition_id = old.id) end,

@@ -83,7 +83,7 @@ return (
     )
   )
   from private.film_now(movie, viewer_id()) film, lateral (select (private.remains_of(film.id, viewer_id())).words) gone
-  where film.id is not null and viewer_id() is not null
+  where film.id is not null and is_signed_in()
 );
 
 -- Deleted copies in the shape of a shelf's.

@@ -160,6 +160,10 @@ end $$;
 create function repair_impact(target uuid) returns json
 language sql stable security definer set search_path = public, pg_temp as $$
   select require_moderator();
+  -- What is not in the catalog has one owner, whose shelf these numbers would show.
+  select refuse(404, 'not_found', 'That is not in the catalog.')
+  where not exists (select from editions where id = target and status in ('approved', 'merged', 'retired'))
+    and not exists (select from movies where id = target and is_public);
   select json_build_object(
     'editions', (select count(*) from editions where movie_id = target and status = 'approved'),
     'copies', (select count(*) from shelved_copies where target in (movie_id, edition_id) and not hidden),

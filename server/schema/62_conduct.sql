@@ -98,8 +98,18 @@ begin
   if not found then
     perform refuse(409, 'already_decided', 'That report is no longer open.');
   end if;
+  update decisions set report_id = report where id = decision;
   return decision;
 end $$;
+
+-- A report's words go with it, as when its sender deletes their account.
+create function private.forget_reason() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update decisions set note = null, report_id = null where report_id = old.id;
+  return null;
+end $$;
+create trigger forget_reason after delete on reports for each row execute function private.forget_reason();
 
 create function remove_review(review uuid, note text) returns uuid
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -153,31 +163,3 @@ begin
 end $$;
 
 grant execute on function report_page, dismiss_report, remove_review, suspend_user to vhs_app;
-
-create function private.refuse_suspended() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-declare
-  note text := (select suspension_note from users where id = viewer_id());
-begin
-  if note is not null then
-    perform refuse(403, 'suspended', 'Your account is suspended, so you cannot add or change anything. The reason: ' || note);
-  end if;
-  return new;
-end $$;
-
-do $$
-declare
-  written text;
-begin
-  foreach written in array array[
-    'insert or update on copies', 'insert or update on copy_details', 'insert or update on wants',
-    'insert or update on editions', 'insert or update on suggestions', 'insert or update on reviews',
-    'insert or update on vcrs', 'insert on top_ten_entries', 'insert on friendships', 'insert on follows',
-    'insert on imports', 'insert on reports', 'update of username on users'
-  ] loop
-    execute format('create trigger refuse_suspended before %s execute function private.refuse_suspended()', written);
-  end loop;
-end $$;
--- Opening a film of TMDB's also writes a row, and stays allowed.
-create trigger refuse_suspended before insert or update on movies for each row
-when (new.tmdb_id is null) execute function private.refuse_suspended();

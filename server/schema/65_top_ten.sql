@@ -5,8 +5,7 @@ create policy visible_copy_read on top_ten_entries for select using (
 );
 grant select on top_ten_entries to vhs_app;
 
-create function private.close_gaps() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.close_gaps() returns trigger language plpgsql as $$
 begin
   update top_ten_entries entry set position = ranked.position
   from (

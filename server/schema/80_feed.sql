@@ -21,8 +21,7 @@ begin
   delete from feed_events where subject_id = any (ids) and copy_count = 0;
 end $$;
 
-create function private.announce_import() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.announce_import() returns trigger language plpgsql as $$
 begin
   perform private.recount_imports(array[new.id]);
   return null;
@@ -31,8 +30,7 @@ create trigger announce after update of committed_at on imports for each row
 execute function private.announce_import();
 
 -- A copy that is restored is no news.
-create function private.announce_copies() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.announce_copies() returns trigger language plpgsql as $$
 begin
   insert into feed_events (actor_id, type, subject_id)
   select owner_id, 'copy_added', id from added
@@ -49,8 +47,7 @@ begin atomic
     and private.without_hidden(array(select copy_id from top_ten_entries where user_id = actor_id)) = '{}';
 end;
 
-create function private.retract_copies() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.retract_copies() returns trigger language plpgsql as $$
 begin
   delete from feed_events where subject_id = any (array(select id from removed)) and type = 'copy_added';
   perform private.recount_imports(array_agg(distinct import_id)) from removed having count(import_id) > 0;
@@ -60,8 +57,7 @@ create trigger retract after delete on copies referencing old table as removed
 for each statement execute function private.retract_copies();
 
 -- A hidden copy has no event. Shown again, it takes its old place in time.
-create function private.follow_hiding() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.follow_hiding() returns trigger language plpgsql as $$
 declare
   switched uuid[] := array(select id from (select id, hidden from after except select id, hidden from before) differing);
 begin
@@ -100,8 +96,7 @@ begin atomic
   on conflict (actor_id) where type = 'top10_changed' do update set created_at = excluded.created_at;
 end;
 
-create function private.retract_empty_top_ten() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.retract_empty_top_ten() returns trigger language plpgsql as $$
 begin
   perform private.retract_unseen_top_ten(array(select user_id from removed));
   return null;

@@ -88,8 +88,7 @@ end $outer$;
 
 -- Deleting never fails for lack of room, but what can still be restored takes some. The record has a
 -- limit of its own.
-create function private.count_deleted_copies() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.count_deleted_copies() returns trigger language plpgsql as $$
 begin
   perform private.add_usage(owner_id, 0, sum(octet_length(contents::text)), false) from added
   where contents is not null group by owner_id;
@@ -112,8 +111,7 @@ begin atomic
   on conflict (user_id) do update set record_bytes = used.record_bytes + more;
 end;
 
-create function private.count_changes() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function private.count_changes() returns trigger language plpgsql as $$
 begin
   perform private.add_record_bytes(coalesce(new.owner_id, old.owner_id), coalesce(new.bytes + 100, 0) - coalesce(old.bytes + 100, 0));
   return null;

@@ -1,11 +1,10 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { watchNetwork } from '../utils/device/network';
 import { handleDeviceError } from '../utils/failure';
-import { accountApi } from './api/account';
-import { api } from './api/api';
-import { Persistence } from './storage/persistence';
 import { accountId, networkReported } from './account/session';
+import { api } from './api/api';
 import { refreshShelf } from './shelf/refresh';
+import { Persistence } from './storage/persistence';
 import type { AppStore } from './store';
 
 /** Connects a store to the device and keeps it fresh. Returns a function that stops that. */
@@ -15,13 +14,7 @@ export function startStore(store: AppStore): () => void {
     shelfQueue.add(() => persistence.restore()),
   );
 
-  function refresh(): void {
-    if (!store.getState().session.current) return;
-    void store.dispatch(refreshShelf());
-    void store.dispatch(
-      accountApi.endpoints.me.initiate(undefined, { subscribe: false, forceRefetch: true }),
-    );
-  }
+  const refresh = (): void => void store.dispatch(refreshShelf());
 
   let fetchAgain = (): void => undefined;
   const stopWatching = setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) => {

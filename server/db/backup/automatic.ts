@@ -1,7 +1,7 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Config } from '../../config';
-import { OperatorError } from '../../operatorError';
+import { explain, OperatorError } from '../../operatorError';
 import { migrate, schemaState } from '../migrate';
 import type { Operator } from '../operator';
 import { checksumOf, type Release, thisRelease } from '../release';
@@ -58,11 +58,11 @@ export async function upgrade(
         older.filter((name) => name.includes(reason)),
       );
     }
-    if (state !== 'current') await operator.transaction((query) => migrate(query, release));
+    await operator.transaction((query) => migrate(query, release));
   } catch (error) {
     if (error instanceof OperatorError) throw error;
     throw new OperatorError(
-      `The database could not be brought up to date, and nothing was changed: ${(error as Error).message}`,
+      `The database could not be brought up to date, and nothing was changed: ${explain(error as Error)}`,
     );
   }
 }

@@ -4,6 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { appliedMigrations } from '../migrate';
 import type { Operator, Query } from '../operator';
+import { type Release, thisRelease } from '../release';
 import { FORMAT, type Header, LAST_LINE, type Table, tablesToCopy } from './format';
 
 const BATCH_ROWS = 1000;
@@ -32,25 +33,29 @@ async function* batchesOf(query: Query, { name, columns }: Table): AsyncGenerato
   for await (const [row] of fetchAll<{ json: string }>(query, onlyLarge, 1)) yield `[${row?.json}]`;
 }
 
-async function* backupLines(query: Query): AsyncGenerator<string> {
+async function* backupLines(query: Query, release: Release): AsyncGenerator<string> {
   const migrations = await appliedMigrations(query);
   const header: Header = { ...FORMAT, migrations, taken_at: new Date().toISOString() };
   yield `${JSON.stringify(header)}\n`;
 
-  for (const table of await tablesToCopy(query)) {
+  for (const table of await tablesToCopy(query, release)) {
     for await (const batch of batchesOf(query, table)) yield `${table.name}\t${batch}\n`;
   }
   yield `${LAST_LINE}\n`;
 }
 
-/** Writes one snapshot of the database. The file gets its name only once it is whole. */
-export async function backUp(operator: Operator, file: string): Promise<void> {
+/** Writes one snapshot of the server's tables. The file gets its name only once it is whole. */
+export async function backUp(
+  operator: Operator,
+  file: string,
+  release: Release = thisRelease(),
+): Promise<void> {
   const unfinished = `${file}.partial`;
   try {
     await operator.transaction(
       (query) =>
         pipeline(
-          backupLines(query),
+          backupLines(query, release),
           createGzip({ level: 3 }),
           createWriteStream(unfinished, { mode: 0o600, flush: true }),
         ),

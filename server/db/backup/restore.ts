@@ -5,8 +5,7 @@ import { OperatorError } from '../../operatorError';
 import { migrate, rebuildTables, requireKnown } from '../migrate';
 import type { Operator, Query } from '../operator';
 import { type Release, thisRelease } from '../release';
-import { isInAppSchema } from '../schemaCode';
-import { FORMAT, type Header, LAST_LINE, tablesToCopy } from './format';
+import { FORMAT, type Header, LAST_LINE, startsBackup, type Table, tablesToCopy } from './format';
 
 const damaged = (): OperatorError =>
   new OperatorError('That file is cut off, damaged or not a backup. Nothing was changed.');
@@ -31,14 +30,21 @@ async function* linesOf(file: string): AsyncGenerator<string, undefined> {
 async function verifiedHeader(file: string, release: Release): Promise<Header> {
   let [first, last]: (string | undefined)[] = [];
   for await (last of linesOf(file)) first ??= last;
-  if (!first?.startsWith(`{"name":"${FORMAT.name}"`) || last !== LAST_LINE) throw damaged();
+  if (!first || !startsBackup(first) || last !== LAST_LINE) throw damaged();
   const header = JSON.parse(first) as Header;
   requireKnown(header.version > FORMAT.version ? ['?'] : header.migrations, 'That backup', release);
   return header;
 }
 
-async function requireEmpty(query: Query): Promise<void> {
-  for (const { name } of await tablesToCopy(query)) {
+export async function isBackup(file: string): Promise<boolean> {
+  const lines = linesOf(file);
+  const first = await lines.next().catch(() => undefined);
+  await lines.return(undefined);
+  return startsBackup(first?.value ?? '');
+}
+
+async function requireEmpty(query: Query, release: Release): Promise<void> {
+  for (const { name } of await tablesToCopy(query, release)) {
     await query(`lock table ${name}`);
     if ((await query(`select from ${name} limit 1`)).length === 0) continue;
     throw new OperatorError(
@@ -48,11 +54,18 @@ async function requireEmpty(query: Query): Promise<void> {
 }
 
 /** Rows can then come in any order, whichever tables refer to each other or to themselves. */
-async function withoutForeignKeys(query: Query, load: () => Promise<void>): Promise<void> {
-  const keys = await query<Record<'relation' | 'name' | 'definition', string>>(`
+async function withoutForeignKeys(
+  query: Query,
+  tables: Table[],
+  load: () => Promise<void>,
+): Promise<void> {
+  const keys = await query<Record<'relation' | 'name' | 'definition', string>>(
+    `
     select conrelid::regclass as relation, quote_ident(conname) as name,
       pg_get_constraintdef(key.oid) as definition
-    from pg_constraint key join pg_class it on it.oid = conrelid where contype = 'f' and ${isInAppSchema('rel')}`);
+    from pg_constraint key where contype = 'f' and conrelid = any ($1::regclass[])`,
+    [tables.map(({ name }) => name)],
+  );
   for (const { relation, name } of keys)
     await query(`alter table ${relation} drop constraint ${name}`);
   await load();
@@ -62,14 +75,23 @@ async function withoutForeignKeys(query: Query, load: () => Promise<void>): Prom
   }
 }
 
-async function loadRows(query: Query, file: string): Promise<void> {
-  const tables = await tablesToCopy(query);
+/** A backup by 0.2.0 may have tables of the operator's own. Their names go into `passedOver`. */
+async function loadRows(
+  query: Query,
+  file: string,
+  tables: Table[],
+  passedOver: Set<string>,
+): Promise<void> {
   const lines = linesOf(file);
   await lines.next();
   for await (const line of lines) {
     if (line === LAST_LINE) continue;
     const table = tables.find(({ name }) => line.startsWith(`${name}\t`));
-    if (!table) throw damaged();
+    if (!line.includes('\t')) throw damaged();
+    if (!table) {
+      passedOver.add(line.slice(0, line.indexOf('\t')));
+      continue;
+    }
     const { name, columns } = table;
     // Not jsonb, which holds 256 MB at most.
     await query(
@@ -80,17 +102,22 @@ async function loadRows(query: Query, file: string): Promise<void> {
   await query(`analyze ${tables.map((table) => table.name).join(', ')}`);
 }
 
-/** Rebuilds the tables that the backup was taken from, loads it, and migrates on: all or nothing. */
+/**
+ * Rebuilds the tables that the backup was taken from, loads it, and migrates on: all or nothing. Returns
+ * the names of any tables in it that are not the server's.
+ */
 export async function restore(
   operator: Operator,
   file: string,
   release: Release = thisRelease(),
-): Promise<void> {
+): Promise<string[]> {
   const header = await verifiedHeader(file, release);
+  const passedOver = new Set<string>();
   await operator.transaction(async (query) => {
-    await requireEmpty(query);
+    await requireEmpty(query, release);
     await rebuildTables(query, header.migrations, release);
-    await withoutForeignKeys(query, () => loadRows(query, file)).catch(
+    const tables = await tablesToCopy(query, release);
+    await withoutForeignKeys(query, tables, () => loadRows(query, file, tables, passedOver)).catch(
       (error: Error & { code?: string }) => {
         // A value or a rule that the database refused.
         throw /^2[23]/.test(error.code ?? '') ? damaged() : error;
@@ -98,4 +125,5 @@ export async function restore(
     );
     await migrate(query, release);
   });
+  return [...passedOver];
 }

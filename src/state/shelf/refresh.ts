@@ -3,6 +3,7 @@ import { shelfChanges } from '../../utils/contract/api/shelf';
 import { FailureError, handleError, refusal } from '../../utils/failure';
 import { applyChanges } from '../../utils/shelf/applyChanges';
 import { keysOf } from '../../utils/shelf/copyKeys';
+import { refreshMe } from '../account/refreshMe';
 import { rememberAccount } from '../account/session';
 import { request, type Store } from '../api/request';
 import type { Thunk } from '../store';
@@ -60,11 +61,12 @@ async function refresh(store: Store): Promise<void> {
   }
 }
 
-/** Brings the device's shelf and wants up to date. Refreshes take turns, after the cache has been read. */
+/** Brings the device's shelf, wants and account up to date. Refreshes take turns, after the cache has been read. */
 export const refreshShelf = (): Thunk<Promise<void>> => (dispatch, getState, shelfQueue) =>
   shelfQueue.addUnlessWaiting(async () => {
     const store = { dispatch, getState };
-    if (getState().session.current) await Promise.all([refresh(store), refreshWants(store)]);
+    if (getState().session.current)
+      await Promise.all([refresh(store), refreshWants(store), refreshMe(store)]);
   });
 
 /** One of the collector's copies, as the server has it now. */

@@ -104,7 +104,8 @@ export function ShelfScreen(): ReactElement {
       {suspension_note ? (
         <Notice kind="problem" text={`Your account is suspended: ${suspension_note}`}>
           <Text variant="small">
-            Others cannot see you. You can still read your shelf, export it, or delete the account.
+            Others cannot see you, and you cannot add or edit anything. You can still read, export
+            and delete what is yours, block a collector, and change your privacy.
           </Text>
         </Notice>
       ) : null}

@@ -1,0 +1,15 @@
+import { stat } from 'node:fs/promises';
+import { OperatorError } from '../operatorError';
+
+/** A command replaces an empty file or one of its own kind, and nothing else. */
+export async function requireReplaceable(
+  file: string,
+  kind: string,
+  isOfKind: (file: string) => Promise<boolean>,
+): Promise<void> {
+  const found = await stat(file).catch(() => null);
+  if (!found || (found.isFile() && (found.size === 0 || (await isOfKind(file))))) return;
+  throw new OperatorError(
+    `${file} exists and is not ${kind}, so it was left alone. Choose another name.`,
+  );
+}
