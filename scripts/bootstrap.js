@@ -4,7 +4,7 @@ import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { delimiter, resolve } from 'node:path';
-import { findChromium } from './findChromium.js';
+import { findChromium } from './installed.js';
 
 const TOOLCHAIN = resolve('.toolchain');
 const INSTALLED = 'node_modules/.installed-lockfile';

@@ -1,9 +1,11 @@
-// Everything of a phone build that needs no SDK: bundles, Hermes, autolinking and codegen.
+// Everything of a phone build that needs no SDK: project files, bundles, Hermes, autolinking and codegen.
 import assert from 'node:assert';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
-import { checkNativeProjects } from './checkNativeProjects';
-import manifest from '../package.json' with { type: 'json' };
+import { checkAndroid } from './native/android';
+import { checkIos } from './native/ios';
+import { nativeLibraries } from './native/libraries';
+import app from '../app.json' with { type: 'json' };
 
 const OUT = '.cache/phone';
 const HERMES = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
@@ -18,13 +20,10 @@ mkdirSync(OUT, { recursive: true });
 const { dependencies } = JSON.parse(reactNative('config')) as {
   dependencies: Record<string, { platforms: Record<string, unknown> } | undefined>;
 };
-const nativeLibraries = Object.keys(manifest.devDependencies).filter((name) =>
-  readdirSync(`node_modules/${name}`).some(
-    (file) => file.endsWith('.podspec') && name !== 'react-native',
-  ),
-);
 
-checkNativeProjects(nativeLibraries);
+assert.match(app.serverUrl, /^(https:\/\/.+)?$/, 'serverUrl must be empty, or an HTTPS address');
+checkAndroid('android');
+await checkIos('ios');
 
 for (const platform of PLATFORMS) {
   const unlinked = nativeLibraries.filter((name) => !dependencies[name]?.platforms[platform]);

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import bwipjs from 'bwip-js';
 import { PNG } from 'pngjs';
-import { findChromium } from '../../scripts/findChromium';
+import { findChromium } from '../../scripts/installed.js';
 import type { Plane } from '../../src/utils/scan/scanLines';
 
 const SYMBOLOGIES: Record<number, string> = { 8: 'upce', 12: 'upca', 13: 'ean13' };
