@@ -285,3 +285,19 @@ test('a rejected move keeps its film, so that History shows it and it can be tak
   expect((await decisionOf(decision_id)).proposal.after.movie.title).toBe('1941');
   expect(await takeBack({ id: decision_id })).toBe(204);
 });
+
+test('an Only me tape does not show itself by stopping a take-back, and keeps the edition’s words', async () => {
+  const movie_id = (await author.get('/movies/114')).id;
+  const { id, version } = await submitEdition(author, { movie_id, distributor: 'Quiet Video' });
+  const own = await author.post('/copies', { edition_id: id });
+  const { decision_id } = await moderator.post(`/moderation/editions/${id}/approve`, { version });
+  const hidden = await stranger.post('/copies', { edition_id: id, hidden: true });
+  expect((await decisionOf(decision_id)).take_back_obstacle).toBe(null);
+  expect(await takeBack({ id: decision_id })).toBe(204);
+  expect((await stranger.all('/shelf')).find((copy) => copy.id === hidden.id)).toMatchObject({
+    movie: { id: movie_id },
+    edition: null,
+    edition_hint: { distributor: 'Quiet Video' },
+  });
+  expect((await author.all('/shelf')).find((copy) => copy.id === own.id).edition.id).toBe(id);
+});

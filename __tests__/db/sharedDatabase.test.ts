@@ -1,5 +1,5 @@
 // An operator's database may hold their own things, and its host may have roles and extensions of its own.
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
@@ -125,4 +125,41 @@ test('a backup leaves the operator’s own tables out, and one by 0.2.0 that has
     /public.visits is not this server’s[^]*Restored/,
   );
   expect(await to.query('table visit_count')).toEqual([{ count: 1 }]);
+});
+
+test('a dump that was restored with no privileges gets them again at the next start', async () => {
+  const opened = await databaseWith('select');
+  await opened.start();
+  await opened.query(`revoke all on all tables in schema public from vhs_app;
+    revoke all on all functions in schema public from vhs_app`);
+  await opened.start();
+  const server = await startTestServer({}, opened);
+  expect(await addCopies(await signUp(server), ['Krull'])).toHaveLength(1);
+  await server.close();
+});
+
+test('the operator’s own column is named when a restore passes over it, and their key when it holds an account', async () => {
+  const [from, to] = [await databaseWith('select'), await databaseWith('select')];
+  await from.start();
+  const server = await startTestServer({}, from);
+  const member = await signUp(server);
+  await from.query(`alter table users add member_no int default 7;
+    create table members (user_id uuid references users); insert into members select id from users`);
+  await expect(member.delete('/account', { password: member.password })).rejects.toThrow(
+    /operator’s own records/,
+  );
+
+  const [file, link] = [join(folder, 'members'), join(folder, 'link')];
+  writeFileSync(file, '');
+  writeFileSync(`${file}.partial`, 'mine');
+  symlinkSync(file, link);
+  await perform({ name: 'backup', file: link }, from.operator);
+  await server.close();
+  expect([readFileSync(`${file}.partial`, 'utf8'), statSync(file).mode & 0o777]).toEqual([
+    'mine',
+    0o600,
+  ]);
+  expect(await perform({ name: 'restore', file }, to.operator)).toMatch(
+    /column public.users.member_no/,
+  );
 });

@@ -1,11 +1,11 @@
 // One real parser for each format in the native projects. Each throws on a file that is broken.
-import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { globSync, readFileSync } from 'node:fs';
 import { parse as parsePbxproj } from '@bacons/xcode/json';
 import { GlobalVariableWriteNode, loadPrism, TrueNode } from '@ruby/prism';
 import { DOMParser, type Element, onWarningStopParsing } from '@xmldom/xmldom';
 import { parseLines } from 'dot-properties';
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { globSync, readFileSync } from 'node:fs';
 import { parse as parsePlist } from 'plist';
 
 export const readAll = (...patterns: string[]): string =>
@@ -24,7 +24,7 @@ function parsed<T>(file: string, parse: (text: string) => T): T {
 /** Java takes any line as a setting, and a comment after a value as part of it. */
 export function readProperties(file: string): Record<string, string> {
   const pairs = parsed(file, (text) => parseLines(text)).filter((line) => Array.isArray(line));
-  for (const [name, value] of pairs)
+  for (const [name, value = ''] of pairs)
     assert.match(value, /^[^#]*[^#\s]$/, `${file} gives ${name} the value "${value}"`);
   return Object.fromEntries(pairs);
 }

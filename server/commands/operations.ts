@@ -28,7 +28,7 @@ async function requireUsable({ name }: Operation, { query }: Operator): Promise<
   if ((await appliedMigrations(query)).length === 0) throw new OperatorError(NO_DATA);
   if (name !== 'backup' && (await schemaState(query)) === 'behind') {
     throw new OperatorError(
-      'This database is from an older release, and nothing was changed. Take a backup, then run "vhs-tracker serve" to upgrade it.',
+      'This database is from an older release, or has lost its grants, and nothing was changed. Take a backup, then run "vhs-tracker serve" to bring it up to date.',
     );
   }
 }
@@ -45,7 +45,7 @@ export async function perform(operation: Operation, operator: Operator): Promise
     case 'restore':
       return [
         ...(await restore(operator, operation.file)).map(
-          (table) => `The table ${table} is not this server’s, and was passed over.`,
+          (name) => `The ${name} is not this server’s, and was passed over.`,
         ),
         `Restored ${operation.file}`,
       ].join('\n');

@@ -23,10 +23,7 @@ const ACTS = {
     'update users set is_moderator = false where id = $1',
     'is no longer a moderator',
   ),
-  suspend: bySql(
-    `select private.suspend($1, 'The operator of this server suspended it.')`,
-    'is suspended',
-  ),
+  suspend: bySql(`select private.suspend($1, 'Ask the operator of this server.')`, 'is suspended'),
   restore: bySql(
     `select private.undo(d) from decisions d
      where person_id = $1 and action = 'user_suspend' and taken_back_at is null`,
@@ -72,7 +69,7 @@ export async function listUsers({ query }: Operator): Promise<string> {
   const rows = await query(`
     select concat_ws(
       E'\\t', username, email, created_at::date,
-      coalesce(copies, 0) || ' copies',
+      coalesce(copies, 0) || case copies when 1 then ' copy' else ' copies' end,
       case when is_moderator then 'moderator' end, case when suspension_note is not null then 'suspended' end
     ) as line
     from users join private.credentials on user_id = id left join private.usage using (user_id)

@@ -37,7 +37,9 @@ export async function openDatabase(config: Config): Promise<OpenDatabase | { hol
   if (config.databaseUrl) {
     const opened = waysInto(openPostgres(config.databaseUrl, config.poolSize));
     await opened.operator.query('select').catch((error: NodeJS.ErrnoException) => {
-      const advice = /CERT|VERIFY/.test(error.code ?? '') ? `\n${UNKNOWN_CERTIFICATE}` : '';
+      const advice = /SIGNED_CERT|ISSUER_CERT|VERIFY/.test(error.code ?? '')
+        ? `\n${UNKNOWN_CERTIFICATE}`
+        : '';
       throw new OperatorError(
         `Could not connect to DATABASE_URL: ${error.message || error.code}${advice}`,
       );

@@ -49,8 +49,21 @@ const FIND_TRIGRAMS = `
     select extnamespace::regnamespace from pg_extension where extname = 'pg_trgm' and extnamespace <> 'public'::regnamespace
   )), true)`;
 
+async function requireTrigramsInReach(query: Query): Promise<void> {
+  const [closed] = await query<Record<'schema' | 'owner', string>>(
+    `select extnamespace::regnamespace as schema, quote_ident(current_user) as owner
+     from pg_extension where extname = 'pg_trgm' and not has_schema_privilege(extnamespace, 'usage')`,
+  );
+  if (!closed) return;
+  throw new OperatorError(
+    `pg_trgm is in a schema that ${closed.owner} may not use, and nothing was changed. Have a superuser run:\n` +
+      `  grant usage on schema ${closed.schema} to ${closed.owner};`,
+  );
+}
+
 export async function prepareHost(query: Query): Promise<void> {
   await joinRole(query);
+  await requireTrigramsInReach(query);
   await query(FIND_TRIGRAMS);
 }
 

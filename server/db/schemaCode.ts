@@ -1,6 +1,7 @@
 import { RESTRICTED_ROLE } from './engine';
 import type { Query } from './operator';
 import { allCode, madeBy, releasedCode } from './ownObjects';
+import { prepareHost } from './prepareHost';
 import { checksumOf, type Release } from './release';
 
 async function hasHistory(query: Query): Promise<boolean> {
@@ -45,6 +46,7 @@ const DROP_ALL = `
 export async function removeCode(query: Query, tables: string[]): Promise<void> {
   const isGate = (name: string): number => Number(name === 'view public.request_gate');
   const code = (await codeInPlace(query)).sort((a, b) => isGate(b) - isGate(a));
+  await prepareHost(query);
   await query(`select set_config('app.dropping', $1::text[]::text, true)`, [code]);
   await query(DROP_ALL);
   await query(`revoke all on ${tables.join(', ')} from ${RESTRICTED_ROLE}`);
@@ -68,6 +70,14 @@ export async function applyCode(
   ]);
 }
 
+/** A dump that was restored with no privileges, or on a server without the role, has lost them. */
+async function hasGrants(query: Query): Promise<boolean> {
+  const [role] = await query(
+    `select has_table_privilege(to_regrole('${RESTRICTED_ROLE}')::oid, to_regclass('public.request_gate')::oid, 'select') as may`,
+  );
+  return role?.may === true;
+}
+
 /** How the code in the database stands to this release's. */
 export async function compareCode(
   query: Query,
@@ -79,7 +89,7 @@ export async function compareCode(
   );
   const [ours, last] = [checksumOf(...code), history.find((each) => each.is_in_place)];
   if (!last) return 'older';
-  if (last.checksum === ours) return 'same';
+  if (last.checksum === ours) return (await hasGrants(query)) ? 'same' : 'older';
   // Between two builds of one release, the one that has been replaced is the older.
   const order =
     last.release.localeCompare(version, 'en', { numeric: true }) ||

@@ -171,7 +171,7 @@ begin atomic
   where kind in ('withdraw', 'match', 'own_title', 'own_edition');
 end;
 
--- Takes copies off an edition that has been merged, retired or withdrawn.
+-- Takes copies off an edition that has been merged, retired or withdrawn, or whose approval was taken back.
 create function private.leave_edition(kind text, former editions) returns void language plpgsql as $$
 declare
   batch record;

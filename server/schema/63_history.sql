@@ -35,7 +35,12 @@ end $$;
 -- What depends on an edition's approval.
 create function private.use_since(made decisions) returns text language plpgsql stable as $$
 begin
-  if exists (select from shelved_copies where edition_id = made.edition_id and owner_id is distinct from (select author_of_item(made))) then
+  -- Only those whom its count of owners includes. A refusal for any other would give that tape away.
+  if exists (
+    select from shelved_copies
+    where edition_id = made.edition_id and not hidden and owner_id is distinct from (select author_of_item(made))
+      and owner_id not in (table private.suspended_users)
+  ) then
     return 'Other collectors own this edition now. Suggest a fix instead.';
   elsif exists (select from suggestions where target_id = made.edition_id and status = 'pending') then
     return 'A suggestion for this edition is waiting. Decide that first.';
@@ -84,6 +89,7 @@ begin
     update users set suspension_note = null where id = made.person_id;
   elsif made.action = 'edition' then
     perform private.apply_changes(made.edition_id, made.before);
+    perform private.leave_edition('take_back', e) from editions e where id = made.edition_id;
   elsif made.before <> '{}' then
     perform private.correct_edition('take_back', e, made.before, null) from editions e where id = made.edition_id;
   end if;

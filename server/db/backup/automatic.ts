@@ -9,7 +9,7 @@ import { backUp } from './backUp';
 
 // Long enough to notice a bad upgrade, after which deleted accounts should not linger.
 const KEEP_BEFORE_UPGRADE_MS = 30 * 24 * 3_600_000;
-const AUTOMATIC = /^[\dT-]+?-(daily|before-upgrade)[\w-]*\.vhsbackup(\.partial)?$/;
+const AUTOMATIC = /^[\dT-]+?-(daily|before-upgrade)[\w-]*\.vhsbackup([\w.-]*\.partial)?$/;
 
 const stamp = (time: number): string =>
   new Date(time).toISOString().slice(0, 19).replaceAll(':', '');

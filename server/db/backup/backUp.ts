@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { realpath, rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { appliedMigrations } from '../migrate';
@@ -50,7 +51,9 @@ export async function backUp(
   file: string,
   release: Release = thisRelease(),
 ): Promise<void> {
-  const unfinished = `${file}.partial`;
+  // Through a link, and beside its target under a name that nothing else has.
+  const target = await realpath(file).catch(() => file);
+  const unfinished = `${target}.${randomUUID()}.partial`;
   try {
     await operator.transaction(
       (query) =>
@@ -61,7 +64,7 @@ export async function backUp(
         ),
       'isolation level repeatable read read only',
     );
-    await rename(unfinished, file);
+    await rename(unfinished, target);
   } finally {
     await rm(unfinished, { force: true });
   }

@@ -75,7 +75,14 @@ async function withoutForeignKeys(
   }
 }
 
-/** A backup by 0.2.0 may have tables of the operator's own. Their names go into `passedOver`. */
+async function keysOfFirst(query: Query, rows: string): Promise<string[]> {
+  const keys = await query<{ key: string }>('select json_object_keys($1::json -> 0) as key', [
+    rows,
+  ]);
+  return keys.map(({ key }) => key);
+}
+
+/** A backup may have columns of the operator's own, and one by 0.2.0 whole tables. They go into `passedOver`. */
 async function loadRows(
   query: Query,
   file: string,
@@ -83,20 +90,28 @@ async function loadRows(
   passedOver: Set<string>,
 ): Promise<void> {
   const lines = linesOf(file);
+  const started = new Set<string>();
   await lines.next();
   for await (const line of lines) {
     if (line === LAST_LINE) continue;
     const table = tables.find(({ name }) => line.startsWith(`${name}\t`));
     if (!line.includes('\t')) throw damaged();
     if (!table) {
-      passedOver.add(line.slice(0, line.indexOf('\t')));
+      passedOver.add(`table ${line.slice(0, line.indexOf('\t'))}`);
       continue;
     }
     const { name, columns } = table;
+    const rows = line.slice(name.length + 1);
+    if (!started.has(name)) {
+      const known = columns.replaceAll('"', '').split(', ');
+      for (const column of await keysOfFirst(query, rows))
+        if (!known.includes(column)) passedOver.add(`column ${name}.${column}`);
+      started.add(name);
+    }
     // Not jsonb, which holds 256 MB at most.
     await query(
       `insert into ${name} (${columns}) select ${columns} from json_populate_recordset(null::${name}, $1)`,
-      [line.slice(name.length + 1)],
+      [rows],
     );
   }
   await query(`analyze ${tables.map((table) => table.name).join(', ')}`);
@@ -104,7 +119,7 @@ async function loadRows(
 
 /**
  * Rebuilds the tables that the backup was taken from, loads it, and migrates on: all or nothing. Returns
- * the names of any tables in it that are not the server's.
+ * the tables and columns in it that are not the server's.
  */
 export async function restore(
   operator: Operator,

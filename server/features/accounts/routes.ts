@@ -11,10 +11,14 @@ import { noContent } from '../../../src/utils/contract/fields/values';
 import { sendDownload } from '../../http/download';
 import type { Feature } from '../../http/feature';
 import { clientOf } from '../../http/rates';
+import { Refusal } from '../../http/refusal';
 import { callFunction, sendJson } from '../../http/sqlFunctions';
 import { exportAccount } from './exportAccount';
 import { confirmPassword, hashPassword } from './passwords';
 import { openSession } from './sessions';
+
+const HELD_BY_OPERATOR =
+  'The operator’s own records refer to this account. Ask whoever runs this server to delete it.';
 
 export const accountRoutes: Feature = async (app, { database }) => {
   app.get(
@@ -88,7 +92,14 @@ export const accountRoutes: Feature = async (app, { database }) => {
     },
     async (request, reply) => {
       await confirmPassword(database, request, 'deletion', request.body.password);
-      while ((await database.call(request.session, 'delete_account_step', [])) === 'true');
+      try {
+        while ((await database.call(request.session, 'delete_account_step', [])) === 'true');
+      } catch (error) {
+        const { code, constraint } = error as { code?: string; constraint?: string };
+        if (code !== '23503') throw error;
+        request.log.error(`The foreign key ${constraint} stops an account from being deleted.`);
+        throw new Refusal(409, 'in_use', HELD_BY_OPERATOR);
+      }
       return reply.code(204).send();
     },
   );

@@ -104,8 +104,9 @@ export function ShelfScreen(): ReactElement {
       {suspension_note ? (
         <Notice kind="problem" text={`Your account is suspended: ${suspension_note}`}>
           <Text variant="small">
-            Others cannot see you, and you cannot add or edit anything. You can still read, export
-            and delete what is yours, block a collector, and change your privacy.
+            Others cannot see you, and you cannot add, edit or restore anything. You can still read,
+            export, block a collector, make your shelf private, and delete your tapes, reviews or
+            account.
           </Text>
         </Notice>
       ) : null}
