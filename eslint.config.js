@@ -36,8 +36,17 @@ const layers = [
   { target: ['./server/features', './server/http'], from: ['./server/commands', './server/jobs'] },
 ];
 
+const NO_MODAL = {
+  name: 'react-native',
+  importNames: ['Modal'],
+  message: 'iOS shows one at a time, and drops a second. Use Sheet.',
+};
+
 const forbidImports = (regex, message) => ({
-  'no-restricted-imports': ['error', { patterns: [{ regex, message, allowTypeImports: true }] }],
+  'no-restricted-imports': [
+    'error',
+    { paths: [NO_MODAL], patterns: [{ regex, message, allowTypeImports: true }] },
+  ],
 });
 
 // Each file is checked with the types of the first of these projects that includes it.
@@ -99,6 +108,12 @@ export default defineConfig(
         {
           selector: 'JSXAttribute[name.name="role"] Literal[value=/^(alert|status)$/]',
           message: 'A phone does not speak this role. Use LiveText or useLiveRegion.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/ScrollView/]:not(:has(> JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+          message:
+            'While a field has the focus, the first tap is lost. Set keyboardShouldPersistTaps.',
         },
         {
           selector: 'CallExpression[callee.property.name=/^(selectAll|returningAll)$/]',

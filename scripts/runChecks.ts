@@ -20,6 +20,7 @@ const checks: Check[] = [
   check('test:faults', '--short'),
   check('test:upgrade'),
   check('test:commands'),
+  check('test:webkit'),
   ...(TEST_DATABASE_URL
     ? [{ ...check('test:node'), name: 'test:node on PostgreSQL', env: process.env }]
     : []),

@@ -1,5 +1,5 @@
-import { resolve } from 'node:path';
 import envPaths from 'env-paths';
+import { resolve } from 'node:path';
 import * as z from 'zod';
 import type { DEFAULT_TEXTS } from '../src/utils/contract/api/notices';
 import { OperatorError } from './operatorError';
@@ -7,6 +7,8 @@ import { OperatorError } from './operatorError';
 export interface Config {
   host: string;
   port: number;
+  /** The origin that phones use. */
+  publicUrl: string | null;
   dataDir: string;
   databaseUrl: string | null;
   poolSize: number;
@@ -37,6 +39,13 @@ const proxy = z.union(
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65535).default(3000),
+  PUBLIC_URL: webAddress
+    .transform((url) => url.replace(/\/app$/, ''))
+    .refine(
+      (url) => /^\w+:\/\/[^/?#@]+$/.test(url),
+      'must have no path: the app needs a host name of its own',
+    )
+    .optional(),
   DATA_DIR: z.string().default(envPaths('vhs-tracker', { suffix: '' }).data),
   DATABASE_URL: z
     .string()
@@ -83,6 +92,7 @@ export function readConfig(environment: Record<string, string | undefined>): Con
   return {
     host: data.HOST,
     port: data.PORT,
+    publicUrl: data.PUBLIC_URL ?? null,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL ?? null,
     poolSize: data.DATABASE_POOL_SIZE,

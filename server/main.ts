@@ -18,6 +18,7 @@ ${COMMANDS.map(({ usage, does }) => `  ${usage.padEnd(29)}${does}`).join('\n')}
 Settings, from the environment or a .env file in this folder:
 
   HOST, PORT             Where to listen (127.0.0.1, 3000)
+  PUBLIC_URL             The address that phones use, printed at the start with a QR code
   DATA_DIR               Where the embedded database lives (your user data folder)
   DATABASE_URL           A PostgreSQL server to use instead
   DATABASE_POOL_SIZE     Connections to it for each process (10)

@@ -19,19 +19,36 @@
   font-display: swap;
 }
 
+/* Not light-dark(), which the build rewrites for older browsers into something that needs more. */
+:root {
+  --ground: #faf6ee;
+  --focus: #875000;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --ground: #0e0d10;
+    --focus: #ffb020;
+  }
+}
+
 html,
-body,
-#root {
+body {
   height: 100%;
   margin: 0;
 }
 body {
   overflow: hidden;
-  background: light-dark(#faf6ee, #0e0d10);
+  background: var(--ground);
   -webkit-font-smoothing: antialiased;
 }
-#root {
+#root,
+div[aria-modal] {
+  position: fixed;
+  top: var(--visible-top, 0);
+  left: 0;
   display: flex;
+  width: 100%;
+  height: var(--visible-height, 100%);
 }
 #announcer {
   position: fixed;
@@ -42,7 +59,7 @@ body {
   clip-path: inset(50%);
 }
 :focus-visible {
-  outline: 2px solid light-dark(#875000, #ffb020);
+  outline: 2px solid var(--focus);
   outline-offset: -2px;
 }
 

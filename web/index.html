@@ -10,7 +10,7 @@
     <title>VHS Tracker</title>
     <link rel="icon" href="../assets/icon.svg" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
-    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="manifest" href="/manifest.webmanifest" crossorigin="use-credentials" />
     <link rel="stylesheet" href="app.css" />
     <script type="module" src="main.tsx"></script>
   </head>

@@ -1,17 +1,28 @@
-import './noEval';
 import { createRoot } from 'react-dom/client';
 import { AppOn } from '../App';
 import { loadGroup } from '../src/components/navigation/groups/screenIn.web';
 import { startStore } from '../src/state/start';
 import { createStore } from '../src/state/store';
+import { keepBuild, keepStorage, watchForNewBuild } from '../src/utils/device/browser.web';
 import { readToken } from '../src/utils/device/keychain';
 import { handleDeviceError } from '../src/utils/failure';
+import { fitVisibleArea } from './fitVisibleArea';
+import './noEval';
 
 const SETTLE_MS = 1500;
 
 // Before any screen, so that the shelf is on its way while they load.
 const store = createStore();
 startStore(store);
+watchForNewBuild();
+if (visualViewport) fitVisibleArea(visualViewport);
+
+// Some browsers ask their user, so this waits until there is something to keep.
+const stopWaiting = store.subscribe(() => {
+  if (!store.getState().shelf.syncToken) return;
+  stopWaiting();
+  keepStorage();
+});
 
 function isShelfOnItsWay(): boolean {
   const { session, shelf } = store.getState();
@@ -21,7 +32,7 @@ function isShelfOnItsWay(): boolean {
 /** Fetches the rest of the app for use with no signal, once the shelf has had the link to itself. */
 function keepOffline(): void {
   if (isShelfOnItsWay()) setTimeout(keepOffline, SETTLE_MS);
-  else void navigator.serviceWorker?.register('/app/service-worker.js');
+  else keepBuild().catch(handleDeviceError);
 }
 
 async function start(): Promise<void> {

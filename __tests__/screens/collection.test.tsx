@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { DEMO_PASSWORD } from '../../server/commands/demoSeed';
 import { addCopies, signUp, submitEdition } from '../support/collectors';
@@ -31,6 +31,22 @@ test('a file is imported, both exports keep their names, and signing out leaves 
   await tap('Sign out');
   await tap('Sign out');
   await until(() => expect(cachedFiles()).toEqual([]));
+});
+
+test('a question shows over a sheet, and what is under either is out of a screen reader’s reach', async () => {
+  await install(await signUp(server));
+  await fireEvent.press(await see('Profile'));
+  for (const step of ['Settings', 'Import and export', 'Paste a list']) await tap(step);
+  expect(screen.queryByRole('button', { name: 'Choose a file' })).toBeNull();
+  await type('Titles', 'Step Aerobics');
+  await tap('Close');
+  await see('Discard your changes?');
+  expect(screen.queryByLabelText('Titles')).toBeNull();
+  await tap('Keep editing');
+  expect(await screen.findByDisplayValue('Step Aerobics')).toBeOnTheScreen();
+  await tap('Close');
+  await tap('Discard');
+  await see('Choose a file');
 });
 
 test('a collection is graded, identified, counted and edited in bulk', async () => {

@@ -77,7 +77,7 @@ interface PerWorker {
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from the pattern */
 export const test = base.extend<
-  { open(who: Collector, path?: string): Promise<void>; watchdog: void },
+  { open(who: Collector, path?: string): Promise<void>; isWatched: boolean; watchdog: void },
   PerWorker
 >({
   tmdb: [
@@ -100,13 +100,15 @@ export const test = base.extend<
   launchOptions: [({ camera }, use) => use(camera.launchOptions), { scope: 'worker' }],
   open: ({ page, server }, use) => use((who, path) => openAs(page, server.url, who, path)),
 
+  isWatched: [true, { option: true }],
   /** Every test also fails if the app contacts another host, breaks its security policy or throws. */
   watchdog: [
-    async ({ context, server, camera }, use) => {
+    async ({ context, server, camera, isWatched }, use) => {
       const offences: string[] = [];
       camera.showNothing();
       context.on('request', (request) => {
         if (
+          isWatched &&
           !request
             .url()
             .replace(/^blob:/, '')

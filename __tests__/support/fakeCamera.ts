@@ -58,6 +58,8 @@ export function createFakeCamera() {
         '--use-fake-device-for-media-stream',
         `--use-file-for-fake-video-capture=${file}`,
         '--disable-quic',
+        // A name for this machine that a browser does not trust as it does localhost.
+        '--host-resolver-rules=MAP home.test 127.0.0.1',
       ],
     },
   };

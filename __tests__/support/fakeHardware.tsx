@@ -81,6 +81,13 @@ jest.mock('react-native-vision-camera', () => {
   };
 });
 
+// iOS presents one at a time, and React Native never tries a second one again.
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default() {
+    throw new Error('A Modal may never show');
+  },
+}));
+
 // Replies from the real server arrive between a test's steps, where React would warn of each.
 const { error } = console;
 console.error = (message, ...rest) => /not wrapped in act/.test(message) || error(message, ...rest);

@@ -1,3 +1,4 @@
+import type { AddressInfo } from 'node:net';
 import { buildApp } from '../app';
 import type { Config } from '../config';
 import { upgrade } from '../db/backup/automatic';
@@ -6,6 +7,7 @@ import { jobsFor } from '../jobs/jobs';
 import { schedule } from '../jobs/scheduler';
 import { OperatorError } from '../operatorError';
 import { answer } from './operations';
+import { phoneDirections } from './phoneAddress';
 
 /** Serves until a signal, then finishes the requests in flight. `announce` runs once it listens. */
 export async function serveFrom(
@@ -23,6 +25,7 @@ export async function serveFrom(
     });
     const stopJobs = schedule(operator, jobsFor(config, operator, app.tmdb), app.log);
     await announce(address);
+    console.log(phoneDirections(config, app.server.address() as AddressInfo));
     void app.tmdb.checkCredential().then((report) => console.log(report));
 
     await stopped;

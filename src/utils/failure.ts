@@ -5,7 +5,7 @@ import { isObject } from './json';
 export type Failure = { message: string } & (
   | { kind: 'offline' }
   /** A timeout or a network fault. A write may or may not have been saved. */
-  | { kind: 'unreachable' }
+  | { kind: 'unreachable'; isGated?: true }
   /** A 5xx, a reply that does not fit the contract, or a bug in the app. */
   | { kind: 'fault' }
   /** The app or the server must be updated first. */
@@ -33,6 +33,13 @@ export const OFFLINE: Failure = { kind: 'offline', message: "You're offline" };
 export const UNREACHABLE: Failure = {
   kind: 'unreachable',
   message: 'No connection. Check your signal, then try again.',
+};
+
+/** A proxy or a network answered for the server. */
+export const GATED: Failure = {
+  kind: 'unreachable',
+  isGated: true,
+  message: 'No connection to the server: a sign-in page is in the way.',
 };
 
 export const FAULT: Failure = {

@@ -4,7 +4,7 @@ import type { FoundMovie } from '../../utils/contract/api/movieSearch';
 import type { MovieResults } from '../../utils/movieResults';
 import { SearchField } from '../ui/Field';
 import { Row } from '../ui/layout';
-import { Sheet } from '../ui/Sheet';
+import { Sheet } from '../ui/sheets/Sheet';
 import { GUTTER } from '../ui/theme';
 import { MovieResultList, ProviderNotice } from './MovieResultList';
 

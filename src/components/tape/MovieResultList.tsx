@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FoundMovie } from '../../utils/contract/api/movieSearch';
-import { type MovieResults, rowKey } from '../../utils/movieResults';
 import { counted, joined } from '../../utils/contract/common/phrases';
+import { itemsOf } from '../../utils/loadable';
+import { type MovieResults, rowKey } from '../../utils/movieResults';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { PagedList } from '../ui/PagedList';
@@ -50,6 +51,10 @@ const NOTHING_FOUND: Record<string, typeof NO_FILMS> = {
     title: 'Not in the catalog',
     text: 'The movie database could not be asked, and may well have it.',
   },
+  not_configured: {
+    title: 'This server has no movie database',
+    text: 'Only titles that collectors have added can be found, and none of those matches.',
+  },
 };
 
 /** Goes below the list, where its arrival moves no row. */
@@ -57,7 +62,9 @@ export function ProviderNotice({ results }: { results: MovieResults }): ReactEle
   const text = NOTICES[results.provider ?? ''];
   const canRetry = results.provider === 'unreachable';
   const action = canRetry ? { label: 'Retry', onPress: results.refetch } : undefined;
-  return text ? <Notice text={text} action={action} /> : null;
+  // An empty list gives this as its reason.
+  const isSaid = !canRetry && itemsOf(results).length === 0;
+  return text && !isSaid ? <Notice text={text} action={action} /> : null;
 }
 
 interface Props {

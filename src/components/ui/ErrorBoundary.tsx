@@ -4,6 +4,8 @@ import { reportBug } from '../../utils/device/reportBug';
 interface Props {
   /** Drawn in place of children that threw. `remount` mounts them afresh. */
   fallback: (remount: () => void) => ReactNode;
+  /** In place of reporting it as a bug. */
+  onError?: (error: Error) => void;
   children: ReactNode;
 }
 
@@ -14,8 +16,8 @@ export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
     return { hasFailed: true };
   }
 
-  override componentDidCatch(error: unknown): void {
-    reportBug(error);
+  override componentDidCatch(error: Error): void {
+    (this.props.onError ?? reportBug)(error);
   }
 
   override render(): ReactNode {

@@ -1,38 +1,16 @@
 import SearchIcon from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import {
-  type ComponentRef,
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-  use,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-} from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { IconButton } from './Button';
 import { Row, Stack } from './layout';
 import { LiveText } from './LiveText';
-import { IsShown } from './surroundings';
 import { Text } from './Text';
 import { FONTS, RADIUS, TARGET, themedStyles, useColors } from './theme';
 
 /** For names, codes and numbers, which a keyboard must not correct. */
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
-
-type Input = ComponentRef<typeof TextInput>;
-
-/** In place of a TextInput's own `autoFocus`, which comes too early in a sheet. */
-function useAutoFocus(isWanted: boolean | undefined): RefObject<Input | null> {
-  const input = useRef<Input>(null);
-  const isShown = use(IsShown);
-  useLayoutEffect(() => {
-    if (isWanted && isShown) input.current?.focus();
-  }, [isWanted, isShown]);
-  return input;
-}
 
 interface Props<Values extends FieldValues, Output> extends TextInputProps {
   control: Control<Values, unknown, Output>;
@@ -49,13 +27,10 @@ export function Field<Values extends FieldValues, Output>({
   label,
   hint,
   accessory,
-  autoFocus,
   ...input
 }: Props<Values, Output>): ReactElement {
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
-  const ref = useAutoFocus(autoFocus);
-  useImperativeHandle(field.ref, () => ref.current);
   const error = fieldState.error?.message;
   return (
     <Stack gap={6}>
@@ -63,7 +38,7 @@ export function Field<Values extends FieldValues, Output>({
       <Row>
         <TextInput
           {...input}
-          ref={ref}
+          ref={field.ref}
           aria-label={label}
           accessibilityHint={error ?? hint}
           value={field.value}
@@ -111,7 +86,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchProps):
         placeholder={label}
         placeholderTextColor={muted}
         enterKeyHint="search"
-        ref={useAutoFocus(autoFocus)}
+        autoFocus={autoFocus}
         value={value}
         onChangeText={onChange}
         style={[styles.input, styles.searchInput]}

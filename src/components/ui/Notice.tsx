@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, use } from 'react';
+import { openSignInPage } from '../../utils/device/browser';
 import { asFailure, refusalCode, SESSION_ENDED } from '../../utils/failure';
 import { Button } from './Button';
 import { Row, Stack } from './layout';
@@ -45,6 +46,12 @@ function overText(error: unknown, isOnline: boolean): string | null {
   return isOnline && asFailure(error).kind === 'offline' ? 'You’re back online. Try again.' : null;
 }
 
+/** The way past a failure, where it has one besides trying again. */
+export function wayPast(error: unknown): ReactElement | null {
+  if (!openSignInPage || !('isGated' in asFailure(error))) return null;
+  return <Button label="Open the sign-in page" onPress={openSignInPage} />;
+}
+
 /** Shows nothing when there is no error. */
 export function FailureNotice({
   error,
@@ -63,7 +70,9 @@ export function FailureNotice({
       text={over ?? message}
       kind={kind === 'offline' || over ? 'info' : 'problem'}
       action={canRetry ? { label: 'Retry', onPress: retry } : undefined}
-    />
+    >
+      {wayPast(error)}
+    </Notice>
   );
 }
 

@@ -12,7 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '../../utils/device/announce';
 import { Button } from './Button';
 import { Row } from './layout';
-import { Sheet } from './Sheet';
+import { Sheet } from './sheets/Sheet';
+import { SheetHost } from './sheets/SheetHost';
 import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { GUTTER, RADIUS, themedStyles } from './theme';
@@ -39,7 +40,7 @@ const OverlayContext = createContext<Overlays | null>(null);
 
 export const useOverlays = (): Overlays => use(OverlayContext) as Overlays;
 
-/** Hosts toasts and confirmations. The system's alert does nothing in a browser. */
+/** Hosts toasts, sheets and confirmations. The system's alert does nothing in a browser. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -73,7 +74,27 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 
   return (
     <OverlayContext value={overlays}>
-      {children}
+      <SheetHost>
+        {children}
+        {question && (
+          <Sheet title={question.title} onClose={() => question.answer(false)}>
+            <Text tone="muted">{question.text}</Text>
+            <Row>
+              <Button
+                fill
+                label={question.cancel ?? 'Cancel'}
+                onPress={() => question.answer(false)}
+              />
+              <Button
+                fill
+                kind="danger"
+                label={question.action}
+                onPress={() => question.answer(true)}
+              />
+            </Row>
+          </Sheet>
+        )}
+      </SheetHost>
       {toast && (
         // At the top, where neither the keyboard nor a screen's main action is.
         <View style={[styles.toastPlace, { top: top + 56 }]}>
@@ -84,24 +105,6 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
             {toast.action && <Button kind="quiet" label={toast.action.label} onPress={act} />}
           </Row>
         </View>
-      )}
-      {question && (
-        <Sheet title={question.title} onClose={() => question.answer(false)}>
-          <Text tone="muted">{question.text}</Text>
-          <Row>
-            <Button
-              fill
-              label={question.cancel ?? 'Cancel'}
-              onPress={() => question.answer(false)}
-            />
-            <Button
-              fill
-              kind="danger"
-              label={question.action}
-              onPress={() => question.answer(true)}
-            />
-          </Row>
-        </Sheet>
       )}
       <TapShield />
     </OverlayContext>

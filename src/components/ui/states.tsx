@@ -4,7 +4,7 @@ import { asFailure } from '../../utils/failure';
 import type { Loadable } from '../../utils/loadable';
 import { Button } from './Button';
 import { Row, Stack } from './layout';
-import { FailureNotice } from './Notice';
+import { FailureNotice, wayPast } from './Notice';
 import { Text } from './Text';
 import { useColors } from './theme';
 
@@ -53,6 +53,7 @@ export function Pending({ result }: { result: Loadable<unknown> }): ReactElement
       title={isOffline ? message : 'This could not be opened'}
       text={isOffline ? 'This needs a connection. Your shelf still works.' : message}
     >
+      {wayPast(result.error)}
       <Button label="Retry" onPress={result.refetch} />
     </Empty>
   );

@@ -5,5 +5,3 @@ export const IsOnline: Context<boolean> = createContext(true);
 
 /** True for the screens that wait under Sign in after their session has ended. */
 export const IsLocked: Context<boolean> = createContext(false);
-/** False inside a sheet that is still opening, where Android raises no keyboard. */
-export const IsShown: Context<boolean> = createContext(true);

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { guardPage } from '../../utils/device/browser';
 import { useOverlays } from './Overlays';
 import { useOnReturn } from './useOnReturn';
 
@@ -20,6 +21,7 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
   // A form that was covered when its save ended stays open, and can be edited again.
   useOnReturn(() => (isDone.current = false));
 
+  useEffect(() => (hasChanges ? guardPage() : undefined), [hasChanges]);
   usePreventRemove(hasChanges, ({ data }) => {
     function leave(): void {
       allowLeaving();

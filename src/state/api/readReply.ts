@@ -1,7 +1,8 @@
 import type * as z from 'zod';
 import { API_LEVEL, NO_SUCH_ROUTE } from '../../utils/contract/api/apiLevel';
 import { errorReply } from '../../utils/contract/api/errors';
-import { type Failure, FailureError, FAULT, UNREACHABLE } from '../../utils/failure';
+import { openSignInPage } from '../../utils/device/browser';
+import { type Failure, FailureError, FAULT, GATED, UNREACHABLE } from '../../utils/failure';
 import { isObject } from '../../utils/json';
 import { parseAcrossVersions } from '../../utils/versions/parseAcrossVersions';
 import { UPDATE_APP, UPDATE_SERVER } from '../../utils/versions/updateAdvice';
@@ -35,6 +36,9 @@ function failureOf({ status, body }: Answer, level: number): Failure {
 /** Throws unless the API itself answered with success. */
 export function requireSuccess(answer: Answer): void {
   const level = serverLevelOf(answer);
+  // A browser gives a redirect the status 0.
+  if (level === null && openSignInPage && [0, 200, 401, 403, 511].includes(answer.status))
+    throw new FailureError(GATED);
   if (level === null) throw new FailureError(answer.status < 300 ? UNREACHABLE : FAULT);
   if (level < API_LEVEL) throw outdated(UPDATE_SERVER);
   if (answer.status >= 300) throw new FailureError(failureOf(answer, level));

@@ -71,7 +71,13 @@ async function send({ server, current }: SessionState, call: Call): Promise<Answ
   const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS[call.isLarge ? 'large' : 'usual']);
   try {
     const { method } = call;
-    const response = await fetch(address, { method, headers, body, signal: timeout.signal });
+    const response = await fetch(address, {
+      method,
+      headers,
+      body,
+      redirect: 'manual',
+      signal: timeout.signal,
+    });
     const levelHeader = response.headers.get(API_LEVEL_HEADER);
     return { status: response.status, levelHeader, body: await bodyOf(response, call) };
   } catch {

@@ -4,8 +4,10 @@ import {
   type ReaderOptions,
   type ZXingModuleOverrides,
 } from 'zxing-wasm/reader';
+import { agreedCodes } from './confirmer';
 import { decodeLines } from './decodeLines';
-import { scanLines } from './scanLines';
+import { brightnessOf, sizesOf } from './pictures';
+import { FRAMES_PER_SWEEP, scanLines } from './scanLines';
 
 // Two lines alone can agree on a wrong code, and a still picture would then confirm it.
 const USUAL: ReaderOptions = {
@@ -16,6 +18,7 @@ const USUAL: ReaderOptions = {
   minLineCount: 3,
 };
 const ANOTHER_WAY: ReaderOptions = { ...USUAL, binarizer: 'FixedThreshold' };
+const SEVERAL: ReaderOptions = { maxNumberOfSymbols: 12, tryDownscale: false };
 
 let isLoaded = false;
 
@@ -32,9 +35,21 @@ export async function readPicture(picture: ImageData, frame: number): Promise<st
     : [];
   if (found) return found.text;
 
-  const { data, width, height } = picture;
-  // Green is most of brightness.
-  const pixels = new Uint8Array(width * height);
-  for (let at = 0; at < pixels.length; at++) pixels[at] = data[at * 4 + 1] as number;
-  return decodeLines(scanLines({ pixels, width, height, bytesPerRow: width }, frame));
+  return decodeLines(scanLines(brightnessOf(picture), frame));
+}
+
+/** Every code in a photograph, the surest first. */
+export async function readStill(photograph: ImageData): Promise<string[]> {
+  const byZxing: string[] = [];
+  const byLines: string[] = [];
+  for (const picture of sizesOf(photograph)) {
+    for (const options of isLoaded ? [USUAL, ANOTHER_WAY] : []) {
+      const found = await readBarcodes(picture, { ...options, ...SEVERAL });
+      byZxing.push(...new Set(found.map(({ text }) => text)));
+    }
+    const plane = brightnessOf(picture);
+    for (let frame = 0; frame < FRAMES_PER_SWEEP; frame++)
+      byLines.push(decodeLines(scanLines(plane, frame)) ?? '');
+  }
+  return agreedCodes(byZxing, byLines);
 }

@@ -7,6 +7,7 @@ import { useAppSelector } from '../../../state/hooks';
 import { signInInput } from '../../../utils/contract/api/account';
 import { CAN_CHANGE_SERVER } from '../../../utils/device/network';
 import { SleeveFan } from '../../tape/SleeveFan';
+import { BrowserNotices } from '../../ui/BrowserNotices';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -53,6 +54,7 @@ export function SignInScreen(): ReactElement {
         </SubmitButton>
       }
     >
+      {!ended && <BrowserNotices />}
       {wasDeleted && <Notice text="Your account has been deleted." />}
       {ended ? (
         <Notice kind="warning" text="Your session has ended">

@@ -5,7 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { useSignUp } from '../../../state/account/accountHooks';
 import { accountApi } from '../../../state/api/account';
-import { signUpInput } from '../../../utils/contract/api/account';
+import { invitationIn, signUpInput } from '../../../utils/contract/api/account';
 import { DEFAULT_TEXTS } from '../../../utils/contract/api/notices';
 import type { ScreenProps } from '../../../utils/routes';
 import { Button } from '../../ui/Button';
@@ -39,7 +39,12 @@ export function SignUpScreen({ route: { params } }: ScreenProps<'SignUp'>): Reac
   const { field: accepts, fieldState } = useController({ control: form.control, name: 'accepts' });
   const signUp = useSignUp();
   const submit = useSubmit(form, ({ username, email, password, invite_code }) =>
-    signUp({ username, email, password, ...(invite_code && { invite_code }) }),
+    signUp({
+      username,
+      email,
+      password,
+      ...(invite_code && { invite_code: invitationIn(invite_code) ?? invite_code }),
+    }),
   );
   const footer = (
     <>
@@ -49,7 +54,7 @@ export function SignUpScreen({ route: { params } }: ScreenProps<'SignUp'>): Reac
   );
   return (
     <Screen title="Sign up" footer={footer}>
-      {(server?.by_invitation ?? (!!params?.invite_code || form.formState.submitCount > 0)) && (
+      {(!!params?.invite_code || (server?.by_invitation ?? form.formState.submitCount > 0)) && (
         <Field
           {...VERBATIM}
           control={form.control}

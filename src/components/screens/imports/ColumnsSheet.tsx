@@ -5,7 +5,7 @@ import { type Column, COLUMN_NAMES, headerOf } from '../../../utils/contract/fie
 import { Chip, Segments } from '../../ui/choices';
 import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';

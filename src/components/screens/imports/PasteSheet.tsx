@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { Field, VERBATIM } from '../../ui/Field';
 import { useOverlays } from '../../ui/Overlays';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { useAction, useSubmit } from '../../ui/useAction';
 import { DISCARD_QUESTION } from '../../ui/useLeaveGuard';

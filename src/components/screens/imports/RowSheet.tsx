@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { FailureNotice } from '../../ui/Notice';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 

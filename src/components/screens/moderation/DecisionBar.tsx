@@ -13,7 +13,7 @@ import { Chip } from '../../ui/choices';
 import { Field } from '../../ui/Field';
 import { Row } from '../../ui/layout';
 import { FailureNotice, Notice } from '../../ui/Notice';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 import { OWN_ITEM } from './Contributor';
 import type { Decide } from './useDecision';
 

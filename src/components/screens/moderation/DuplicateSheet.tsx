@@ -5,7 +5,7 @@ import type { Edition } from '../../../utils/contract/api/edition';
 import { twinQueryFor } from '../../../utils/contract/api/moderation';
 import { titleWithYear } from '../../../utils/text/tapeText';
 import { EditionRow } from '../../tape/EditionRow';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
 

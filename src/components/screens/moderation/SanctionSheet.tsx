@@ -5,7 +5,7 @@ import { conductApi, type Sanction } from '../../../state/api/conduct';
 import { explained } from '../../../utils/contract/api/moderation';
 import { Field } from '../../ui/Field';
 import { useOverlays } from '../../ui/Overlays';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { useSubmit } from '../../ui/useAction';
 

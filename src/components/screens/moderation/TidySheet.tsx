@@ -4,7 +4,7 @@ import type { Edition } from '../../../utils/contract/api/edition';
 import { EDITION_FIELDS, EDITION_TEXT_FIELDS } from '../../../utils/contract/fields/editionFields';
 import { TableField } from '../../tape/TableField';
 import { VERBATIM } from '../../ui/Field';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import type { Decide } from './useDecision';

@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
 import { Section, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 
 export function Editions({
   movie,

@@ -8,7 +8,7 @@ import { joined } from '../../../utils/contract/common/phrases';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 
 interface Props {
   onCode: (code: string) => void;

@@ -5,8 +5,8 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, use, useCallback, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { haulChanged } from '../../../state/scan/haul';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { haulChanged } from '../../../state/scan/haul';
 import { refreshShelf } from '../../../state/shelf/refresh';
 import { barcode, readTypedBarcode } from '../../../utils/contract/tapes/barcode';
 import { openCameraSettings } from '../../../utils/device/cameraSettings';
@@ -24,6 +24,7 @@ import { Text } from '../../ui/Text';
 import { GUTTER, PRINT } from '../../ui/theme';
 import { RecentScansSheet } from './RecentScansSheet';
 import { ScanResult } from './ScanResult';
+import { TakePicture } from './TakePicture';
 import { TypeCodeSheet } from './TypeCodeSheet';
 import { useScanner } from './useScanner';
 
@@ -31,6 +32,10 @@ const PROBLEMS: Partial<Record<CameraStatus, { title: string; text: string }>> =
   denied: {
     title: 'The camera is turned off',
     text: 'Scanning needs the camera to read the barcode. No picture is saved or sent. Allow it in Settings, or search by title.',
+  },
+  'needs https': {
+    title: 'The live camera needs HTTPS',
+    text: 'This server is reached over plain HTTP, where a browser allows no live camera. Take a picture of the barcode instead. It is read on this device, and never sent.',
   },
   unavailable: {
     title: 'No camera here',
@@ -96,16 +101,19 @@ export function ScanScreen({ route: { params } }: ScreenProps<'Scan'>): ReactEle
         </>
       }
       footer={
-        <Row>
-          <Button fill label="Type the code" icon={Keyboard} onPress={() => setSheet('typing')} />
-          <Button
-            fill
-            kind={kept && scan?.editions?.length === 0 ? 'primary' : 'secondary'}
-            label="Search by title"
-            icon={Search}
-            onPress={search}
-          />
-        </Row>
+        <>
+          {problem && <TakePicture onCode={scanner.lookUp} />}
+          <Row>
+            <Button fill label="Type the code" icon={Keyboard} onPress={() => setSheet('typing')} />
+            <Button
+              fill
+              kind={kept && scan?.editions?.length === 0 ? 'primary' : 'secondary'}
+              label="Search by title"
+              icon={Search}
+              onPress={search}
+            />
+          </Row>
+        </>
       }
     >
       <View style={[styles.view, problem && styles.hidden]}>
@@ -136,7 +144,11 @@ export function ScanScreen({ route: { params } }: ScreenProps<'Scan'>): ReactEle
         </Empty>
       )}
       {scan && (
-        <ScrollView style={styles.result} contentContainerStyle={styles.resultContent}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.result}
+          contentContainerStyle={styles.resultContent}
+        >
           <ScanResult
             scan={scan}
             onChoose={scanner.addCopy}

@@ -5,7 +5,7 @@ import { hasValidCheckDigit, readTypedBarcode } from '../../../utils/contract/ta
 import { barcodeQuery } from '../../../utils/contract/api/edition';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 
 export function TypeCodeSheet({
   onCode,

@@ -14,7 +14,7 @@ import { Chip, Segments } from '../../ui/choices';
 import { SearchField } from '../../ui/Field';
 import { Fold } from '../../ui/Fold';
 import { Row, Section, Stack } from '../../ui/layout';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 import { Text } from '../../ui/Text';
 
 const OFFERED_SORTS: Sort[][] = [

@@ -14,7 +14,7 @@ import { TableField } from '../../tape/TableField';
 import { Chip, Segments } from '../../ui/choices';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { useSubmit } from '../../ui/useAction';

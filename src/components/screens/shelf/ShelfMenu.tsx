@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { counted } from '../../../utils/contract/common/phrases';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 
 interface Props {
   query: string;

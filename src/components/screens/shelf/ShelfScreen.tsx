@@ -14,6 +14,7 @@ import { useShelf } from '../../../state/shelf/useShelf';
 import { counted, numeral } from '../../../utils/contract/common/phrases';
 import { OFFLINE } from '../../../utils/failure';
 import { conditionsOf, NO_FILTER } from '../../../utils/shelf/filters';
+import { BrowserNotices } from '../../ui/BrowserNotices';
 import { Button, IconButton } from '../../ui/Button';
 import { SearchField } from '../../ui/Field';
 import { Row } from '../../ui/layout';
@@ -110,6 +111,7 @@ export function ShelfScreen(): ReactElement {
           </Text>
         </Notice>
       ) : null}
+      <BrowserNotices />
       {done && <UndoNotice done={done} undo={undo} onChange={setDone} />}
       {filteredOut > 0 && (
         <Notice

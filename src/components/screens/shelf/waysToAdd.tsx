@@ -27,7 +27,7 @@ export function AddButton(): ReactElement {
 export function EmptyShelf(): ReactElement {
   const navigation = useNavigation();
   return (
-    <ScrollView contentContainerStyle={useStyles().empty}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().empty}>
       <Empty
         picture={<SleeveFan />}
         title="Your shelf is empty"

@@ -13,7 +13,7 @@ import { SearchField } from '../../ui/Field';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { byId, PagedList } from '../../ui/PagedList';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/sheets/Sheet';
 import { Empty } from '../../ui/states';
 import { GUTTER } from '../../ui/theme';
 

@@ -1,9 +1,8 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
+import { fetchReader, pixelsOf } from '../../../utils/device/picture.web';
 import type { CameraProps } from './cameraProps';
 
 const PAUSE_BETWEEN_FRAMES_MS = 60;
-const OWN_WASM = { locateFile: () => wasmUrl };
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
 
 async function readFrames(
@@ -11,17 +10,11 @@ async function readFrames(
   onRead: CameraProps['onRead'],
   stop: AbortSignal,
 ): Promise<void> {
-  const { loadReader, readPicture } = await import('../../../utils/scan/browserReader');
-  // Frames are read without it until it arrives, or if it never does.
-  loadReader(OWN_WASM).catch(console.error);
-  const canvas = document.createElement('canvas');
-  const context = canvas.getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D;
+  const { readPicture } = await fetchReader();
   for (let frame = 0; !stop.aborted; frame++) {
     const { videoWidth: width, videoHeight: height } = video;
     if (width > 0) {
-      Object.assign(canvas, { width, height });
-      context.drawImage(video, 0, 0);
-      const value = await readPicture(context.getImageData(0, 0, width, height), frame);
+      const value = await readPicture(pixelsOf(video, width, height), frame);
       if (value && !stop.aborted) onRead(value);
     }
     await new Promise((resume) => setTimeout(resume, PAUSE_BETWEEN_FRAMES_MS));
@@ -41,6 +34,7 @@ export function BarcodeCamera({
   useEffect(() => {
     const element = video.current;
     if (!active || !element) return;
+    if (!isSecureContext) return onStatus('needs https');
     const stop = new AbortController();
 
     async function run(element: HTMLVideoElement): Promise<void> {

@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { VERBATIM } from '../Field';
 
@@ -12,20 +12,22 @@ export interface HandScannerProps {
  * that cannot be seen and raises no keyboard of its own. It listens while it is rendered.
  */
 export function HandScanner({ onLine }: HandScannerProps): ReactElement | null {
-  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  // The field is never cleared: a phone ignores that once the next code has begun to arrive.
+  const heard = useRef(0);
   return (
     <TextInput
       {...VERBATIM}
-      ref={input}
       testID="hand scanner"
       aria-hidden
       autoFocus
       caretHidden
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-      onSubmitEditing={({ nativeEvent }) => {
-        input.current?.clear();
-        onLine(nativeEvent.text);
+      onChangeText={({ length }) => (heard.current = Math.min(heard.current, length))}
+      onSubmitEditing={({ nativeEvent: { text } }) => {
+        const line = text.slice(heard.current);
+        heard.current = text.length;
+        if (line) onLine(line);
       }}
       style={styles.unseen}
     />

@@ -1,4 +1,5 @@
-export type CameraStatus = 'starting' | 'ready' | 'ready with torch' | 'denied' | 'unavailable';
+export type CameraStatus =
+  'starting' | 'ready' | 'ready with torch' | 'denied' | 'unavailable' | 'needs https';
 
 /** The one interface of the iOS, Android and browser scanners. */
 export interface CameraProps {

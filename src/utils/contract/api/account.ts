@@ -44,6 +44,8 @@ export type Invitation = z.infer<typeof invitation>;
 
 /** Opens Sign up with the code filled in. */
 export const invitationPath = (code: string): string => `/app/sign-up?invite_code=${code}`;
+export const invitationIn = (link: string): string | undefined =>
+  /[?&]invite_code=([\w-]+)/.exec(link)?.[1];
 
 export const signInInput = z.object({ email, password: enteredPassword });
 export type SignInInput = z.infer<typeof signInInput>;

@@ -1,21 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, use, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './Button';
-import { Row } from './layout';
-import { IsLocked, IsShown } from './surroundings';
-import { raiseShield, TapShield } from './TapShield';
-import { Text } from './Text';
-import { GUTTER, themedStyles, WIDTHS } from './theme';
+import { IconButton } from '../Button';
+import { Row } from '../layout';
+import { InSheetHost } from './SheetHost';
+import { SheetLayer } from './SheetLayer';
+import { raiseShield } from '../TapShield';
+import { Text } from '../Text';
+import { GUTTER, themedStyles, WIDTHS } from '../theme';
 
 interface Props {
   title: string;
@@ -30,18 +23,9 @@ interface Props {
 export function Sheet({ title, onClose, fixed, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const [isShown, setShown] = useState(Platform.OS === 'web');
   return (
-    <IsShown value={isShown}>
-      <Modal
-        onShow={() => setShown(true)}
-        visible={!use(IsLocked)}
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        aria-label={title}
-        onRequestClose={onClose}
-      >
+    <InSheetHost>
+      <SheetLayer title={title} onClose={onClose}>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           <Pressable
             aria-hidden
@@ -72,9 +56,8 @@ export function Sheet({ title, onClose, fixed, footer, children }: Props): React
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </KeyboardAvoidingView>
-        <TapShield />
-      </Modal>
-    </IsShown>
+      </SheetLayer>
+    </InSheetHost>
   );
 }
 
