@@ -3,7 +3,12 @@ import { AppOn } from '../App';
 import { loadGroup } from '../src/components/navigation/groups/screenIn.web';
 import { startStore } from '../src/state/start';
 import { createStore } from '../src/state/store';
-import { keepBuild, keepStorage, watchForNewBuild } from '../src/utils/device/browser.web';
+import {
+  keepBuild,
+  keepStorage,
+  signInPage,
+  watchForNewBuild,
+} from '../src/utils/device/browser.web';
 import { readToken } from '../src/utils/device/keychain';
 import { handleDeviceError } from '../src/utils/failure';
 import { fitVisibleArea } from './fitVisibleArea';
@@ -22,6 +27,16 @@ const stopWaiting = store.subscribe(() => {
   if (!store.getState().shelf.syncToken) return;
   stopWaiting();
   keepStorage();
+});
+
+// The worker answers a reload itself. Somebody who reloads to get past a proxy's sign-in page is sent on to it.
+const stopChecking = store.subscribe(() => {
+  const { failure } = store.getState().shelf;
+  const [arrival] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  // Only the first answer counts, since a form may be open later.
+  if (!failure && store.getState().session.serverLevel === null) return;
+  stopChecking();
+  if (failure && 'isGated' in failure && arrival?.type === 'reload') location.assign(signInPage());
 });
 
 function isShelfOnItsWay(): boolean {

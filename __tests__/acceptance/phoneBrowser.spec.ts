@@ -155,13 +155,18 @@ test.describe('at another address', () => {
 
       await context.clearCookies();
       await addCopies(collector, ['Alien']);
-      await page.reload();
+      await page.evaluate(() => dispatchEvent(new Event('focus')));
       await see(page, 'a sign-in page is in the way');
       const opening = context.waitForEvent('page');
       await tap(page, 'Open the sign-in page');
       await expect(tapes(await opening)).toHaveCount(2);
       await page.evaluate(() => dispatchEvent(new Event('focus')));
       await expect(tapes(page)).toHaveCount(2);
+
+      await context.clearCookies();
+      await addCopies(collector, ['Tron']);
+      await page.reload();
+      await expect(tapes(page)).toHaveCount(3);
       proxy.close();
     });
   }

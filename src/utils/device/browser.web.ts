@@ -65,5 +65,8 @@ export const guardPage: typeof Native.guardPage = () => {
   return () => removeEventListener('beforeunload', ask);
 };
 
-/** In another tab, so that no form is lost, and at an address that neither the worker nor a cache answers. */
-export const openSignInPage: typeof Native.openSignInPage = () => void open(`/?${Date.now()}`);
+/** An address that neither the worker nor a cache answers. */
+export const signInPage = (): string => `/?${Date.now()}`;
+
+/** In another tab, so that no form is lost. */
+export const openSignInPage: typeof Native.openSignInPage = () => void open(signInPage());

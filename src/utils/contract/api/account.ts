@@ -26,13 +26,8 @@ const newPassword = z
   .max(LIMITS.password.max, `Use at most ${LIMITS.password.max} characters.`)
   .refine(isStorableText, 'This has a character that can’t be saved. Type it again.');
 
-const INVISIBLE = /[\p{Cc}\p{Cf}]/u;
-
 export const signUpInput = z.object({
-  email: email.refine(
-    (typed) => !INVISIBLE.test(typed),
-    'That address has an invisible character.',
-  ),
+  email,
   password: newPassword,
   username,
   invite_code: text(LIMITS.shortText).nullish(),
